@@ -1,0 +1,54 @@
+import { EVENT_INFO, type EventId } from './terms';
+
+/** 930 → "15:30". */
+export function formatTime(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** 855 → "85.5". */
+export function formatTenths(tenths: number): string {
+  return (tenths / 10).toFixed(1);
+}
+
+/** 49 → "0.49". */
+export function formatRatio(hundredths: number): string {
+  return (hundredths / 100).toFixed(2);
+}
+
+/** 69 → "34.5 in". */
+export function formatHalves(halfInches: number): string {
+  return `${(halfInches / 2).toFixed(1)} in`;
+}
+
+/** 5250 → "5,250". */
+export function formatCount(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** "1 rep", "2,000 reps". */
+export function plural(count: number, one: string, many: string = `${one}s`): string {
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
+}
+
+/** A result as a chart prints it: "15:30" or "48". */
+export function formatValue(event: EventId, value: number): string {
+  return EVENT_INFO[event].unit === 'seconds' ? formatTime(value) : String(value);
+}
+
+/** A result in a sentence: "15:30" or "48 reps". */
+export function formatResult(event: EventId, value: number): string {
+  const { unit } = EVENT_INFO[event];
+  return unit === 'seconds' ? formatTime(value) : plural(value, unit.slice(0, -1));
+}
+
+/** An improvement of `amount`: "2 more reps", "11 s faster", "1:05 longer". */
+export function formatGain(event: EventId, amount: number): string {
+  const { unit, lowerIsBetter } = EVENT_INFO[event];
+  if (unit !== 'seconds') return plural(amount, `more ${unit.slice(0, -1)}`);
+  return `${amount < 60 ? `${amount} s` : formatTime(amount)} ${lowerIsBetter ? 'faster' : 'longer'}`;
+}
+
+/** A smaller waist: "0.5 in less". */
+export function formatWaistGain(halfInches: number): string {
+  return `${formatHalves(halfInches)} less`;
+}

@@ -1,0 +1,18 @@
+import { STANDARDS } from '../standards/current';
+import { COMPONENTS, type Component } from '../terms';
+
+export interface Room {
+  component: Component;
+  gapTenths: number;
+}
+
+/** The scored component furthest from its maximum; the earlier one on a tie. Null when none has room. */
+export function mostRoom(tenthsOf: (component: Component) => number | null): Room | null {
+  let most: Room | null = null;
+  for (const component of COMPONENTS) {
+    const tenths = tenthsOf(component);
+    const gapTenths = tenths === null ? 0 : STANDARDS.maxTenths[component] - tenths;
+    if (gapTenths > (most?.gapTenths ?? 0)) most = { component, gapTenths };
+  }
+  return most;
+}
