@@ -1,0 +1,21 @@
+import { build } from 'esbuild';
+import { ROOT } from './run';
+
+export async function buildCli(): Promise<void> {
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: ['cli/src/main.ts'],
+    outdir: 'cli/dist',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    // PGlite loads its WebAssembly from its own folder.
+    external: ['@electric-sql/pglite', 'pg-native'],
+    // Bundled CommonJS packages require Node's own modules.
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
+  });
+}
