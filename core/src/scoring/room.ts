@@ -1,5 +1,6 @@
+import { at } from '../at';
 import { STANDARDS } from '../standards/current';
-import { COMPONENTS, type Component } from '../terms';
+import { COMPONENTS, EVENTS, type Component, type EventComponent } from '../terms';
 
 export interface Room {
   component: Component;
@@ -15,4 +16,9 @@ export function mostRoom(tenthsOf: (component: Component) => number | null): Roo
     if (gapTenths > (most?.gapTenths ?? 0)) most = { component, gapTenths };
   }
   return most;
+}
+
+/** The points of a component's last chart row, which its events share. */
+export function minimumTenths(component: EventComponent): number {
+  return at(STANDARDS.events[EVENTS[component][0]].tenths, -1);
 }

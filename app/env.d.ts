@@ -1,0 +1,2 @@
+/** Expo writes the EXPO_PUBLIC_ settings into the phone bundles. */
+declare const process: { env: Record<`EXPO_PUBLIC_${string}`, string | undefined> };

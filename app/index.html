@@ -1,0 +1,19 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#000000" />
+    <meta name="description" content="Score the US Air Force 2026 fitness test, offline. Unofficial." />
+    <title>PFRA Calculator</title>
+    <link rel="stylesheet" href="./web/page.css" />
+  </head>
+  <body>
+    <noscript>This calculator needs JavaScript.</noscript>
+    <div id="root"></div>
+    <script type="module" src="./index.web.ts"></script>
+  </body>
+</html>

@@ -1,0 +1,83 @@
+import type { TestForm } from '@pfra/core/entry/test-form';
+import { LIMITS } from '@pfra/core/scoring/limits';
+import Ruler from 'lucide-react-native/icons/ruler';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { scalable } from '../../platform/fonts';
+import { Button } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { ComponentBar } from '../../ui/component-bar';
+import { LAYOUT, Row } from '../../ui/layout';
+import { useNav } from '../../ui/navigation';
+import { NumberField } from '../../ui/number-field';
+import { Points } from '../../ui/points';
+import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/tokens';
+import { ComponentPanel, type ScoredProps } from './component-panel';
+import { useControls } from './controls';
+
+interface BodyPanelProps extends ScoredProps, Pick<TestForm, 'height' | 'waist'> {
+  /** "Ratio 0.49 · Low risk". */
+  ratio: string | null;
+}
+
+export const BodyPanel = memo(function BodyPanel({
+  height,
+  waist,
+  ratio,
+  exempt,
+  status,
+  tenths,
+  max,
+  hint,
+}: BodyPanelProps): ReactElement {
+  const { field } = useControls();
+  const navigation = useNav();
+  return (
+    <ComponentPanel component="bodyComp" exempt={exempt}>
+      <Row wrap top>
+        <NumberField
+          label="Height"
+          unit="in"
+          testID="height"
+          limit={LIMITS.height}
+          value={height}
+          style={styles.field}
+          {...field('height')}
+        />
+        <NumberField
+          label="Waist"
+          unit="in"
+          testID="waist"
+          limit={LIMITS.waist}
+          value={waist}
+          style={styles.field}
+          {...field('waist')}
+        />
+      </Row>
+      <Row wrap>
+        <Row wrap gap="xs" style={LAYOUT.grow}>
+          {max && <Chip label="Waist for 20 points" value={max} testID="waist-max" />}
+        </Row>
+        <Points tenths={tenths} outOf="bodyComp" testID="bodyComp-points" />
+      </Row>
+      <ComponentBar component="bodyComp" status={status} tenths={tenths} />
+      <Row wrap style={styles.foot}>
+        <Text variant="small" tone="muted" testID="bodyComp-hint" style={LAYOUT.grow}>
+          {[ratio, status === 'exempt' ? 'Exempt: Tier 2 met' : hint].filter(Boolean).join('\n')}
+        </Text>
+        <Button
+          kind="link"
+          icon={Ruler}
+          label="How to measure"
+          onPress={() => navigation.navigate('Measure')}
+        />
+      </Row>
+    </ComponentPanel>
+  );
+});
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(110) },
+  foot: { marginTop: -SPACE.xs, marginBottom: -SPACE.sm },
+});

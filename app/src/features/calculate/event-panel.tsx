@@ -1,0 +1,108 @@
+import { LIMITS } from '@pfra/core/scoring/limits';
+import { COMPONENT_NAMES, EVENT_INFO, type EventComponent, type EventId } from '@pfra/core/terms';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { scalable } from '../../platform/fonts';
+import { Chip } from '../../ui/chip';
+import { Checkbox, Segmented } from '../../ui/choices';
+import { ComponentBar } from '../../ui/component-bar';
+import { LAYOUT, Row, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { NumberField } from '../../ui/number-field';
+import { eventOptions } from '../../ui/options';
+import { Points } from '../../ui/points';
+import { Text } from '../../ui/text';
+import { ComponentPanel, type ScoredProps } from './component-panel';
+import { useControls } from './controls';
+import { HamrFields, HamrModes } from './hamr-fields';
+
+interface EventPanelProps extends ScoredProps {
+  component: EventComponent;
+  event: EventId;
+  value: string;
+  /** The HAMR is being given as level and shuttle. */
+  byLevel: boolean;
+  warning: string | null;
+}
+
+export const EventPanel = memo(function EventPanel(props: EventPanelProps): ReactElement {
+  const { component, event, value, byLevel, exempt, status, tenths, min, max, hint, warning } = props;
+  const { edit, mark, field } = useControls();
+  const name = COMPONENT_NAMES[component];
+  const info = EVENT_INFO[event];
+  const walk = event === 'walk2km';
+  const stopped = status === 'dnf';
+  return (
+    <ComponentPanel
+      component={component}
+      exempt={exempt}
+      action={
+        <Checkbox
+          label="Did not finish"
+          name={`Did not finish: ${name}`}
+          testID={`${component}-dnf`}
+          checked={stopped}
+          onChange={(on) => mark('didNotFinish', component, on)}
+        />
+      }
+    >
+      <Segmented<EventId>
+        label={`${name} event`}
+        options={eventOptions(component)}
+        value={event}
+        // One event's result would be a plausible, and wrong, result in another.
+        onChange={(chosen) =>
+          chosen !== event && edit({ [`${component}Event`]: chosen, [`${component}Value`]: '' })
+        }
+      />
+      {stopped ? (
+        <Text variant="small" tone="bad">
+          A test that is not finished is Unsatisfactory.
+        </Text>
+      ) : (
+        <>
+          {event === 'hamr' && <HamrModes byLevel={byLevel} />}
+          {byLevel && <HamrFields />}
+          <Row wrap top>
+            {!byLevel && (
+              <NumberField
+                hideLabel
+                label={info.name}
+                unit={info.unit}
+                testID={`${component}-value`}
+                limit={LIMITS[event]}
+                value={value}
+                style={styles.field}
+                {...field(`${component}Value`)}
+              />
+            )}
+            <Row style={styles.figures}>
+              <Stack gap="xs" style={[LAYOUT.grow, LAYOUT.top]}>
+                {min && <Chip label={walk ? 'Pass' : 'Min'} value={min} testID={`${component}-min`} />}
+                {max && <Chip label="Max" value={max} testID={`${component}-max`} />}
+              </Stack>
+              {!walk && <Points tenths={tenths} outOf={component} testID={`${component}-points`} />}
+            </Row>
+          </Row>
+          {!walk && <ComponentBar component={component} status={status} tenths={tenths} />}
+          <Text variant="small" tone={status === 'missed' ? 'bad' : 'muted'} testID={`${component}-hint`}>
+            {hint ?? info.name}
+          </Text>
+          {warning && <Notice kind="warning" text={warning} />}
+        </>
+      )}
+    </ComponentPanel>
+  );
+});
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(140) },
+  figures: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: scalable(196),
+    flexWrap: 'wrap',
+    minHeight: 52,
+    marginVertical: -3,
+  },
+});

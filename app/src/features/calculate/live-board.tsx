@@ -1,0 +1,46 @@
+import { formatTenths } from '@pfra/core/format';
+import type { Score, TestInput } from '@pfra/core/scoring/types';
+import { COMPONENTS } from '@pfra/core/terms';
+import type { ReactElement } from 'react';
+import { Announcer } from '../../platform/announcer';
+import { Scoreboard } from '../../ui/scoreboard';
+
+interface LiveBoardProps {
+  input: TestInput;
+  score: Score;
+  failure: string | null;
+  /** Some field has an error, so there is no verdict. */
+  invalid: boolean;
+}
+
+function noteFor(input: TestInput, score: Score): string | null {
+  if (score.tier2 === 'needed') return 'Tier 2 assessment needed';
+  if (score.compositeTenths !== null) return score.prorated ? 'Prorated estimate' : null;
+  const blanks = COMPONENTS.filter((component) => score.components[component].status === 'blank').length;
+  if (blanks === 0) return 'Nothing to score';
+  if (input.chart === 'standard' && (input.sex === null || input.age === null))
+    return 'Start with sex and age';
+  return blanks === COMPONENTS.length ? 'Enter your results' : `Points so far · ${blanks} to go`;
+}
+
+export function LiveBoard({ input, score, failure, invalid }: LiveBoardProps): ReactElement {
+  const started = COMPONENTS.some((component) => score.components[component].tenths !== null);
+  const category = invalid ? 'Pending' : score.category;
+  const tenths = invalid ? null : (score.compositeTenths ?? (started ? score.earnedTenths : null));
+  const spoken = [
+    failure,
+    score.compositeTenths !== null && `Composite ${formatTenths(score.compositeTenths)}`,
+    category,
+  ];
+  return (
+    <>
+      <Scoreboard
+        tenths={tenths}
+        category={category}
+        failure={failure}
+        note={invalid ? 'Fix the marked entry' : noteFor(input, score)}
+      />
+      <Announcer message={category === 'Pending' ? '' : spoken.filter(Boolean).join('. ')} />
+    </>
+  );
+}

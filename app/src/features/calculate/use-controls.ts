@@ -1,0 +1,35 @@
+import { limitOf, type TypedField } from '@pfra/core/entry/test-form';
+import { useMemo, useState } from 'react';
+import { useDraftActions, type Draft } from '../../state/draft';
+import { useFieldChain } from '../../ui/field-chain';
+import { typingOrder, type Controls } from './controls';
+
+/** The panels' controls, and the field that has the focus. */
+export function useFormControls(
+  { form, birthDate }: Draft,
+  onEnd: () => void,
+): [Controls, TypedField | null] {
+  const { current, edit } = useDraftActions();
+  const [focused, setFocused] = useState<TypedField | null>(null);
+  const chain = useFieldChain<TypedField>({
+    order: typingOrder(form, birthDate !== null),
+    textOf: (field) => form[field],
+    limitOf: (field) => limitOf(form, field),
+    onChange: (field, text) => edit({ [field]: text }),
+    onEnd,
+  });
+  const controls = useMemo(
+    (): Controls => ({
+      edit,
+      mark: (flag, component, on) => edit({ [flag]: { ...current.get().form[flag], [component]: on } }),
+      field: (name) => ({
+        ...chain.link(name),
+        onFocus: () => setFocused(name),
+        onBlur: () => setFocused((field) => (field === name ? null : field)),
+      }),
+      focus: chain.focus,
+    }),
+    [chain, current, edit],
+  );
+  return [controls, focused];
+}

@@ -1,0 +1,98 @@
+import { plural } from '@pfra/core/format';
+import type { TestRecord } from '@pfra/core/records/types';
+import { FlashList } from '@shopify/flash-list';
+import Download from 'lucide-react-native/icons/download';
+import History from 'lucide-react-native/icons/history';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useApp } from '../../state/app';
+import { useVisibleTests } from '../../state/visible-tests';
+import { useWatched } from '../../state/watched';
+import { Button, IconButton } from '../../ui/button';
+import { EmptyState, Loading } from '../../ui/empty-state';
+import { Stack } from '../../ui/layout';
+import { openTab, useNav } from '../../ui/navigation';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { SPACE } from '../../ui/tokens';
+import { HiddenTests } from './hidden-tests';
+import { NextTestRow } from './next-test-row';
+import { SyncLine } from './sync-line';
+import { TestRow } from './test-row';
+
+const keyOf = ({ id }: TestRecord): string => id;
+const renderRow = ({ item }: { item: TestRecord }): ReactElement => (
+  <View style={styles.item}>
+    <TestRow record={item} />
+  </View>
+);
+/** A test saved above the first row must come into view, not push the list down unseen. */
+const FOLLOW_THE_TOP = { disabled: true };
+
+export function HistoryScreen(): ReactElement {
+  const navigation = useNav();
+  const tests = useVisibleTests();
+  const opened = useWatched(useApp().device.status) === 'ready';
+  const hidden = tests ? tests.all.length - tests.visible.length : 0;
+  return (
+    <Screen
+      list
+      title="History"
+      actions={
+        <>
+          <IconButton
+            captioned
+            label="Past test"
+            icon={Plus}
+            onPress={() => navigation.navigate('PastTest')}
+          />
+          <IconButton
+            captioned
+            label="Import"
+            icon={Download}
+            onPress={() => navigation.navigate('Import')}
+          />
+        </>
+      }
+    >
+      {!tests && opened && <Loading />}
+      {tests && (
+        <FlashList
+          data={tests.visible}
+          keyExtractor={keyOf}
+          renderItem={renderRow}
+          maintainVisibleContentPosition={FOLLOW_THE_TOP}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <Stack>
+              <SyncLine />
+              {tests.unreadable > 0 && (
+                <Notice
+                  kind="warning"
+                  title={`${plural(tests.unreadable, 'saved test')} could not be read`}
+                  text="Nothing was erased. Importing an export, or syncing, brings back a good copy."
+                />
+              )}
+              <NextTestRow />
+            </Stack>
+          }
+          ListEmptyComponent={
+            <EmptyState icon={History} title="No tests yet – score one on Calculate.">
+              <Button kind="primary" label="Score a test" onPress={() => openTab(navigation, 'Calculate')} />
+            </EmptyState>
+          }
+          ListFooterComponent={
+            <View style={styles.foot}>{hidden > 0 && <HiddenTests count={hidden} />}</View>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACE.sm },
+  item: { paddingTop: SPACE.xs },
+  foot: { paddingTop: SPACE.sm, paddingBottom: SPACE.xl },
+});

@@ -1,0 +1,86 @@
+import { inputOf } from '@pfra/core/records/facts';
+import type { TestRecord } from '@pfra/core/records/types';
+import History from 'lucide-react-native/icons/history';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useDraftActions } from '../../state/draft';
+import { useVisibleTests } from '../../state/visible-tests';
+import { Button, IconButton } from '../../ui/button';
+import { EmptyState, Loading } from '../../ui/empty-state';
+import { openTab, useNav, useParams } from '../../ui/navigation';
+import { Report, ReportBoard } from '../../ui/report';
+import { Screen } from '../../ui/screen';
+import { HiddenTests } from './hidden-tests';
+import { SavedLabels } from './saved-labels';
+import { useDelete } from './use-delete';
+
+const TITLE = 'Saved test';
+
+export function SavedTestScreen(): ReactElement {
+  const { id } = useParams<'SavedTest'>();
+  const tests = useVisibleTests();
+  const record = tests?.visible.find((test) => test.id === id);
+  if (record) return <SavedTest record={record} />;
+  return (
+    <Screen title={TITLE}>
+      {!tests ? (
+        <Loading />
+      ) : tests.all.some((test) => test.id === id) ? (
+        <HiddenTests count={tests.all.length - tests.visible.length} />
+      ) : (
+        <EmptyState icon={History} title="This test is not on this device" />
+      )}
+    </Screen>
+  );
+}
+
+function SavedTest({ record }: { record: TestRecord }): ReactElement {
+  const navigation = useNav();
+  const draft = useDraftActions();
+  const remove = useDelete();
+  const input = inputOf(record);
+
+  function correct(): void {
+    if (!input) return navigation.navigate('PastTest', { id: record.id });
+    draft.correct(record, input);
+    openTab(navigation, 'Calculate');
+  }
+  function addBodyFat(): void {
+    correct();
+    navigation.navigate('Result');
+  }
+
+  return (
+    <Screen
+      wide
+      title={TITLE}
+      board={<ReportBoard facts={record} />}
+      actions={
+        <>
+          <IconButton captioned label="Correct" icon={Pencil} onPress={correct} />
+          <IconButton
+            captioned
+            label="Share card"
+            icon={Share}
+            onPress={() => navigation.navigate('Share', { id: record.id })}
+          />
+        </>
+      }
+    >
+      <Report
+        facts={record}
+        tier2={input && record.bodyFatPct === null && <Button label="Add body fat" onPress={addBodyFat} />}
+      >
+        <SavedLabels record={record} />
+        <Button
+          kind="danger"
+          icon={Trash}
+          label="Delete test"
+          onPress={async () => (await remove(record)) && openTab(navigation, 'History')}
+        />
+      </Report>
+    </Screen>
+  );
+}

@@ -1,0 +1,128 @@
+import { readTyped } from '@pfra/core/entry/typed';
+import { heightToHalves } from '@pfra/core/scoring/body';
+import { LIMITS, type Limit } from '@pfra/core/scoring/limits';
+import { waistFromReadings } from '@pfra/core/scoring/waist-readings';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { scalable } from '../../platform/fonts';
+import { useDraftActions } from '../../state/draft';
+import { Button } from '../../ui/button';
+import { useFieldChain } from '../../ui/field-chain';
+import { LAYOUT, Panel, Row, Stack } from '../../ui/layout';
+import { openTab, useNav } from '../../ui/navigation';
+import { Notice } from '../../ui/notice';
+import { NumberField } from '../../ui/number-field';
+import { PointsBar } from '../../ui/points-bar';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { HeightFigure, WaistFigure } from './figure';
+import { RoundingStep } from './rounding-step';
+
+const STEPS = ['Height', 'Waist', 'Rounding'];
+const READINGS = ['Reading 1', 'Reading 2', 'Reading 3', 'Reading 4'] as const;
+type Entry = 'Height' | (typeof READINGS)[number];
+
+const limitOf = (entry: Entry): Limit => (entry === 'Height' ? LIMITS.height : LIMITS.waist);
+
+export function MeasureScreen(): ReactElement {
+  const navigation = useNav();
+  const draft = useDraftActions();
+  const [step, setStep] = useState(0);
+  const [stopped, setStopped] = useState(false);
+  const [typed, setTyped] = useState<Partial<Record<Entry, string>>>({
+    Height: draft.current.get().form.height,
+  });
+
+  const textOf = (entry: Entry): string => typed[entry] ?? '';
+  const read = (entry: Entry): number | null => readTyped(limitOf(entry), textOf(entry)).value;
+  const heightIn = read('Height');
+  const [first, second, third] = [read('Reading 1'), read('Reading 2'), read('Reading 3')];
+  const three: [number, number, number] | null =
+    first === null || second === null || third === null ? null : [first, second, third];
+  const needsFourth = three !== null && waistFromReadings(three, null).status === 'needsFourth';
+  const waist = three && waistFromReadings(three, read('Reading 4'));
+  const done = heightIn !== null && waist?.status === 'done' ? { heightIn, waist } : null;
+  const entries: Entry[] = step === 0 ? ['Height'] : READINGS.slice(0, needsFourth ? 4 : 3);
+
+  function next(): void {
+    const missing = entries.find((entry) => read(entry) === null);
+    setStopped(missing !== undefined);
+    if (missing) return chain.focus(missing);
+    if (step < 2 || !done) return setStep(step + 1);
+    draft.edit({
+      height: String(heightToHalves(done.heightIn) / 2),
+      waist: String(done.waist.waistHalves / 2),
+    });
+    openTab(navigation, 'Calculate');
+  }
+  const chain = useFieldChain<Entry>({
+    order: entries,
+    textOf,
+    limitOf,
+    onChange: (entry, text) => setTyped({ ...typed, [entry]: text }),
+    onEnd: next,
+  });
+
+  return (
+    <Screen
+      title="How to measure"
+      board={
+        <Stack>
+          <Text variant="label" tone="accentText">
+            Step {step + 1} of {STEPS.length}: {STEPS[step]}
+          </Text>
+          <PointsBar share={(step + 1) / STEPS.length} notches={[1 / 3, 2 / 3]} />
+        </Stack>
+      }
+      footer={
+        <Row>
+          {step > 0 && <Button label="Previous" onPress={() => setStep(step - 1)} />}
+          <Button
+            kind="primary"
+            label={step < 2 ? 'Next' : 'Use these values'}
+            style={LAYOUT.fill}
+            onPress={next}
+          />
+        </Row>
+      }
+    >
+      {step === 2 && done ? (
+        <RoundingStep {...done} />
+      ) : (
+        <Panel>
+          {step === 0 ? <HeightFigure /> : <WaistFigure />}
+          <Text>
+            {step === 0
+              ? 'Take your shoes off. Stand straight on a flat floor, looking ahead, with your chin level.'
+              : 'Lay the tape flat on bare skin, without pressing in. Relax your arms and read it after a normal breath out. Measure three times.'}
+          </Text>
+          <Row wrap top>
+            {entries.map((entry) => (
+              <NumberField
+                key={entry}
+                label={entry}
+                unit={entry === 'Height' ? 'in' : undefined}
+                limit={limitOf(entry)}
+                value={textOf(entry)}
+                error={stopped && textOf(entry) === '' ? 'Enter the inches' : null}
+                style={styles.field}
+                {...chain.link(entry)}
+              />
+            ))}
+          </Row>
+          {step === 1 && needsFourth && (
+            <Notice
+              kind="warning"
+              text="Two readings are more than an inch apart. Take a fourth; the three closest count."
+            />
+          )}
+          <Text variant="small" tone="muted">
+            Type the inches as you read them. The rounding is done for you.
+          </Text>
+        </Panel>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(88) } });

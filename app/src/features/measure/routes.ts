@@ -1,0 +1,16 @@
+import type { ScreenRoute } from '../../ui/navigation';
+
+declare module '../../ui/navigation' {
+  interface Routes {
+    Measure: undefined;
+  }
+}
+
+export const ROUTES: ScreenRoute[] = [
+  {
+    name: 'Measure',
+    path: 'measure',
+    title: 'How to measure',
+    load: async () => (await import('./measure-screen')).MeasureScreen,
+  },
+];

@@ -1,0 +1,149 @@
+import { factsOf } from '@pfra/core/records/facts';
+import { LIMITS } from '@pfra/core/scoring/limits';
+import { COMPONENTS } from '@pfra/core/terms';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Share from 'lucide-react-native/icons/share';
+import Target from 'lucide-react-native/icons/target';
+import { useState, type ReactElement } from 'react';
+import { useApp } from '../../state/app';
+import { useDraft, useDraftActions, type ReadDraft } from '../../state/draft';
+import { saveDraft } from '../../state/save-draft';
+import { Button, IconButton } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { LabelFields, noteError } from '../../ui/label-fields';
+import { Panel } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { openTab, useNav } from '../../ui/navigation';
+import { Notice } from '../../ui/notice';
+import { NumberField } from '../../ui/number-field';
+import { Report, ReportBoard } from '../../ui/report';
+import { Screen } from '../../ui/screen';
+import { useToast } from '../../ui/toast';
+import { useAction } from '../../ui/use-action';
+
+export function ResultScreen(): ReactElement {
+  const app = useApp();
+  const navigation = useNav();
+  const toast = useToast();
+  const actions = useDraftActions();
+  const live = useDraft();
+  // Saving empties the form, but this screen shows the test until it has left.
+  const [leaving, setLeaving] = useState<ReadDraft | null>(null);
+  const draft = leaving ?? live;
+  const { mode, form, input, labels } = draft;
+  const facts = factsOf(input, draft.date);
+  const { bodyFat: bodyFatError, ...errors } = draft.errors;
+  const edit = (): void => openTab(navigation, 'Calculate');
+
+  const save = useAction(async () => {
+    const problem = (facts.tier2Flag && bodyFatError) || noteError(labels);
+    if (problem) throw new Error(problem);
+    setLeaving(draft);
+    const id = await saveDraft(app, draft).catch((error: unknown) => {
+      setLeaving(null);
+      throw error;
+    });
+    toast({ message: 'Saved' });
+    navigation.replace('SavedTest', { id });
+  });
+
+  const [error] = Object.values(errors);
+  const hasPoints = COMPONENTS.some((component) => facts[`${component}Pts`] !== null);
+  const hasExemption = COMPONENTS.some((component) => facts.exempt[component]);
+  const savable = hasPoints || facts.category !== 'Pending' || facts.cardioValue !== null;
+  if (error || !(savable || hasExemption)) {
+    return (
+      <Screen title="Result">
+        <EmptyState
+          icon={Calculator}
+          title="Nothing to score yet"
+          text={error ?? 'Enter sex, age and your results on Calculate.'}
+        >
+          <Button kind="primary" label="Go to Calculate" onPress={edit} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const nextPerson = (): void => {
+    setLeaving(draft);
+    actions.clear();
+    edit();
+  };
+  const footer =
+    mode === 'guest' ? (
+      <Button kind="primary" label="Next person" onPress={nextPerson} />
+    ) : (
+      <>
+        {save.error && <Notice kind="error" title="Not saved" text={save.error} />}
+        <Button
+          kind="primary"
+          label={mode === 'correction' ? 'Save correction' : 'Save'}
+          testID="save"
+          disabled={!savable}
+          busy={save.busy}
+          onPress={save.run}
+        />
+      </>
+    );
+
+  return (
+    <Screen
+      wide
+      title="Result"
+      board={<ReportBoard facts={facts} />}
+      footer={footer}
+      actions={
+        <>
+          <IconButton captioned label="Edit" icon={Pencil} onPress={edit} />
+          <IconButton
+            captioned
+            label="Share card"
+            icon={Share}
+            onPress={() => navigation.navigate('Share')}
+          />
+        </>
+      }
+    >
+      <Report
+        facts={facts}
+        input={input}
+        tier2={
+          <>
+            <NumberField
+              label="Body fat from a scale"
+              unit="%"
+              testID="body-fat"
+              limit={LIMITS.bodyFat}
+              value={form.bodyFat}
+              onChangeText={(bodyFat) => actions.edit({ bodyFat })}
+            />
+            <Button
+              kind="link"
+              icon={Ruler}
+              label="Measure by tape instead"
+              onPress={() => navigation.navigate('BodyFat')}
+            />
+          </>
+        }
+      >
+        {mode !== 'guest' && (
+          <Panel title="Save as">
+            <LabelFields labels={labels} onChange={actions.label} />
+          </Panel>
+        )}
+        <Panel flush>
+          <ListRow
+            first
+            icon={Target}
+            title="Plan a goal"
+            detail="What it takes to pass, or to reach 90"
+            onPress={() => navigation.navigate('Goal')}
+          />
+        </Panel>
+      </Report>
+    </Screen>
+  );
+}

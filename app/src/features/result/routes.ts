@@ -1,0 +1,16 @@
+import type { ScreenRoute } from '../../ui/navigation';
+
+declare module '../../ui/navigation' {
+  interface Routes {
+    Result: undefined;
+  }
+}
+
+export const ROUTES: ScreenRoute[] = [
+  {
+    name: 'Result',
+    path: 'result',
+    title: 'Result',
+    load: async () => (await import('./result-screen')).ResultScreen,
+  },
+];

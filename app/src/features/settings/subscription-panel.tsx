@@ -1,0 +1,2 @@
+// PLACEHOLDER for billing: the Subscription panel of Settings.
+export const SubscriptionPanel = (): null => null;

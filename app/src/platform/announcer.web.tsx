@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+export function Announcer({ message }: { message: string }): ReactElement {
+  return (
+    <div role="status" className="spoken">
+      {message}
+    </div>
+  );
+}

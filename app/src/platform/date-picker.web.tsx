@@ -1,0 +1,27 @@
+import { useState, type ReactElement } from 'react';
+import type { DatePickerProps } from './date-picker-types';
+
+export function DatePicker({ label, value, onChange, color, scheme, testID }: DatePickerProps): ReactElement {
+  // While a date is half typed the input holds "" or a year such as 0019, which is not passed on.
+  const [halfTyped, setHalfTyped] = useState<string | null>(null);
+  return (
+    <input
+      type="date"
+      className="date"
+      aria-label={label}
+      data-testid={testID}
+      max="9999-12-31"
+      style={{ color, colorScheme: scheme }}
+      value={halfTyped ?? value ?? ''}
+      onChange={({ target }) => {
+        const whole = target.value >= '1000';
+        setHalfTyped(whole ? null : target.value);
+        if (whole) onChange(target.value);
+      }}
+      onBlur={() => {
+        if (halfTyped !== null) onChange(halfTyped || null);
+        setHalfTyped(null);
+      }}
+    />
+  );
+}

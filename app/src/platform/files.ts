@@ -1,0 +1,20 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { OutgoingFile, PickedFile } from './file-types';
+
+/** Hands a file to the system share sheet. */
+export async function sendFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+/** Null when the user cancels. Any type may be picked, since Android reports a CSV under many. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const asset = (await getDocumentAsync()).assets?.[0];
+  if (!asset) return null;
+  const file = new File(asset.uri);
+  return { name: asset.name, size: file.size, bytes: () => file.bytes() };
+}

@@ -1,0 +1,28 @@
+export interface Entry {
+  table: string;
+  key: string;
+  value: string;
+}
+
+/** A null value deletes the entry. */
+export type Write = Omit<Entry, 'value'> & { value: string | null };
+
+export interface StorageReader {
+  get(table: string, key: string): Promise<string | undefined>;
+  /** One table's entries, or with no table every entry. */
+  getAll(table?: string): Promise<Entry[]>;
+}
+
+/**
+ * Durable text, by table and key. Calls must not overlap, and `work` may await only its reader:
+ * IndexedDB ends a transaction that waits for anything else.
+ */
+export interface Storage {
+  read<T>(work: (reader: StorageReader) => Promise<T>): Promise<T>;
+  /** Reads and writes in one transaction. It resolves once the writes are on disk, and otherwise keeps none. */
+  write(work: (reader: StorageReader) => Promise<Write[]>): Promise<Write[]>;
+  /** Calls back with the tables that another browser tab wrote to. */
+  onWrittenElsewhere(listener: (tables: string[]) => void): void;
+  /** Asks the system not to evict the data when it is short of space. */
+  protect(): void;
+}

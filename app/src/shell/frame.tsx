@@ -1,0 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { Backstage } from '../platform/backstage';
+import { FrameContext } from '../ui/screen';
+import { CrashBoundary } from './crash-boundary';
+import { StorageBanner } from './storage-banner';
+
+function frame(isTab: boolean): (props: { children: ReactNode }) => ReactElement {
+  const value = { isTab, banner: <StorageBanner /> };
+  return function Frame({ children }) {
+    return (
+      <FrameContext value={value}>
+        <Backstage hidden={!useIsFocused()}>
+          <CrashBoundary>{children}</CrashBoundary>
+        </Backstage>
+      </FrameContext>
+    );
+  };
+}
+
+/** What surrounds each tab, and each screen above the tabs. */
+export const TabFrame = frame(true);
+export const ScreenFrame = frame(false);

@@ -1,0 +1,52 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { useTheme } from '../ui/theme';
+import { ScreenFrame } from './frame';
+import { SCREENS } from './routes';
+import { Tabs, TABS } from './tabs';
+
+const pathsOf = (screens: { name: string; path: string }[]): Record<string, string> =>
+  Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+
+const LINKING: LinkingOptions<ParamListBase> = {
+  prefixes: ['pfra://'],
+  // The tabs stay under a screen opened by its address, so that Back has somewhere to go.
+  config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) } },
+};
+
+const Stack = createNativeStackNavigator();
+
+export function Navigator({ onReady }: { onReady(): void }): ReactElement {
+  const { scheme, ground } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: ground },
+    }),
+    [scheme, ground],
+  );
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={LINKING}
+      documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · PFRA Calculator` }}
+      onReady={onReady}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Group screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}>
+          {SCREENS.map(({ name, title, Component }) => (
+            <Stack.Screen key={name} name={name} component={Component} options={{ title }} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

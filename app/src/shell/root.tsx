@@ -1,0 +1,48 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardProvider } from '../platform/keyboard';
+import { AppContext, type App } from '../state/app';
+import { useWatched } from '../state/watched';
+import { ThemeProvider } from '../ui/theme';
+import { ToastProvider } from '../ui/toast';
+import { Navigator } from './navigator';
+import { SCREENS } from './routes';
+import { COMMON_TABS } from './tabs';
+
+/** How long the first screen waits for the profile and the draft. A stuck store must not block scoring. */
+const STORE_WAIT_MS = 1500;
+
+async function afterFirstScreen(app: App): Promise<void> {
+  (await import('./background')).startBackground(app);
+  const results = SCREENS.filter(({ name }) => name === 'Result' || name === 'SavedTest').map(
+    ({ Component }) => Component,
+  );
+  // A screen that cannot load now says so when it is opened.
+  for (const screen of [...results, ...COMMON_TABS]) await screen.preload().catch(() => undefined);
+}
+
+export function Root({ app }: { app: App }): ReactElement {
+  const opening = useWatched(app.device.status) === 'opening';
+  const [waited, setWaited] = useState(false);
+  useEffect(() => {
+    if (!opening) return;
+    const timer = setTimeout(() => setWaited(true), STORE_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [opening]);
+
+  return (
+    <AppContext value={app}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ThemeProvider>
+            <StatusBar barStyle="light-content" />
+            <ToastProvider>
+              {(!opening || waited) && <Navigator onReady={() => void afterFirstScreen(app)} />}
+            </ToastProvider>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </AppContext>
+  );
+}

@@ -1,0 +1,31 @@
+import { ROUTES as account } from '../features/account/routes';
+import { ROUTES as bodyFat } from '../features/body-fat/routes';
+import { ROUTES as goal } from '../features/goal/routes';
+import { ROUTES as group } from '../features/group/routes';
+import { ROUTES as history } from '../features/history/routes';
+import { ROUTES as measure } from '../features/measure/routes';
+import { ROUTES as nextTest } from '../features/next-test/routes';
+import { ROUTES as paywall } from '../features/paywall/routes';
+import { ROUTES as practice } from '../features/practice/routes';
+import { ROUTES as result } from '../features/result/routes';
+import { ROUTES as share } from '../features/share/routes';
+import { ROUTES as transfer } from '../features/transfer/routes';
+import { lazyScreen } from './lazy-screen';
+
+/** The screens that open above the tabs. */
+export const SCREENS = [
+  account,
+  bodyFat,
+  goal,
+  group,
+  history,
+  measure,
+  nextTest,
+  paywall,
+  practice,
+  result,
+  share,
+  transfer,
+]
+  .flat()
+  .map((route) => ({ ...route, Component: lazyScreen(route.load) }));

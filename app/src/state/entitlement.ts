@@ -1,0 +1,2 @@
+// PLACEHOLDER for billing.
+export const useIsPro = (): boolean => false;

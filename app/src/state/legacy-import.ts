@@ -1,0 +1,4 @@
+// PLACEHOLDER for files.
+import type { App } from './app';
+
+export const importLegacyOnce: (app: App) => void = () => undefined;

@@ -1,0 +1,25 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme } from './theme';
+import type { Tone } from './tokens';
+
+/** Import each glyph from `lucide-react-native/icons/NAME`: the package's index would put all of them in the phone bundle. */
+export type Glyph = LucideIcon;
+
+/** An icon is decoration; the control or text beside it carries the name. */
+export function Icon({
+  glyph: Drawing,
+  tone = 'text',
+  size = 20,
+}: {
+  glyph: Glyph;
+  tone?: Tone;
+  size?: number;
+}): ReactElement {
+  return (
+    <View aria-hidden>
+      <Drawing color={useTheme()[tone]} size={size} />
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { Icon, type Glyph } from './icon';
+import { LAYOUT, Row, Stack } from './layout';
+import { Text } from './text';
+import { themedStyles } from './theme';
+import { RADIUS, SPACE, type Tone } from './tokens';
+
+const KINDS = {
+  info: { glyph: Info, tone: 'muted' },
+  warning: { glyph: TriangleAlert, tone: 'accentText' },
+  error: { glyph: CircleX, tone: 'bad' },
+  success: { glyph: CircleCheck, tone: 'good' },
+} satisfies Record<string, { glyph: Glyph; tone: Tone }>;
+
+interface NoticeProps {
+  kind?: keyof typeof KINDS;
+  icon?: Glyph;
+  title?: string;
+  text?: string;
+  testID?: string;
+  /** What to do about it. */
+  children?: ReactNode;
+}
+
+export function Notice({ kind = 'info', icon, title, text, testID, children }: NoticeProps): ReactElement {
+  const styles = useStyles();
+  const { glyph, tone } = KINDS[kind];
+  return (
+    <Row
+      top
+      role={kind === 'error' ? 'alert' : undefined}
+      testID={testID}
+      style={[styles.notice, styles[kind]]}
+    >
+      <Icon glyph={icon ?? glyph} tone={tone} size={18} />
+      <Stack gap="xs" style={LAYOUT.fill}>
+        {title ? <Text variant="label">{title}</Text> : null}
+        {text ? <Text variant="small">{text}</Text> : null}
+        {children}
+      </Stack>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  notice: { padding: SPACE.md, borderRadius: RADIUS },
+  info: { backgroundColor: palette.well },
+  warning: { backgroundColor: palette.accentSoft },
+  error: { backgroundColor: palette.badSoft },
+  success: { backgroundColor: palette.goodSoft },
+}));

@@ -1,0 +1,62 @@
+@font-face {
+  font-family: 'Chivo Mono';
+  font-display: swap;
+  src: url('@fontsource/chivo-mono/files/chivo-mono-latin-600-normal.woff2') format('woff2');
+}
+
+:root {
+  color-scheme: light dark;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  overscroll-behavior: none;
+}
+
+#root,
+.stage:not([hidden]) {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+}
+
+/* Room for the hint or error under a field that focus scrolls into view. */
+input {
+  scroll-margin: 56px 0 120px;
+}
+
+.date {
+  flex: 1;
+  align-self: stretch;
+  width: 100%;
+  min-width: 0;
+  padding: 0 8px 0 12px;
+  border: 0;
+  border-radius: 6px;
+  background: none;
+  font:
+    1rem -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
+    sans-serif;
+}
+
+/* For screen readers alone. */
+.spoken {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+}
