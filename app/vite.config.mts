@@ -12,6 +12,8 @@ export default defineConfig(({ mode }) => ({
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1000,
     rolldownOptions: {
+      // Their "use client" lines are for server rendering, which the app does not use.
+      onLog: (level, log, report) => log.code !== 'MODULE_LEVEL_DIRECTIVE' && report(level, log),
       // React Native libraries publish JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
       // All that the first screen needs is one file.

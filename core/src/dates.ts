@@ -53,7 +53,7 @@ export function localDate(epochMs: number): CalendarDate {
   });
 }
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 /** Days since 1 January 1970, for distances and time axes. */
 export function dayNumber(date: CalendarDate): number {

@@ -1,11 +1,7 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  type LinkingOptions,
-  type ParamListBase,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import type { Routes } from '../ui/navigation';
 import { useTheme } from '../ui/theme';
 import { ScreenFrame } from './frame';
 import { SCREENS } from './routes';
@@ -14,7 +10,7 @@ import { Tabs, TABS } from './tabs';
 const pathsOf = (screens: { name: string; path: string }[]): Record<string, string> =>
   Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 
-const LINKING: LinkingOptions<ParamListBase> = {
+const LINKING: LinkingOptions<Pick<Routes, 'Tabs'>> = {
   prefixes: ['pfra://'],
   // The tabs stay under a screen opened by its address, so that Back has somewhere to go.
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) } },

@@ -64,7 +64,7 @@ export function Columns({ children }: { children: ReactNode }): ReactElement {
 
 export const LAYOUT = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', alignContent: 'center' },
   top: { alignItems: 'flex-start' },
   /** An equal share of the free space. */
   fill: { flex: 1, minWidth: 0 },
@@ -91,6 +91,7 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: SPACE.md,
     minHeight: TOUCH,
     paddingHorizontal: SPACE.md,

@@ -48,7 +48,7 @@ export function Notice({ kind = 'info', icon, title, text, testID, children }: N
 
 const useStyles = themedStyles((palette) => ({
   notice: { padding: SPACE.md, borderRadius: RADIUS },
-  info: { backgroundColor: palette.well },
+  info: { borderWidth: 1, borderColor: palette.line, backgroundColor: palette.panel },
   warning: { backgroundColor: palette.accentSoft },
   error: { backgroundColor: palette.badSoft },
   success: { backgroundColor: palette.goodSoft },

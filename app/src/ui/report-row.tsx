@@ -1,3 +1,4 @@
+import { formatRatio } from '@pfra/core/format';
 import { predatesStandards } from '@pfra/core/records/facts';
 import { summarize, type ComponentSummary } from '@pfra/core/records/summary';
 import type { TestFacts } from '@pfra/core/records/types';
@@ -28,7 +29,7 @@ export function ReportRow({ facts, component }: { facts: TestFacts; component: C
   const isBody = component === 'bodyComp';
   const scaled = tenths !== null && !predatesStandards(facts);
   const failed = status === 'missed' || status === 'dnf';
-  const ratio = isBody && facts.whtr !== null && `Ratio ${facts.whtr.toFixed(2)}`;
+  const ratio = isBody && facts.whtr !== null && `Ratio ${formatRatio(Math.floor(facts.whtr * 100 + 1e-9))}`;
   const risk = isBody && facts.riskLevel !== null && `${facts.riskLevel} risk`;
   const detail = [name !== COMPONENT_NAMES[component] && name, result, ratio, risk]
     .filter(Boolean)

@@ -38,7 +38,7 @@ export function Scoreboard({
           testID={`${idPrefix}composite`}
           style={styles.composite}
         >
-          {tenths === null ? '--.-' : formatTenths(tenths)}
+          {tenths === null ? '–' : formatTenths(tenths)}
         </Text>
         <View style={styles.words}>
           {failure && (
@@ -73,7 +73,7 @@ export function Scoreboard({
 
 const styles = StyleSheet.create({
   row: { columnGap: 16, rowGap: 0 },
-  composite: { minWidth: 124 },
+  composite: { minWidth: 124, textAlign: 'center' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
   scale: { height: 6 },
   mark: {

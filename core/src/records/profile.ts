@@ -90,3 +90,13 @@ export function mergeProfiles(held: StampedProfile, incoming: StampedProfile): S
   });
   return { ...held, ...Object.fromEntries(entries) };
 }
+
+/** Every field emptied, and stamped so that no other device's copy comes back. */
+export function blankProfile(stamped: StampedProfile, nowMs: number): StampedProfile {
+  return Object.fromEntries(
+    PROFILE_FIELDS.map((field) => [
+      field,
+      { value: null, updatedAt: nextStamp(nowMs, stamped[field]?.updatedAt) },
+    ]),
+  );
+}

@@ -1,7 +1,7 @@
 import { formatResult } from '../format';
 import { scoreEvent } from '../scoring/event';
 import type { ComponentScore } from '../scoring/types';
-import { COMPONENT_NAMES, EVENT_COMPONENTS, EVENT_INFO, type Component } from '../terms';
+import { COMPONENT_NAMES, EVENT_COMPONENTS, EVENT_INFO, EVENTS, type Component } from '../terms';
 import { inputOf, recordedTenths } from './facts';
 import type { TestFacts } from './types';
 
@@ -46,7 +46,8 @@ export function summarize(facts: TestFacts, component: Component): ComponentSumm
     status: statusOf(facts, component, (tenths ?? value) !== null),
     tenths,
     name: event === null ? COMPONENT_NAMES[component] : EVENT_INFO[event].shortName,
-    result: event === null || value === null ? null : formatResult(event, value),
+    // A run from before the 2-mile test keeps its time without an event.
+    result: value === null ? null : formatResult(event ?? EVENTS[component][0], value),
   };
 }
 

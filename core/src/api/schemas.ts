@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { PLANS, type Entitlement } from '../billing/entitlement';
+import { testRowSchema } from '../records/schema';
+import { ERRORS, MAX_BATCH, PASSWORD_LENGTH, type ErrorCode } from './contract';
+
+const { min, max } = PASSWORD_LENGTH;
+const EMAIL_ERROR = 'Enter a valid email address';
+const email = z.string().trim().toLowerCase().max(254, EMAIL_ERROR).check(z.email(EMAIL_ERROR));
+const password = z
+  .string()
+  .min(1, 'Enter your password')
+  .max(max, `A password has at most ${max} characters`);
+export const newPassword = z
+  .string()
+  .min(min, `Use ${min} characters or more`)
+  .max(max, `Use ${max} characters or fewer`);
+
+export const registerBody = z.object({ email, password: newPassword });
+export const signInBody = z.object({ email, password });
+export const changePasswordBody = z.object({ password, newPassword });
+export const requestResetBody = z.object({ email });
+export const deleteAccountBody = z.object({ password });
+
+export const userReply = z.object({ id: z.string(), email: z.string() });
+export const sessionReply = z.object({ token: z.string(), user: userReply });
+export type Session = z.infer<typeof sessionReply>;
+export const doneReply = z.object({ ok: z.literal(true) });
+export const errorReply = z.object({ code: z.enum(Object.keys(ERRORS) as ErrorCode[]), message: z.string() });
+
+export const pullQuery = z.object({ since: z.string().max(100).optional() });
+const pullReplyOf = <Row extends z.ZodType>(row: Row) =>
+  z.discriminatedUnion('unchanged', [
+    z.object({ unchanged: z.literal(true) }),
+    z.object({ unchanged: z.literal(false), digest: z.string(), tests: z.array(row) }),
+  ]);
+export const pullReply = pullReplyOf(testRowSchema);
+/** As the app reads it: a row that this version cannot read must not hide the others. */
+export const openPullReply = pullReplyOf(z.unknown());
+export type PullReply = z.infer<typeof openPullReply>;
+
+export const pushBody = z.object({
+  tests: z
+    .array(z.unknown().describe('A row as GET returns it. A bad one is refused alone.'))
+    .max(MAX_BATCH, `Send at most ${MAX_BATCH} tests at a time`),
+});
+export const pushReply = z.object({
+  refused: z.array(z.object({ index: z.int(), code: z.enum(['invalid_record', 'account_full']) })),
+});
+export type PushReply = z.infer<typeof pushReply>;
+
+export const verifyBody = z.object({
+  store: z.enum(['apple', 'google']),
+  /** Apple's signed transaction, or Google's purchase token. */
+  token: z
+    .string()
+    .max(20_000)
+    .regex(/^\w[\w.-]*$/),
+  /** Takes the subscription from the account that holds it. */
+  move: z.boolean().optional(),
+});
+export const sandboxBody = z.object({ plan: z.enum(PLANS).nullable() });
+export const entitlementReply = z.object({
+  pro: z.boolean(),
+  productId: z.string().nullable(),
+  expiresAt: z.iso.datetime().nullable(),
+  willRenew: z.boolean(),
+  checkedAt: z.iso.datetime(),
+}) satisfies z.ZodType<Entitlement>;

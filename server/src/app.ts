@@ -1,0 +1,126 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { CONTENT_POLICY } from '@pfra/core/api/content-policy';
+import { ApiError, MAX_BODY_BYTES, PATHS, type HostConfig } from '@pfra/core/api/contract';
+import { doneReply, errorReply } from '@pfra/core/api/schemas';
+import { sql } from 'drizzle-orm';
+import Fastify, { type FastifyRequest } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { createAccounts } from './auth/accounts';
+import { accountPages, RESET_PAGE } from './auth/pages';
+import { authRoutes } from './auth/routes';
+import { createSessions } from './auth/sessions';
+import { createThrottle } from './auth/throttle';
+import { billingRoutes } from './billing/routes';
+import type { Stores } from './billing/store';
+import { createSubscriptions } from './billing/subscriptions';
+import type { Db } from './db/database';
+import { logFailure, sendError } from './http/errors';
+import { DONE, type Server } from './http/server';
+import { serveWebApp } from './http/web-app';
+import type { Mailer } from './mailer';
+import { syncRoutes } from './sync/routes';
+
+export interface AppOptions {
+  db: Db;
+  /** Milliseconds since 1970. */
+  clock(): number;
+  stores: Stores;
+  mailer: Mailer | null;
+  sandbox?: boolean;
+  /** The folder of the built web app. */
+  webRoot?: string;
+  /** Where reset links point. By default, the address that the server listens on. */
+  publicUrl?: string;
+  trustedProxies?: string[];
+  log?: { level: string; stream?: { write(line: string): void } };
+  /** How often waiting acknowledgements are tried again and old throttle counts dropped. */
+  choresEveryMs?: number;
+}
+
+function repeat(server: Server, everyMs: number, chores: () => Promise<unknown>): void {
+  let running: Promise<unknown> | null = null;
+  const timer = setInterval(() => {
+    running ??= chores()
+      .catch((error: unknown) => logFailure(server.log, error, 'Chores failed'))
+      .finally(() => (running = null));
+  }, everyMs).unref();
+  server.addHook('onClose', async () => {
+    clearInterval(timer);
+    await running;
+  });
+}
+
+export async function createApp(options: AppOptions): Promise<Server> {
+  const { db, clock, stores, mailer, sandbox = false } = options;
+  const server: Server = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 60_000,
+    trustProxy: options.trustedProxies ?? false,
+    frameworkErrors: sendError,
+    // A request is logged by its route: its address may hold a reset token.
+    logger: options.log && {
+      ...options.log,
+      serializers: { req: ({ method, routeOptions }: FastifyRequest) => ({ method, url: routeOptions.url }) },
+    },
+  }).withTypeProvider<ZodTypeProvider>();
+  server
+    .setValidatorCompiler(validatorCompiler)
+    .setSerializerCompiler(serializerCompiler)
+    .setErrorHandler(sendError);
+
+  await server.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { ...CONTENT_POLICY, 'frame-ancestors': ["'none'"] },
+    },
+  });
+  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await server.register(swagger, {
+    openapi: {
+      info: { title: 'PFRA backend', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: (route) =>
+      jsonSchemaTransform({
+        ...route,
+        schema: { ...route.schema, response: { ...(route.schema?.response as object), default: errorReply } },
+      }),
+  });
+  await serveWebApp(server, options.webRoot);
+
+  // Not awaited by the request, whose duration would otherwise tell whether the email has an account.
+  function sendReset(to: string, token: string): void {
+    const link = `${options.publicUrl ?? server.listeningOrigin}${RESET_PAGE}?token=${token}`;
+    const text = `Open this link within an hour to choose a new password:\n\n${link}\n\nIf you did not ask for it, ignore this message.`;
+    mailer
+      ?.send({ to, subject: 'Reset your PFRA Calculator password', text })
+      .catch((error: unknown) => logFailure(server.log, error, 'A reset email was not sent'));
+  }
+  const sessions = createSessions(db, clock);
+  const throttle = createThrottle(db, clock);
+  const accounts = createAccounts(db, throttle, sendReset);
+  const subscriptions = createSubscriptions(db, clock, stores, sandbox);
+
+  authRoutes(server, accounts, sessions, mailer !== null);
+  await server.register(accountPages, { accounts });
+  syncRoutes(server, { db, clock, sessions, subscriptions });
+  billingRoutes(server, subscriptions, sessions, sandbox);
+  server.get(PATHS.config, { schema: { hide: true } }, (): HostConfig => ({ backend: true, sandbox }));
+  server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
+  server.get(PATHS.health, { schema: { response: { 200: doneReply } } }, async () => {
+    await db.execute(sql`SELECT 1`).catch(() => Promise.reject(new ApiError('unavailable')));
+    return DONE;
+  });
+
+  repeat(server, options.choresEveryMs ?? 600_000, () =>
+    throttle.forgetExpired().then(subscriptions.acknowledgeWaiting),
+  );
+  return server;
+}
