@@ -1,0 +1,18 @@
+import Papa from 'papaparse';
+
+export type Cell = string | number | boolean | null;
+
+/** Text that a spreadsheet would run as a formula, or that begins with the apostrophe that stops it. */
+const NEEDS_APOSTROPHE = /^(['\t\r\n]|\s*[=+\-@])/;
+
+export function writeCsv(rows: Cell[][], newline: string = '\n'): string {
+  return Papa.unparse(rows, { newline, escapeFormulae: NEEDS_APOSTROPHE }) + newline;
+}
+
+/** With the byte order mark that makes Excel read it as UTF-8. */
+export const writeExcelCsv = (rows: Cell[][]): string => `\uFEFF${writeCsv(rows, '\r\n')}`;
+
+/** The text as it was before it was written. */
+export function unescapeText(cell: string): string {
+  return cell.startsWith("'") && NEEDS_APOSTROPHE.test(cell.slice(1)) ? cell.slice(1) : cell;
+}
