@@ -26,3 +26,9 @@ export interface Storage {
   /** Asks the system not to evict the data when it is short of space. */
   protect(): void;
 }
+
+/** A few short secrets, kept apart from the database. */
+export interface Secrets {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string | null): Promise<void>;
+}

@@ -1,5 +1,19 @@
-/** What an entry point chooses. */
+import type { Api } from './api';
+import { createAuthService, type AuthService } from './auth-service';
+import type { BillingService } from './billing-service';
+import { createSyncService, type SyncService } from './sync-service';
+
+export interface Backend {
+  auth: AuthService;
+  sync: SyncService;
+}
+
 export interface Services {
-  /** The backend's address, without a final slash. Null where the app has none. */
-  serverUrl: string | null;
+  /** Null where the app has no server, as on static hosting. */
+  backend: Backend | null;
+  billing: BillingService;
+}
+
+export function createServices(api: Api | null, billing: BillingService): Services {
+  return { billing, backend: api && { auth: createAuthService(api), sync: createSyncService(api) } };
 }

@@ -1,13 +1,22 @@
+import { plural } from '@pfra/core/format';
+import { onWake } from '../platform/lifecycle';
 import type { App } from '../state/app';
+import { keepCurrent } from '../state/keep-current';
 import { importLegacyOnce } from '../state/legacy-import';
-import { startBilling } from '../state/start-billing';
-import { startSync } from '../state/start-sync';
-import { TESTS } from '../state/test-rows';
+import type { Toast } from '../ui/toast';
 
 /** The work that has no screen. It starts once Calculate is usable. */
-export function startBackground(app: App): void {
-  void app.device.load(TESTS);
-  void importLegacyOnce(app);
-  startBilling(app);
-  startSync(app);
+export async function startBackground(app: App, toast: (toast: Toast) => void): Promise<void> {
+  const wake = keepCurrent(app);
+  onWake(wake);
+  // Also when a store that failed to open has opened after all.
+  app.device.status.subscribe(wake);
+  wake();
+
+  const { added = 0, problems: [problem] = [] } = (await importLegacyOnce(app).catch(() => null)) ?? {};
+  const message = [
+    added > 0 && `${plural(added, 'test')} from your earlier app added to History.`,
+    problem && `Not all of an earlier app's data could be read. ${problem}`,
+  ];
+  if (added > 0 || problem) toast({ message: message.filter(Boolean).join(' ') });
 }

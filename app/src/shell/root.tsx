@@ -5,7 +5,7 @@ import { KeyboardProvider } from '../platform/keyboard';
 import { AppContext, type App } from '../state/app';
 import { useWatched } from '../state/watched';
 import { ThemeProvider } from '../ui/theme';
-import { ToastProvider } from '../ui/toast';
+import { ToastProvider, useToast, type Toast } from '../ui/toast';
 import { Navigator } from './navigator';
 import { SCREENS } from './routes';
 import { COMMON_TABS } from './tabs';
@@ -13,13 +13,18 @@ import { COMMON_TABS } from './tabs';
 /** How long the first screen waits for the profile and the draft. A stuck store must not block scoring. */
 const STORE_WAIT_MS = 1500;
 
-async function afterFirstScreen(app: App): Promise<void> {
-  (await import('./background')).startBackground(app);
+async function afterFirstScreen(app: App, toast: (toast: Toast) => void): Promise<void> {
+  void (await import('./background')).startBackground(app, toast);
   const results = SCREENS.filter(({ name }) => name === 'Result' || name === 'SavedTest').map(
     ({ Component }) => Component,
   );
   // A screen that cannot load now says so when it is opened.
   for (const screen of [...results, ...COMMON_TABS]) await screen.preload().catch(() => undefined);
+}
+
+function Screens({ app }: { app: App }): ReactElement {
+  const toast = useToast();
+  return <Navigator onReady={() => void afterFirstScreen(app, toast)} />;
 }
 
 export function Root({ app }: { app: App }): ReactElement {
@@ -37,9 +42,7 @@ export function Root({ app }: { app: App }): ReactElement {
         <KeyboardProvider>
           <ThemeProvider>
             <StatusBar barStyle="light-content" />
-            <ToastProvider>
-              {(!opening || waited) && <Navigator onReady={() => void afterFirstScreen(app)} />}
-            </ToastProvider>
+            <ToastProvider>{(!opening || waited) && <Screens app={app} />}</ToastProvider>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -3,6 +3,7 @@ import { ROUTES as bodyFat } from '../features/body-fat/routes';
 import { ROUTES as goal } from '../features/goal/routes';
 import { ROUTES as group } from '../features/group/routes';
 import { ROUTES as history } from '../features/history/routes';
+import { ROUTES as legal } from '../features/legal/routes';
 import { ROUTES as measure } from '../features/measure/routes';
 import { ROUTES as nextTest } from '../features/next-test/routes';
 import { ROUTES as paywall } from '../features/paywall/routes';
@@ -19,6 +20,7 @@ export const SCREENS = [
   goal,
   group,
   history,
+  legal,
   measure,
   nextTest,
   paywall,

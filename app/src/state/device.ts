@@ -4,6 +4,7 @@ import { MIGRATIONS, type Migration } from './migrations';
 import { asStorageError, StorageError } from './storage-error';
 import { collectWrites, type Transaction } from './transaction';
 import { createWatched, type Watched } from './watched';
+import { createTurns } from './in-turn';
 
 /** Small entries of the member's, such as the profile and the draft. Loaded at start. */
 export const VALUES = 'values';
@@ -36,12 +37,7 @@ export function createDevice(storage: Storage, migrations: Migration[] = MIGRATI
   const mirrored = new Set([VALUES, META]);
 
   // One step at a time, so that the mirror changes in the order in which storage did.
-  let queue: Promise<unknown> = Promise.resolve();
-  function inTurn<T>(step: () => Promise<T>): Promise<T> {
-    const result = queue.then(step);
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  const inTurn = createTurns();
 
   /** An empty store has no format yet. One that this version does not know is never touched. */
   async function storedFormat(reader: StorageReader): Promise<number | null> {

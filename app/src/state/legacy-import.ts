@@ -1,4 +1,34 @@
-// PLACEHOLDER for files.
+import { readLegacyStores } from '../platform/legacy-store';
 import type { App } from './app';
+import { META } from './device';
 
-export const importLegacyOnce: (app: App) => void = () => undefined;
+const LOOKED = 'legacy-looked';
+
+export interface LegacyOutcome {
+  added: number;
+  /** Why some or all of it could not be read. */
+  problems: string[];
+}
+
+/** Looks once for an earlier app's store. If the tests cannot be written, it looks again at the next launch. */
+export async function importLegacyOnce(app: App): Promise<LegacyOutcome | null> {
+  if (app.device.status.get() !== 'ready' || app.device.watchEntry(META, LOOKED).get()) return null;
+  const outcome: LegacyOutcome = { added: 0, problems: [] };
+  for (const stored of await readLegacyStores()) {
+    const [{ MAX_IMPORT_MEGABYTES, readImport }, { sourceOf }, { applyImport }] = await Promise.all([
+      import('@pfra/core/transfer/read-import'),
+      import('@pfra/core/sheets/source'),
+      import('./transfer'),
+    ]);
+    const read = async (): ReturnType<typeof readImport> =>
+      readImport(typeof stored === 'string' ? stored : await sourceOf(stored, MAX_IMPORT_MEGABYTES), {
+        today: app.today(),
+      });
+    const found = await read().catch((error: Error) => void outcome.problems.push(error.message));
+    if (!found) continue;
+    outcome.added += await applyImport(app, found);
+    outcome.problems.push(...found.problems);
+  }
+  await app.device.transact((tx) => tx.put(META, LOOKED, true));
+  return outcome;
+}

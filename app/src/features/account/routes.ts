@@ -1,4 +1,3 @@
-// PLACEHOLDER for accounts.
 import type { ScreenRoute } from '../../ui/navigation';
 
 declare module '../../ui/navigation' {
@@ -8,4 +7,17 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const ROUTES: ScreenRoute[] = [];
+export const ROUTES: ScreenRoute[] = [
+  {
+    name: 'Account',
+    path: 'account',
+    title: 'Account',
+    load: async () => (await import('./account-screen')).AccountScreen,
+  },
+  {
+    name: 'DeleteData',
+    path: 'delete-data',
+    title: 'Delete all data',
+    load: async () => (await import('./delete-data-screen')).DeleteDataScreen,
+  },
+];

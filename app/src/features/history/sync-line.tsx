@@ -1,2 +1,13 @@
-// PLACEHOLDER for accounts: the sync badge at the top of History.
-export const SyncLine = (): null => null;
+import type { ReactElement } from 'react';
+import { useSyncStatus } from '../../state/sync';
+import { Panel } from '../../ui/layout';
+import { SyncBadge } from '../../ui/sync-badge';
+
+export function SyncLine(): ReactElement | null {
+  const status = useSyncStatus();
+  return status.phase === 'signedOut' ? null : (
+    <Panel flush>
+      <SyncBadge first status={status} />
+    </Panel>
+  );
+}

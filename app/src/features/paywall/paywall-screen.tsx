@@ -1,7 +1,105 @@
-// PLACEHOLDER for billing.
-import type { ReactElement } from 'react';
-import { Screen } from '../../ui/screen';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Cloud from 'lucide-react-native/icons/cloud';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import History from 'lucide-react-native/icons/history';
+import { useContext, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../state/account';
+import { useIsPro } from '../../state/entitlement';
+import { useServices } from '../../state/use-services';
+import { FREE_TESTS } from '../../state/visible-tests';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { LAYOUT, Panel, Row, Stack } from '../../ui/layout';
+import { useNav } from '../../ui/navigation';
+import { Notice } from '../../ui/notice';
+import { FrameContext, Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { Offer } from './offer';
+import { Subscribed } from './subscribed';
 
-export function PaywallScreen(): ReactElement {
-  return <Screen title="Paywall" />;
+const BENEFITS = [
+  { icon: ChartLine, title: 'Progress charts', text: 'Your composite and each component over time' },
+  { icon: History, title: 'Your full history', text: `Every test, not only the latest ${FREE_TESTS}` },
+  { icon: Cloud, title: 'Backup and sync', text: 'The same tests on every device' },
+];
+
+function OnTheWeb({ hasAccounts }: { hasAccounts: boolean }): ReactElement {
+  const navigation = useNav();
+  const account = useAccount();
+  if (!hasAccounts)
+    return (
+      <Notice
+        title="This copy of the app is the free plan"
+        text="PFRA Pro is sold in the phone app. Export your tests from Settings to take them there."
+      />
+    );
+  return (
+    <Notice
+      title="Subscribe in the phone app"
+      text={
+        account
+          ? `Sign in there as ${account.email}, and it unlocks here too.`
+          : 'Signing in here unlocks a subscription bought on a phone.'
+      }
+    >
+      {!account && <Button kind="primary" label="Sign in" onPress={() => navigation.navigate('Account')} />}
+    </Notice>
+  );
 }
+
+/** It also stands in for the Progress tab on the free plan. */
+export function PaywallScreen(): ReactElement {
+  const navigation = useNav();
+  const services = useServices();
+  const isPro = useIsPro();
+  const kind = services?.billing.kind;
+  return (
+    <Screen
+      title={useContext(FrameContext).isTab ? 'Progress' : 'Subscription'}
+      board={
+        <Stack gap="xs">
+          <Text variant="number" tone="accentText">
+            PFRA Pro
+          </Text>
+          <Text variant="small" tone="muted">
+            Scoring, planning, groups and export are free for everyone.
+          </Text>
+        </Stack>
+      }
+    >
+      <Panel>
+        {BENEFITS.map(({ icon, title, text }) => (
+          <Row key={title} gap="md">
+            <Icon glyph={icon} tone="accentText" size={24} />
+            <Text variant="small" tone="muted" style={LAYOUT.fill}>
+              <Text variant="strong">{title}</Text>
+              {`\n${text}`}
+            </Text>
+          </Row>
+        ))}
+      </Panel>
+      {kind === 'sandbox' && (
+        <Notice
+          kind="warning"
+          icon={FlaskConical}
+          title="Sandbox"
+          text="These are sample prices. Nothing is charged."
+        />
+      )}
+      {isPro ? (
+        <Subscribed />
+      ) : kind === 'web' ? (
+        <OnTheWeb hasAccounts={Boolean(services?.backend)} />
+      ) : (
+        <Offer />
+      )}
+      <Row wrap gap="xl" style={styles.links}>
+        <Button kind="link" label="Terms of use" onPress={() => navigation.navigate('Terms')} />
+        <Button kind="link" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ links: { justifyContent: 'center' } });

@@ -1,4 +1,3 @@
-// PLACEHOLDER for billing.
 import type { ScreenRoute } from '../../ui/navigation';
 
 declare module '../../ui/navigation' {
@@ -7,4 +6,11 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const ROUTES: ScreenRoute[] = [];
+export const ROUTES: ScreenRoute[] = [
+  {
+    name: 'Paywall',
+    path: 'subscription',
+    title: 'Subscription',
+    load: async () => (await import('./paywall-screen')).PaywallScreen,
+  },
+];

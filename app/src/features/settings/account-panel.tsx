@@ -1,2 +1,29 @@
-// PLACEHOLDER for accounts: the Account panel of Settings (sign in or out, sync status).
-export const AccountPanel = (): null => null;
+import Gem from 'lucide-react-native/icons/gem';
+import type { ReactElement } from 'react';
+import { useAccount } from '../../state/account';
+import { useIsPro } from '../../state/entitlement';
+import { useSyncStatus } from '../../state/sync';
+import { useServices } from '../../state/use-services';
+import { Panel } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { useNav } from '../../ui/navigation';
+import { SyncBadge } from '../../ui/sync-badge';
+
+export function AccountPanel(): ReactElement {
+  const navigation = useNav();
+  const account = useAccount();
+  const status = useSyncStatus();
+  const services = useServices();
+  const plan = useIsPro() ? 'PFRA Pro' : 'Free plan · Upgrade or restore purchases';
+  return (
+    <Panel flush title="Your plan">
+      <ListRow
+        icon={Gem}
+        title="Subscription"
+        detail={services?.billing.kind === 'sandbox' ? `${plan} · Sandbox` : plan}
+        onPress={() => navigation.navigate('Paywall')}
+      />
+      {(account || services?.backend) && <SyncBadge status={status} email={account?.email} />}
+    </Panel>
+  );
+}

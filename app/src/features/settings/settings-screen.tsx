@@ -14,7 +14,6 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { AccountPanel } from './account-panel';
 import { ProfilePanels } from './profile-panels';
-import { SubscriptionPanel } from './subscription-panel';
 
 const { manual, charts } = STANDARDS.sources;
 
@@ -26,7 +25,6 @@ export function SettingsScreen(): ReactElement {
       <Columns>
         <ProfilePanels />
         <>
-          <SubscriptionPanel />
           <AccountPanel />
           <Panel flush title="Your data">
             <ListRow
@@ -66,6 +64,10 @@ export function SettingsScreen(): ReactElement {
               <PageLink kind="link" label="Official manual" url={manual.url} />
               <PageLink kind="link" label="Air Force fitness program" url={charts.url} />
             </View>
+          </Panel>
+          <Panel flush>
+            <ListRow first title="Privacy" onPress={() => navigation.navigate('Privacy')} />
+            <ListRow title="Terms of use" onPress={() => navigation.navigate('Terms')} />
           </Panel>
         </>
       </Columns>

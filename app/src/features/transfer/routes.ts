@@ -1,12 +1,31 @@
-// PLACEHOLDER for files.
 import type { ScreenRoute } from '../../ui/navigation';
 
 declare module '../../ui/navigation' {
   interface Routes {
     Export: undefined;
     Import: undefined;
+    /** With an id, it corrects that test. */
     PastTest: { id?: string } | undefined;
   }
 }
 
-export const ROUTES: ScreenRoute[] = [];
+export const ROUTES: ScreenRoute[] = [
+  {
+    name: 'Export',
+    path: 'export',
+    title: 'Export',
+    load: async () => (await import('./export-screen')).ExportScreen,
+  },
+  {
+    name: 'Import',
+    path: 'import',
+    title: 'Import',
+    load: async () => (await import('./import-screen')).ImportScreen,
+  },
+  {
+    name: 'PastTest',
+    path: 'past-test',
+    title: 'Past test',
+    load: async () => (await import('./past-test-screen')).PastTestScreen,
+  },
+];

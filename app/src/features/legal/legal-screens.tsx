@@ -1,0 +1,40 @@
+import { NOT_AFFILIATED, UNOFFICIAL } from '@pfra/core/standards/notices';
+import type { ReactElement } from 'react';
+import { Panel } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+
+const PRIVACY = {
+  'On your device':
+    'Your tests, profile and groups are stored on this device and left out of its cloud backup. There are no ads, no analytics and no tracking.',
+  'With an account':
+    'The server keeps your email address and a hash of your password. With PFRA Pro it also keeps your tests and profile, to sync them. Groups are never uploaded. Nothing is sold or shared.',
+  'With a subscription':
+    'The server sends your receipt to Apple or Google to check it, and keeps its reference and status. It never sees your payment details.',
+  'Taking it back':
+    'Settings can export every test, delete all data from this device or everywhere, and delete your account with its backup.',
+};
+
+const TERMS = {
+  'An unofficial tool': `${NOT_AFFILIATED} ${UNOFFICIAL} The timers are for practice, and nothing here replaces AF Form 4446 or medical advice.`,
+  'PFRA Pro':
+    'It is sold by the month or the year through the App Store and Google Play, and renews until you cancel it there. The store handles refunds. When it ends, your tests stay and can be exported.',
+  'Other people’s results':
+    'Enter them only if you are entitled to hold them, and delete a group when you no longer need it.',
+  'No warranty': 'The app is provided as it is. Check any result that matters against the official charts.',
+};
+
+function Sections({ title, sections }: { title: string; sections: Record<string, string> }): ReactElement {
+  return (
+    <Screen title={title}>
+      {Object.entries(sections).map(([heading, text]) => (
+        <Panel key={heading} title={heading}>
+          <Text>{text}</Text>
+        </Panel>
+      ))}
+    </Screen>
+  );
+}
+
+export const PrivacyScreen = (): ReactElement => <Sections title="Privacy" sections={PRIVACY} />;
+export const TermsScreen = (): ReactElement => <Sections title="Terms of use" sections={TERMS} />;

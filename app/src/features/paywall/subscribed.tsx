@@ -1,0 +1,50 @@
+import { formatDate, localDate } from '@pfra/core/dates';
+import type { ReactElement } from 'react';
+import { useApp } from '../../state/app';
+import { billingFor } from '../../state/billing';
+import { entitlementFor } from '../../state/entitlement';
+import { useServices } from '../../state/use-services';
+import { useWatched } from '../../state/watched';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { useAction } from '../../ui/use-action';
+
+export function Subscribed(): ReactElement {
+  const app = useApp();
+  const billing = billingFor(app);
+  const kind = useServices()?.billing.kind;
+  const { last } = useWatched(entitlementFor(app));
+  const { ownedElsewhere } = useWatched(billing.findings);
+  const act = useAction((work: () => Promise<unknown>) => work());
+  const until =
+    last?.expiresAt &&
+    `${last.willRenew ? 'It renews on' : 'It ends on'} ${formatDate(localDate(Date.parse(last.expiresAt)), 'long')}.`;
+  return (
+    <>
+      <Notice kind="success" title="You have PFRA Pro" text={until ?? undefined} />
+      {ownedElsewhere && (
+        <Notice
+          kind="warning"
+          title="This subscription belongs to another account"
+          text="It works on this phone, but only that account can sync."
+        >
+          <Button
+            label="Move it here"
+            disabled={act.busy}
+            onPress={() => act.run(() => billing.refresh(true))}
+          />
+        </Notice>
+      )}
+      {act.error && <Notice kind="error" text={act.error} />}
+      {kind === 'web' ? (
+        <Notice text="Change or cancel it in the App Store or Google Play, on the phone where you bought it." />
+      ) : (
+        <Button
+          label={kind === 'sandbox' ? 'Turn off the sandbox subscription' : 'Manage subscription'}
+          disabled={act.busy}
+          onPress={() => act.run(billing.manage)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import type { CalendarDate } from '@pfra/core/dates';
+import { readTyped } from '@pfra/core/entry/typed';
+import { newRecord } from '@pfra/core/records/changes';
+import { legacyFacts } from '@pfra/core/records/facts';
+import type { TestLabels, TestRecord } from '@pfra/core/records/types';
+import { CATEGORIES, type Category } from '@pfra/core/terms';
+import { SCORE_LIMIT } from '@pfra/core/transfer/legacy-record';
+import { useFormik, type FormikErrors } from 'formik';
+import type { ReactElement } from 'react';
+import { newId } from '../../platform/ids';
+import { useApp } from '../../state/app';
+import { addTests, reviseTest, useTests } from '../../state/tests';
+import { Button } from '../../ui/button';
+import type { Option } from '../../ui/choices';
+import { DateField } from '../../ui/date-field';
+import { Loading } from '../../ui/empty-state';
+import { LabelFields, noteError } from '../../ui/label-fields';
+import { LAYOUT, Panel, Row } from '../../ui/layout';
+import { openTab, useNav, useParams } from '../../ui/navigation';
+import { Notice } from '../../ui/notice';
+import { NumberField } from '../../ui/number-field';
+import { Screen } from '../../ui/screen';
+import { Select } from '../../ui/select';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast';
+import { useAction } from '../../ui/use-action';
+
+interface Values extends TestLabels {
+  date: CalendarDate | null;
+  score: string;
+  category: Category | null;
+}
+
+const CATEGORY_OPTIONS: Option<Category | null>[] = [
+  { value: null, label: 'Not recorded' },
+  ...CATEGORIES.filter((value) => value !== 'Pending').map((value) => ({ value, label: value })),
+];
+
+function errorsOf(values: Values, today: CalendarDate): FormikErrors<Values> {
+  const { value, error } = readTyped(SCORE_LIMIT, values.score);
+  const errors = {
+    date: values.date === null ? 'Choose the test’s date' : values.date > today && 'That date is still ahead',
+    score: value === null && (error ?? 'Enter the score it had'),
+    note: noteError(values),
+  };
+  return Object.fromEntries(Object.entries(errors).filter(([, message]) => message));
+}
+
+function PastTestForm({ record }: { record?: TestRecord }): ReactElement {
+  const app = useApp();
+  const navigation = useNav();
+  const toast = useToast();
+  const save = useAction(async ({ score, date: chosen, ...rest }: Values) => {
+    const date = chosen ?? app.today();
+    const content = { ...rest, date, composite: readTyped(SCORE_LIMIT, score).value };
+    await (record
+      ? reviseTest(app, record, content)
+      : addTests(app, [newRecord(newId(), { ...legacyFacts(date), ...content }, app.now())]));
+    toast({ message: 'Saved' });
+    openTab(navigation, 'History');
+  });
+  const { values, errors, submitCount, setValues, submitForm } = useFormik<Values>({
+    initialValues: {
+      date: record?.date ?? null,
+      score: String(record?.composite ?? ''),
+      category: record?.category ?? null,
+      tag: record?.tag ?? null,
+      note: record?.note ?? '',
+    },
+    validate: (typed) => errorsOf(typed, app.today()),
+    onSubmit: save.run,
+  });
+  const change = (changes: Partial<Values>): void => void setValues((latest) => ({ ...latest, ...changes }));
+  const shown = submitCount > 0 ? errors : {};
+  return (
+    <Panel>
+      <Text variant="small" tone="muted">
+        For a test scored elsewhere, or before March 2026. It keeps the score it had.
+      </Text>
+      <Row wrap top>
+        <DateField
+          label="Test date"
+          testID="past-date"
+          value={values.date}
+          opensOn={app.today()}
+          error={shown.date}
+          style={LAYOUT.half}
+          onChange={(date) => change({ date })}
+        />
+        <NumberField
+          label="Score"
+          testID="past-score"
+          limit={SCORE_LIMIT}
+          value={values.score}
+          error={shown.score}
+          style={LAYOUT.half}
+          onChangeText={(score) => change({ score })}
+        />
+      </Row>
+      <Select
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        value={values.category}
+        onChange={(category) => change({ category })}
+      />
+      <LabelFields labels={values} onChange={change} />
+      {save.error && <Notice kind="error" title="Not saved" text={save.error} />}
+      <Button kind="primary" label="Save" busy={save.busy} onPress={submitForm} />
+    </Panel>
+  );
+}
+
+export function PastTestScreen(): ReactElement {
+  const id = useParams<'PastTest'>()?.id;
+  const tests = useTests();
+  return (
+    <Screen title={id ? 'Correct a past test' : 'Add a past test'}>
+      {id && !tests ? <Loading /> : <PastTestForm record={tests?.all.find((test) => test.id === id)} />}
+    </Screen>
+  );
+}
