@@ -5,3 +5,9 @@ declare const process: { env: Record<`EXPO_PUBLIC_${string}`, string | undefined
 interface ImportMeta {
   env: { BASE_URL: string };
 }
+
+/** An address on the web; on phones, whatever the bundler gives for an asset. */
+declare module '*.wav' {
+  const source: string;
+  export default source;
+}

@@ -47,8 +47,3 @@ export function formatGain(event: EventId, amount: number): string {
   if (unit !== 'seconds') return plural(amount, `more ${unit.slice(0, -1)}`);
   return `${amount < 60 ? `${amount} s` : formatTime(amount)} ${lowerIsBetter ? 'faster' : 'longer'}`;
 }
-
-/** A smaller waist: "0.5 in less". */
-export function formatWaistGain(halfInches: number): string {
-  return `${formatHalves(halfInches)} less`;
-}

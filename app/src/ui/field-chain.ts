@@ -10,6 +10,8 @@ export interface ChainSetup<F extends string> {
   textOf(field: F): string;
   limitOf(field: F): Limit;
   onChange(field: F, text: string): void;
+  /** For a chain whose fields share one input: shows another field in it, in place of moving the focus. */
+  onMove?(field: F): void;
   /** Next was pressed in the last field. */
   onEnd(): void;
 }
@@ -42,7 +44,8 @@ export function useFieldChain<F extends string>(setup: ChainSetup<F>): FieldChai
     const inputs = new Map<F, TextInput | null>();
     const links = new Map<F, ChainedProps>();
     let movedAt = 0;
-    const focus = (field: F): void => inputs.get(field)?.focus();
+    const focus = (field: F): void =>
+      latest.current.onMove ? latest.current.onMove(field) : inputs.get(field)?.focus();
     const after = (field: F): F[] => latest.current.order.slice(latest.current.order.indexOf(field) + 1);
 
     const createLink = (field: F): ChainedProps => ({

@@ -1,19 +1,17 @@
 import { formatDate } from '@pfra/core/dates';
-import { formatTenths } from '@pfra/core/format';
-import { inputOf, predatesStandards, recordedTenths } from '@pfra/core/records/facts';
+import { inputOf, recordedTenths } from '@pfra/core/records/facts';
 import { failureLine } from '@pfra/core/records/summary';
 import type { TestFacts } from '@pfra/core/records/types';
 import { altitudeGap, describeGap } from '@pfra/core/scoring/altitude-gap';
 import { chartName } from '@pfra/core/scoring/explain';
-import { mostRoom } from '@pfra/core/scoring/room';
 import type { TestInput } from '@pfra/core/scoring/types';
 import { altitudeRange } from '@pfra/core/standards/bands';
 import { PFRA_HOLD, UNOFFICIAL } from '@pfra/core/standards/notices';
-import { COMPONENT_NAMES, COMPONENTS } from '@pfra/core/terms';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { COMPONENTS } from '@pfra/core/terms';
 import type { ReactElement, ReactNode } from 'react';
 import { HowScored } from './how-scored';
 import { Columns, LAYOUT, Panel } from './layout';
+import { MostRoom } from './most-room';
 import { Notice } from './notice';
 import { ReportRow } from './report-row';
 import { Scoreboard } from './scoreboard';
@@ -21,7 +19,13 @@ import { Text } from './text';
 import { Tier2Notice } from './tier2-notice';
 
 /** The board of a Screen that shows a Report. */
-export function ReportBoard({ facts }: { facts: TestFacts }): ReactElement {
+export function ReportBoard({
+  facts,
+  idPrefix = 'result-',
+}: {
+  facts: TestFacts;
+  idPrefix?: string;
+}): ReactElement {
   const note = [
     facts.prorated && 'Prorated estimate',
     facts.source === 'legacy' && 'Imported',
@@ -31,7 +35,7 @@ export function ReportBoard({ facts }: { facts: TestFacts }): ReactElement {
     .join(' · ');
   return (
     <Scoreboard
-      idPrefix="result-"
+      idPrefix={idPrefix}
       tenths={recordedTenths(facts, 'composite')}
       category={facts.category}
       failure={failureLine(facts)}
@@ -53,7 +57,6 @@ interface ReportProps {
 /** A whole result. Its figures come from `facts` as they were written down, and are not scored again. */
 export function Report({ facts, input: given, tier2, children }: ReportProps): ReactElement {
   const input = given ?? inputOf(facts);
-  const room = predatesStandards(facts) ? null : mostRoom((component) => recordedTenths(facts, component));
   const gap =
     input && facts.cardioEvent === 'run2mi' && facts.cardioValue !== null
       ? altitudeGap(facts.cardioValue, input)
@@ -87,13 +90,7 @@ export function Report({ facts, input: given, tier2, children }: ReportProps): R
         {facts.cardioEvent === 'walk2km' && (
           <Notice text="The walk is pass or fail. It earns no points, and a test with it is never Excellent." />
         )}
-        {room && (
-          <Notice
-            icon={TrendingUp}
-            testID="most-room"
-            text={`Most room to improve: ${COMPONENT_NAMES[room.component]}, ${formatTenths(room.gapTenths)} points below its maximum.`}
-          />
-        )}
+        <MostRoom facts={facts} />
         {facts.source === 'legacy' && (
           <Notice text="This test keeps the score it was given. It is never scored again." />
         )}

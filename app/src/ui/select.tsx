@@ -39,9 +39,9 @@ export function Select<T>({
       {open && (
         <Dialog title={field.label} onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label={field.label}>
-            {options.map((option) => (
+            {options.map((option, index) => (
               <Touchable
-                key={option.label}
+                key={index}
                 role="radio"
                 aria-checked={option.value === value}
                 style={[styles.row, styles.option, option.value === value && styles.chosen]}

@@ -1,7 +1,8 @@
+import { formatGain, formatHalves, formatResult } from '../format';
 import { scoreTest } from '../scoring/score';
 import { eventLadder, waistLadder, type Rung } from '../scoring/targets';
 import type { Score, TestInput } from '../scoring/types';
-import { COMPONENTS, type Component } from '../terms';
+import { COMPONENTS, EVENT_INFO, type Component } from '../terms';
 
 /** The component that alone is still blank, or null. */
 export function onlyBlank({ components }: Score): Component | null {
@@ -23,12 +24,35 @@ export function withResult(input: TestInput, component: Component, value: number
     : { ...input, [`${component}Value`]: value };
 }
 
+/** A component's result in its ladder's unit, or null. */
+export function resultOf(input: TestInput, score: Score, component: Component): number | null {
+  const value = component === 'bodyComp' ? score.body?.waistHalves : input[`${component}Value`];
+  return typeof value === 'number' ? value : null;
+}
+
+/** "2 more reps", "0.5 in less". */
+export function describeGain(input: TestInput, component: Component, amount: number): string {
+  return component === 'bodyComp'
+    ? `${formatHalves(amount)} less`
+    : formatGain(input[`${component}Event`], amount);
+}
+
+export function reaches({ minimumsMet, compositeTenths }: Score, goalTenths: number): boolean {
+  return minimumsMet && compositeTenths !== null && compositeTenths >= goalTenths;
+}
+
+/** "17:23 or faster", "34.5 in or less". */
+export function describeTarget(input: TestInput, component: Component, value: number): string {
+  if (component === 'bodyComp') return `${formatHalves(value)} or less`;
+  const event = input[`${component}Event`];
+  return `${formatResult(event, value)} or ${EVENT_INFO[event].lowerIsBetter ? 'faster' : 'more'}`;
+}
+
 /** The weakest result in one component at which the test reaches the goal with every minimum met, or null. */
 export function neededIn(input: TestInput, component: Component, goalTenths: number): Rung | null {
   let needed: Rung | null = null;
   for (const rung of ladderOf(input, component) ?? []) {
-    const { minimumsMet, compositeTenths } = scoreTest(withResult(input, component, rung.value));
-    if (!minimumsMet || compositeTenths === null || compositeTenths < goalTenths) break;
+    if (!reaches(scoreTest(withResult(input, component, rung.value)), goalTenths)) break;
     needed = rung;
   }
   return needed;

@@ -30,6 +30,9 @@ export const LIMITS: Record<Quantity, Limit> = {
   walk2km: { name: 'Walk time', kind: 'time', min: 480, max: 2400 },
 };
 
+/** A composite or a component's points, where one is typed or imported. */
+export const SCORE_LIMIT: Limit = { name: 'Score', kind: 'decimal', min: 0, max: 100 };
+
 /** Why a value cannot be scored, or null if it can. */
 export function limitError({ name, kind, min, max, unit = '' }: Limit, value: number): string | null {
   if (!(value >= min && value <= max)) {

@@ -1,6 +1,7 @@
 import { localDate, type CalendarDate } from '../dates';
 import { legacyFacts } from '../records/facts';
 import type { TestFacts, TestRecord } from '../records/types';
+import { SCORE_LIMIT } from '../scoring/limits';
 import { categoryFor } from '../scoring/score';
 import { dateReader } from '../sheets/dates';
 import { numberReader, readCount, readNumber } from '../sheets/numbers';
@@ -11,7 +12,7 @@ import type { Layout, Table } from '../sheets/table';
 import { squash } from '../sheets/words';
 import { STANDARDS } from '../standards/current';
 import { EVENT_COMPONENTS, type Category } from '../terms';
-import { legacyRecord, SCORE_LIMIT } from './legacy-record';
+import { legacyRecord } from './legacy-record';
 
 /** The fields of the public af-pfra-app. Its CSV has each with an underscore in front, beside columns for people. */
 export const EARLIER_FIELDS = [

@@ -7,8 +7,6 @@ import type { EventId } from '../terms';
 /** Ours alone. Changing it would make every file import again as new tests. */
 const NAMESPACE = '5f0c1d9e-8a47-4b53-9c2e-7d61b0a3e4f8';
 
-export const SCORE_LIMIT: Limit = { name: 'Score', kind: 'decimal', min: 0, max: 100 };
-
 /** Earlier standards had a shorter run, so a time may be faster than today's limit. */
 export const legacyLimit = (event: EventId): Limit =>
   event === 'run2mi' ? { ...LIMITS.run2mi, min: 300 } : LIMITS[event];

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates';
 import { legacyFacts, predatesStandards } from '../records/facts';
 import { MAX_NOTE_LENGTH, type TestFacts, type TestRecord } from '../records/types';
-import { LIMITS } from '../scoring/limits';
+import { LIMITS, SCORE_LIMIT } from '../scoring/limits';
 import { dateReader } from '../sheets/dates';
 import { heightReader, numberReader } from '../sheets/numbers';
 import { readResult } from '../sheets/results';
@@ -13,7 +13,7 @@ import { vocabulary, wordReader } from '../sheets/words';
 import { unescapeText } from '../sheets/write-csv';
 import { ageBandFor } from '../standards/bands';
 import { EVENT_COMPONENTS } from '../terms';
-import { legacyLimit, legacyRecord, SCORE_LIMIT } from './legacy-record';
+import { legacyLimit, legacyRecord } from './legacy-record';
 
 const COLUMNS = {
   ...TEST_COLUMNS,

@@ -1,4 +1,3 @@
-// PLACEHOLDER for coaching.
 import type { ScreenRoute } from '../../ui/navigation';
 
 declare module '../../ui/navigation' {
@@ -7,4 +6,11 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const ROUTES: ScreenRoute[] = [];
+export const ROUTES: ScreenRoute[] = [
+  {
+    name: 'BodyFat',
+    path: 'body-fat',
+    title: 'Body fat by tape',
+    load: async () => (await import('./body-fat-screen')).BodyFatScreen,
+  },
+];

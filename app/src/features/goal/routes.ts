@@ -1,4 +1,3 @@
-// PLACEHOLDER for coaching.
 import type { ScreenRoute } from '../../ui/navigation';
 
 declare module '../../ui/navigation' {
@@ -7,4 +6,6 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const ROUTES: ScreenRoute[] = [];
+export const ROUTES: ScreenRoute[] = [
+  { name: 'Goal', path: 'goal', title: 'Goal', load: async () => (await import('./goal-screen')).GoalScreen },
+];

@@ -1,2 +1,31 @@
-// PLACEHOLDER for coaching: the next test's due month at the top of History, leading to NextTest.
-export const NextTestRow = (): null => null;
+import { dueMonth, nextDue } from '@pfra/core/planning/next-test';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactElement } from 'react';
+import { useApp } from '../../state/app';
+import { useProfile } from '../../state/profile';
+import { useTests } from '../../state/tests';
+import { Panel } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { useNav } from '../../ui/navigation';
+
+export function NextTestRow(): ReactElement | null {
+  const { today } = useApp();
+  const navigation = useNav();
+  const tests = useTests()?.all ?? [];
+  const due = nextDue(tests, useProfile().service ?? 'regular');
+  if (tests.length === 0) return null;
+  const detail = due
+    ? `${due.by < today() ? 'Was due' : 'Due'} by the end of ${dueMonth(due)}`
+    : 'Tag a test as Official to see when';
+  return (
+    <Panel flush>
+      <ListRow
+        first
+        icon={CalendarClock}
+        title="Next test"
+        detail={detail}
+        onPress={() => navigation.navigate('NextTest')}
+      />
+    </Panel>
+  );
+}

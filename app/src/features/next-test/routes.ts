@@ -1,4 +1,3 @@
-// PLACEHOLDER for coaching.
 import type { ScreenRoute } from '../../ui/navigation';
 
 declare module '../../ui/navigation' {
@@ -7,4 +6,11 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const ROUTES: ScreenRoute[] = [];
+export const ROUTES: ScreenRoute[] = [
+  {
+    name: 'NextTest',
+    path: 'next-test',
+    title: 'Next test',
+    load: async () => (await import('./next-test-screen')).NextTestScreen,
+  },
+];

@@ -1,10 +1,23 @@
-// PLACEHOLDER for coaching.
 import type { ScreenRoute } from '../../ui/navigation';
 
 declare module '../../ui/navigation' {
   interface Routes {
     Practice: undefined;
+    Timer: { event: string };
   }
 }
 
-export const ROUTES: ScreenRoute[] = [];
+export const ROUTES: ScreenRoute[] = [
+  {
+    name: 'Practice',
+    path: 'practice',
+    title: 'Practice',
+    load: async () => (await import('./practice-screen')).PracticeScreen,
+  },
+  {
+    name: 'Timer',
+    path: 'practice/:event',
+    title: 'Practice timer',
+    load: async () => (await import('./timer-screen')).TimerScreen,
+  },
+];

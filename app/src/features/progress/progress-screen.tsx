@@ -1,7 +1,73 @@
-// PLACEHOLDER for progress.
-import type { ReactElement } from 'react';
+import { predatesStandards, recordedTenths } from '@pfra/core/records/facts';
+import { TAG_NAMES, TAGS, type Tag } from '@pfra/core/records/types';
+import { COMPONENT_NAMES, COMPONENTS } from '@pfra/core/terms';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTests } from '../../state/tests';
+import { Segmented, type Option } from '../../ui/choices';
+import { EmptyState, Loading } from '../../ui/empty-state';
+import { Columns } from '../../ui/layout';
+import { MostRoom } from '../../ui/most-room';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { TrendPanel } from './trend-panel';
+
+const FILTERS: Option<Tag | null>[] = [
+  { value: null, label: 'All' },
+  ...TAGS.map((value) => ({ value, label: TAG_NAMES[value] })),
+];
 
 export function ProgressScreen(): ReactElement {
-  return <Screen title="Progress" />;
+  const all = useTests()?.all;
+  const [tag, setTag] = useState<Tag | null>(null);
+  const { current, earlier } = useMemo(() => {
+    const scored = all?.filter((test) => test.composite !== null && (tag === null || test.tag === tag)) ?? [];
+    return {
+      current: scored.filter((test) => !predatesStandards(test)),
+      earlier: scored.filter(predatesStandards),
+    };
+  }, [all, tag]);
+  // The composite is drawn first; the components, below it, follow.
+  const deferred = useDeferredValue(current, []);
+  const detailed = current.find((test) =>
+    COMPONENTS.some((component) => recordedTenths(test, component) !== null),
+  );
+
+  return (
+    <Screen
+      wide
+      title="Progress"
+      board={<Segmented label="Tests shown" options={FILTERS} value={tag} onChange={setTag} />}
+    >
+      {!all ? (
+        <Loading />
+      ) : current.length + earlier.length < 2 ? (
+        <EmptyState
+          icon={ChartLine}
+          title="Progress needs two or more scored tests"
+          text={
+            tag
+              ? `Tag tests as ${TAG_NAMES[tag]} to see them here.`
+              : 'Score a test on Calculate and save it.'
+          }
+        />
+      ) : (
+        <Columns>
+          <>
+            <TrendPanel title="Composite" tests={current} part="composite" />
+            {detailed && <MostRoom facts={detailed} />}
+            <TrendPanel title="Before the 2026 test" tests={earlier} part="composite" />
+            {earlier.length > 0 && (
+              <Notice text="Earlier tests had other events and charts, so they are not joined to the 2026 line." />
+            )}
+          </>
+          <>
+            {COMPONENTS.map((part) => (
+              <TrendPanel key={part} title={COMPONENT_NAMES[part]} tests={deferred} part={part} />
+            ))}
+          </>
+        </Columns>
+      )}
+    </Screen>
+  );
 }

@@ -1,4 +1,3 @@
-// PLACEHOLDER for progress.
 import type { ScreenRoute } from '../../ui/navigation';
 
 declare module '../../ui/navigation' {
@@ -8,4 +7,11 @@ declare module '../../ui/navigation' {
   }
 }
 
-export const ROUTES: ScreenRoute[] = [];
+export const ROUTES: ScreenRoute[] = [
+  {
+    name: 'Share',
+    path: 'share',
+    title: 'Share card',
+    load: async () => (await import('./share-screen')).ShareScreen,
+  },
+];

@@ -18,7 +18,7 @@ import { Select } from '../../ui/select';
 import { Table } from '../../ui/table';
 import { Text } from '../../ui/text';
 import { eventRows, ratioRows, walkRows } from './tables';
-import { useOwnTest } from './use-own-test';
+import { useOwnTest } from '../../state/use-own-test';
 
 type Subject = EventId | 'whtr';
 
@@ -39,7 +39,7 @@ const BANDS: Option<number | 'specwar-eod'>[] = [
 const VALUE_COLUMNS = { reps: 'Reps, at least', shuttles: 'Shuttles, at least', seconds: 'Time, at least' };
 
 export function StandardsScreen(): ReactElement {
-  const own = useOwnTest();
+  const { input: own } = useOwnTest();
   const [subject, setSubject] = useState<Subject | null>(null);
   // Picks last until the member on Calculate changes; then the charts open on that member again.
   const who = [own.sex, own.age, own.chart, own.altitudeGroup, own.heightIn].join();

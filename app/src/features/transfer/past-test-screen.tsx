@@ -4,7 +4,7 @@ import { newRecord } from '@pfra/core/records/changes';
 import { legacyFacts } from '@pfra/core/records/facts';
 import type { TestLabels, TestRecord } from '@pfra/core/records/types';
 import { CATEGORIES, type Category } from '@pfra/core/terms';
-import { SCORE_LIMIT } from '@pfra/core/transfer/legacy-record';
+import { SCORE_LIMIT } from '@pfra/core/scoring/limits';
 import { useFormik, type FormikErrors } from 'formik';
 import type { ReactElement } from 'react';
 import { newId } from '../../platform/ids';

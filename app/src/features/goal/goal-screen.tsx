@@ -1,0 +1,76 @@
+import { readTyped } from '@pfra/core/entry/typed';
+import { formatTenths } from '@pfra/core/format';
+import { SCORE_LIMIT } from '@pfra/core/scoring/limits';
+import { scoreTest } from '@pfra/core/scoring/score';
+import { STANDARDS } from '@pfra/core/standards/current';
+import { useState, type ReactElement } from 'react';
+import { useOwnTest } from '../../state/use-own-test';
+import { Checkbox, Segmented, type Option } from '../../ui/choices';
+import { Chip } from '../../ui/chip';
+import { Panel } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { NumberField } from '../../ui/number-field';
+import { Screen } from '../../ui/screen';
+import { Plan } from './plan';
+
+const { passTenths, excellentTenths } = STANDARDS;
+const GOALS: Option<number | 'other'>[] = [
+  { value: passTenths, label: `Pass: ${passTenths / 10}` },
+  { value: excellentTenths, label: `Excellent: ${excellentTenths / 10}` },
+  { value: 'other', label: 'Other' },
+];
+
+export function GoalScreen(): ReactElement {
+  const { input, source } = useOwnTest();
+  const score = scoreTest(input);
+  const [picked, setPicked] = useState<number | 'other' | null>(null);
+  const [other, setOther] = useState('');
+  const [waistFixed, setWaistFixed] = useState(false);
+  const goal =
+    picked ??
+    (score.category === 'Unsatisfactory' || score.category === 'Pending' ? passTenths : excellentTenths);
+  const typed = readTyped(SCORE_LIMIT, other).value;
+  const goalTenths = goal !== 'other' ? goal : typed === null ? null : Math.round(typed * 10);
+  const walked = input.cardioEvent === 'walk2km' && !input.exempt.cardio;
+
+  return (
+    <Screen title="Goal">
+      <Panel
+        title="Aim for"
+        actions={
+          score.compositeTenths !== null && (
+            <Chip
+              label={source === 'saved' ? 'Your last test' : 'Now'}
+              value={formatTenths(score.compositeTenths)}
+            />
+          )
+        }
+      >
+        <Segmented label="Goal" options={GOALS} value={goal} onChange={setPicked} />
+        {goal === 'other' && (
+          <NumberField
+            autoFocus
+            label="Target composite"
+            testID="goal"
+            limit={SCORE_LIMIT}
+            value={other}
+            onChangeText={setOther}
+          />
+        )}
+        {score.body && score.body.tenths < STANDARDS.maxTenths.bodyComp && (
+          <Checkbox label="Leave my waist as it is" checked={waistFixed} onChange={setWaistFixed} />
+        )}
+      </Panel>
+      {walked && (goalTenths ?? 0) >= excellentTenths && (
+        <Notice
+          kind="warning"
+          title="Excellent cannot be reached with the walk"
+          text="The composite can, but the category stays Satisfactory."
+        />
+      )}
+      {goalTenths !== null && (
+        <Plan input={input} goalTenths={goalTenths} fixed={waistFixed ? ['bodyComp'] : []} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import { at } from '@pfra/core/at';
+import { formatTime } from '@pfra/core/format';
+import { resultAt } from '@pfra/core/practice/programs';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useApp } from '../../state/app';
+import { useGroupActions } from '../../state/groups';
+import { useElapsed } from '../../state/use-elapsed';
+import { Button } from '../../ui/button';
+import { Confirm } from '../../ui/confirm';
+import { LAYOUT, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast';
+import { useAction } from '../../ui/use-action';
+import { StationRow } from './station-row';
+import { markAt, STATIONS } from './stations';
+import { UnsavedNotice, useScoredMembers, withGroup } from './with-group';
+
+const CARDIO = at(STATIONS, -1);
+
+function Clock({ startedAtMs }: { startedAtMs: number | null }): ReactElement {
+  const elapsedMs = useElapsed(startedAtMs) ?? 0;
+  return (
+    <>
+      <Text role="timer" variant="display" tone="accentText" testID="clock" style={LAYOUT.centred}>
+        {formatTime(Math.max(0, Math.floor(elapsedMs / 1000)))}
+      </Text>
+      <Text variant="small" tone="muted" style={LAYOUT.centred}>
+        Tap each name at the line. For practice: a phone is not an official timer.
+      </Text>
+    </>
+  );
+}
+
+export const FinishLineScreen = withGroup(function FinishLine({ group }) {
+  const { now } = useApp();
+  const groups = useGroupActions();
+  const toast = useToast();
+  const runners = useScoredMembers(group).filter(
+    (member) => member.form.cardioEvent !== 'hamr' && !markAt(CARDIO, member),
+  );
+  const [taps, setTaps] = useState<string[]>([]);
+  const [stopping, setStopping] = useState(false);
+  const { startedAtMs } = group;
+  // The start is stored, so the clock survives a restart.
+  const start = useAction(() => groups.update(group.id, { startedAtMs: now() }));
+  const record = (id: string, cardioValue: string): void =>
+    groups.edit(group.id, id, { form: { cardioValue } });
+
+  function finish(id: string): void {
+    if (startedAtMs === null) return;
+    const { name, form } = groups.member(group.id, id).get();
+    // A second tap must not replace a time.
+    if (form.cardioValue)
+      return toast({
+        message: `${name} already has a time`,
+        action: { label: 'Clear it', onPress: () => record(id, '') },
+      });
+    record(id, formatTime(resultAt('run2mi', now() - startedAtMs) ?? 0));
+    setTaps([...taps, id]);
+  }
+  function undo(): void {
+    record(at(taps, -1), '');
+    setTaps(taps.slice(0, -1));
+  }
+
+  return (
+    <Screen
+      list
+      title="Finish line"
+      board={<Clock startedAtMs={startedAtMs} />}
+      footer={
+        <Row wrap>
+          <Button label="Undo last" style={LAYOUT.grow} disabled={taps.length === 0} onPress={undo} />
+          {startedAtMs === null ? (
+            <Button kind="primary" label="Start" style={LAYOUT.grow} onPress={start.run} />
+          ) : (
+            <Button label="Stop" onPress={() => setStopping(true)} />
+          )}
+        </Row>
+      }
+    >
+      <UnsavedNotice />
+      {start.error && <Notice kind="error" text={start.error} />}
+      <FlashList
+        data={runners}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <StationRow group={group} id={item.id} station={CARDIO} onPress={finish} />}
+      />
+      {stopping && (
+        <Confirm
+          title="Stop the clock?"
+          text="It goes back to zero. The times already recorded stay."
+          action="Stop the clock"
+          onConfirm={() => groups.update(group.id, { startedAtMs: null })}
+          onClose={() => setStopping(false)}
+        />
+      )}
+    </Screen>
+  );
+});

@@ -1,0 +1,79 @@
+import { formatDate } from '@pfra/core/dates';
+import { testDateError } from '@pfra/core/entry/test-form';
+import { plural } from '@pfra/core/format';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useApp } from '../../state/app';
+import { useDraftActions } from '../../state/draft';
+import { useGroupActions, useGroups } from '../../state/groups';
+import { Button } from '../../ui/button';
+import { Panel } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { useNav } from '../../ui/navigation';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Select } from '../../ui/select';
+import { useAction } from '../../ui/use-action';
+import { GroupFields, named, type GroupDetails } from './group-fields';
+
+export function GroupsScreen(): ReactElement {
+  const navigation = useNav();
+  const actions = useGroupActions();
+  const groups = useGroups() ?? [];
+  const { altitudeGroup } = useDraftActions().current.get().form;
+  const [details, setDetails] = useState<GroupDetails>({ name: '', date: useApp().today(), altitudeGroup });
+  const [rosterId, setRosterId] = useState<string | null>(null);
+  const rosters = groups.filter(({ memberIds }) => memberIds.length > 0);
+  const roster = rosters.find(({ id }) => id === rosterId) ?? null;
+
+  const start = useAction(async () => {
+    const groupId = await actions.create(named(details), roster);
+    setDetails({ ...details, name: '' });
+    navigation.navigate('Group', { groupId });
+    if (!roster) navigation.navigate('AddMembers', { groupId });
+  });
+
+  return (
+    <Screen title="Group tests">
+      <Panel title="New group test">
+        <GroupFields details={details} onChange={setDetails} />
+        {rosters.length > 0 && (
+          <Select
+            label="Roster"
+            options={[
+              { value: null, label: 'A new roster' },
+              ...rosters.map(({ id, name, date }) => ({ value: id, label: `${name}, ${formatDate(date)}` })),
+            ]}
+            value={roster && roster.id}
+            hint={
+              roster ? 'Ages that were typed are copied as they are. Check for birthdays since.' : undefined
+            }
+            onChange={setRosterId}
+          />
+        )}
+        {start.error && <Notice kind="error" text={start.error} />}
+        <Button
+          kind="primary"
+          label="Start group test"
+          disabled={testDateError(details.date) !== null}
+          busy={start.busy}
+          onPress={start.run}
+        />
+      </Panel>
+      {groups.length > 0 && (
+        <Panel flush title="On this device">
+          {groups.map(({ id, name, date, memberIds }) => (
+            <ListRow
+              key={id}
+              icon={Users}
+              title={name}
+              detail={`${formatDate(date)} · ${plural(memberIds.length, 'member')}`}
+              onPress={() => navigation.navigate('Group', { groupId: id })}
+            />
+          ))}
+        </Panel>
+      )}
+      <Notice text="Groups stay on this device. They are never synced or mixed into your History." />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { LAYOUT, Row } from '../../ui/layout';
+import { useRowStyles } from '../../ui/list-row';
+import { Text } from '../../ui/text';
+import { themedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+interface MemberRowProps {
+  name: string;
+  detail: string;
+  /** The detail is about something that failed. */
+  bad?: boolean;
+  current?: boolean;
+  onPress(): void;
+  /** Figures at the end of the row. */
+  children: ReactNode;
+}
+
+export function MemberRow({ name, detail, bad, current, onPress, children }: MemberRowProps): ReactElement {
+  const rows = useRowStyles();
+  const styles = useStyles();
+  return (
+    <Touchable
+      testID="member-row"
+      aria-current={current}
+      style={[rows.row, rows.ruled, current ? styles.current : styles.plain]}
+      onPress={onPress}
+    >
+      <Row wrap style={LAYOUT.fill}>
+        <View style={LAYOUT.half}>
+          <Text variant="strong">{name}</Text>
+          {detail ? (
+            <Text variant="small" tone={bad ? 'bad' : 'muted'}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        <View style={styles.figures}>{children}</View>
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  plain: { backgroundColor: palette.panel },
+  current: { backgroundColor: palette.accentSoft },
+  figures: { alignItems: 'flex-end', flexShrink: 1 },
+}));

@@ -1,0 +1,58 @@
+import type { MemberChanges } from '@pfra/core/group/group';
+import { factsOf } from '@pfra/core/records/facts';
+import { LIMITS } from '@pfra/core/scoring/limits';
+import { useState } from 'react';
+import { useGroupActions } from '../../state/groups';
+import { useWatched } from '../../state/watched';
+import { Button } from '../../ui/button';
+import { Confirm } from '../../ui/confirm';
+import { Panel } from '../../ui/layout';
+import { useNav, useParams } from '../../ui/navigation';
+import { NumberField } from '../../ui/number-field';
+import { Report, ReportBoard } from '../../ui/report';
+import { Screen } from '../../ui/screen';
+import { MemberFields } from './member-fields';
+import { UnsavedNotice, useScoredMember, withGroup } from './with-group';
+
+export const GroupMemberScreen = withGroup(function GroupMemberResult({ group }) {
+  const navigation = useNav();
+  const groups = useGroupActions();
+  const { memberId } = useParams<'GroupMember'>();
+  const member = useWatched(groups.member(group.id, memberId));
+  const { form, input, date } = useScoredMember(group, memberId);
+  const [removing, setRemoving] = useState(false);
+  const facts = factsOf(input, date);
+  const edit = (changes: MemberChanges): void => groups.edit(group.id, memberId, changes);
+  return (
+    <Screen wide title={member.name || 'Member'} board={<ReportBoard facts={facts} />}>
+      <UnsavedNotice />
+      <Report
+        facts={facts}
+        input={input}
+        tier2={
+          <NumberField
+            label="Body fat"
+            unit="%"
+            limit={LIMITS.bodyFat}
+            value={form.bodyFat}
+            onChangeText={(bodyFat) => edit({ form: { bodyFat } })}
+          />
+        }
+      >
+        <Panel title="Details">
+          <MemberFields member={member} onChange={edit} />
+          <Button kind="danger" label="Remove from group" onPress={() => setRemoving(true)} />
+        </Panel>
+      </Report>
+      {removing && (
+        <Confirm
+          title="Remove this member?"
+          text="Their results in this group are removed for good."
+          action="Remove"
+          onConfirm={() => groups.removeMember(group.id, memberId).then(navigation.goBack)}
+          onClose={() => setRemoving(false)}
+        />
+      )}
+    </Screen>
+  );
+});

@@ -1,0 +1,97 @@
+import { formatTenths } from '@pfra/core/format';
+import { flagsOf, summarizeGroup, type Flags } from '@pfra/core/group/summary';
+import { CATEGORIES } from '@pfra/core/terms';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Segmented } from '../../ui/choices';
+import { LAYOUT, Row, Stack } from '../../ui/layout';
+import { useNav } from '../../ui/navigation';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/tokens';
+import { Verdict } from '../../ui/verdict';
+import { MemberRow } from './member-row';
+import { useScoredMembers, withGroup } from './with-group';
+
+const FILTERS: [keyof Flags | null, string][] = [
+  [null, 'All'],
+  ['failure', 'Missed'],
+  ['tier2', 'Tier 2'],
+  ['incomplete', 'Incomplete'],
+];
+
+export const GroupResultsScreen = withGroup(function GroupResults({ group }) {
+  const navigation = useNav();
+  const scored = useScoredMembers(group);
+  const members = useMemo(() => scored.map((member) => ({ ...member, flags: flagsOf(member) })), [scored]);
+  const [filter, setFilter] = useState<keyof Flags | null>(null);
+  const flagged = (flag: keyof Flags | null): typeof members =>
+    members.filter(({ flags }) => flag === null || flags[flag]);
+  const { counts, averageTenths } = summarizeGroup(members);
+
+  const summary = (
+    <Stack gap="md" testID="summary">
+      <Row wrap gap="lg">
+        <Stack gap="xs" style={LAYOUT.grow}>
+          <Text variant="display" tone="accentText" testID="average">
+            {averageTenths === null ? '–' : formatTenths(averageTenths)}
+          </Text>
+          <Text variant="small" tone="muted">
+            Average, unofficial
+          </Text>
+        </Stack>
+        <Stack gap="xs" style={LAYOUT.grow}>
+          {CATEGORIES.map((category) => (
+            <Row key={category} style={styles.count}>
+              <Verdict category={category} />
+              <Text variant="figure">{counts[category]}</Text>
+            </Row>
+          ))}
+        </Stack>
+      </Row>
+      <Segmented
+        label="Members shown"
+        options={FILTERS.map(([value, label]) => ({ value, label: `${label} ${flagged(value).length}` }))}
+        value={filter}
+        onChange={setFilter}
+      />
+    </Stack>
+  );
+  return (
+    <Screen list title="Group results" board={summary}>
+      <FlashList
+        data={flagged(filter)}
+        keyExtractor={({ id }) => id}
+        ListEmptyComponent={
+          <Text tone="muted" style={[LAYOUT.centred, styles.nobody]}>
+            Nobody
+          </Text>
+        }
+        renderItem={({ item: { id, name, score, flags } }) => (
+          <MemberRow
+            name={name}
+            detail={Object.values(flags).filter(Boolean).join('. ')}
+            bad={!score.minimumsMet}
+            onPress={() => navigation.navigate('GroupMember', { groupId: group.id, memberId: id })}
+          >
+            {score.compositeTenths !== null && (
+              <Text variant="number">{formatTenths(score.compositeTenths)}</Text>
+            )}
+            <Verdict category={score.category} />
+            {score.prorated && (
+              <Text variant="caption" tone="muted">
+                Estimate
+              </Text>
+            )}
+          </MemberRow>
+        )}
+      />
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  count: { justifyContent: 'space-between' },
+  nobody: { padding: SPACE.xl },
+});

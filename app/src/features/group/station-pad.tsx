@@ -1,0 +1,87 @@
+import { limitOf, type TestForm } from '@pfra/core/entry/test-form';
+import { EVENT_INFO, type EventId } from '@pfra/core/terms';
+import type { ReactElement, RefObject } from 'react';
+import type { TextInput } from 'react-native';
+import { useGroupActions } from '../../state/groups';
+import { Button } from '../../ui/button';
+import { Checkbox, Segmented } from '../../ui/choices';
+import type { ChainedProps } from '../../ui/field-chain';
+import { LAYOUT, Row, Stack } from '../../ui/layout';
+import { NumberField } from '../../ui/number-field';
+import { eventOptions } from '../../ui/options';
+import { Text } from '../../ui/text';
+import { targetsAt } from './station-row';
+import { markAt, type Station } from './stations';
+import { useScoredMember, type GroupProps } from './with-group';
+
+interface StationPadProps extends GroupProps {
+  id: string;
+  station: Station;
+  link: ChainedProps;
+  input: RefObject<TextInput | null>;
+  onNext(): void;
+}
+
+/** One input serves the whole list, so the number pad never closes. */
+export function StationPad({ group, id, station, link, input, onNext }: StationPadProps): ReactElement {
+  const groups = useGroupActions();
+  const member = useScoredMember(group, id);
+  const { form } = member;
+  const { component, field } = station;
+  const event = component === 'bodyComp' ? null : form[`${component}Event`];
+  const edit = (changes: Partial<TestForm>): void => {
+    groups.edit(group.id, id, { form: changes });
+    input.current?.focus();
+  };
+  const mark = markAt(station, member);
+  return (
+    <Stack gap="xs">
+      <Row wrap gap="xs">
+        <Text variant="title" tone="accentText" testID="current-member" style={LAYOUT.grow}>
+          {member.name}
+        </Text>
+        <Text variant="small" tone="muted" style={LAYOUT.shrink}>
+          {targetsAt(station, member)}
+        </Text>
+      </Row>
+      <Row top>
+        <NumberField
+          {...link}
+          ref={input}
+          autoFocus
+          hideLabel
+          label={`${station.name}: ${member.name}`}
+          testID="station-value"
+          unit={event ? EVENT_INFO[event].unit : 'in'}
+          placeholder={mark ?? undefined}
+          limit={limitOf(form, field)}
+          value={mark ? '' : form[field]}
+          style={LAYOUT.fill}
+        />
+        <Button kind="primary" label="Next" onPress={onNext} />
+      </Row>
+      {component !== 'bodyComp' && (
+        <Segmented<EventId>
+          label="Event"
+          options={eventOptions(component)}
+          value={event}
+          onChange={(chosen) => edit(chosen === event ? {} : { [`${component}Event`]: chosen, [field]: '' })}
+        />
+      )}
+      <Row wrap gap="lg">
+        <Checkbox
+          label="Exempt"
+          checked={form.exempt[component]}
+          onChange={(on) => edit({ exempt: { ...form.exempt, [component]: on } })}
+        />
+        {component !== 'bodyComp' && (
+          <Checkbox
+            label="Did not finish"
+            checked={form.didNotFinish[component]}
+            onChange={(on) => edit({ didNotFinish: { ...form.didNotFinish, [component]: on } })}
+          />
+        )}
+      </Row>
+    </Stack>
+  );
+}

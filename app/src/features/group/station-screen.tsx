@@ -1,0 +1,96 @@
+import { at } from '@pfra/core/at';
+import { limitOf } from '@pfra/core/entry/test-form';
+import { scoreMember, type ScoredMember } from '@pfra/core/group/group';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { useGroupActions } from '../../state/groups';
+import { EmptyState } from '../../ui/empty-state';
+import { useFieldChain } from '../../ui/field-chain';
+import { useNav, useParams } from '../../ui/navigation';
+import { Screen } from '../../ui/screen';
+import { StationPad } from './station-pad';
+import { StationRow } from './station-row';
+import { isEntered, markAt, STATIONS } from './stations';
+import { UnsavedNotice, withGroup, type GroupProps } from './with-group';
+import Users from 'lucide-react-native/icons/users';
+
+function StationEntry({ group }: GroupProps): ReactElement {
+  const navigation = useNav();
+  const groups = useGroupActions();
+  const wanted = useParams<'Station'>().station;
+  const station = STATIONS.find(({ id }) => id === wanted) ?? at(STATIONS, 0);
+  const ids = group.memberIds;
+  const memberOf = (id: string): ScoredMember => scoreMember(group, groups.member(group.id, id).get());
+  const firstOpen = (place: typeof station): string =>
+    ids.find((id) => !isEntered(place, memberOf(id))) ?? at(ids, 0);
+  const [current, setCurrent] = useState(() => firstOpen(station));
+  const input = useRef<TextInput>(null);
+  const list = useRef<FlashListRef<string>>(null);
+  const index = ids.indexOf(current);
+
+  const select = useCallback((id: string) => {
+    setCurrent(id);
+    input.current?.focus();
+  }, []);
+  // The member just entered stays in sight above the current one.
+  useEffect(
+    () => void list.current?.scrollToIndex({ index: Math.max(index - 1, 0), animated: false }),
+    [index],
+  );
+
+  function nextStation(): void {
+    const next = STATIONS[STATIONS.indexOf(station) + 1];
+    if (!next) return navigation.replace('GroupResults', { groupId: group.id });
+    navigation.setParams({ station: next.id });
+    select(firstOpen(next));
+  }
+  const chain = useFieldChain<string>({
+    order: ids,
+    textOf: (id) => markAt(station, memberOf(id)) ?? memberOf(id).form[station.field],
+    limitOf: (id) => limitOf(memberOf(id).form, station.field),
+    onChange: (id, text) =>
+      markAt(station, memberOf(id)) ?? groups.edit(group.id, id, { form: { [station.field]: text } }),
+    onMove: select,
+    onEnd: nextStation,
+  });
+
+  return (
+    <Screen
+      list
+      title={`${station.name}: ${index + 1} of ${ids.length}`}
+      board={
+        <StationPad
+          group={group}
+          id={current}
+          station={station}
+          link={chain.link(current)}
+          input={input}
+          onNext={() => (index + 1 < ids.length ? select(at(ids, index + 1)) : nextStation())}
+        />
+      }
+    >
+      <UnsavedNotice />
+      <FlashList
+        ref={list}
+        data={ids}
+        keyExtractor={String}
+        initialScrollIndex={index > 1 ? index - 1 : undefined}
+        keyboardShouldPersistTaps="always"
+        renderItem={({ item }) => (
+          <StationRow group={group} id={item} station={station} current={item === current} onPress={select} />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export const StationScreen = withGroup(({ group }) =>
+  group.memberIds.length > 0 ? (
+    <StationEntry group={group} />
+  ) : (
+    <Screen title={group.name}>
+      <EmptyState icon={Users} title="Add members first" />
+    </Screen>
+  ),
+);

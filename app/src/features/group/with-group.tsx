@@ -1,0 +1,59 @@
+import { scoreMember, type Group, type ScoredMember } from '@pfra/core/group/group';
+import { useIsFocused } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useGroup, useGroupActions } from '../../state/groups';
+import { useWatched } from '../../state/watched';
+import { Button } from '../../ui/button';
+import { EmptyState, Loading } from '../../ui/empty-state';
+import { useParams } from '../../ui/navigation';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+
+export interface GroupProps {
+  group: Group;
+}
+
+/** A screen of the group that its address names. */
+export function withGroup(Content: ComponentType<GroupProps>): () => ReactElement {
+  return function GroupRoute() {
+    const group = useGroup(useParams<'Group'>().groupId);
+    if (group) return <Content group={group} />;
+    return (
+      <Screen title="Group test">
+        {group === null ? <Loading /> : <EmptyState icon={Users} title="This group is not on this device" />}
+      </Screen>
+    );
+  };
+}
+
+export function useScoredMember(group: Group, id: string): ScoredMember {
+  const member = useWatched(useGroupActions().member(group.id, id));
+  return useMemo(() => scoreMember(group, member), [group, member]);
+}
+
+const STILL = (): (() => void) => () => undefined;
+
+/** Everyone, scored. A screen that is out of view does not follow, so typing costs the same in any size of group. */
+export function useScoredMembers(group: Group): (ScoredMember & { id: string })[] {
+  const groups = useGroupActions();
+  const table = groups.table(group.id);
+  const stored = useWatched({ get: table.get, subscribe: useIsFocused() ? table.subscribe : STILL });
+  return useMemo(
+    () =>
+      stored
+        ? group.memberIds.map((id) => ({ id, ...scoreMember(group, groups.member(group.id, id).get()) }))
+        : [],
+    [groups, group, stored],
+  );
+}
+
+export function UnsavedNotice(): ReactElement | null {
+  const groups = useGroupActions();
+  const failure = useWatched(groups.failure);
+  return failure === null ? null : (
+    <Notice kind="error" title="The latest entries are not saved" text={failure}>
+      <Button kind="link" label="Try again" onPress={groups.flush} />
+    </Notice>
+  );
+}

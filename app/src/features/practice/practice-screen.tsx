@@ -1,0 +1,37 @@
+import { isCountdown } from '@pfra/core/practice/programs';
+import { COMPONENT_NAMES, EVENT_COMPONENTS, EVENT_INFO, EVENTS, type EventId } from '@pfra/core/terms';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { Panel } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { useNav } from '../../ui/navigation';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+
+function kindOf(event: EventId): string {
+  if (isCountdown(event)) return 'Countdown';
+  if (event === 'hamr') return 'Beeps, with level and shuttle';
+  return event === 'plank' ? 'Timer that shows points as you earn them' : 'Stopwatch with 400 m lap targets';
+}
+
+export function PracticeScreen(): ReactElement {
+  const navigation = useNav();
+  return (
+    <Screen title="Practice">
+      {EVENT_COMPONENTS.map((component) => (
+        <Panel key={component} flush title={COMPONENT_NAMES[component]}>
+          {EVENTS[component].map((event) => (
+            <ListRow
+              key={event}
+              icon={Timer}
+              title={EVENT_INFO[event].name}
+              detail={kindOf(event)}
+              onPress={() => navigation.navigate('Timer', { event })}
+            />
+          ))}
+        </Panel>
+      ))}
+      <Notice text="For practice only. A phone is not an official timer." />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { factsOf } from '../records/facts';
+import { failureLine } from '../records/summary';
+import { CATEGORIES, COMPONENT_NAMES, COMPONENTS, type Category } from '../terms';
+import type { ScoredMember } from './group';
+
+/** What a leader must follow up, the most pressing first. */
+export interface Flags {
+  failure: string | null;
+  tier2: string | null;
+  incomplete: string | null;
+}
+
+export function flagsOf({ input, date, errors, score }: ScoredMember): Flags {
+  const unknown = [input.sex === null && 'Sex', input.age === null && 'Age'].filter(Boolean);
+  const blanks = COMPONENTS.filter((component) => score.components[component].status === 'blank').map(
+    (component) => COMPONENT_NAMES[component],
+  );
+  const missing = unknown.length > 0 ? unknown : blanks;
+  const [error] = Object.values(errors);
+  return {
+    failure: score.minimumsMet ? null : failureLine(factsOf(input, date)),
+    tier2: score.tier2 === 'needed' ? 'Needs Tier 2' : null,
+    incomplete:
+      error ??
+      (score.category !== 'Pending'
+        ? null
+        : missing.length > 0
+          ? `Missing: ${missing.join(', ')}`
+          : 'Nothing to score'),
+  };
+}
+
+export const remarksOf = (member: ScoredMember): string =>
+  Object.values(flagsOf(member)).filter(Boolean).join('. ');
+
+export interface GroupSummary {
+  counts: Record<Category, number>;
+  /** Of the members who have a composite, to the nearest tenth. */
+  averageTenths: number | null;
+}
+
+export function summarizeGroup(members: ScoredMember[]): GroupSummary {
+  const composites = members.flatMap(({ score }) => score.compositeTenths ?? []);
+  const counts = CATEGORIES.map((category) => [
+    category,
+    members.filter(({ score }) => score.category === category).length,
+  ]);
+  return {
+    counts: Object.fromEntries(counts),
+    averageTenths:
+      composites.length === 0
+        ? null
+        : Math.round(composites.reduce((sum, tenths) => sum + tenths) / composites.length),
+  };
+}

@@ -1,0 +1,103 @@
+import {
+  addDays,
+  ageOn,
+  dateFromParts,
+  dateParts,
+  daysInMonth,
+  isCalendarDate,
+  monthName,
+  type CalendarDate,
+} from '../dates';
+import { recordedTenths } from '../records/facts';
+import type { Service } from '../records/profile';
+import type { TestRecord } from '../records/types';
+import { categoryFor } from '../scoring/score';
+import { ageBandFor } from '../standards/bands';
+import { STANDARDS } from '../standards/current';
+
+/** 3.4, 3.10 and 3.8.2. */
+const CYCLES: Record<Service, { months: number; diagnostics: number }> = {
+  regular: { months: 6, diagnostics: 2 },
+  reserveGuard: { months: 12, diagnostics: 1 },
+};
+const MONTHS_AFTER_FAILING = 3;
+
+export interface Due {
+  /** The last day of the due month. */
+  by: CalendarDate;
+  months: number;
+  after: TestRecord;
+}
+
+/** From the last official test with a verdict. `tests` is newest first. */
+export function nextDue(tests: TestRecord[], service: Service): Due | null {
+  for (const test of tests) {
+    const tenths = recordedTenths(test, 'composite');
+    // A past test may hold only its score.
+    const category = test.category ?? (tenths === null ? 'Pending' : categoryFor(tenths));
+    if (test.tag !== 'official' || category === 'Pending') continue;
+    const months = category === 'Unsatisfactory' ? MONTHS_AFTER_FAILING : CYCLES[service].months;
+    const taken = dateParts(test.date);
+    const count = taken.year * 12 + taken.month - 1 + months;
+    const [year, month] = [Math.floor(count / 12), (count % 12) + 1];
+    return { by: dateFromParts({ year, month, day: daysInMonth(year, month) }), months, after: test };
+  }
+  return null;
+}
+
+/** "January 2027". */
+export function dueMonth({ by }: Due): string {
+  const { year, month } = dateParts(by);
+  return `${monthName(month)} ${year}`;
+}
+
+/** In the 365 days that end today. */
+export function diagnosticsUsed(
+  tests: TestRecord[],
+  service: Service,
+  today: CalendarDate,
+): { used: number; allowed: number } {
+  const since = addDays(today, -365);
+  const used = tests.filter(({ tag, date }) => tag === 'diagnostic' && date > since && date <= today).length;
+  return { used, allowed: CYCLES[service].diagnostics };
+}
+
+/** The birthday, after today and by the due date, that moves the member to another chart. */
+export function chartChange(
+  birthDate: CalendarDate,
+  today: CalendarDate,
+  by: CalendarDate,
+): { on: CalendarDate; band: string } | null {
+  const age = ageOn(birthDate, today);
+  const next = STANDARDS.ageBands[STANDARDS.ageBands.indexOf(ageBandFor(Math.max(age, 0))) + 1];
+  if (!next) return null;
+  const year = dateParts(birthDate).year + next.fromAge;
+  const birthday = `${year}${birthDate.slice(4)}`;
+  const on = isCalendarDate(birthday) ? birthday : `${year}-03-01`;
+  return on <= by ? { on, band: next.id } : null;
+}
+
+/** An all-day iCalendar event on the due date, with a reminder 30 days before. */
+export function dueEvent(due: Due, nowMs: number): string {
+  const compact = (text: string): string => text.replace(/[-:]|\.\d+/g, '');
+  return [
+    'BEGIN:VCALENDAR',
+    'VERSION:2.0',
+    'PRODID:-//PFRA Calculator//EN',
+    'BEGIN:VEVENT',
+    `UID:pfra-due-${due.after.id}`,
+    `DTSTAMP:${compact(new Date(nowMs).toISOString())}`,
+    `DTSTART;VALUE=DATE:${compact(due.by)}`,
+    `DTEND;VALUE=DATE:${compact(addDays(due.by, 1))}`,
+    'SUMMARY:PFRA due by today',
+    'DESCRIPTION:An estimate. myFitness has your official due date.',
+    'BEGIN:VALARM',
+    'ACTION:DISPLAY',
+    'DESCRIPTION:PFRA due in 30 days',
+    'TRIGGER:-P30D',
+    'END:VALARM',
+    'END:VEVENT',
+    'END:VCALENDAR',
+    '',
+  ].join('\r\n');
+}

@@ -1,0 +1,81 @@
+import { LIMITS } from '../scoring/limits';
+import { STANDARDS } from '../standards/current';
+import { EVENT_INFO, type EventId } from '../terms';
+
+/** A beep marks a step; a signal marks the start, the end and a new level. */
+export type Sound = 'beep' | 'signal';
+
+export interface Cue {
+  /** From the start. The count-in is negative. */
+  atMs: number;
+  sound: Sound;
+}
+
+/** One event's timer, as fixed times from its start, so that nothing can drift. */
+export interface Program {
+  leadInMs: number;
+  endsAtMs: number;
+  cues: Cue[];
+}
+
+const COUNTDOWN_SECONDS: Partial<Record<EventId, number>> = {
+  pushup1m: 60,
+  situp1m: 60,
+  hrpushup2m: 120,
+  clrc2m: 120,
+};
+const METRES: Partial<Record<EventId, number>> = { run2mi: 3218.688, walk2km: 2000 };
+const LAP_METRES = 400;
+const SHUTTLE_METRES = 20;
+
+const beepsAt = (...seconds: number[]): Cue[] =>
+  seconds.map((second) => ({ atMs: second * 1000, sound: 'beep' }));
+const START: Cue = { atMs: 0, sound: 'signal' };
+
+/** The end of each shuttle, up to the most that can be scored. */
+const SHUTTLE_ENDS: Cue[] = (() => {
+  let atMs = 0;
+  return STANDARDS.hamrLevels
+    .flatMap(({ shuttles, practiceKmh }) =>
+      Array.from({ length: shuttles }, (_, index): Cue => ({
+        atMs: (atMs += (SHUTTLE_METRES * 3600) / practiceKmh),
+        sound: index === shuttles - 1 ? 'signal' : 'beep',
+      })),
+    )
+    .slice(0, LIMITS.hamr.max);
+})();
+
+/** `markSeconds` are the plank's point steps or the lap targets. */
+export function programFor(event: EventId, markSeconds: number[]): Program {
+  if (event in METRES)
+    return { leadInMs: 0, endsAtMs: LIMITS[event].max * 1000, cues: [START, ...beepsAt(...markSeconds)] };
+  const countedIn = (endsAtMs: number, cues: Cue[]): Program => ({
+    leadInMs: 5000,
+    endsAtMs,
+    cues: [...beepsAt(-3, -2, -1), START, ...cues],
+  });
+  if (event === 'hamr') return countedIn(Math.max(...SHUTTLE_ENDS.map(({ atMs }) => atMs)), SHUTTLE_ENDS);
+  const seconds = COUNTDOWN_SECONDS[event];
+  if (seconds === undefined) return countedIn(LIMITS.plank.max * 1000, beepsAt(...markSeconds));
+  return countedIn(seconds * 1000, [
+    ...beepsAt(seconds / 2, seconds - 3, seconds - 2, seconds - 1),
+    { atMs: seconds * 1000, sound: 'signal' },
+  ]);
+}
+
+export const isCountdown = (event: EventId): boolean => event in COUNTDOWN_SECONDS;
+
+/** The result so far. Part of a second never counts in the member's favour. Null where reps must be counted. */
+export function resultAt(event: EventId, elapsedMs: number): number | null {
+  if (isCountdown(event)) return null;
+  if (event === 'hamr') return SHUTTLE_ENDS.filter(({ atMs }) => atMs <= elapsedMs).length;
+  return Math.max(0, (EVENT_INFO[event].lowerIsBetter ? Math.ceil : Math.floor)(elapsedMs / 1000));
+}
+
+/** The clock at each whole 400 m lap, at an even pace. Two miles is 19 m more than eight laps. */
+export function lapTargets(event: EventId, goalSeconds: number): number[] {
+  const metres = METRES[event] ?? 0;
+  return Array.from({ length: Math.floor(metres / LAP_METRES) }, (_, lap) =>
+    Math.floor((goalSeconds * (lap + 1) * LAP_METRES) / metres),
+  );
+}
