@@ -9,6 +9,9 @@
     <meta name="theme-color" content="#000000" />
     <meta name="description" content="Score the US Air Force 2026 fitness test, offline. Unofficial." />
     <title>PFRA Calculator</title>
+    <link rel="icon" href="/icon-192.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="stylesheet" href="./web/page.css" />
   </head>
   <body>

@@ -7,12 +7,24 @@ import type { Services } from './src/services/services';
 import { Root } from './src/shell/root';
 import { createApp } from './src/state/app';
 
-/** Whatever serves the page says whether there is a backend, and whether it is a sandbox. */
+const HOST = 'host';
+
+/** Whatever serves the page says whether there is a backend, and whether it is a sandbox. Offline, its last answer holds. */
+async function askHost(): Promise<HostConfig> {
+  try {
+    const host = (await (await fetch(PATHS.config)).json()) as HostConfig;
+    await secrets.set(HOST, JSON.stringify(host)).catch(() => undefined);
+    return host;
+  } catch (error) {
+    const last = await secrets.get(HOST);
+    if (last === null) throw error;
+    return JSON.parse(last) as HostConfig;
+  }
+}
+
 async function loadServices(): Promise<Services> {
   const [host, { createApi }, { createServices }, { createWebBilling }] = await Promise.all([
-    fetch(import.meta.env.BASE_URL + PATHS.config.slice(1)).then(
-      (response) => response.json() as Promise<HostConfig>,
-    ),
+    askHost(),
     import('./src/services/api'),
     import('./src/services/services'),
     import('./src/services/billing-service'),

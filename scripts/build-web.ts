@@ -1,9 +1,11 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
 import { ROOT, run } from './run';
 
 const OUTPUT = `${ROOT}app/dist`;
+const TABS = ['standards', 'history', 'progress', 'settings', 'privacy', 'terms'];
 
 /** The server sends these copies as they are, so no request waits for compression. */
 async function compress(path: string): Promise<void> {
@@ -17,6 +19,20 @@ async function compress(path: string): Promise<void> {
 
 export async function buildWeb(): Promise<void> {
   run('npx vite build --logLevel warn', 'app', { NODE_ENV: 'production' });
+  // A static host has no fallback for the app's own addresses, so the tabs and its error page are the page too.
+  for (const copy of ['404.html', ...TABS.map((tab) => `${tab}/index.html`)])
+    await cp(`${OUTPUT}/index.html`, `${OUTPUT}/${copy}`);
+  await generateSW({
+    globDirectory: OUTPUT,
+    globPatterns: ['index.html', '*.{png,webmanifest}', 'assets/*'],
+    dontCacheBustURLsMatching: /^assets\//,
+    swDest: `${OUTPUT}/sw.js`,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(reset-password|delete-account|health|openapi\.json)/],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
   const files = await readdir(OUTPUT, { recursive: true });
   await Promise.all(
     files.filter((name) => /\.(js|css|html|svg)$/.test(name)).map((name) => compress(`${OUTPUT}/${name}`)),

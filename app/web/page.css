@@ -60,3 +60,10 @@ input {
   overflow: hidden;
   clip-path: inset(50%);
 }
+
+@media (prefers-reduced-motion: reduce) {
+  * {
+    animation: none !important;
+    transition: none !important;
+  }
+}

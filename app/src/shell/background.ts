@@ -1,5 +1,6 @@
 import { plural } from '@pfra/core/format';
 import { onWake } from '../platform/lifecycle';
+import { watchForUpdates } from '../platform/updates';
 import type { App } from '../state/app';
 import { keepCurrent } from '../state/keep-current';
 import { importLegacyOnce } from '../state/legacy-import';
@@ -12,6 +13,9 @@ export async function startBackground(app: App, toast: (toast: Toast) => void): 
   // Also when a store that failed to open has opened after all.
   app.device.status.subscribe(wake);
   wake();
+  watchForUpdates((apply) =>
+    toast({ message: 'A new version is ready', action: { label: 'Update', onPress: apply } }),
+  );
 
   const { added = 0, problems: [problem] = [] } = (await importLegacyOnce(app).catch(() => null)) ?? {};
   const message = [

@@ -1,4 +1,50 @@
-// PLACEHOLDER for ship.
-import type { ReactNode } from 'react';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { reloadApp } from '../platform/updates';
+import { useApp } from '../state/app';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+import { openTab, useNav } from '../ui/navigation';
+import { Notice } from '../ui/notice';
+import { Screen } from '../ui/screen';
+import { useAction } from '../ui/use-action';
 
-export const CrashBoundary = ({ children }: { children: ReactNode }): ReactNode => children;
+function Crashed({ onReset }: { onReset(): void }): ReactElement {
+  const app = useApp();
+  const navigation = useNav();
+  const send = useAction(async () => (await import('../state/transfer')).exportAll(app, 'json'));
+  function leave(): void {
+    openTab(navigation, 'Calculate');
+    onReset();
+  }
+  return (
+    <Screen title="Something went wrong">
+      <EmptyState
+        icon={TriangleAlert}
+        title="This screen stopped working"
+        text="Your saved tests are safe."
+      />
+      <Button kind="primary" label="Back to Calculate" onPress={leave} />
+      <Button label="Try again" onPress={() => reloadApp() || onReset()} />
+      <Button label="Export my tests" busy={send.busy} onPress={send.run} />
+      {send.error && <Notice kind="error" text={send.error} />}
+    </Screen>
+  );
+}
+
+/** Keeps a crash to the screen that it happened in. */
+export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError(): { crashed: boolean } {
+    return { crashed: true };
+  }
+
+  override render(): ReactNode {
+    return this.state.crashed ? (
+      <Crashed onReset={() => this.setState({ crashed: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}

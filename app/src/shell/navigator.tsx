@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import { useReducedMotion } from '../platform/reduced-motion';
 import type { Routes } from '../ui/navigation';
 import { useTheme } from '../ui/theme';
 import { ScreenFrame } from './frame';
@@ -20,6 +21,7 @@ const Stack = createNativeStackNavigator();
 
 export function Navigator({ onReady }: { onReady(): void }): ReactElement {
   const { scheme, ground } = useTheme();
+  const animation = useReducedMotion() ? 'none' : 'default';
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -35,7 +37,7 @@ export function Navigator({ onReady }: { onReady(): void }): ReactElement {
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · PFRA Calculator` }}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Group screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}>
           {SCREENS.map(({ name, title, Component }) => (

@@ -40,7 +40,11 @@ export function Notice({ kind = 'info', icon, title, text, testID, children }: N
       <Stack gap="xs" style={LAYOUT.fill}>
         {title ? <Text variant="label">{title}</Text> : null}
         {text ? <Text variant="small">{text}</Text> : null}
-        {children}
+        {children ? (
+          <Stack gap="xs" style={styles.actions}>
+            {children}
+          </Stack>
+        ) : null}
       </Stack>
     </Row>
   );
@@ -48,6 +52,7 @@ export function Notice({ kind = 'info', icon, title, text, testID, children }: N
 
 const useStyles = themedStyles((palette) => ({
   notice: { padding: SPACE.md, borderRadius: RADIUS },
+  actions: { paddingTop: SPACE.xs },
   info: { borderWidth: 1, borderColor: palette.line, backgroundColor: palette.panel },
   warning: { backgroundColor: palette.accentSoft },
   error: { backgroundColor: palette.badSoft },

@@ -17,7 +17,7 @@ export function Tier2Notice({ facts, children }: { facts: TestFacts; children?: 
         ? {
             kind: 'success',
             title: 'Tier 2 met',
-            text: `${bodyFatPct}% body fat is within ${limit}. Body composition is exempt and the test was scored again.`,
+            text: `${bodyFatPct}% body fat is within ${limit}. Body composition is exempt and the test was scored again${facts.category === 'Unsatisfactory' ? ', but it still does not pass' : ''}.`,
           }
         : {
             kind: 'warning',

@@ -4,8 +4,10 @@ import { quoted, SheetError } from './problem';
 export const squash = (text: string): string => text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
 
 /** Units and the like, which do not change what a heading means. */
-const FILLER =
-  /\b((1|2|one|two)[ -]?min(ute)?s?|(2(\.0)?|two)[ -]?mi(les?)?|2[ -]?km|20[ -]?m(eter)?|in|inch(es)?|reps?|count|total|time|mm|ss|mins?|minutes|secs?|seconds|s|yrs|years|m\/f|forearm|timed)\b/gi;
+const UNITS =
+  /\b((1|2|one|two)[ -]?min(ute)?s?|in|inch(es)?|reps?|count|total|time|mm|ss|mins?|minutes|secs?|seconds|s|yrs|years|m\/f|forearm|timed)\b/gi;
+/** The test's own distances. Any other, such as 1.5 miles, is another event. */
+const DISTANCES = /\b((2(\.0)?|two)[ -]?mi(les?)?|2[ -]?km|20[ -]?m(eter)?)\b/gi;
 
 /** Looks a word up among the spellings of each key. A key is always a spelling of itself. */
 export function vocabulary<K extends string>(spellings: Record<K, string>): (text: string) => K | undefined {
@@ -14,8 +16,12 @@ export function vocabulary<K extends string>(spellings: Record<K, string>): (tex
     keys.set(key, key);
     for (const spelling of `${key} ${others}`.trim().split(' ')) keys.set(squash(spelling), key);
   }
-  return (text) =>
-    keys.get(text) ?? keys.get(squash(text)) ?? keys.get(squash(text.replace(/_/g, ' ').replace(FILLER, '')));
+  return (text) => {
+    const exact = keys.get(text) ?? keys.get(squash(text));
+    if (exact !== undefined) return exact;
+    const bare = text.replace(/_/g, ' ').replace(UNITS, '');
+    return keys.get(squash(bare)) ?? keys.get(squash(bare.replace(DISTANCES, '')));
+  };
 }
 
 /** A reader for a cell that holds one of a few words. */

@@ -5,8 +5,11 @@ export type Cell = string | number | boolean | null;
 /** Text that a spreadsheet would run as a formula, or that begins with the apostrophe that stops it. */
 const NEEDS_APOSTROPHE = /^(['\t\r\n]|\s*[=+\-@])/;
 
+/** Some regions' spreadsheets split at these, which would start a new cell inside a user's text. */
+const hasSeparator = (cell: Cell): boolean => typeof cell === 'string' && /[;\t]/.test(cell);
+
 export function writeCsv(rows: Cell[][], newline: string = '\n'): string {
-  return Papa.unparse(rows, { newline, escapeFormulae: NEEDS_APOSTROPHE }) + newline;
+  return Papa.unparse(rows, { newline, quotes: hasSeparator, escapeFormulae: NEEDS_APOSTROPHE }) + newline;
 }
 
 /** With the byte order mark that makes Excel read it as UTF-8. */

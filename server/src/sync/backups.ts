@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_BATCH, MAX_ROWS } from '@pfra/core/api/contract';
+import { MAX_BATCH } from '@pfra/core/api/contract';
 import type { PushReply } from '@pfra/core/api/schemas';
 import { tombstoneOf } from '@pfra/core/records/changes';
-import { merge } from '@pfra/core/records/merge';
 import { blankProfile, mergeProfiles, type StampedProfile } from '@pfra/core/records/profile';
 import { testRowSchema } from '@pfra/core/records/schema';
-import { MAX_TESTS, type TestRow } from '@pfra/core/records/types';
+import type { TestRow } from '@pfra/core/records/types';
 import { and, count, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { backups, tests } from '../db/schema';
+import { mergeBatch } from './merge-batch';
 
 /** The digest of a user who has no rows yet. */
 export const NO_ROWS = 'empty';
@@ -87,27 +87,13 @@ export function push(db: Db, userId: string, sent: unknown[]): Promise<PushReply
         )
       ).map((row) => [row.id, row]),
     );
-    let [size = { rows: 0, live: 0 }] = await tx
+    const [size = { rows: 0, live: 0 }] = await tx
       .select({ rows: count(), live: count(sql`nullif(${tests.deleted}, true)`) })
       .from(tests)
       .where(eq(tests.userId, userId));
 
-    const changed = new Map<string, TestRow>();
-    const refused: PushReply['refused'] = [];
-    incoming.forEach((row, index) => {
-      if (!row) return void refused.push({ index, code: 'invalid_record' });
-      const before = changed.get(row.id) ?? held.get(row.id);
-      if (merge(before, row) === before) return;
-      const next = {
-        rows: size.rows + Number(!before),
-        live: size.live + Number(!row.deleted) - Number(before?.deleted === false),
-      };
-      if (next.rows > MAX_ROWS || next.live > MAX_TESTS)
-        return void refused.push({ index, code: 'account_full' });
-      size = next;
-      changed.set(row.id, row);
-    });
-    await putRows(tx, userId, [...changed.values()]);
+    const { changed, refused } = mergeBatch(held, incoming, size);
+    await putRows(tx, userId, changed);
     return { refused };
   });
 }

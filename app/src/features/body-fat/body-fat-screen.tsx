@@ -30,7 +30,7 @@ const WHERE: Record<TapeSite, string> = {
   neck: 'Just below the Adam’s apple, looking ahead with the shoulders relaxed.',
   abdomen: 'Level with the navel, arms at the sides, after a normal breath out.',
   waist: 'At the narrowest point, about halfway between the navel and the breastbone.',
-  hips: 'Level, around the fullest part of the buttocks as seen from the side.',
+  hips: 'Level, around the fullest part of the buttocks as seen from the side, clear of the thighs.',
 };
 
 export function BodyFatScreen(): ReactElement {

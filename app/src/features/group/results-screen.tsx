@@ -52,7 +52,7 @@ export const GroupResultsScreen = withGroup(function GroupResults({ group }) {
       </Row>
       <Segmented
         label="Members shown"
-        options={FILTERS.map(([value, label]) => ({ value, label: `${label} ${flagged(value).length}` }))}
+        options={FILTERS.map(([value, label]) => ({ value, label: `${label} (${flagged(value).length})` }))}
         value={filter}
         onChange={setFilter}
       />

@@ -59,7 +59,7 @@ export function PaywallScreen(): ReactElement {
       title={useContext(FrameContext).isTab ? 'Progress' : 'Subscription'}
       board={
         <Stack gap="xs">
-          <Text variant="number" tone="accentText">
+          <Text variant="title" tone="accentText">
             PFRA Pro
           </Text>
           <Text variant="small" tone="muted">

@@ -80,7 +80,7 @@ export function LineChart({
                 </Wagmi>
               </Wagmi.Provider>
             </View>
-            <Svg width={frameWidth} height={height}>
+            <Svg width={frameWidth} height={height} style={styles.above}>
               {[...rules, maxTenths].map((tenths) => (
                 <G key={tenths}>
                   <Line
@@ -138,5 +138,6 @@ export function LineChart({
 
 const styles = StyleSheet.create({
   line: { position: 'absolute', left: LEFT, overflow: 'hidden' },
+  above: { position: 'absolute' },
   dates: { justifyContent: 'space-between', paddingLeft: LEFT },
 });

@@ -1,0 +1,57 @@
+// Bundles the app for iOS and Android, generates both native projects, and checks what they declare.
+// It compiles no native code.
+import assert from 'node:assert/strict';
+import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { ROOT, run } from './run';
+
+const WORK = '.cache/phones';
+const read = (path: string): string => readFileSync(`${ROOT}${WORK}/${path}`, 'latin1');
+
+rmSync(ROOT + WORK, { recursive: true, force: true });
+mkdirSync(`${ROOT}${WORK}/project`, { recursive: true });
+
+// Hermes has no compiler for Linux on Arm.
+const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
+run(`npx expo export --platform ios --platform android --output-dir ../${WORK}/bundles ${bytecode}`, 'app', {
+  EXPO_PUBLIC_SERVER_URL: 'https://pfra.example',
+  EXPO_PUBLIC_BILLING: 'sandbox',
+});
+for (const platform of ['ios', 'android']) {
+  const folder = `bundles/_expo/static/js/${platform}`;
+  const bundle = readdirSync(`${ROOT}${WORK}/${folder}`)
+    .map((name) => read(`${folder}/${name}`))
+    .join('');
+  assert(bundle.includes('createStorefront'), `The ${platform} bundle lacks the store's billing`);
+  assert(!bundle.includes('sandbox-plan'), `The ${platform} release bundle holds the sandbox's billing`);
+  console.log(`${platform} bundle: ${(bundle.length / 1e6).toFixed(2)} MB`);
+}
+
+// In a copy, since prebuild rewrites package.json and a developer may have native projects of their own.
+for (const name of ['app.json', 'package.json', 'assets', 'plugins'])
+  cpSync(`${ROOT}app/${name}`, `${ROOT}${WORK}/project/${name}`, { recursive: true });
+symlinkSync(`${ROOT}node_modules`, `${ROOT}${WORK}/project/node_modules`);
+run('npx expo prebuild --no-install', `${WORK}/project`, { EXPO_NO_GIT_STATUS: '1' });
+
+const manifest = read('project/android/app/src/main/AndroidManifest.xml');
+const permissions = [
+  ...manifest.matchAll(/<uses-permission android:name="([^"]+)"(?![^>]*tools:node="remove")/g),
+].map((match) => match[1]?.split('.').pop());
+assert.deepEqual(permissions.sort(), ['BILLING', 'INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE']);
+assert.match(manifest, /android:allowBackup="false"/);
+assert.match(read('project/android/app/src/main/res/values/styles.xml'), /windowSplashScreenAnimatedIcon/);
+assert(read('project/android/app/src/main/res/mipmap-xxxhdpi/ic_launcher_foreground.webp').length > 0);
+
+const ios = (name: string): string => read(`project/ios/PFRACalculator/${name}`);
+// The development client asks for the local network, and its own build phase removes that from a release.
+assert.doesNotMatch(
+  ios('Info.plist').replace('NSLocalNetworkUsageDescription', ''),
+  /UsageDescription|UIBackgroundModes/,
+);
+assert.match(ios('Info.plist'), /ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/);
+assert.match(ios('Info.plist'), /ChivoMono_600SemiBold\.ttf/);
+assert.match(ios('PrivacyInfo.xcprivacy'), /NSPrivacyTracking<\/key>\s*<false\/>/);
+assert.match(ios('AppDelegate.swift'), /isExcludedFromBackup = true/);
+assert.doesNotMatch(ios('PFRACalculator.entitlements'), /<key>/);
+assert.match(ios('Images.xcassets/AppIcon.appiconset/Contents.json'), /\.png/);
+assert.match(ios('SplashScreen.storyboard'), /SplashScreenLogo/);
+console.log('Both native projects declare what they should.');
