@@ -64,7 +64,7 @@ export default defineConfig(
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
   },
-  { files: ['app/*.js', 'app/plugins/*.js'], languageOptions: { sourceType: 'commonjs' } },
+  { files: ['app/*.js', 'app/plugins/*.js', 'bench/bare/*.js'], languageOptions: { sourceType: 'commonjs' } },
   { files: ['**/test/**', 'e2e/**'], rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' } },
   {
     files: ['app/**/*.{ts,tsx}'],

@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+// Metro handles import() itself; under Jest it must become require().
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};

@@ -29,6 +29,6 @@ async function loadServices(): Promise<Services> {
   return createServices(api, createStoreBilling(createStorefront(config.expo.android.package), api));
 }
 
-const app = createApp({ storage: createStorage(), secrets, loadServices, now: Date.now });
+const app = createApp({ storage: createStorage(), secrets, loadServices, now: () => Date.now() });
 
 registerRootComponent(() => createElement(Root, { app }));

@@ -35,6 +35,6 @@ async function loadServices(): Promise<Services> {
   return createServices(api, createSandboxBilling(secrets, api, Date.now));
 }
 
-const app = createApp({ storage: createStorage(), secrets, loadServices, now: Date.now });
+const app = createApp({ storage: createStorage(), secrets, loadServices, now: () => Date.now() });
 
 createRoot(document.getElementById('root') as HTMLElement).render(createElement(Root, { app }));

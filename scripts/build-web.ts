@@ -17,6 +17,13 @@ async function compress(path: string): Promise<void> {
   );
 }
 
+export async function compressFolder(folder: string): Promise<void> {
+  const files = await readdir(folder, { recursive: true });
+  await Promise.all(
+    files.filter((name) => /\.(js|css|html|svg)$/.test(name)).map((name) => compress(`${folder}/${name}`)),
+  );
+}
+
 export async function buildWeb(): Promise<void> {
   run('npx vite build --logLevel warn', 'app', { NODE_ENV: 'production' });
   // A static host has no fallback for the app's own addresses, so the tabs and its error page are the page too.
@@ -33,8 +40,5 @@ export async function buildWeb(): Promise<void> {
     inlineWorkboxRuntime: true,
     sourcemap: false,
   });
-  const files = await readdir(OUTPUT, { recursive: true });
-  await Promise.all(
-    files.filter((name) => /\.(js|css|html|svg)$/.test(name)).map((name) => compress(`${OUTPUT}/${name}`)),
-  );
+  await compressFolder(OUTPUT);
 }

@@ -8,11 +8,14 @@ function onPath(...names: string[]): string | undefined {
   return names.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
 }
 
-export function findChromium(): string | undefined {
+function findChromium(): string | undefined {
   return (
     onPath('chromium', 'chromium-browser', 'google-chrome') ?? [chromium.executablePath()].find(existsSync)
   );
 }
+
+/** How tests and benchmarks launch Chromium. */
+export const BROWSER = { executablePath: findChromium(), args: ['--disable-quic'] };
 
 /** The folder of PostgreSQL's server programs, which Debian keeps off the PATH. */
 export function findPostgres(): string | undefined {

@@ -25,7 +25,10 @@ export async function googleStandIn() {
     const item = subscriptions.get(token);
     if (!item || item.otherApp || item.forged || !path.includes(PACKAGE))
       return [400, { error: { code: 400, message: 'Invalid Value' } }];
-    if (acknowledge) return (item.acknowledged = !item.refusesAcknowledgement) ? [200, {}] : [503, {}];
+    if (acknowledge) {
+      item.acknowledged = !item.refusesAcknowledgement;
+      return [item.acknowledged ? 200 : 503, {}];
+    }
     return [
       200,
       {

@@ -1,8 +1,8 @@
 import { at } from '@pfra/core/at';
 import { formatTime } from '@pfra/core/format';
 import { resultAt } from '@pfra/core/practice/programs';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
 import { useApp } from '../../state/app';
 import { useGroupActions } from '../../state/groups';
 import { useElapsed } from '../../state/use-elapsed';
@@ -84,7 +84,8 @@ export const FinishLineScreen = withGroup(function FinishLine({ group }) {
     >
       <UnsavedNotice />
       {start.error && <Notice kind="error" text={start.error} />}
-      <FlashList
+      <FlatList
+        windowSize={5}
         data={runners}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <StationRow group={group} id={item.id} station={CARDIO} onPress={finish} />}

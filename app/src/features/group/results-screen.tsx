@@ -1,9 +1,8 @@
 import { formatTenths } from '@pfra/core/format';
 import { flagsOf, summarizeGroup, type Flags } from '@pfra/core/group/summary';
 import { CATEGORIES } from '@pfra/core/terms';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Segmented } from '../../ui/choices';
 import { LAYOUT, Row, Stack } from '../../ui/layout';
 import { useNav } from '../../ui/navigation';
@@ -60,7 +59,8 @@ export const GroupResultsScreen = withGroup(function GroupResults({ group }) {
   );
   return (
     <Screen list title="Group results" board={summary}>
-      <FlashList
+      <FlatList
+        windowSize={5}
         data={flagged(filter)}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={

@@ -1,11 +1,10 @@
 import { plural } from '@pfra/core/format';
 import type { TestRecord } from '@pfra/core/records/types';
-import { FlashList } from '@shopify/flash-list';
 import Download from 'lucide-react-native/icons/download';
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useApp } from '../../state/app';
 import { useVisibleTests } from '../../state/visible-tests';
 import { useWatched } from '../../state/watched';
@@ -27,8 +26,6 @@ const renderRow = ({ item }: { item: TestRecord }): ReactElement => (
     <TestRow record={item} />
   </View>
 );
-/** A test saved above the first row must come into view, not push the list down unseen. */
-const FOLLOW_THE_TOP = { disabled: true };
 
 export function HistoryScreen(): ReactElement {
   const navigation = useNav();
@@ -58,11 +55,11 @@ export function HistoryScreen(): ReactElement {
     >
       {!tests && opened && <Loading />}
       {tests && (
-        <FlashList
+        <FlatList
+          windowSize={5}
           data={tests.visible}
           keyExtractor={keyOf}
           renderItem={renderRow}
-          maintainVisibleContentPosition={FOLLOW_THE_TOP}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
             <Stack>

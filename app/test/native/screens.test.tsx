@@ -1,0 +1,249 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import NetInfo from '@react-native-community/netinfo';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { play } from 'expo-audio';
+import { getDocumentAsync } from 'expo-document-picker';
+import { files } from 'expo-file-system';
+import { notificationAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { printAsync } from 'expo-print';
+import { items } from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { openBrowserAsync } from 'expo-web-browser';
+import { secrets } from '../../src/platform/secrets';
+import { createStorage } from '../../src/platform/storage';
+import { createSandboxBilling } from '../../src/services/sandbox-billing';
+import { Root } from '../../src/shell/root';
+import { createApp } from '../../src/state/app';
+
+configure({ asyncUtilTimeout: 15_000 });
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 6, 12) }));
+
+const fixture = (name) => readFileSync(`${__dirname}/../../../core/test/fixtures/${name}`, 'utf8');
+/** Waits for the element, acts on it, and lets the writes that follow finish. */
+async function actOn(finding, event, ...data) {
+  const element = await finding;
+  await act(async () => void fireEvent(element, event, ...data));
+}
+const press = (name, role = 'button') =>
+  actOn(
+    screen.findAllByRole(role, { name }).then(([first]) => first),
+    'press',
+  );
+const pressId = (id) => actOn(screen.findByTestId(id), 'press');
+const tab = (name) => press(name, 'tab');
+const type = (id, text) => actOn(screen.findByTestId(id), 'changeText', text);
+const typeIn = (label, text) =>
+  actOn(
+    screen.findAllByLabelText(label).then((nodes) => nodes.find((node) => node.type === 'TextInput')),
+    'changeText',
+    text,
+  );
+const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+const shows = (id, text) => waitFor(() => expect(screen.getByTestId(id)).toHaveTextContent(text));
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function launch({ name = randomUUID(), backend = null } = {}) {
+  const app = createApp({
+    storage: createStorage(name),
+    secrets,
+    now: () => Date.now(),
+    loadServices: async () => ({ backend, billing: createSandboxBilling(secrets, null, Date.now) }),
+  });
+  render(<Root app={app} />);
+  await pass(0);
+  await sees(/Not affiliated/);
+  return name;
+}
+
+async function enter(changes = {}) {
+  await press('Male', 'radio');
+  for (const [id, text] of Object.entries({
+    age: '27',
+    height: '70',
+    waist: '34.5',
+    'strength-value': '50',
+    'core-value': '48',
+    'cardio-value': '1530',
+    ...changes,
+  }))
+    await type(id, text);
+}
+
+test('a test is scored, saved, shared, found after a restart, deleted and brought back', async () => {
+  const name = await launch();
+  await enter();
+  await shows('composite', '85.5');
+  await press('Score');
+  await press('Official', 'radio');
+  await press('Save');
+  await sees('Saved test');
+  await press('Share card');
+  await pressId('share');
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(
+      'file:///tmp/card.png',
+      expect.objectContaining({ mimeType: 'image/png' }),
+    ),
+  );
+
+  screen.unmount();
+  await launch({ name });
+  await tab('History');
+  await press(/^Delete the test/);
+  await sees(/No tests yet/);
+  await press('Undo');
+  await press(/Next test/);
+  await shows('due-month', 'July 2027');
+  await press('Add to calendar');
+  await waitFor(() => expect(files.get('cache/pfra-due.ics')).toContain('20270731'));
+});
+
+test('the date picker and the measure guide fill in Calculate', async () => {
+  await launch();
+  const opener = screen.queryByTestId('date');
+  if (opener) fireEvent.press(opener);
+  await actOn(screen.findByTestId('date-picker'), 'valueChange', {}, new Date(2026, 1, 28, 23));
+  await sees(/These charts apply from 1 March 2026/);
+  await press('How to measure');
+  await sees(/Step 1/);
+  await typeIn('Height', '70.3');
+  await press('Next');
+  for (const [index, reading] of ['33.3', '33.4', '33.9'].entries())
+    await typeIn(`Reading ${index + 1}`, reading);
+  await press('Next');
+  await press('Use these values');
+  expect([
+    (await screen.findByTestId('height')).props.value,
+    screen.getByTestId('waist').props.value,
+  ]).toEqual(['70.5', '33']);
+});
+
+test('Standards opens the manual in the in-app browser, or says there is no connection', async () => {
+  await launch();
+  await enter();
+  await tab('Standards');
+  await shows('marked-row', /15:48/);
+  await press('Official manual');
+  await waitFor(() => expect(openBrowserAsync).toHaveBeenCalledWith(expect.stringContaining('af.mil')));
+  NetInfo.fetch.mockResolvedValueOnce({ isConnected: false });
+  await press('Official manual');
+  await sees('No connection');
+});
+
+test('a failing test gets a plan, and Tier 2 by tape', async () => {
+  await launch();
+  await enter({ waist: '42' });
+  await press('Goal');
+  await sees('A balanced mix');
+  await press('Back');
+  await press('Score');
+  await press('Measure by tape instead');
+  await typeIn('Neck', '16.1');
+  await typeIn('Abdomen', '39');
+  await press('Use 24%');
+  await shows('result-composite', '81.9');
+});
+
+test.each([
+  ['Forearm plank', 125_000, 'core-value', '2:00'],
+  ['20 m HAMR', 5000 + 71_500, 'cardio-value', '8'],
+  ['2-mile run', 929_500, 'cardio-value', '15:30'],
+])(
+  'the %s timer stays right through the background, and fills in Calculate',
+  async (name, ms, field, value) => {
+    await launch();
+    await press('Practice');
+    await press(new RegExp(name));
+    await press('Start');
+    const end = Date.now() + ms;
+    await pass(5000);
+    expect(
+      [play, notificationAsync, activateKeepAwakeAsync].map(({ mock }) => mock.calls.length > 0),
+    ).toEqual([true, true, true]);
+    jest.setSystemTime(end);
+    await press('Stop');
+    await press('Use in Calculate');
+    expect((await screen.findByTestId(field)).props.value).toBe(value);
+    expect(deactivateKeepAwake).toHaveBeenCalled();
+  },
+);
+
+test('a countdown ends by itself and asks for the reps', async () => {
+  await launch();
+  await press('Practice');
+  await press(/1-minute push-ups/);
+  await press('Start');
+  await pass(65_000);
+  await type('practice-result', '41');
+  await press('Use in Calculate');
+  expect((await screen.findByTestId('strength-value')).props.value).toBe('41');
+});
+
+test('first launch imports an earlier app’s file; an import, the paywall, Progress and an export follow', async () => {
+  files.set('documents/legacy-tests.csv', fixture('earlier-app-export.csv'));
+  files.set('picked', fixture('export-v1.json'));
+  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'export.json', uri: 'picked' }] });
+  await launch();
+  await sees(/2 tests from your earlier app/);
+  await tab('History');
+  await press('Import');
+  await press('Choose a file');
+  await press('Import 6 tests');
+  await sees('3 older tests hidden');
+  await tab('Progress');
+  await press('Buy monthly');
+  for (const chart of await screen.findAllByTestId('chart'))
+    fireEvent(chart.children[0], 'layout', { nativeEvent: { layout: { width: 350 } } });
+  expect(screen.getByLabelText(/^Composite, 6 tests/)).toBeOnTheScreen();
+  await tab('Settings');
+  await press(/^Export/);
+  await press(/Export as JSON/);
+  await waitFor(() =>
+    expect(JSON.parse(files.get('cache/pfra-tests-2027-01-06.json')).tests).toHaveLength(8),
+  );
+  expect(files.get('documents/legacy-tests.csv')).toBe(fixture('earlier-app-export.csv'));
+});
+
+test('a group is pasted, entered down the list and printed', async () => {
+  await launch();
+  await press('Group');
+  await press('Start group test');
+  await type(
+    'paste',
+    'Name,Sex,Age,Height,Waist,Sit-ups,Run\n<b>,M,27,70,34.5,48,15:30\nB,F,30,64,30,40,20:00',
+  );
+  await press('Read pasted rows');
+  await press(/^Strength/);
+  await type('station-value', '50');
+  await shows('current-member', 'B');
+  await press('Back');
+  await press(/Print results/);
+  await waitFor(() =>
+    expect(printAsync).toHaveBeenCalledWith({ html: expect.stringMatching(/&#60;b&#62;.*85\.5/) }),
+  );
+});
+
+test('signing in keeps the token in secure storage, and deleting all data removes it', async () => {
+  const auth = {
+    signIn: async ({ email }) => ({ token: 'secret', user: { id: '1', email } }),
+    signOut: jest.fn(),
+  };
+  await launch({
+    backend: { auth, sync: { pull: async () => ({ unchanged: true }), pullProfile: async () => ({}) } },
+  });
+  await tab('Settings');
+  await press(/Sign in/);
+  await type('email', 'a@example.com');
+  await type('password', 'correct horse');
+  await pressId('submit');
+  await sees(/Upgrade or sign in/);
+  expect(items.get('session')).toContain('secret');
+  await press('Back');
+  await press('Delete all data');
+  await press('Delete from this device');
+  await pressId('confirm');
+  await sees('All data deleted');
+  expect([items.has('session'), auth.signOut.mock.calls]).toEqual([false, [['secret']]]);
+});

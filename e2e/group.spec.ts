@@ -1,0 +1,105 @@
+import Papa from 'papaparse';
+import { expect, fixture, test } from './support/app';
+
+const NAMES = ['=1+1', '<b>bold</b>', ...Array.from({ length: 28 }, (_, index) => `Member ${index + 3}`)];
+
+async function startGroup(app, names = NAMES) {
+  await app.press('Group');
+  await app.press('Start group test');
+  await app
+    .id('paste')
+    .fill(`Name\tSex\tAge\tHeight\n${names.map((name) => `${name}\tM\t27\t5'10"`).join('\n')}`);
+  await app.press('Read pasted rows');
+}
+
+test('30 pasted members reach an export in under 16 actions each, through a reload half-way', async ({
+  app,
+  page,
+}) => {
+  await startGroup(app);
+  let actions = 0;
+  const press = (name) => ((actions += 1), app.press(name));
+  const type = (keys) => ((actions += keys.length), page.keyboard.type(keys));
+
+  await press(/^Waist/);
+  await expect(app.id('station-value')).toBeFocused();
+  await type(`${'34.5\n'.repeat(29)}42\n${'50'.repeat(15)}`);
+  await app.written();
+  await page.reload();
+  await expect(app.id('current-member')).toHaveText('Member 16');
+  await expect(app.id('station-value')).toBeFocused();
+  await expect(app.id('member-row').filter({ hasText: 'Member 15' })).toHaveText(
+    /Min 28 · Max 63.*50.*10.5 points/,
+  );
+  await type(`${'50'.repeat(15)}\n30${'48'.repeat(29)}\n${'1530'.repeat(30)}\n`);
+
+  await expect(app.id('summary')).toHaveText(
+    /84.5.*Satisfactory28.*Unsatisfactory2.*Missed \(1\).*Tier 2 \(1\).*Incomplete \(0\)/,
+  );
+  await page.goto(page.url().replace('/results', ''));
+  const csv = String(await app.download('Results as CSV'));
+  const { data } = Papa.parse(csv, { header: true, skipEmptyLines: true });
+  expect(data.map(({ name }) => name)).toEqual(["'=1+1", ...NAMES.slice(1)]);
+  expect(data.map(({ composite }) => composite)).toEqual(['74.5', ...Array(28).fill('85.5'), '65.5']);
+  // Two more for the way back from the summary and the export itself.
+  expect((actions + 2) / 30).toBeLessThan(13.2);
+
+  await app.press(/^Print results/);
+  await expect(page.frameLocator('#printout').locator('tbody tr').nth(1)).toContainText('<b>bold</b>');
+  await page.goto('/history');
+  await expect(app.text('No tests yet')).toBeVisible();
+});
+
+test('a roster file names its bad cell; members have their own events and open to a Result', async ({
+  app,
+  page,
+}) => {
+  await app.press('Group');
+  await app.press('Start group test');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press('Choose a file')]);
+  await chooser.setFiles(fixture('roster-from-excel.csv'));
+  await expect(app.id('problems')).toContainText('Line 8, column "Push-ups"');
+  await app.press('Done: 4 members');
+  await app.press(/^Strength/);
+  await expect(app.id('current-member')).toHaveText('Member D');
+  await app.choose('Hand-release');
+  await app.press('Did not finish', 'checkbox');
+  await app.press('Back');
+  await app.press(/^Results and members/);
+  await app.choose('Missed (2)');
+  await app.press(/Member D.*Did not finish: Hand-release/);
+  await expect(app.id('result-category')).toHaveText('Unsatisfactory');
+});
+
+test('the finish line takes a time with one tap, and undoes it', async ({ app, page }) => {
+  await startGroup(app, ['A', 'B']);
+  await app.press(/^Finish-line/);
+  const start = Date.now();
+  await page.clock.setFixedTime(start);
+  await app.press('Start');
+  await expect(app.text(/^Stop$/)).toBeVisible();
+  await page.clock.setFixedTime(start + 929_200);
+  for (const row of [0, 1]) await app.id('member-row').nth(row).click();
+  await app.press('Undo last');
+  await expect(app.id('member-row')).toHaveText([/15:30.*44.0 points/, /–$/]);
+});
+
+test('a typed member joins, a roster is reused, and a group is deleted', async ({ app }) => {
+  await app.press('Group');
+  await app.field('Group name').fill('July');
+  await app.press('Start group test');
+  await app.field('Name').fill('A');
+  await app.choose('Female');
+  await app.field('Age').fill('30');
+  await app.field('Height').fill('64');
+  await app.press('Add member');
+  await app.press('Done: 1 member');
+  await app.press('Back');
+  await app.press(/^Roster/);
+  await app.choose(/^July/);
+  await app.press('Start group test');
+  await expect(app.text('1 of 1 entered')).toBeVisible();
+  await app.press('Delete group');
+  await app.id('confirm').click();
+  await expect(app.page.getByRole('button', { name: /1 member/ })).toHaveText([/July/]);
+});
