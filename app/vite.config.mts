@@ -20,10 +20,27 @@ const contentPolicy: Plugin = {
   ],
 };
 
+/** These load late, and some import the whole of react-native. A copy of its index of their own keeps that out of the first load. */
+const LATE =
+  /node_modules\/(@shopify|react-native-(reanimated|worklets|gesture-handler|svg|wagmi-charts|redash))/;
+const lateIndex: Plugin = {
+  name: 'late-index',
+  apply: 'build',
+  enforce: 'pre',
+  async resolveId(source, importer = '') {
+    const index = source === 'react-native-web' && LATE.test(importer) ? await this.resolve(source) : null;
+    return index && { ...index, id: `${index.id}?late` };
+  },
+};
+
 export default defineConfig(({ mode }) => ({
-  plugins: [contentPolicy],
+  plugins: [contentPolicy, lateIndex],
   resolve: {
-    alias: { 'react-native': 'react-native-web' },
+    alias: {
+      'react-native': 'react-native-web',
+      // The same icons as plain SVG, which keeps react-native-svg out of the first load.
+      'lucide-react-native/icons': 'lucide-react/dist/esm/icons',
+    },
     extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS],
   },
   define: { __DEV__: mode !== 'production', global: 'globalThis', 'process.env': {} },
@@ -36,8 +53,6 @@ export default defineConfig(({ mode }) => ({
       onLog: (level, log, report) => log.code !== 'MODULE_LEVEL_DIRECTIVE' && report(level, log),
       // React Native libraries publish JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
-      // All that the first screen needs is one file.
-      output: { codeSplitting: { groups: [{ name: 'app', tags: ['$initial'] }] } },
     },
   },
 }));

@@ -21,11 +21,29 @@ body {
 }
 
 #root,
-.stage:not([hidden]) {
+.tabs,
+.stage {
   display: flex;
   flex: 1;
   flex-direction: column;
   min-height: 0;
+}
+
+.stages {
+  position: relative;
+  flex: 1;
+}
+
+.stage {
+  position: absolute;
+  inset: 0;
+  contain: strict;
+}
+
+/* Out of sight and out of the tab order, with its layout kept for a quick return. */
+.stage[aria-hidden='true'] {
+  visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* Room for the hint or error under a field that focus scrolls into view. */

@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Backstage } from '../platform/backstage';
 import { FrameContext } from '../ui/screen';
 import { CrashBoundary } from './crash-boundary';
 import { StorageBanner } from './storage-banner';
@@ -10,9 +8,7 @@ function frame(isTab: boolean): (props: { children: ReactNode }) => ReactElement
   return function Frame({ children }) {
     return (
       <FrameContext value={value}>
-        <Backstage hidden={!useIsFocused()}>
-          <CrashBoundary>{children}</CrashBoundary>
-        </Backstage>
+        <CrashBoundary>{children}</CrashBoundary>
       </FrameContext>
     );
   };

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import { createNativeStackNavigator } from '../platform/navigators';
 import { useReducedMotion } from '../platform/reduced-motion';
 import type { Routes } from '../ui/navigation';
 import { useTheme } from '../ui/theme';

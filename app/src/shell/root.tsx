@@ -3,12 +3,13 @@ import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardProvider } from '../platform/keyboard';
 import { AppContext, type App } from '../state/app';
+import { isPro } from '../state/entitlement';
 import { useWatched } from '../state/watched';
 import { ThemeProvider } from '../ui/theme';
 import { ToastProvider, useToast, type Toast } from '../ui/toast';
 import { Navigator } from './navigator';
 import { SCREENS } from './routes';
-import { COMMON_TABS } from './tabs';
+import { tabScreens } from './tabs';
 
 /** How long the first screen waits for the profile and the draft. A stuck store must not block scoring. */
 const STORE_WAIT_MS = 1500;
@@ -19,7 +20,7 @@ async function afterFirstScreen(app: App, toast: (toast: Toast) => void): Promis
     ({ Component }) => Component,
   );
   // A screen that cannot load now says so when it is opened.
-  for (const screen of [...results, ...COMMON_TABS]) await screen.preload().catch(() => undefined);
+  for (const screen of [...results, ...tabScreens(isPro(app))]) await screen.preload().catch(() => undefined);
 }
 
 function Screens({ app }: { app: App }): ReactElement {

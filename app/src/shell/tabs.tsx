@@ -1,4 +1,4 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Calculator from 'lucide-react-native/icons/calculator';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import History from 'lucide-react-native/icons/history';
@@ -7,6 +7,7 @@ import Table from 'lucide-react-native/icons/table-2';
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import { CalculateScreen } from '../features/calculate/calculate-screen';
+import { createBottomTabNavigator } from '../platform/navigators';
 import { useIsPro } from '../state/entitlement';
 import { Icon, type Glyph } from '../ui/icon';
 import type { TabName } from '../ui/navigation';
@@ -15,7 +16,7 @@ import { themedStyles, useIsWide } from '../ui/theme';
 import { SPACE } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { TabFrame } from './frame';
-import { lazyScreen } from './lazy-screen';
+import { lazyScreen, type LazyScreen } from './lazy-screen';
 
 const StandardsScreen = lazyScreen(
   async () => (await import('../features/standards/standards-screen')).StandardsScreen,
@@ -33,8 +34,13 @@ const PaywallScreen = lazyScreen(
   async () => (await import('../features/paywall/paywall-screen')).PaywallScreen,
 );
 
-/** The tabs that nearly everyone opens. */
-export const COMMON_TABS = [StandardsScreen, HistoryScreen, SettingsScreen];
+/** The screens behind the tabs, for this plan. */
+export const tabScreens = (isPro: boolean): LazyScreen[] => [
+  StandardsScreen,
+  HistoryScreen,
+  SettingsScreen,
+  isPro ? ProgressScreen : PaywallScreen,
+];
 
 function ProgressTab(): ReactElement {
   return useIsPro() ? <ProgressScreen /> : <PaywallScreen />;

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
 import { themedStyles } from './theme';
 import { SPACE } from './tokens';
 
 /** A small fact, such as "Min: 30" or "Official". It is not a control. */
-export function Chip({
+export const Chip = memo(function Chip({
   label,
   value,
   testID,
@@ -22,7 +22,7 @@ export function Chip({
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   chip: {

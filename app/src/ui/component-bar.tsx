@@ -2,14 +2,14 @@ import type { ComponentSummary } from '@pfra/core/records/summary';
 import { minimumTenths } from '@pfra/core/scoring/room';
 import { STANDARDS } from '@pfra/core/standards/current';
 import type { Component } from '@pfra/core/terms';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { PointsBar } from './points-bar';
 
 /** Where the minimum stands on the bar. The rest runs from there to the maximum. */
 const AT_MINIMUM = 0.1;
 const NOTCHES = [AT_MINIMUM];
 
-export function ComponentBar({
+export const ComponentBar = memo(function ComponentBar({
   component,
   status,
   tenths,
@@ -25,4 +25,4 @@ export function ComponentBar({
       notches={NOTCHES}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from './theme';
 import type { Tone } from './tokens';
@@ -8,7 +8,7 @@ import type { Tone } from './tokens';
 export type Glyph = LucideIcon;
 
 /** An icon is decoration; the control or text beside it carries the name. */
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Drawing,
   tone = 'text',
   size = 20,
@@ -22,4 +22,4 @@ export function Icon({
       <Drawing color={useTheme()[tone]} size={size} />
     </View>
   );
-}
+});

@@ -1,11 +1,11 @@
 import { formatTenths } from '@pfra/core/format';
 import { STANDARDS } from '@pfra/core/standards/current';
 import type { Component } from '@pfra/core/terms';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text } from './text';
 
 /** "9.0 / 15". Points from before the 2026 test had other maximums, so `outOf` may be left out. */
-export function Points({
+export const Points = memo(function Points({
   tenths,
   outOf,
   testID,
@@ -22,4 +22,4 @@ export function Points({
       {outOf && ` / ${STANDARDS.maxTenths[outOf] / 10}`}
     </Text>
   );
-}
+});

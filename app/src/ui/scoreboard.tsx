@@ -1,7 +1,7 @@
 import { formatTenths } from '@pfra/core/format';
 import { STANDARDS } from '@pfra/core/standards/current';
 import type { Category } from '@pfra/core/terms';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Stack } from './layout';
 import { PointsBar } from './points-bar';
@@ -9,6 +9,23 @@ import { Text } from './text';
 import { Verdict } from './verdict';
 
 const LINES = [STANDARDS.passTenths / 1000, STANDARDS.excellentTenths / 1000];
+
+const Scale = memo(function Scale(): ReactElement {
+  return (
+    <View aria-hidden style={styles.scale}>
+      {LINES.map((line) => (
+        <Text
+          key={line}
+          tone="muted"
+          allowFontScaling={false}
+          style={[styles.mark, { left: `${line * 100}%` }]}
+        >
+          {line * 100}
+        </Text>
+      ))}
+    </View>
+  );
+});
 
 interface ScoreboardProps {
   tenths: number | null;
@@ -22,7 +39,7 @@ interface ScoreboardProps {
 }
 
 /** The composite and its verdict, for a Screen's board. */
-export function Scoreboard({
+export const Scoreboard = memo(function Scoreboard({
   tenths,
   category,
   failure,
@@ -55,21 +72,10 @@ export function Scoreboard({
         </View>
       </Row>
       <PointsBar share={(tenths ?? 0) / 1000} failed={category === 'Unsatisfactory'} notches={LINES} />
-      <View aria-hidden style={styles.scale}>
-        {LINES.map((line) => (
-          <Text
-            key={line}
-            tone="muted"
-            allowFontScaling={false}
-            style={[styles.mark, { left: `${line * 100}%` }]}
-          >
-            {line * 100}
-          </Text>
-        ))}
-      </View>
+      <Scale />
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { columnGap: 16, rowGap: 0 },

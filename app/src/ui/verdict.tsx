@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Icon, type Glyph } from './icon';
 import { LAYOUT, Row } from './layout';
 import { Text, type TextProps } from './text';
@@ -17,7 +17,7 @@ export const VERDICTS: Record<Category, { glyph: Glyph; tone: Tone }> = {
 };
 
 /** A category as a word, an icon and a colour. */
-export function Verdict({
+export const Verdict = memo(function Verdict({
   category,
   variant = 'label',
   testID,
@@ -31,4 +31,4 @@ export function Verdict({
       </Text>
     </Row>
   );
-}
+});

@@ -1,7 +1,7 @@
 import type { ComponentScore } from '@pfra/core/scoring/types';
 import { PFRA_HOLD } from '@pfra/core/standards/notices';
 import { COMPONENT_NAMES, type Component } from '@pfra/core/terms';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Checkbox } from '../../ui/choices';
 import { Panel } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -12,35 +12,46 @@ export interface ScoredProps extends Guidance, ComponentScore {
   exempt: boolean;
 }
 
-interface ComponentPanelProps {
+interface MarksProps {
   component: Component;
   exempt: boolean;
-  /** Another checkbox beside Exempt. */
-  action?: ReactNode;
-  children: ReactNode;
+  /** Absent where there is nothing to finish. */
+  stopped?: boolean;
 }
 
-export function ComponentPanel({ component, exempt, action, children }: ComponentPanelProps): ReactElement {
+const Marks = memo(function Marks({ component, exempt, stopped }: MarksProps): ReactElement {
   const { mark } = useControls();
   const name = COMPONENT_NAMES[component];
   return (
+    <>
+      {!exempt && stopped !== undefined && (
+        <Checkbox
+          label="Did not finish"
+          name={`Did not finish: ${name}`}
+          testID={`${component}-dnf`}
+          checked={stopped}
+          onChange={(on) => mark('didNotFinish', component, on)}
+        />
+      )}
+      <Checkbox
+        label="Exempt"
+        name={`Exempt: ${name}`}
+        testID={`${component}-exempt`}
+        checked={exempt}
+        onChange={(on) => mark('exempt', component, on)}
+      />
+    </>
+  );
+});
+
+export function ComponentPanel({ children, ...marks }: MarksProps & { children: ReactNode }): ReactElement {
+  return (
     <Panel
-      title={name}
-      testID={`${component}-panel`}
-      actions={
-        <>
-          {!exempt && action}
-          <Checkbox
-            label="Exempt"
-            name={`Exempt: ${name}`}
-            testID={`${component}-exempt`}
-            checked={exempt}
-            onChange={(on) => mark('exempt', component, on)}
-          />
-        </>
-      }
+      title={COMPONENT_NAMES[marks.component]}
+      testID={`${marks.component}-panel`}
+      actions={<Marks {...marks} />}
     >
-      {exempt ? (
+      {marks.exempt ? (
         <Text variant="small" tone="muted">
           Left out of the composite. {PFRA_HOLD}
         </Text>

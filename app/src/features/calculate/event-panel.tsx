@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { scalable } from '../../platform/fonts';
 import { Chip } from '../../ui/chip';
-import { Checkbox, Segmented } from '../../ui/choices';
+import { Segmented } from '../../ui/choices';
 import { ComponentBar } from '../../ui/component-bar';
 import { LAYOUT, Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -25,36 +25,33 @@ interface EventPanelProps extends ScoredProps {
   warning: string | null;
 }
 
+const EventPicker = memo(function EventPicker({
+  component,
+  event,
+}: Pick<EventPanelProps, 'component' | 'event'>): ReactElement {
+  const { edit } = useControls();
+  return (
+    <Segmented<EventId>
+      label={`${COMPONENT_NAMES[component]} event`}
+      options={eventOptions(component)}
+      value={event}
+      // One event's result would be a plausible, and wrong, result in another.
+      onChange={(chosen) =>
+        chosen !== event && edit({ [`${component}Event`]: chosen, [`${component}Value`]: '' })
+      }
+    />
+  );
+});
+
 export const EventPanel = memo(function EventPanel(props: EventPanelProps): ReactElement {
   const { component, event, value, byLevel, exempt, status, tenths, min, max, hint, warning } = props;
-  const { edit, mark, field } = useControls();
-  const name = COMPONENT_NAMES[component];
+  const { field } = useControls();
   const info = EVENT_INFO[event];
   const walk = event === 'walk2km';
   const stopped = status === 'dnf';
   return (
-    <ComponentPanel
-      component={component}
-      exempt={exempt}
-      action={
-        <Checkbox
-          label="Did not finish"
-          name={`Did not finish: ${name}`}
-          testID={`${component}-dnf`}
-          checked={stopped}
-          onChange={(on) => mark('didNotFinish', component, on)}
-        />
-      }
-    >
-      <Segmented<EventId>
-        label={`${name} event`}
-        options={eventOptions(component)}
-        value={event}
-        // One event's result would be a plausible, and wrong, result in another.
-        onChange={(chosen) =>
-          chosen !== event && edit({ [`${component}Event`]: chosen, [`${component}Value`]: '' })
-        }
-      />
+    <ComponentPanel component={component} exempt={exempt} stopped={stopped}>
+      <EventPicker component={component} event={event} />
       {stopped ? (
         <Text variant="small" tone="bad">
           A test that is not finished is Unsatisfactory.

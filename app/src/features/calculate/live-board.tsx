@@ -1,17 +1,12 @@
 import { formatTenths } from '@pfra/core/format';
+import { factsOf } from '@pfra/core/records/facts';
+import { failureLine } from '@pfra/core/records/summary';
 import type { Score, TestInput } from '@pfra/core/scoring/types';
 import { COMPONENTS } from '@pfra/core/terms';
 import type { ReactElement } from 'react';
 import { Announcer } from '../../platform/announcer';
 import { Scoreboard } from '../../ui/scoreboard';
-
-interface LiveBoardProps {
-  input: TestInput;
-  score: Score;
-  failure: string | null;
-  /** Some field has an error, so there is no verdict. */
-  invalid: boolean;
-}
+import { useLiveTest } from './form-context';
 
 function noteFor(input: TestInput, score: Score): string | null {
   if (score.tier2 === 'needed') return 'Tier 2 assessment needed';
@@ -23,7 +18,11 @@ function noteFor(input: TestInput, score: Score): string | null {
   return blanks === COMPONENTS.length ? 'Enter your results' : `Points so far · ${blanks} to go`;
 }
 
-export function LiveBoard({ input, score, failure, invalid }: LiveBoardProps): ReactElement {
+export function LiveBoard(): ReactElement {
+  const { input, date, score, invalid, midway } = useLiveTest();
+  const failure = score.minimumsMet
+    ? null
+    : failureLine(factsOf(midway ? { ...input, [`${midway}Value`]: null } : input, date));
   const started = COMPONENTS.some((component) => score.components[component].tenths !== null);
   const category = invalid ? 'Pending' : score.category;
   const tenths = invalid ? null : (score.compositeTenths ?? (started ? score.earnedTenths : null));

@@ -32,8 +32,12 @@ export function useTestForm(onScore: () => void): TestFormState {
   });
 
   useLayoutEffect(() => {
+    let followed: TestForm | undefined;
     const follow = (): void => {
-      void setValues(current.get().form, false);
+      const { form } = current.get();
+      if (form === followed) return;
+      followed = form;
+      void setValues(form, false);
       setErrors({});
     };
     follow();
@@ -44,7 +48,7 @@ export function useTestForm(onScore: () => void): TestFormState {
   return {
     ...reading,
     errors: blocking(reading.errors),
-    submit: () => void submitForm(),
+    submit: submitForm,
     blocked: Object.keys(errors).length > 0,
   };
 }

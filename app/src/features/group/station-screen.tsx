@@ -71,7 +71,7 @@ function StationEntry({ group }: GroupProps): ReactElement {
       }
     >
       <UnsavedNotice />
-      {/* FlashList can jump to any row. Other lists are FlatLists, which on the web survive being hidden. */}
+      {/* Unlike FlatList, it can jump to any row. */}
       <FlashList
         ref={list}
         data={ids}

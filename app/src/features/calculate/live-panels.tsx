@@ -1,0 +1,97 @@
+// Each of these hands its part of the live test to a memoized panel, as plain values.
+import { ageOn } from '@pfra/core/dates';
+import { usesHamrLevels } from '@pfra/core/entry/test-form';
+import { formatRatio } from '@pfra/core/format';
+import { altitudeGap, describeGap } from '@pfra/core/scoring/altitude-gap';
+import type { Component, EventComponent } from '@pfra/core/terms';
+import { useMemo, type ReactElement } from 'react';
+import { useDraftActions } from '../../state/draft';
+import { useWatched } from '../../state/watched';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { BodyPanel } from './body-panel';
+import type { ScoredProps } from './component-panel';
+import { EventPanel } from './event-panel';
+import { useLiveTest, type LiveTest } from './form-context';
+import { guidanceFor } from './guidance';
+import { MemberPanel } from './member-panel';
+
+function scored({ form, input, score, midway }: LiveTest, component: Component): ScoredProps {
+  return {
+    ...score.components[component],
+    ...guidanceFor(input, score, component),
+    ...(component === midway && { status: 'blank', tenths: null }),
+    exempt: form.exempt[component],
+  };
+}
+
+export function LiveMember(): ReactElement {
+  const {
+    mode,
+    form: { sex, age, chart, altitudeGroup },
+    date,
+    birthDate,
+    errors,
+  } = useLiveTest();
+  return (
+    <MemberPanel
+      {...{ mode, sex, age, chart, altitudeGroup, date }}
+      knownAge={birthDate === null ? null : ageOn(birthDate, date)}
+      ageError={errors.age}
+      dateError={errors.date}
+    />
+  );
+}
+
+export function LiveBody(): ReactElement {
+  const test = useLiveTest();
+  const { body } = test.score;
+  return (
+    <BodyPanel
+      height={test.form.height}
+      waist={test.form.waist}
+      ratio={body && `Ratio ${formatRatio(body.hundredths)} · ${body.risk} risk`}
+      {...scored(test, 'bodyComp')}
+    />
+  );
+}
+
+export function LiveEvent({ component }: { component: EventComponent }): ReactElement {
+  const test = useLiveTest();
+  const { form, input } = test;
+  const event = form[`${component}Event`];
+  const gap =
+    event === 'run2mi' && typeof input.cardioValue === 'number'
+      ? altitudeGap(input.cardioValue, input)
+      : null;
+  return (
+    <EventPanel
+      component={component}
+      event={event}
+      value={form[`${component}Value`]}
+      byLevel={component === 'cardio' && usesHamrLevels(form)}
+      warning={gap && describeGap(gap)}
+      {...scored(test, component)}
+    />
+  );
+}
+
+export function LiveSubmit(): ReactElement {
+  const { mode, blocked, errors, submit } = useLiveTest();
+  const unkept = useWatched(useDraftActions().failure);
+  const button = useMemo(
+    () => <Button kind="primary" label="Score" testID="score" onPress={submit} />,
+    [submit],
+  );
+  return (
+    <>
+      {blocked && (
+        <Notice kind="error" title="Fix this to see the result" text={Object.values(errors).join('\n')} />
+      )}
+      {button}
+      {unkept && mode === 'own' && (
+        <Notice kind="warning" title="This form will not survive a restart" text={unkept} />
+      )}
+    </>
+  );
+}
