@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { ROOT } from '../../scripts/run';
 import { serve } from '../../scripts/serve';
+import { TYPED_TEST } from './typed-test';
 
 export { expect };
 export const fixture = (name) => `${ROOT}core/test/fixtures/${name}`;
@@ -30,12 +31,7 @@ export function drive(page) {
     async enter(changes = {}) {
       await app.id('sex-male').click();
       const values = {
-        age: '27',
-        height: '70',
-        waist: '34.5',
-        'strength-value': '50',
-        'core-value': '48',
-        'cardio-value': '1530',
+        ...TYPED_TEST,
         ...changes,
       };
       for (const [id, text] of Object.entries(values)) if (text !== null) await app.id(id).fill(text);

@@ -1,9 +1,8 @@
 import { afterImport, newestFirst, supersede, tombstoneOf } from '@pfra/core/records/changes';
 import type { TestFacts, TestLabels, TestRecord, TestRow } from '@pfra/core/records/types';
-import { useEffect } from 'react';
-import { perApp, useApp, type App } from './app';
+import { perApp, type App } from './app';
 import { parseRow, putLocalRow, readRow, readRows, TESTS } from './test-rows';
-import { derive, useWatched } from './watched';
+import { derive } from './watched';
 
 export interface SavedTests {
   /** Every test, newest first, whatever the subscription. */
@@ -26,12 +25,6 @@ export const testsFor = perApp(({ device }) => {
     };
   });
 });
-
-export function useTests(): SavedTests | null {
-  const app = useApp();
-  useEffect(() => void app.device.load(TESTS), [app]);
-  return useWatched(testsFor(app));
-}
 
 /** Changes a test. The change also brings the test back if it was deleted meanwhile. */
 export function reviseTest(

@@ -4,7 +4,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useApp } from './app';
 import { readDraft, useDraftActions } from './draft';
-import { useTests } from './tests';
+import { useTests } from './use-tests';
 
 /**
  * The test on Calculate as it stood when this screen came into view, so that typing there does not redraw this

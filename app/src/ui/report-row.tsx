@@ -5,7 +5,7 @@ import type { TestFacts } from '@pfra/core/records/types';
 import { COMPONENT_NAMES, type Component } from '@pfra/core/terms';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ComponentBar } from './component-bar';
 import { Icon } from './icon';
@@ -23,7 +23,13 @@ const STATUS_WORDS: Record<ComponentSummary['status'], string | null> = {
   recorded: null,
 };
 
-export function ReportRow({ facts, component }: { facts: TestFacts; component: Component }): ReactElement {
+export const ReportRow = memo(function ReportRow({
+  facts,
+  component,
+}: {
+  facts: TestFacts;
+  component: Component;
+}): ReactElement {
   const rows = useRowStyles();
   const { status, tenths, name, result } = summarize(facts, component);
   const isBody = component === 'bodyComp';
@@ -65,6 +71,6 @@ export function ReportRow({ facts, component }: { facts: TestFacts; component: C
       </Stack>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ spaced: { paddingVertical: 2 } });

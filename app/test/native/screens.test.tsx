@@ -16,6 +16,7 @@ import { createStorage } from '../../src/platform/storage';
 import { createSandboxBilling } from '../../src/services/sandbox-billing';
 import { Root } from '../../src/shell/root';
 import { createApp } from '../../src/state/app';
+import { TYPED_TEST } from '../../../e2e/support/typed-test';
 
 configure({ asyncUtilTimeout: 15_000 });
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 6, 12) }));
@@ -60,12 +61,7 @@ async function launch({ name = randomUUID(), backend = null } = {}) {
 async function enter(changes = {}) {
   await press('Male', 'radio');
   for (const [id, text] of Object.entries({
-    age: '27',
-    height: '70',
-    waist: '34.5',
-    'strength-value': '50',
-    'core-value': '48',
-    'cardio-value': '1530',
+    ...TYPED_TEST,
     ...changes,
   }))
     await type(id, text);

@@ -1,8 +1,8 @@
 import { scoreMember, type Group, type ScoredMember } from '@pfra/core/group/group';
-import { useIsFocused } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { useGroup, useGroupActions } from '../../state/groups';
+import { useInView } from '../../state/use-in-view';
 import { useWatched } from '../../state/watched';
 import { Button } from '../../ui/button';
 import { EmptyState, Loading } from '../../ui/empty-state';
@@ -32,13 +32,10 @@ export function useScoredMember(group: Group, id: string): ScoredMember {
   return useMemo(() => scoreMember(group, member), [group, member]);
 }
 
-const STILL = (): (() => void) => () => undefined;
-
 /** Everyone, scored. A screen that is out of view does not follow, so typing costs the same in any size of group. */
 export function useScoredMembers(group: Group): (ScoredMember & { id: string })[] {
   const groups = useGroupActions();
-  const table = groups.table(group.id);
-  const stored = useWatched({ get: table.get, subscribe: useIsFocused() ? table.subscribe : STILL });
+  const stored = useInView(groups.table(group.id));
   return useMemo(
     () =>
       stored

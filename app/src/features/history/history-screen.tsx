@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useApp } from '../../state/app';
-import { useVisibleTests } from '../../state/visible-tests';
+import { useVisibleTests } from '../../state/use-tests';
 import { useWatched } from '../../state/watched';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState, Loading } from '../../ui/empty-state';
@@ -57,6 +57,7 @@ export function HistoryScreen(): ReactElement {
       {tests && (
         <FlatList
           windowSize={5}
+          initialNumToRender={6}
           data={tests.visible}
           keyExtractor={keyOf}
           renderItem={renderRow}

@@ -3,7 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { useProfile } from '../../state/profile';
-import { useTests } from '../../state/tests';
+import { useTests } from '../../state/use-tests';
 import { Panel } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { useNav } from '../../ui/navigation';

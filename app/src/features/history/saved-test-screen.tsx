@@ -6,7 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useDraftActions } from '../../state/draft';
-import { useVisibleTests } from '../../state/visible-tests';
+import { useVisibleTests } from '../../state/use-tests';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState, Loading } from '../../ui/empty-state';
 import { openTab, useNav, useParams } from '../../ui/navigation';

@@ -14,7 +14,7 @@ import type { ReactElement } from 'react';
 import { sendFile } from '../../platform/files';
 import { useApp } from '../../state/app';
 import { useProfile } from '../../state/profile';
-import { useTests } from '../../state/tests';
+import { useTests } from '../../state/use-tests';
 import { Button } from '../../ui/button';
 import { Panel } from '../../ui/layout';
 import { Notice } from '../../ui/notice';

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../state/account';
 import { useIsPro } from '../../state/entitlement';
 import { useServices } from '../../state/use-services';
-import { FREE_TESTS } from '../../state/visible-tests';
+import { FREE_TESTS } from '../../state/use-tests';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { LAYOUT, Panel, Row, Stack } from '../../ui/layout';

@@ -3,7 +3,7 @@ import { TAG_NAMES, TAGS, type Tag } from '@pfra/core/records/types';
 import { COMPONENT_NAMES, COMPONENTS } from '@pfra/core/terms';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { useTests } from '../../state/tests';
+import { useTests } from '../../state/use-tests';
 import { Segmented, type Option } from '../../ui/choices';
 import { EmptyState, Loading } from '../../ui/empty-state';
 import { Columns } from '../../ui/layout';

@@ -6,7 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Share from 'lucide-react-native/icons/share';
 import Target from 'lucide-react-native/icons/target';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { useDraft, useDraftActions, type ReadDraft } from '../../state/draft';
 import { saveDraft } from '../../state/save-draft';
@@ -33,7 +33,7 @@ export function ResultScreen(): ReactElement {
   const [leaving, setLeaving] = useState<ReadDraft | null>(null);
   const draft = leaving ?? live;
   const { mode, form, input, labels } = draft;
-  const facts = factsOf(input, draft.date);
+  const facts = useMemo(() => factsOf(input, draft.date), [input, draft.date]);
   const { bodyFat: bodyFatError, ...errors } = draft.errors;
   const edit = (): void => openTab(navigation, 'Calculate');
 
@@ -46,7 +46,9 @@ export function ResultScreen(): ReactElement {
       throw error;
     });
     toast({ message: 'Saved' });
-    navigation.replace('SavedTest', { id });
+    // The word comes first; the next screen takes longer to draw.
+    await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
+    if (navigation.isFocused()) navigation.replace('SavedTest', { id });
   });
 
   const [error] = Object.values(errors);

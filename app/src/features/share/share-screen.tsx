@@ -4,7 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shareImage } from '../../platform/share-image';
 import { useDraft } from '../../state/draft';
-import { useVisibleTests } from '../../state/visible-tests';
+import { useVisibleTests } from '../../state/use-tests';
 import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/choices';
 import { EmptyState } from '../../ui/empty-state';

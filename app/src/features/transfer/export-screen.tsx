@@ -3,7 +3,7 @@ import FileJson from 'lucide-react-native/icons/file-braces';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 import { useApp } from '../../state/app';
-import { useTests } from '../../state/tests';
+import { useTests } from '../../state/use-tests';
 import { exportAll, type ExportKind } from '../../state/transfer';
 import { Panel } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';

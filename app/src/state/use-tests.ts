@@ -1,7 +1,17 @@
 import type { TestRecord } from '@pfra/core/records/types';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useApp } from './app';
 import { useIsPro } from './entitlement';
-import { useTests, type SavedTests } from './tests';
+import { TESTS } from './test-rows';
+import { testsFor, type SavedTests } from './tests';
+import { useInView } from './use-in-view';
+
+/** Null until loaded. */
+export function useTests(): SavedTests | null {
+  const app = useApp();
+  useEffect(() => void app.device.load(TESTS), [app]);
+  return useInView(testsFor(app));
+}
 
 export const FREE_TESTS = 5;
 
