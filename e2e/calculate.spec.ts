@@ -84,6 +84,7 @@ test('someone else is scored and cleared without touching the draft', async ({ a
   await expect(app.id('save')).toHaveCount(0);
   await app.press('Next person');
   await expect(app.id('age')).toHaveValue('');
+  await expect(app.id('age')).toBeInViewport();
   await app.id('dont-save').click();
   await expect(app.id('composite')).toHaveText('85.5');
 });
@@ -114,4 +115,14 @@ test('Standards opens on the member’s chart with their row marked, and has the
   await expect(app.id('marked-row')).toHaveText(/Under 30.*16:31.*17:42/);
   await app.select('standards-event', 'Waist-to-height ratio');
   await expect(page.getByRole('row').nth(2)).toHaveText('0.5035.5Moderate19.0');
+});
+
+test('Clear can be undone until something else is typed', async ({ app, page }) => {
+  await app.enter();
+  await app.press('Clear');
+  await app.press('Undo');
+  await expect(app.id('composite')).toHaveText('85.5');
+  await app.press('Clear');
+  await app.id('age').fill('30');
+  await expect(page.getByRole('button', { name: 'Undo' })).toHaveCount(0);
 });

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { workbookOf } from '../core/test/sheets/workbook';
 import { expect, fixture, test } from './support/app';
 
 const NAMES = ['=1+1', '<b>bold</b>', ...Array.from({ length: 28 }, (_, index) => `Member ${index + 3}`)];
@@ -102,4 +103,34 @@ test('a typed member joins, a roster is reused, and a group is deleted', async (
   await app.press('Delete group');
   await app.id('confirm').click();
   await expect(app.page.getByRole('button', { name: /1 member/ })).toHaveText([/July/]);
+});
+
+test('a workbook of 2,000 members is read, and one more is refused', async ({ app, page }) => {
+  await app.press('Group');
+  await app.press('Start group test');
+  for (const [members, message] of [
+    [2001, 'more than 2,000 members'],
+    [2000, '2,000 members added'],
+  ]) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press('Choose a file')]);
+    await chooser.setFiles({
+      name: 'flight.xlsx',
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(workbookOf(members)),
+    });
+    await expect(app.text(message)).toBeVisible();
+  }
+  await expect(app.text('2000 of 2000 entered')).toBeVisible();
+});
+
+test('Next passes over an exempt member', async ({ app, page }) => {
+  await startGroup(app, ['A', 'B', 'C']);
+  await app.press(/^Waist/);
+  await app.id('member-row').nth(1).click();
+  await app.press('Exempt', 'checkbox');
+  await app.id('member-row').first().click();
+  await page.keyboard.type('34');
+  await app.press('Next');
+  await expect(app.id('current-member')).toHaveText('C');
+  await expect(app.id('station-value')).toBeFocused();
 });

@@ -22,7 +22,7 @@ import type { Stores } from './billing/store';
 import { createSubscriptions } from './billing/subscriptions';
 import type { Db } from './db/database';
 import { logFailure, sendError } from './http/errors';
-import { DONE, type Server } from './http/server';
+import { DONE, SIGNED_IN, type Server } from './http/server';
 import { serveWebApp } from './http/web-app';
 import type { Mailer } from './mailer';
 import { syncRoutes } from './sync/routes';
@@ -108,6 +108,14 @@ export async function createApp(options: AppOptions): Promise<Server> {
   const accounts = createAccounts(db, throttle, sendReset);
   const subscriptions = createSubscriptions(db, clock, stores, sandbox);
 
+  // A route that needs a session refuses a stranger before it reads the body.
+  server.addHook('onRoute', (route) => {
+    if (route.schema?.security === SIGNED_IN)
+      route.onRequest = [
+        route.onRequest ?? [],
+        async (request: FastifyRequest) => void (await sessions.callerOf(request)),
+      ].flat();
+  });
   authRoutes(server, accounts, sessions, mailer !== null);
   await server.register(accountPages, { accounts });
   syncRoutes(server, { db, clock, sessions, subscriptions });

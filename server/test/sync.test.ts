@@ -100,18 +100,10 @@ describe.each(ENGINES)('sync on %s', (engine) => {
           .map(([method]) => [method, path]),
     );
     expect(routes).toHaveLength(12);
-    const body = {
-      tests: [],
-      password: PASSWORD,
-      newPassword: PASSWORD,
-      plan: null,
-      store: 'apple',
-      token: 'x',
-    };
+    // Verifying works signed out, so it reads its body first.
+    const bodyFor = (path) => (path === '/billing/verify' ? { store: 'apple', token: 'x' } : undefined);
     for (const [method, path] of routes)
-      expect(
-        await call(method, path, 'nope', method === 'get' ? undefined : path === '/sync/profile' ? {} : body),
-      ).toMatchObject(refusal(401, 'unauthenticated'));
+      expect(await call(method, path, 'nope', bodyFor(path))).toMatchObject(refusal(401, 'unauthenticated'));
   });
 
   test('bad requests get a stable code and nothing else', async () => {

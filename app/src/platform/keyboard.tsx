@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
-import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { ReactElement, Ref } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -8,9 +8,10 @@ export { KeyboardProvider } from 'react-native-keyboard-controller';
 const SPACE_UNDER_FIELD = 96;
 
 /** Scrolls the focused field clear of the keyboard. */
-export function FormScrollView(props: ScrollViewProps): ReactElement {
+export function FormScrollView({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <KeyboardAwareScrollView
+      ref={ref as Ref<KeyboardAwareScrollViewRef>}
       bottomOffset={SPACE_UNDER_FIELD}
       keyboardShouldPersistTaps="handled"
       {...props}

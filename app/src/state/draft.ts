@@ -61,6 +61,13 @@ export const draftFor = perApp((app) => {
     };
   });
 
+  /** Counts the times that another test, or an empty one, has taken the form. */
+  const starts = createWatched(0);
+  const start = (front: Overlay | null): void => {
+    overlay.set(front);
+    starts.set(starts.get() + 1);
+  };
+
   let waiting = false;
   function keep(draft: OwnDraft): void {
     typed.set(draft);
@@ -84,6 +91,7 @@ export const draftFor = perApp((app) => {
   return {
     current,
     failure,
+    starts,
     edit(changes: Partial<TestForm>): void {
       const front = overlay.get();
       if (front) overlay.set({ ...front, form: { ...front.form, ...changes } });
@@ -98,26 +106,26 @@ export const draftFor = perApp((app) => {
     clear(): () => void {
       const front = overlay.get();
       const before = own.get();
-      if (front) overlay.set({ ...front, form: nextPersonForm(front.form) });
-      else keep(NEW_DRAFT);
+      if (!front) keep(NEW_DRAFT);
+      start(front && { ...front, form: nextPersonForm(front.form) });
       return () => (front ? overlay.set(front) : keep(before));
     },
     /** Someone else is scored at the same place, on the same day. */
     scoreSomeoneElse: (): void =>
-      overlay.set({ mode: 'guest', form: nextPersonForm(current.get().form), labels: NO_LABELS }),
+      start({ mode: 'guest', form: nextPersonForm(current.get().form), labels: NO_LABELS }),
     correct: (record: TestRecord, input: TestInput): void =>
-      overlay.set({
+      start({
         mode: 'correction',
         record,
         form: formFromInput(input, record.date),
         labels: { tag: record.tag, note: record.note },
       }),
-    returnToOwn: (): void => overlay.set(null),
+    returnToOwn: (): void => start(null),
     /** Removes the stored draft as part of a save. Call `forget` once that has been written. */
     discard: (tx: Transaction): void => tx.delete(VALUES, KEY),
     forget(): void {
       typed.set(null);
-      overlay.set(null);
+      start(null);
     },
   };
 });

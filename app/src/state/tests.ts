@@ -1,5 +1,12 @@
+import { formatCount } from '@pfra/core/format';
 import { afterImport, newestFirst, supersede, tombstoneOf } from '@pfra/core/records/changes';
-import type { TestFacts, TestLabels, TestRecord, TestRow } from '@pfra/core/records/types';
+import {
+  MAX_TESTS,
+  type TestFacts,
+  type TestLabels,
+  type TestRecord,
+  type TestRow,
+} from '@pfra/core/records/types';
 import { perApp, type App } from './app';
 import { parseRow, putLocalRow, readRow, readRows, TESTS } from './test-rows';
 import { derive } from './watched';
@@ -49,19 +56,25 @@ export const restoreTest = (app: App, record: TestRecord): Promise<void> => revi
 
 /** Adds records, all or none, and returns how many changed anything. */
 export async function addTests({ device, now }: App, records: TestRecord[]): Promise<number> {
-  const changed = await device.transact(async (tx) => {
-    const rows = await readRows(tx);
-    const ids = new Set<string>();
+  const count = await device.transact(async (tx) => {
+    const held = await readRows(tx);
+    const changed = new Map<string, TestRow>();
     for (const record of records) {
-      const held = rows.get(record.id);
-      const row = afterImport(held, record, now());
-      if (row === held) continue;
-      rows.set(row.id, row);
-      ids.add(row.id);
-      putLocalRow(tx, row);
+      const before = changed.get(record.id) ?? held.get(record.id);
+      const row = afterImport(before, record, now());
+      if (row !== before) changed.set(row.id, row);
     }
-    return ids.size;
+    // More would make an export that cannot be imported again.
+    if (
+      changed.size > 0 &&
+      [...new Map([...held, ...changed]).values()].filter((row) => !row.deleted).length > MAX_TESTS
+    )
+      return null;
+    for (const row of changed.values()) putLocalRow(tx, row);
+    return changed.size;
   });
+  if (count === null)
+    throw new Error(`That would make more than ${formatCount(MAX_TESTS)} tests, which is the limit.`);
   device.protect();
-  return changed;
+  return count;
 }

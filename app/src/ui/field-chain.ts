@@ -10,6 +10,8 @@ export interface ChainSetup<F extends string> {
   textOf(field: F): string;
   limitOf(field: F): Limit;
   onChange(field: F, text: string): void;
+  /** Whether Next passes over a field. */
+  skips?(field: F): boolean;
   /** For a chain whose fields share one input: shows another field in it, in place of moving the focus. */
   onMove?(field: F): void;
   /** Next was pressed in the last field. */
@@ -25,6 +27,8 @@ export interface FieldChain<F extends string> {
   /** Props for a NumberField. They are the same on every render. */
   link(field: F): ChainedProps;
   focus(field: F): void;
+  /** What the Next key does. */
+  next(field: F): void;
 }
 
 /** A Next pressed out of habit this soon after focus moved by itself would skip a field. */
@@ -48,6 +52,16 @@ export function useFieldChain<F extends string>(setup: ChainSetup<F>): FieldChai
       latest.current.onMove ? latest.current.onMove(field) : inputs.get(field)?.focus();
     const after = (field: F): F[] => latest.current.order.slice(latest.current.order.indexOf(field) + 1);
 
+    function next(field: F): void {
+      const habit = Date.now() - movedAt < HABIT_MS;
+      movedAt = 0;
+      if (habit) return;
+      const { skips, onEnd } = latest.current;
+      const following = after(field).find((other) => !skips?.(other));
+      if (following === undefined) onEnd();
+      else focus(following);
+    }
+
     const createLink = (field: F): ChainedProps => ({
       ref: (input) => void inputs.set(field, input),
       enterKeyHint: 'next',
@@ -59,26 +73,20 @@ export function useFieldChain<F extends string>(setup: ChainSetup<F>): FieldChai
         const grew = text.length > textOf(field).length;
         onChange(field, text);
         movedAt = 0;
-        const next =
+        const empty =
           grew && isFinished(limitOf(field), text)
             ? after(field).find((other) => textOf(other) === '')
             : undefined;
-        if (next === undefined) return;
+        if (empty === undefined) return;
         movedAt = Date.now();
-        focus(next);
+        focus(empty);
       },
-      onSubmitEditing() {
-        const habit = Date.now() - movedAt < HABIT_MS;
-        movedAt = 0;
-        if (habit) return;
-        const [next] = after(field);
-        if (next === undefined) latest.current.onEnd();
-        else focus(next);
-      },
+      onSubmitEditing: () => next(field),
     });
 
     return {
       focus,
+      next,
       link(field) {
         const link = links.get(field) ?? createLink(field);
         links.set(field, link);

@@ -32,6 +32,7 @@ export function NumberField({
       value={value}
       error={problem && focused && canContinue(limit, value) ? null : problem}
       inputMode={limit.kind === 'decimal' ? 'decimal' : 'numeric'}
+      enterKeyHint="done"
       autoComplete="off"
       autoCorrect={false}
       suffix={

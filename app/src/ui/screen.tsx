@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { createContext, useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '../platform/keyboard';
 import { IconButton } from './button';
@@ -28,14 +28,29 @@ export interface ScreenProps {
   wide?: boolean;
   /** The children scroll themselves, as a long list does. */
   list?: boolean;
+  /** Each change of it scrolls back to the top. */
+  restart?: number;
   children?: ReactNode;
 }
 
-export function Screen({ title, actions, board, footer, wide, list, children }: ScreenProps): ReactElement {
+export function Screen({
+  title,
+  actions,
+  board,
+  footer,
+  wide,
+  list,
+  restart,
+  children,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const navigation = useNav();
   const { isTab, banner } = useContext(FrameContext);
   const insets = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (restart) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [restart]);
   const page = [styles.page, wide && styles.widePage];
   return (
     <View role="main" style={[styles.screen, !isTab && !footer && list && { paddingBottom: insets.bottom }]}>
@@ -60,6 +75,7 @@ export function Screen({ title, actions, board, footer, wide, list, children }: 
         <View style={[page, LAYOUT.fill]}>{children}</View>
       ) : (
         <FormScrollView
+          ref={scroller}
           tabIndex={0}
           contentContainerStyle={[
             page,

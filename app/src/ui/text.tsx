@@ -14,7 +14,7 @@ const sized = (size: number, line: number): TextStyle => ({
   lineHeight: scalable(line),
 });
 
-export const TYPE = StyleSheet.create({
+const TYPE = StyleSheet.create({
   /** The scoreboard's numerals are large already and do not grow with the text setting. */
   display: { fontFamily: NUMERAL_FONT, fontSize: 56, lineHeight: 62, letterSpacing: -3 },
   number: { fontFamily: NUMERAL_FONT, ...sized(22, 28), letterSpacing: -0.5 },

@@ -37,8 +37,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {toast && (
         <View role="region" aria-label="Message" style={[styles.dock, { bottom: bottom + ABOVE_TAB_BAR }]}>
           <OnSlab>
-            <Row gap="lg" testID="toast" style={[styles.toast, !toast.action && styles.untouchable]}>
-              <Text variant="small" style={LAYOUT.grow}>
+            <Row gap="lg" testID="toast" style={styles.toast}>
+              <Text variant="small" style={[LAYOUT.grow, styles.untouchable]}>
                 {toast.message}
               </Text>
               {toast.action && (
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   toast: {
+    pointerEvents: 'box-none',
     maxWidth: '100%',
     minHeight: 48,
     paddingHorizontal: SPACE.lg,

@@ -9,7 +9,7 @@ import { LAYOUT, Row } from './layout';
 import { Text, type TextProps } from './text';
 import type { Tone } from './tokens';
 
-export const VERDICTS: Record<Category, { glyph: Glyph; tone: Tone }> = {
+const VERDICTS: Record<Category, { glyph: Glyph; tone: Tone }> = {
   Excellent: { glyph: Star, tone: 'good' },
   Satisfactory: { glyph: CircleCheck, tone: 'good' },
   Unsatisfactory: { glyph: CircleX, tone: 'bad' },

@@ -211,3 +211,15 @@ test('two tabs writing at once keep every write, and each sees the other’s', a
   await expect.poll(() => [one.tests().length, two.tests().length], { timeout: 20_000 }).toEqual([45, 45]);
   expect(two.tests().find(({ id }) => id === shared.id)).toMatchObject({ note: 'one', tag: 'official' });
 });
+
+test('an import that would pass 10,000 tests is refused whole', async () => {
+  const { app, tests } = await launch(onPhone(crypto.randomUUID()));
+  await addTests(app, [recordWith()]);
+  await expect(
+    addTests(
+      app,
+      Array.from({ length: 10_000 }, () => recordWith()),
+    ),
+  ).rejects.toThrow(/more than 10,000/);
+  expect(tests()).toHaveLength(1);
+});

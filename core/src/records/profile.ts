@@ -14,7 +14,7 @@ import { merge } from './merge';
 import { nextStamp, type Stamp } from './stamp';
 
 /** Reserve and Guard members share one testing cycle. */
-export const SERVICES = ['regular', 'reserveGuard'] as const;
+const SERVICES = ['regular', 'reserveGuard'] as const;
 export type Service = (typeof SERVICES)[number];
 
 /** Null is "not given". */

@@ -7,7 +7,7 @@ import type { BodyScore, ComponentScore, Score, TestInput } from './types';
 const EXEMPT: ComponentScore = { status: 'exempt', tenths: null };
 
 /** Earned ÷ available × 100, half up to a tenth. */
-export function prorate(earnedTenths: number, availableTenths: number): number {
+function prorate(earnedTenths: number, availableTenths: number): number {
   return Math.floor((earnedTenths * 2000 + availableTenths) / (availableTenths * 2));
 }
 

@@ -1,7 +1,7 @@
 import { EVENTS, type EventComponent, type EventId, type EventOf } from '../terms';
 import { wordReader } from './words';
 
-export const EVENT_SPELLINGS: Record<EventId, string> = {
+const EVENT_SPELLINGS: Record<EventId, string> = {
   pushup1m: 'pushups pushup pu',
   hrpushup2m: 'hrpushups hrpushup hrpu hrp handrelease handreleasepushups handreleasepushup',
   situp1m: 'situps situp su',
@@ -47,7 +47,7 @@ export const readSex = wordReader({ male: 'm man', female: 'f woman' });
 const readYesNo = wordReader({ true: '1 yes y pass passed', false: '0 no n fail failed' });
 export const readFlag = (text: string): boolean => readYesNo(text.replace(/[.,]0+$/, '')) === 'true';
 
-export const readComponent = wordReader({
+const readComponent = wordReader({
   bodyComp: 'body composition bodycomposition waist whtr',
   strength: '',
   core: '',

@@ -13,7 +13,7 @@ import { unescapeText, writeCsv, writeExcelCsv, type Cell } from '../sheets/writ
 import { mapSlices, type OnProgress } from './slices';
 
 /** The version of both export files. */
-export const EXPORT_FORMAT = 1;
+const EXPORT_FORMAT = 1;
 export const EXPORT_APP = 'pfra-calculator';
 
 type Field = Exclude<keyof TestRecord, 'deleted'>;

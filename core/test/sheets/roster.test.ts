@@ -1,10 +1,10 @@
-import { strToU8, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { readRoster } from '../../src/roster/read-roster';
 import { scoreTest } from '../../src/scoring/score';
 import { describeProblem } from '../../src/sheets/problem';
 import { sourceOf } from '../../src/sheets/source';
 import { readFixture } from '../support';
+import { workbookOf } from './workbook';
 
 const read = (source, maxRows = 100) => readRoster(source, { date: '2026-07-14', altitudeGroup: 0, maxRows });
 const cell = (heading, text) => read(`Name\t${heading}\nA\t${text}`).rows[0];
@@ -129,30 +129,7 @@ test.each([
 
 describe('bytes', () => {
   test('an .xlsx workbook is read, times and large sheets included', async () => {
-    const text = (value) => `<c t="inlineStr"><is><t>${value}</t></is></c>`;
-    const rows = [
-      ['Name', 'Age', 'Run'].map(text),
-      ...Array(4000).fill([
-        text('Ñ'.repeat(40)),
-        '<c><v>27</v></c>',
-        '<c s="1"><v>0.6458333333333334</v></c>',
-      ]),
-    ];
-    const xml = rows.map(
-      (cells, row) =>
-        `<row r="${row + 1}">${cells.map((item, column) => item.replace('<c', `<c r="${'ABC'[column]}${row + 1}"`)).join('')}</row>`,
-    );
-    const relation = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-    const parts = {
-      'xl/workbook.xml': `<workbook xmlns:r="${relation}"><sheets><sheet name="Flight" sheetId="1" r:id="a"/></sheets></workbook>`,
-      'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="a" Type="${relation}/worksheet" Target="worksheets/sheet1.xml"/><Relationship Id="b" Type="${relation}/styles" Target="styles.xml"/></Relationships>`,
-      'xl/styles.xml':
-        '<styleSheet><cellXfs count="2"><xf numFmtId="0"/><xf numFmtId="20"/></cellXfs></styleSheet>',
-      'xl/worksheets/sheet1.xml': `<worksheet><sheetData>${xml.join('')}</sheetData></worksheet>`,
-    };
-    const bytes = zipSync(
-      Object.fromEntries(Object.entries(parts).map(([name, content]) => [name, strToU8(content)])),
-    );
+    const bytes = workbookOf(4000);
     const roster = read(await sourceOf(bytes, 10), 4000);
     expect([roster.rows.length, roster.rows[0].problems, roster.rows[0].input.cardioValue]).toEqual([
       4000,

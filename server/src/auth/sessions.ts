@@ -32,11 +32,17 @@ export function createSessions(db: Db, clock: () => number): Sessions {
       and(eq(session.token, sql.placeholder('token')), gt(session.expiresAt, sql`${sql.placeholder('now')}`)),
     )
     .prepare('find_session');
+  const callers = new WeakMap<FastifyRequest, Promise<Caller>>();
+  async function lookUp({ headers }: FastifyRequest): Promise<Caller> {
+    const token = /^Bearer (\w{1,100})$/i.exec(headers.authorization ?? '')?.[1];
+    const [caller] = token ? await find.execute({ token, now: new Date(clock()).toISOString() }) : [];
+    if (!caller) throw new ApiError('unauthenticated');
+    return caller;
+  }
   return {
-    async callerOf({ headers }) {
-      const token = /^Bearer (\w{1,100})$/i.exec(headers.authorization ?? '')?.[1];
-      const [caller] = token ? await find.execute({ token, now: new Date(clock()).toISOString() }) : [];
-      if (!caller) throw new ApiError('unauthenticated');
+    callerOf(request) {
+      const caller = callers.get(request) ?? lookUp(request);
+      callers.set(request, caller);
       return caller;
     },
     renew: async (token) =>

@@ -26,11 +26,17 @@ function LowerPanels(): ReactElement | false {
 }
 
 export function CalculateScreen(): ReactElement {
-  const { current } = useDraftActions();
+  const { current, starts } = useDraftActions();
   const mode = useWatched({ subscribe: current.subscribe, get: () => current.get().mode });
   return (
     <FormProvider>
-      <Screen wide title={TITLES[mode]} actions={<Tools mode={mode} />} board={<LiveBoard />}>
+      <Screen
+        wide
+        restart={useWatched(starts)}
+        title={TITLES[mode]}
+        actions={<Tools mode={mode} />}
+        board={<LiveBoard />}
+      >
         <Text variant="caption" tone="muted" style={LAYOUT.centred}>{`${NOT_AFFILIATED}\n${SOURCE}`}</Text>
         <Columns>
           <>

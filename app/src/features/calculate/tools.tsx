@@ -1,19 +1,41 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
+import Undo from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useDraftActions, type Draft } from '../../state/draft';
 import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { openTab, useNav } from '../../ui/navigation';
-import { useToast } from '../../ui/toast';
+
+/** After clearing it turns into Undo, until the form changes again. */
+function ClearButton(): ReactElement {
+  const draft = useDraftActions();
+  const [undo, setUndo] = useState<(() => void) | null>(null);
+  useEffect(() => {
+    if (!undo) return;
+    const cleared = draft.current.get();
+    return draft.current.subscribe(() => draft.current.get() !== cleared && setUndo(null));
+  }, [draft, undo]);
+  function clear(): void {
+    const restore = draft.clear();
+    setUndo(() => restore);
+  }
+  return (
+    <IconButton
+      captioned
+      label={undo ? 'Undo' : 'Clear'}
+      icon={undo ? Undo : Eraser}
+      onPress={undo ?? clear}
+    />
+  );
+}
 
 export const Tools = memo(function Tools({ mode }: Pick<Draft, 'mode'>): ReactElement {
   const navigation = useNav();
   const draft = useDraftActions();
-  const toast = useToast();
   if (mode === 'correction') {
     const cancel = (): void => {
       draft.returnToOwn();
@@ -26,12 +48,7 @@ export const Tools = memo(function Tools({ mode }: Pick<Draft, 'mode'>): ReactEl
       <IconButton captioned label="Goal" icon={Target} onPress={() => navigation.navigate('Goal')} />
       <IconButton captioned label="Practice" icon={Timer} onPress={() => navigation.navigate('Practice')} />
       <IconButton captioned label="Group" icon={Users} onPress={() => navigation.navigate('Groups')} />
-      <IconButton
-        captioned
-        label="Clear"
-        icon={Eraser}
-        onPress={() => toast({ message: 'Form cleared', action: { label: 'Undo', onPress: draft.clear() } })}
-      />
+      <ClearButton />
     </Row>
   );
 });

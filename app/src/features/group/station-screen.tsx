@@ -2,6 +2,7 @@ import { at } from '@pfra/core/at';
 import { limitOf } from '@pfra/core/entry/test-form';
 import { scoreMember, type ScoredMember } from '@pfra/core/group/group';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Users from 'lucide-react-native/icons/users';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useGroupActions } from '../../state/groups';
@@ -13,7 +14,6 @@ import { StationPad } from './station-pad';
 import { StationRow } from './station-row';
 import { isEntered, markAt, STATIONS } from './stations';
 import { UnsavedNotice, withGroup, type GroupProps } from './with-group';
-import Users from 'lucide-react-native/icons/users';
 
 function StationEntry({ group }: GroupProps): ReactElement {
   const navigation = useNav();
@@ -51,6 +51,7 @@ function StationEntry({ group }: GroupProps): ReactElement {
     limitOf: (id) => limitOf(memberOf(id).form, station.field),
     onChange: (id, text) =>
       markAt(station, memberOf(id)) ?? groups.edit(group.id, id, { form: { [station.field]: text } }),
+    skips: (id) => markAt(station, memberOf(id)) !== null,
     onMove: select,
     onEnd: nextStation,
   });
@@ -66,7 +67,10 @@ function StationEntry({ group }: GroupProps): ReactElement {
           station={station}
           link={chain.link(current)}
           input={input}
-          onNext={() => (index + 1 < ids.length ? select(at(ids, index + 1)) : nextStation())}
+          onNext={() => {
+            chain.next(current);
+            input.current?.focus();
+          }}
         />
       }
     >

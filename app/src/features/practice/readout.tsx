@@ -28,7 +28,9 @@ function wordsOf({ event, member, program, timer: { phase, elapsedMs } }: Readou
   const result = resultAt(event, elapsedMs) ?? 0;
   const { tenths } = scoreEvent(event, result, member);
   const points =
-    tenths === null ? [] : [tenths === 0 ? 'Minimum not reached' : `${formatTenths(tenths)} points`];
+    tenths === null || phase === 'ready'
+      ? []
+      : [tenths === 0 ? 'Minimum not reached' : `${formatTenths(tenths)} points`];
   if (event === 'hamr') {
     const { level, shuttle } = hamrPosition(phase === 'done' ? result : result + 1);
     return [
