@@ -1,7 +1,11 @@
 import { defineConfig, type Plugin } from 'vite';
 import { CONTENT_POLICY } from '../core/src/api/content-policy.ts';
 
-const EXTENSIONS = ['.mjs', '.js', '.ts', '.tsx', '.json'];
+const extensions = ['.web', ''].flatMap((platform) =>
+  ['.mjs', '.js', '.ts', '.tsx', '.json'].map((type) => platform + type),
+);
+/** React Native libraries publish JSX in .js files. */
+const moduleTypes = { '.js': 'jsx' } as const;
 
 /** Static hosts send no policy header, so the page carries its own. */
 const contentPolicy: Plugin = {
@@ -41,9 +45,10 @@ export default defineConfig(({ mode }) => ({
       // The same icons as plain SVG, which keeps react-native-svg out of the first load.
       'lucide-react-native/icons': 'lucide-react/dist/esm/icons',
     },
-    extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS],
+    extensions,
   },
   define: { __DEV__: mode !== 'production', global: 'globalThis', 'process.env': {} },
+  optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
   build: {
     reportCompressedSize: false,
     assetsInlineLimit: 0,
@@ -51,8 +56,7 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: {
       // Their "use client" lines are for server rendering, which the app does not use.
       onLog: (level, log, report) => log.code !== 'MODULE_LEVEL_DIRECTIVE' && report(level, log),
-      // React Native libraries publish JSX in .js files.
-      moduleTypes: { '.js': 'jsx' },
+      moduleTypes,
     },
   },
 }));

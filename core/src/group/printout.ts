@@ -13,14 +13,15 @@ import { remarksOf, summarizeGroup } from './summary';
 
 const STYLE = `body{margin:0;font:10pt/1.3 system-ui,sans-serif;color:#000}h1{margin:0;font-size:16pt}p{margin:3pt 0}
 table{width:100%;margin-top:8pt;border-collapse:collapse}tr{break-inside:avoid}small{display:block;font-size:8pt;color:#444}
-th,td{padding:4pt 6pt;border-bottom:1px solid #999;text-align:left;vertical-align:bottom;overflow-wrap:anywhere}td{height:26pt}`;
+th,td{padding:4pt 6pt;border-bottom:1px solid #999;text-align:left;vertical-align:top}td:first-child{min-width:80pt;overflow-wrap:anywhere}
+.blank{margin-top:18pt}`;
 
 /** A cell is its text, and a smaller line under it. */
 type Cell = [text: string, under?: string | null];
 
 function page(group: Group, title: string, line: string, headings: string[], rows: Cell[][]): string {
   const cell = ([text, under]: Cell): string =>
-    `<td>${escapeHtml(text)}<small>${escapeHtml(under ?? '')}</small></td>`;
+    `<td>${escapeHtml(text)}<small${text ? '' : ' class=blank'}>${escapeHtml(under ?? '')}</small></td>`;
   const heading = escapeHtml(`${group.name}: ${title} (unofficial)`);
   return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${heading}</title><style>${STYLE}</style><h1>${heading}</h1>
 <p>${formatDate(group.date, 'long')} · ${altitudeRange(group.altitudeGroup)}</p><p>${line}</p>

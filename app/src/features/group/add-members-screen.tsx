@@ -74,7 +74,7 @@ export const AddMembersScreen = withGroup(function AddMembers({ group }) {
       {report ? (
         <>
           <Notice kind="success" title={`${plural(report.added, 'member')} added`} />
-          <SheetProblems title="These cells were left blank. Fill them in here" {...report} />
+          <SheetProblems title="These cells could not be read. Enter them by hand" {...report} />
         </>
       ) : (
         <>
