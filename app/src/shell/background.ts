@@ -4,6 +4,7 @@ import { watchForUpdates } from '../platform/updates';
 import type { App } from '../state/app';
 import { keepCurrent } from '../state/keep-current';
 import { importLegacyOnce } from '../state/legacy-import';
+import { testsFor } from '../state/tests';
 import type { Toast } from '../ui/toast';
 
 /** The work that has no screen. It starts once Calculate is usable. */
@@ -13,6 +14,7 @@ export async function startBackground(app: App, toast: (toast: Toast) => void): 
   // Also when a store that failed to open has opened after all.
   app.device.status.subscribe(wake);
   wake();
+  void testsFor(app).prepare();
   watchForUpdates((apply) =>
     toast({ message: 'A new version is ready', action: { label: 'Update', onPress: apply } }),
   );

@@ -36,7 +36,6 @@ export function keepCurrent(app: App): () => void {
   billing.findings.subscribe(() => void syncNow());
   const changed = (): void => later(syncNow, SETTLE_MS);
   app.device.watchTable(TESTS).subscribe(changed);
-  void app.device.load(TESTS);
   profileFor(app).subscribe(changed);
   accountFor(app).subscribe(() => void refreshAll());
   app.services().then(

@@ -18,11 +18,14 @@ export interface SavedTests {
   unreadable: number;
 }
 
+const ROWS_AT_A_TIME = 40;
+
 /** Null until loaded. */
 export const testsFor = perApp(({ device }) => {
   // An unchanged row keeps its object, so a save costs one parse and redraws one line.
   let parsed = new Map<string, TestRow | undefined>();
-  return derive([device.watchTable(TESTS)], (table): SavedTests | null => {
+  const stored = device.watchTable(TESTS);
+  const tests = derive([stored], (table): SavedTests | null => {
     if (!table) return null;
     parsed = new Map([...table.values()].map((json) => [json, parsed.get(json) ?? parseRow(json)]));
     const rows = [...table.values()].flatMap((json) => parsed.get(json) ?? []);
@@ -31,6 +34,17 @@ export const testsFor = perApp(({ device }) => {
       unreadable: table.size - rows.length,
     };
   });
+  return {
+    ...tests,
+    /** Loads and checks the rows a few at a time, so that neither typing nor the first look at History waits. */
+    async prepare(): Promise<void> {
+      await device.load(TESTS);
+      for (const [index, json] of [...(stored.get()?.values() ?? [])].entries()) {
+        if (!parsed.has(json)) parsed.set(json, parseRow(json));
+        if (index % ROWS_AT_A_TIME === 0) await new Promise((resume) => setTimeout(resume));
+      }
+    },
+  };
 });
 
 /** Changes a test. The change also brings the test back if it was deleted meanwhile. */

@@ -6,7 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Share from 'lucide-react-native/icons/share';
 import Target from 'lucide-react-native/icons/target';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { useDraft, useDraftActions, type ReadDraft } from '../../state/draft';
 import { saveDraft } from '../../state/save-draft';
@@ -31,6 +31,7 @@ export function ResultScreen(): ReactElement {
   const live = useDraft();
   // Saving empties the form, but this screen shows the test until it has left.
   const [leaving, setLeaving] = useState<ReadDraft | null>(null);
+  const [savedId, setSavedId] = useState<string | null>(null);
   const draft = leaving ?? live;
   const { mode, form, input, labels } = draft;
   const facts = useMemo(() => factsOf(input, draft.date), [input, draft.date]);
@@ -46,10 +47,15 @@ export function ResultScreen(): ReactElement {
       throw error;
     });
     toast({ message: 'Saved' });
-    // The word comes first; the next screen takes longer to draw.
-    await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
-    if (navigation.isFocused()) navigation.replace('SavedTest', { id });
+    setSavedId(id);
   });
+  // "Saved" is painted first; the next screen takes longer to draw.
+  useEffect(() => {
+    if (savedId === null) return;
+    const show = (): void =>
+      void (navigation.isFocused() && navigation.replace('SavedTest', { id: savedId }));
+    requestAnimationFrame(() => setTimeout(show));
+  }, [navigation, savedId]);
 
   const [error] = Object.values(errors);
   const hasPoints = COMPONENTS.some((component) => facts[`${component}Pts`] !== null);
@@ -85,7 +91,7 @@ export function ResultScreen(): ReactElement {
           label={mode === 'correction' ? 'Save correction' : 'Save'}
           testID="save"
           disabled={!savable}
-          busy={save.busy}
+          busy={save.busy || savedId !== null}
           onPress={save.run}
         />
       </>
