@@ -1,4 +1,5 @@
 import { addDays, dateFromParts, dateParts, isCalendarDate, MONTH_NAMES, type CalendarDate } from '../dates';
+import { parseStamp, type Stamp } from '../records/stamp';
 import { quoted, SheetError } from './problem';
 import type { Table } from './table';
 
@@ -12,6 +13,12 @@ export function monthNamed(word: string): number {
   return (
     MONTH_NAMES.findIndex((name) => word.length >= 3 && name.toLowerCase().startsWith(word.toLowerCase())) + 1
   );
+}
+
+export function readStamp(text: string): Stamp {
+  const stamp = parseStamp(text);
+  if (stamp === null) throw new SheetError(`${quoted(text)} is not a time such as 2026-07-15T00:05:00.000Z`);
+  return stamp;
 }
 
 export interface DateReader {

@@ -3,7 +3,7 @@ import { legacyFacts } from '../records/facts';
 import type { TestFacts, TestRecord } from '../records/types';
 import { SCORE_LIMIT } from '../scoring/limits';
 import { categoryFor } from '../scoring/score';
-import { dateReader } from '../sheets/dates';
+import { dateReader, readStamp } from '../sheets/dates';
 import { numberReader, readCount, readNumber } from '../sheets/numbers';
 import { quoted, SheetError } from '../sheets/problem';
 import type { RowReader } from '../sheets/row-reader';
@@ -49,15 +49,6 @@ function readBand(text: string): string {
   return band.id;
 }
 
-function readInstant(text: string): number {
-  const instant = /^\d{4}-\d\d-\d\d[T ].*(Z|[+-]\d\d:\d\d)$/.test(text)
-    ? Date.parse(text.replace(' ', 'T'))
-    : NaN;
-  if (Number.isNaN(instant))
-    throw new SheetError(`${quoted(text)} is not a time such as 2026-07-15T00:05:00.000Z`);
-  return instant;
-}
-
 /** That app says only pass or fail, and rounds its composite: a 90 may have been 89.5, which its parts show. */
 function categoryOf(passed: boolean | null, facts: TestFacts): Category | null {
   if (!passed) return passed === null ? null : 'Unsatisfactory';
@@ -79,12 +70,12 @@ export function earlierRowReader(
   const dates = dateReader(table, 'date', today);
   return (row) => {
     const savedAt = row.has('savedAt')
-      ? row.read('savedAt', readInstant)
+      ? row.read('savedAt', readStamp)
       : row.report('savedAt', 'it is blank');
     if (savedAt === null) return null;
     // savedAt is UTC, so the day comes from Date. The app's own store has only savedAt, and was written on this device.
     const facts: TestFacts = {
-      ...legacyFacts(row.read('date', dates.read) ?? localDate(savedAt)),
+      ...legacyFacts(row.read('date', dates.read) ?? localDate(Date.parse(savedAt))),
       sex: row.read('gender', readSex),
       ageBand: row.read('ageGroup', readBand),
       whtr: row.read('whtrValue', readNumber) || null,
@@ -98,11 +89,10 @@ export function earlierRowReader(
         [`${component}Pts`]: row.read(`${component}Score`, readScore),
       });
     }
-    const stamp = new Date(savedAt).toISOString();
     return legacyRecord(
-      `af-pfra-app ${stamp}`,
+      `af-pfra-app ${savedAt}`,
       { ...facts, category: categoryOf(row.read('passed', readFlag), facts), tag: null, note: '' },
-      stamp,
+      savedAt,
     );
   };
 }

@@ -2,7 +2,7 @@ import { isCalendarDate, type CalendarDate } from '../dates';
 import type { StampedProfile } from '../records/profile';
 import { testRecordSchema } from '../records/schema';
 import type { TestRecord } from '../records/types';
-import { dateReader, monthNamed } from '../sheets/dates';
+import { dateReader, monthNamed, readStamp } from '../sheets/dates';
 import { readCount, readNumber } from '../sheets/numbers';
 import { SheetError } from '../sheets/problem';
 import type { RowReader } from '../sheets/row-reader';
@@ -58,8 +58,8 @@ const READERS: Record<Field, (text: string) => unknown> = {
   source: lower,
   standardsVersion: same,
   id: lower,
-  createdAt: same,
-  updatedAt: same,
+  createdAt: readStamp,
+  updatedAt: readStamp,
 };
 const FIELDS = Object.keys(READERS) as Field[];
 

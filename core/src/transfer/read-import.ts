@@ -2,6 +2,7 @@ import type { CalendarDate } from '../dates';
 import { formatCount } from '../format';
 import type { StampedProfile } from '../records/profile';
 import { stampedProfileSchema } from '../records/schema';
+import { parseStamp } from '../records/stamp';
 import { MAX_TESTS, type TestRecord } from '../records/types';
 import { describeProblem, SheetError } from '../sheets/problem';
 import { RowReader } from '../sheets/row-reader';
@@ -82,7 +83,11 @@ const NOT_OURS = 'This JSON is not an export of this app or of an earlier one th
 async function readJson(text: string, options: ImportOptions): Promise<Import> {
   let json: unknown;
   try {
-    json = JSON.parse(text);
+    json = JSON.parse(text, (key, value: unknown) =>
+      (key === 'createdAt' || key === 'updatedAt') && typeof value === 'string'
+        ? (parseStamp(value) ?? value)
+        : value,
+    );
   } catch {
     throw new SheetError('The JSON is damaged or cut short. Export it again.');
   }

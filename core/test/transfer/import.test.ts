@@ -50,6 +50,13 @@ describe('our own files', async () => {
     expect((await read(csv)).tests).toEqual([tests[0]]);
   });
 
+  test('survive a tool that wrote their stamps with an offset', async () => {
+    for (const text of [await exportCsv([tests[0]]), await exportJson([tests[0]], {})]) {
+      const shifted = text.replaceAll('2026-07-14T12:00:00.000Z', '2026-07-14 17:30:00+05:30');
+      expect([shifted === text, (await read(shifted)).tests]).toEqual([false, [tests[0]]]);
+    }
+  });
+
   test('of format 1 still open whole', async () => {
     const stored = JSON.parse(readFixture('export-v1.json'));
     expect(stored.tests).toHaveLength(6);
