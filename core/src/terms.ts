@@ -16,6 +16,14 @@ export type EventComponent = (typeof EVENT_COMPONENTS)[number];
 export const COMPONENTS = ['bodyComp', ...EVENT_COMPONENTS] as const;
 export type Component = (typeof COMPONENTS)[number];
 
+/** A new object each time, since file readers set its flags. */
+export const noExemptions = (): Record<Component, boolean> => ({
+  bodyComp: false,
+  strength: false,
+  core: false,
+  cardio: false,
+});
+
 /** The first event of each component is its default. */
 export const EVENTS = {
   strength: ['pushup1m', 'hrpushup2m'],

@@ -4,7 +4,16 @@ import { limitError, LIMITS, type Limit } from '../scoring/limits';
 import type { EventValue, TestInput } from '../scoring/types';
 import { STANDARDS } from '../standards/current';
 import { shuttlesInLevel, totalShuttles } from '../standards/hamr-levels';
-import type { AltitudeGroup, Chart, Component, EventComponent, EventId, EventOf, Sex } from '../terms';
+import {
+  noExemptions,
+  type AltitudeGroup,
+  type Chart,
+  type Component,
+  type EventComponent,
+  type EventId,
+  type EventOf,
+  type Sex,
+} from '../terms';
 import { readTyped, type Reading } from './typed';
 
 /** A test as it is being typed. Numbers stay text, exactly as entered. */
@@ -53,7 +62,7 @@ export const EMPTY_FORM: TestForm = {
   hamrByLevel: false,
   hamrLevel: '',
   hamrShuttle: '',
-  exempt: { bodyComp: false, strength: false, core: false, cardio: false },
+  exempt: noExemptions(),
   didNotFinish: { strength: false, core: false, cardio: false },
   bodyFat: '',
 };

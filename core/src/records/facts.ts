@@ -4,7 +4,7 @@ import { scoreTest } from '../scoring/score';
 import type { EventValue, TestInput } from '../scoring/types';
 import { ageBandFor } from '../standards/bands';
 import { STANDARDS } from '../standards/current';
-import { EVENTS, type Component, type EventComponent } from '../terms';
+import { EVENTS, noExemptions, type Component, type EventComponent } from '../terms';
 import type { TestFacts } from './types';
 
 /** Scores a test and writes it down. Only what counted is kept. */
@@ -83,7 +83,7 @@ export function legacyFacts(date: CalendarDate): TestFacts {
     coreValue: null,
     cardioEvent: null,
     cardioValue: null,
-    exempt: { bodyComp: false, strength: false, core: false, cardio: false },
+    exempt: noExemptions(),
     didNotFinish: { strength: false, core: false, cardio: false },
     bodyFatPct: null,
     whtr: null,

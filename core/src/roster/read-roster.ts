@@ -14,7 +14,7 @@ import { vocabulary, wordReader } from '../sheets/words';
 import { unescapeText } from '../sheets/write-csv';
 import { ageBandFor } from '../standards/bands';
 import { STANDARDS } from '../standards/current';
-import { ALTITUDE_GROUPS, EVENTS, type AltitudeGroup, type EventId } from '../terms';
+import { ALTITUDE_GROUPS, EVENTS, noExemptions, type AltitudeGroup, type EventId } from '../terms';
 
 const COLUMNS = {
   ...TEST_COLUMNS,
@@ -102,12 +102,7 @@ function readMember(
   const strength = readResult(row, 'strength', limitOf);
   const core = readResult(row, 'core', limitOf);
   const cardio = readResult(row, 'cardio', limitOf);
-  const exempt = row.read('exempt', readComponents) ?? {
-    bodyComp: false,
-    strength: false,
-    core: false,
-    cardio: false,
-  };
+  const exempt = row.read('exempt', readComponents) ?? noExemptions();
   const waistExempt = isExempt(row.raw('waistIn').trim());
   exempt.bodyComp ||= waistExempt;
   exempt.strength ||= strength.value === 'exempt';

@@ -17,6 +17,10 @@ export function categoryFor(compositeTenths: number): Category {
   return compositeTenths >= STANDARDS.passTenths ? 'Satisfactory' : 'Unsatisfactory';
 }
 
+/** Whether the walk counts in this test, which then cannot be Excellent. */
+export const isWalked = (input: TestInput): boolean =>
+  input.cardioEvent === 'walk2km' && !input.exempt.cardio;
+
 function combine(components: Score['components'], body: BodyScore | null, walked: boolean): Score {
   let earnedTenths = 0;
   let availableTenths = 0;
@@ -65,7 +69,7 @@ export function scoreTest(input: TestInput): Score {
     core: exempt.core ? EXEMPT : scoreEvent(input.coreEvent, input.coreValue, input),
     cardio: exempt.cardio ? EXEMPT : scoreEvent(input.cardioEvent, input.cardioValue, input),
   };
-  const walked = !exempt.cardio && input.cardioEvent === 'walk2km';
+  const walked = isWalked(input);
   const score = combine(components, body, walked);
 
   // Tier 2 (3.15.4.7): body fat within the standard makes body composition exempt (3.7.2).

@@ -1,4 +1,4 @@
-import { EVENTS, type EventComponent, type EventId, type EventOf } from '../terms';
+import { EVENTS, noExemptions, type EventComponent, type EventId, type EventOf } from '../terms';
 import { wordReader } from './words';
 
 const EVENT_SPELLINGS: Record<EventId, string> = {
@@ -56,7 +56,7 @@ const readComponent = wordReader({
 
 /** "cardio core" or "Cardio, Body composition", as a flag for each component. */
 export function readComponents(text: string): Record<ReturnType<typeof readComponent>, boolean> {
-  const flags = { bodyComp: false, strength: false, core: false, cardio: false };
+  const flags = noExemptions();
   if (/^(no|n|false|0)$/i.test(text)) return flags;
   for (const word of text.replace(/body\s+/gi, 'body').split(/[\s,;/+&|]+/))
     if (word && word !== 'and') flags[readComponent(word)] = true;

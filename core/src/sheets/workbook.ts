@@ -1,5 +1,6 @@
 import { unzipSync, zipSync } from 'fflate';
 import readXlsx from 'read-excel-file/universal';
+import { DAY_MS } from '../dates';
 import { SheetError } from './problem';
 import { checkSize } from './source';
 
@@ -14,7 +15,7 @@ function textOf(cell: unknown): string {
   if (cell.getUTCFullYear() > 1904) return cell.toISOString().slice(0, 10);
   // As a fraction of a day. The workbooks of old Macs count from 1904.
   const zero = cell.getUTCFullYear() === 1904 ? Date.UTC(1904, 0, 1) : DAY_ZERO;
-  return ((cell.getTime() - zero) / 86_400_000).toFixed(9);
+  return ((cell.getTime() - zero) / DAY_MS).toFixed(9);
 }
 
 export async function readWorkbook(bytes: Uint8Array, maxMegabytes: number): Promise<string[][][]> {

@@ -10,6 +10,7 @@ import { readComponents, readFlag } from '../sheets/spellings';
 import type { Layout, Table } from '../sheets/table';
 import { squash } from '../sheets/words';
 import { unescapeText, writeCsv, writeExcelCsv, type Cell } from '../sheets/write-csv';
+import { noExemptions } from '../terms';
 import { mapSlices, type OnProgress } from './slices';
 
 /** The version of both export files. */
@@ -125,7 +126,7 @@ export function ownRowReader(table: Table<Column>, today: CalendarDate): (row: R
         ),
       ]),
     );
-    const none = readComponents('');
+    const none = noExemptions();
     const { strength, core, cardio } = (record.didNotFinish ?? none) as typeof none;
     return {
       ...record,

@@ -9,6 +9,7 @@ import {
   resultOf,
 } from '@pfra/core/planning/needed';
 import { walkLimit } from '@pfra/core/scoring/event';
+import { isWalked } from '@pfra/core/scoring/score';
 import { nextStep } from '@pfra/core/scoring/targets';
 import type { Score, TestInput } from '@pfra/core/scoring/types';
 import { STANDARDS } from '@pfra/core/standards/current';
@@ -30,8 +31,7 @@ function neededLine(input: TestInput, component: Component): string | null {
   const describe = (value: number): string => `${name} ${describeTarget(input, component, value)}`;
   const pass = neededIn(input, component, STANDARDS.passTenths);
   if (!pass) return 'No result here would pass with the others as they are.';
-  const walked = input.cardioEvent === 'walk2km' && !input.exempt.cardio;
-  const excellent = walked ? null : neededIn(input, component, STANDARDS.excellentTenths);
+  const excellent = isWalked(input) ? null : neededIn(input, component, STANDARDS.excellentTenths);
   return `To pass: ${describe(pass.value)}${excellent ? `\nFor Excellent: ${describe(excellent.value)}` : ''}`;
 }
 

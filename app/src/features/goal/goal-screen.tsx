@@ -1,7 +1,7 @@
 import { readTyped } from '@pfra/core/entry/typed';
 import { formatTenths } from '@pfra/core/format';
 import { SCORE_LIMIT } from '@pfra/core/scoring/limits';
-import { scoreTest } from '@pfra/core/scoring/score';
+import { isWalked, scoreTest } from '@pfra/core/scoring/score';
 import { STANDARDS } from '@pfra/core/standards/current';
 import { useState, type ReactElement } from 'react';
 import { useOwnTest } from '../../state/use-own-test';
@@ -31,7 +31,6 @@ export function GoalScreen(): ReactElement {
     (score.category === 'Unsatisfactory' || score.category === 'Pending' ? passTenths : excellentTenths);
   const typed = readTyped(SCORE_LIMIT, other).value;
   const goalTenths = goal !== 'other' ? goal : typed === null ? null : Math.round(typed * 10);
-  const walked = input.cardioEvent === 'walk2km' && !input.exempt.cardio;
 
   return (
     <Screen title="Goal">
@@ -61,7 +60,7 @@ export function GoalScreen(): ReactElement {
           <Checkbox label="Leave my waist as it is" checked={waistFixed} onChange={setWaistFixed} />
         )}
       </Panel>
-      {walked && (goalTenths ?? 0) >= excellentTenths && (
+      {isWalked(input) && (goalTenths ?? 0) >= excellentTenths && (
         <Notice
           kind="warning"
           title="Excellent cannot be reached with the walk"
