@@ -14,6 +14,7 @@ const NODE = ban('^node:', 'This code also runs where there is no Node.');
 const SERVER = ban('^@pfra/(server|cli)|\\.\\./(server|cli)/', 'Only core is shared with the server.');
 const APP = ban('^@pfra/app|\\.\\./app/', 'Only core is shared with the app.');
 const TINYBASE = ban('^tinybase', 'Only state touches TinyBase.');
+const CORE = [NODE, SERVER, APP, TINYBASE, ban('^(@?react|@?expo)', 'Core is plain TypeScript.')];
 
 /** The folders of app/src that each one may import. */
 const LAYERS = {
@@ -71,13 +72,11 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  imports(['core/src/**'], ...CORE),
   imports(
-    ['core/src/**'],
-    NODE,
-    SERVER,
-    APP,
-    TINYBASE,
-    ban('^(@?react|@?expo)', 'Core is plain TypeScript.'),
+    ['core/src/files/tables/**'],
+    ...CORE,
+    ban('/(terms|standards|scoring|cells|roster|import|export)\\b', 'Tables know nothing of fitness.'),
   ),
   {
     files: ['core/src/**'],
@@ -97,4 +96,11 @@ export default defineConfig(
   },
   imports(['server/src/**', 'cli/src/**'], APP, TINYBASE),
   Object.keys(LAYERS).map((name) => (name === 'features' ? layer(name, OTHER_FEATURE) : layer(name))),
+  {
+    ...layer(
+      'ui',
+      ban('\\.\\./(score|navigation)/|/(terms|standards|records)\\b', 'Controls know nothing of fitness.'),
+    ),
+    files: ['app/src/ui/controls/**'],
+  },
 );

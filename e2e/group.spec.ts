@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { workbookOf } from '../core/test/sheets/workbook';
+import { workbookOf } from '../core/test/files/workbook';
 import { expect, fixture, test } from './support/app';
 
 const NAMES = ['=1+1', '<b>bold</b>', ...Array.from({ length: 28 }, (_, index) => `Member ${index + 3}`)];

@@ -2,13 +2,13 @@ import { createReadStream } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { isCalendarDate, localDate } from '@pfra/core/dates';
 import { testDateError } from '@pfra/core/entry/test-form';
-import { readRoster, type RosterRow } from '@pfra/core/roster/read-roster';
-import { OUTCOME_COLUMNS, outcomeCells } from '@pfra/core/roster/results';
+import { readRoster, type RosterRow } from '@pfra/core/files/roster/read-roster';
+import { OUTCOME_COLUMNS, outcomeCells } from '@pfra/core/files/export/outcome-columns';
 import { outcomeOf } from '@pfra/core/scoring/outcome';
 import { scoreTest } from '@pfra/core/scoring/score';
-import { describeProblem } from '@pfra/core/sheets/problem';
-import { checkSize, sourceOf } from '@pfra/core/sheets/source';
-import { writeCsv } from '@pfra/core/sheets/write-csv';
+import { describeProblem } from '@pfra/core/files/tables/problem';
+import { checkSize, sourceOf } from '@pfra/core/files/tables/source';
+import { writeCsv } from '@pfra/core/files/tables/write-csv';
 import { UsageError } from './usage-error';
 
 const MAX_ROWS = 250_000;

@@ -24,7 +24,7 @@ import type { Db } from './db/database';
 import { logFailure, sendError } from './http/errors';
 import { DONE, SIGNED_IN, type Server } from './http/server';
 import { serveWebApp } from './http/web-app';
-import type { Mailer } from './mailer';
+import type { Mailer } from './auth/mailer';
 import { syncRoutes } from './sync/routes';
 
 export interface AppOptions {

@@ -2,7 +2,7 @@ import { createApp } from './app';
 import { configuredStores } from './billing/configured-stores';
 import { readConfig } from './config';
 import { openEmbedded, openPostgres } from './db/database';
-import { printingMailer, smtpMailer } from './mailer';
+import { printingMailer, smtpMailer } from './auth/mailer';
 
 export interface StartOptions {
   host: string;

@@ -1,4 +1,4 @@
-import type { Sound } from '@pfra/core/practice/programs';
+import type { Sound } from '@pfra/core/training/programs';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import beep from '../../assets/beep.wav';

@@ -1,4 +1,4 @@
-import type { Plan } from '@pfra/core/billing/entitlement';
+import type { Plan } from '@pfra/core/api/entitlement';
 
 export interface Package {
   plan: Plan;

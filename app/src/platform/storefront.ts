@@ -1,4 +1,4 @@
-import { APPLE_PRODUCTS, PLANS, PLAY_PRODUCT, type Plan } from '@pfra/core/billing/entitlement';
+import { APPLE_PRODUCTS, PLANS, PLAY_PRODUCT, type Plan } from '@pfra/core/api/entitlement';
 import * as iap from 'expo-iap';
 import { Platform } from 'react-native';
 import type { Package, PurchaseOutcome, Storefront } from './storefront-types';

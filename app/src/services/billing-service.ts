@@ -1,6 +1,6 @@
 import { hasCode, PATHS } from '@pfra/core/api/contract';
 import { entitlementReply } from '@pfra/core/api/schemas';
-import type { Entitlement, Plan } from '@pfra/core/billing/entitlement';
+import type { Entitlement, Plan } from '@pfra/core/api/entitlement';
 import type { Package, PurchaseOutcome } from '../platform/storefront-types';
 import type { Api } from './api';
 

@@ -1,6 +1,6 @@
 import { PATHS } from '@pfra/core/api/contract';
 import { entitlementReply } from '@pfra/core/api/schemas';
-import { noEntitlement, PLANS } from '@pfra/core/billing/entitlement';
+import { noEntitlement, PLANS } from '@pfra/core/api/entitlement';
 import type { Secrets } from '../platform/storage-types';
 import type { Api } from './api';
 import { askAccount, leaveOpen, noFindings, type BillingService } from './billing-service';

@@ -5,7 +5,7 @@ import type { App } from '../state/app';
 import { keepCurrent } from '../state/keep-current';
 import { importLegacyOnce } from '../state/legacy-import';
 import { testsFor } from '../state/tests';
-import type { Toast } from '../ui/toast';
+import type { Toast } from '../ui/controls/toast';
 
 /** The work that has no screen. It starts once Calculate is usable. */
 export async function startBackground(app: App, toast: (toast: Toast) => void): Promise<void> {

@@ -2,12 +2,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { reloadApp } from '../platform/updates';
 import { useApp } from '../state/app';
-import { Button } from '../ui/button';
-import { EmptyState } from '../ui/empty-state';
-import { openTab, useNav } from '../ui/navigation';
-import { Notice } from '../ui/notice';
-import { Screen } from '../ui/screen';
-import { useAction } from '../ui/use-action';
+import { Button } from '../ui/controls/button';
+import { EmptyState } from '../ui/controls/empty-state';
+import { openTab, useNav } from '../ui/navigation/routes';
+import { Notice } from '../ui/controls/notice';
+import { Screen } from '../ui/navigation/screen';
+import { useAction } from '../ui/controls/use-action';
 
 function Crashed({ onReset }: { onReset(): void }): ReactElement {
   const app = useApp();

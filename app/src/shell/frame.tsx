@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FrameContext } from '../ui/screen';
+import { FrameContext } from '../ui/navigation/screen';
 import { CrashBoundary } from './crash-boundary';
 import { StorageBanner } from './storage-banner';
 

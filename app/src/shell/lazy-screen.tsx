@@ -1,6 +1,6 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { Loading } from '../ui/empty-state';
-import { Screen } from '../ui/screen';
+import { Loading } from '../ui/controls/empty-state';
+import { Screen } from '../ui/navigation/screen';
 
 export interface LazyScreen {
   (): ReactElement;

@@ -2,8 +2,8 @@ import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-n
 import { useMemo, type ReactElement } from 'react';
 import { createNativeStackNavigator } from '../platform/navigators';
 import { useReducedMotion } from '../platform/reduced-motion';
-import type { Routes } from '../ui/navigation';
-import { useTheme } from '../ui/theme';
+import type { Routes } from '../ui/navigation/routes';
+import { useTheme } from '../ui/controls/theme';
 import { ScreenFrame } from './frame';
 import { SCREENS } from './routes';
 import { Tabs, TABS } from './tabs';

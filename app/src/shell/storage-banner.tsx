@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useApp } from '../state/app';
 import { StorageError } from '../state/storage-error';
 import { useWatched } from '../state/watched';
-import { Button } from '../ui/button';
-import { Notice } from '../ui/notice';
+import { Button } from '../ui/controls/button';
+import { Notice } from '../ui/controls/notice';
 
 /** Scoring goes on working when the saved data cannot be opened; this says why nothing is saved. */
 export function StorageBanner(): ReactElement | null {

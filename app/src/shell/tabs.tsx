@@ -9,12 +9,12 @@ import { View } from 'react-native';
 import { CalculateScreen } from '../features/calculate/calculate-screen';
 import { createBottomTabNavigator } from '../platform/navigators';
 import { useIsPro } from '../state/entitlement';
-import { Icon, type Glyph } from '../ui/icon';
-import type { TabName } from '../ui/navigation';
-import { Text } from '../ui/text';
-import { themedStyles, useIsWide } from '../ui/theme';
-import { SPACE } from '../ui/tokens';
-import { Touchable } from '../ui/touchable';
+import { Icon, type Glyph } from '../ui/controls/icon';
+import type { TabName } from '../ui/navigation/routes';
+import { Text } from '../ui/controls/text';
+import { themedStyles, useIsWide } from '../ui/controls/theme';
+import { SPACE } from '../ui/controls/tokens';
+import { Touchable } from '../ui/controls/touchable';
 import { TabFrame } from './frame';
 import { lazyScreen, type LazyScreen } from './lazy-screen';
 

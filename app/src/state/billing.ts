@@ -1,5 +1,5 @@
 import { hasCode } from '@pfra/core/api/contract';
-import { hasAccess, longestOf, noEntitlement, type Plan } from '@pfra/core/billing/entitlement';
+import { hasAccess, longestOf, noEntitlement, type Plan } from '@pfra/core/api/entitlement';
 import type { PurchaseOutcome } from '../platform/storefront-types';
 import { noFindings, type Findings } from '../services/billing-service';
 import { accountFor } from './account';

@@ -1,4 +1,4 @@
-import { hasAccess, type Entitlement } from '@pfra/core/billing/entitlement';
+import { hasAccess, type Entitlement } from '@pfra/core/api/entitlement';
 import { perApp, useApp, type App } from './app';
 import { META } from './device';
 import { parseStoredObject } from './transaction';

@@ -7,7 +7,7 @@ import {
   type Group,
   type GroupMember,
   type MemberChanges,
-} from '@pfra/core/group/group';
+} from '@pfra/core/groups/group';
 import { useEffect } from 'react';
 import { newId } from '../platform/ids';
 import { perApp, useApp } from './app';

@@ -16,8 +16,8 @@ export async function importLegacyOnce(app: App): Promise<LegacyOutcome | null> 
   const outcome: LegacyOutcome = { added: 0, problems: [] };
   for (const stored of await readLegacyStores()) {
     const [{ MAX_IMPORT_MEGABYTES, readImport }, { sourceOf }, { applyImport }] = await Promise.all([
-      import('@pfra/core/transfer/read-import'),
-      import('@pfra/core/sheets/source'),
+      import('@pfra/core/files/import/read-import'),
+      import('@pfra/core/files/tables/source'),
       import('./transfer'),
     ]);
     const read = async (): ReturnType<typeof readImport> =>

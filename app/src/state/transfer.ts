@@ -1,8 +1,8 @@
 import { newestFirst } from '@pfra/core/records/changes';
 import { mergeProfiles } from '@pfra/core/records/profile';
-import { exportCsv, exportJson } from '@pfra/core/transfer/own-format';
-import type { Import } from '@pfra/core/transfer/read-import';
-import { mapSlices, type OnProgress } from '@pfra/core/transfer/slices';
+import { exportCsv, exportJson } from '@pfra/core/files/export/own-format';
+import type { Import } from '@pfra/core/files/import/read-import';
+import { mapSlices, type OnProgress } from '@pfra/core/slices';
 import { sendFile } from '../platform/files';
 import type { App } from './app';
 import { putProfile, readProfile } from './profile';

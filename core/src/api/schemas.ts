@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { PLANS, type Entitlement } from '../billing/entitlement';
+import { PLANS, type Entitlement } from './entitlement';
 import { testRowSchema } from '../records/schema';
 import { ERRORS, MAX_BATCH, PASSWORD_LENGTH, type ErrorCode } from './contract';
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { chartChange, diagnosticsUsed, dueEvent, nextDue } from '../../src/planning/next-test';
-import { lapTargets, programFor, resultAt } from '../../src/practice/programs';
-import { bestOf, describeSeries, nearestTo, seriesOf, thin } from '../../src/progress/series';
+import { lapTargets, programFor, resultAt } from '../../src/training/programs';
+import { bestOf, describeSeries, nearestTo, seriesOf, thin } from '../../src/records/series';
 import { bodyFatByEquation, bodyFatByTape } from '../../src/scoring/body-fat';
 import { readTable, recordWith } from '../support';
 

@@ -9,7 +9,7 @@ import {
   VerificationStatus,
 } from '@apple/app-store-server-library';
 import { ApiError } from '@pfra/core/api/contract';
-import { APPLE_PRODUCTS } from '@pfra/core/billing/entitlement';
+import { APPLE_PRODUCTS } from '@pfra/core/api/entitlement';
 import { z } from 'zod';
 import { askStore, PATIENCE, type Patience, type Store, type StoreKey } from './store';
 

@@ -1,6 +1,6 @@
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import { ApiError } from '@pfra/core/api/contract';
-import { PLAY_PRODUCT } from '@pfra/core/billing/entitlement';
+import { PLAY_PRODUCT } from '@pfra/core/api/entitlement';
 import { z } from 'zod';
 import { askStore, PATIENCE, type Patience, type Store } from './store';
 

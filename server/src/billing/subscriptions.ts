@@ -1,11 +1,5 @@
 import { ApiError, hasCode } from '@pfra/core/api/contract';
-import {
-  hasAccess,
-  longestOf,
-  noEntitlement,
-  type Entitlement,
-  type Plan,
-} from '@pfra/core/billing/entitlement';
+import { hasAccess, longestOf, noEntitlement, type Entitlement, type Plan } from '@pfra/core/api/entitlement';
 import { DAY_MS } from '@pfra/core/dates';
 import { and, eq, isNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';

@@ -2,10 +2,10 @@ import { useFormik } from 'formik';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import type { z } from 'zod';
-import { Button, type ButtonProps } from '../../ui/button';
-import { TextField, type TextFieldProps } from '../../ui/field';
-import { Notice } from '../../ui/notice';
-import { useAction } from '../../ui/use-action';
+import { Button, type ButtonProps } from '../../ui/controls/button';
+import { TextField, type TextFieldProps } from '../../ui/controls/field';
+import { Notice } from '../../ui/controls/notice';
+import { useAction } from '../../ui/controls/use-action';
 
 export const EMAIL: TextFieldProps = { label: 'Email', inputMode: 'email', autoComplete: 'email' };
 export const PASSWORD: TextFieldProps = {

@@ -4,14 +4,14 @@ import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../state/account';
 import { useApp } from '../../state/app';
 import { syncFor, useSyncStatus } from '../../state/sync';
-import { Button } from '../../ui/button';
-import { Confirm } from '../../ui/confirm';
-import { Panel } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
-import { openTab, useNav } from '../../ui/navigation';
-import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { useToast } from '../../ui/toast';
+import { Button } from '../../ui/controls/button';
+import { Confirm } from '../../ui/controls/confirm';
+import { Panel } from '../../ui/controls/layout';
+import { ListRow } from '../../ui/controls/list-row';
+import { openTab, useNav } from '../../ui/navigation/routes';
+import { Screen } from '../../ui/navigation/screen';
+import { Text } from '../../ui/controls/text';
+import { useToast } from '../../ui/controls/toast';
 
 export function DeleteDataScreen(): ReactElement {
   const app = useApp();

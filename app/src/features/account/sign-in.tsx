@@ -3,13 +3,13 @@ import { registerBody, requestResetBody, signInBody } from '@pfra/core/api/schem
 import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { register, requestReset, signIn } from '../../state/session';
-import { Button } from '../../ui/button';
-import { Segmented } from '../../ui/choices';
-import { Dialog } from '../../ui/dialog';
-import type { TextFieldProps } from '../../ui/field';
-import { Panel } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
-import { Text } from '../../ui/text';
+import { Button } from '../../ui/controls/button';
+import { Segmented } from '../../ui/controls/choices';
+import { Dialog } from '../../ui/controls/dialog';
+import type { TextFieldProps } from '../../ui/controls/field';
+import { Panel } from '../../ui/controls/layout';
+import { Notice } from '../../ui/controls/notice';
+import { Text } from '../../ui/controls/text';
 import { AccountForm, EMAIL, PASSWORD } from './account-form';
 
 export const NEW_PASSWORD: TextFieldProps = {

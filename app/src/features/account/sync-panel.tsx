@@ -2,14 +2,14 @@ import { formatDate, localDate } from '@pfra/core/dates';
 import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { adoptDevice, syncFor, useSyncStatus } from '../../state/sync';
-import { Button } from '../../ui/button';
-import { Confirm } from '../../ui/confirm';
-import { Panel } from '../../ui/layout';
-import { useNav } from '../../ui/navigation';
-import { Notice } from '../../ui/notice';
-import { describeSync } from '../../ui/sync-badge';
-import { Text } from '../../ui/text';
-import { useAction } from '../../ui/use-action';
+import { Button } from '../../ui/controls/button';
+import { Confirm } from '../../ui/controls/confirm';
+import { Panel } from '../../ui/controls/layout';
+import { useNav } from '../../ui/navigation/routes';
+import { Notice } from '../../ui/controls/notice';
+import { describeSync } from '../../ui/navigation/sync-badge';
+import { Text } from '../../ui/controls/text';
+import { useAction } from '../../ui/controls/use-action';
 
 function WhoseTests(): ReactElement {
   const app = useApp();

@@ -12,17 +12,17 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useDraft, useDraftActions } from '../../state/draft';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { useFieldChain } from '../../ui/field-chain';
-import { Panel } from '../../ui/layout';
-import { useNav } from '../../ui/navigation';
-import { Notice } from '../../ui/notice';
-import { NumberField } from '../../ui/number-field';
-import { ReportBoard } from '../../ui/report';
-import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { Tier2Notice } from '../../ui/tier2-notice';
+import { Button } from '../../ui/controls/button';
+import { EmptyState } from '../../ui/controls/empty-state';
+import { useFieldChain } from '../../ui/controls/field-chain';
+import { Panel } from '../../ui/controls/layout';
+import { useNav } from '../../ui/navigation/routes';
+import { Notice } from '../../ui/controls/notice';
+import { NumberField } from '../../ui/controls/number-field';
+import { ReportBoard } from '../../ui/score/report';
+import { Screen } from '../../ui/navigation/screen';
+import { Text } from '../../ui/controls/text';
+import { Tier2Notice } from '../../ui/score/tier2-notice';
 
 const TITLE = 'Body fat by tape';
 

@@ -2,9 +2,9 @@ import type { ComponentScore } from '@pfra/core/scoring/types';
 import { PFRA_HOLD } from '@pfra/core/standards/notices';
 import { COMPONENT_NAMES, type Component } from '@pfra/core/terms';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { Checkbox } from '../../ui/choices';
-import { Panel } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Checkbox } from '../../ui/controls/choices';
+import { Panel } from '../../ui/controls/layout';
+import { Text } from '../../ui/controls/text';
 import { useControls } from './controls';
 import type { Guidance } from './guidance';
 

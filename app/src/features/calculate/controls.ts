@@ -1,7 +1,7 @@
 import { usesHamrLevels, type TestForm, type TypedField } from '@pfra/core/entry/test-form';
 import { EVENT_COMPONENTS, type Component, type EventComponent } from '@pfra/core/terms';
 import { createContext, useContext } from 'react';
-import type { NumberFieldProps } from '../../ui/number-field';
+import type { NumberFieldProps } from '../../ui/controls/number-field';
 
 /** What the panels do to the form. It never changes, so a key redraws only the panel it was typed in. */
 export interface Controls {

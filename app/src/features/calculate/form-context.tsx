@@ -5,7 +5,7 @@ import type { Score } from '@pfra/core/scoring/types';
 import { EVENT_COMPONENTS, type EventComponent } from '@pfra/core/terms';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useNav } from '../../ui/navigation';
+import { useNav } from '../../ui/navigation/routes';
 import { ControlsContext, fieldsOf } from './controls';
 import { useFormControls } from './use-controls';
 import { useTestForm, type TestFormState } from './use-test-form';

@@ -4,9 +4,9 @@ import { hamrPosition } from '@pfra/core/standards/hamr-levels';
 import type { ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { readDraft, useDraft, useDraftActions } from '../../state/draft';
-import { Segmented } from '../../ui/choices';
-import { LAYOUT, Row } from '../../ui/layout';
-import { NumberField } from '../../ui/number-field';
+import { Segmented } from '../../ui/controls/choices';
+import { LAYOUT, Row } from '../../ui/controls/layout';
+import { NumberField } from '../../ui/controls/number-field';
 import { useControls } from './controls';
 
 const MODES = [

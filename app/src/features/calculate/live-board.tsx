@@ -5,7 +5,7 @@ import type { Score, TestInput } from '@pfra/core/scoring/types';
 import { COMPONENTS } from '@pfra/core/terms';
 import type { ReactElement } from 'react';
 import { Announcer } from '../../platform/announcer';
-import { Scoreboard } from '../../ui/scoreboard';
+import { Scoreboard } from '../../ui/score/scoreboard';
 import { useLiveTest } from './form-context';
 
 function noteFor(input: TestInput, score: Score): string | null {

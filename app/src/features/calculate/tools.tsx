@@ -6,9 +6,9 @@ import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useDraftActions, type Draft } from '../../state/draft';
-import { IconButton } from '../../ui/button';
-import { Row } from '../../ui/layout';
-import { openTab, useNav } from '../../ui/navigation';
+import { IconButton } from '../../ui/controls/button';
+import { Row } from '../../ui/controls/layout';
+import { openTab, useNav } from '../../ui/navigation/routes';
 
 /** After clearing it turns into Undo, until the form changes again. */
 function ClearButton(): ReactElement {

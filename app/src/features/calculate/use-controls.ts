@@ -1,7 +1,7 @@
 import { limitOf, type TypedField } from '@pfra/core/entry/test-form';
 import { useMemo, useState } from 'react';
 import { useDraftActions, type Draft } from '../../state/draft';
-import { useFieldChain } from '../../ui/field-chain';
+import { useFieldChain } from '../../ui/controls/field-chain';
 import { typingOrder, type Controls } from './controls';
 
 /** The panels' controls, and the field that has the focus. */

@@ -5,12 +5,12 @@ import { isWalked, scoreTest } from '@pfra/core/scoring/score';
 import { STANDARDS } from '@pfra/core/standards/current';
 import { useState, type ReactElement } from 'react';
 import { useOwnTest } from '../../state/use-own-test';
-import { Checkbox, Segmented, type Option } from '../../ui/choices';
-import { Chip } from '../../ui/chip';
-import { Panel } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
-import { NumberField } from '../../ui/number-field';
-import { Screen } from '../../ui/screen';
+import { Checkbox, Segmented, type Option } from '../../ui/controls/choices';
+import { Chip } from '../../ui/controls/chip';
+import { Panel } from '../../ui/controls/layout';
+import { Notice } from '../../ui/controls/notice';
+import { NumberField } from '../../ui/controls/number-field';
+import { Screen } from '../../ui/navigation/screen';
 import { Plan } from './plan';
 
 const { passTenths, excellentTenths } = STANDARDS;

@@ -7,11 +7,11 @@ import type { TestInput } from '@pfra/core/scoring/types';
 import { EVENT_COMPONENTS, type Component } from '@pfra/core/terms';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { Panel } from '../../ui/layout';
-import { openTab, useNav } from '../../ui/navigation';
-import { Notice } from '../../ui/notice';
+import { Button } from '../../ui/controls/button';
+import { EmptyState } from '../../ui/controls/empty-state';
+import { Panel } from '../../ui/controls/layout';
+import { openTab, useNav } from '../../ui/navigation/routes';
+import { Notice } from '../../ui/controls/notice';
 import { ChangeRow, RoutePanel, totalOf } from './route-panel';
 
 interface PlanProps {

@@ -5,10 +5,10 @@ import type { TestInput } from '@pfra/core/scoring/types';
 import { EVENT_INFO } from '@pfra/core/terms';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Chip } from '../../ui/chip';
-import { LAYOUT, Panel, Row } from '../../ui/layout';
-import { useRowStyles } from '../../ui/list-row';
-import { Text } from '../../ui/text';
+import { Chip } from '../../ui/controls/chip';
+import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
+import { useRowStyles } from '../../ui/controls/list-row';
+import { Text } from '../../ui/controls/text';
 
 export function ChangeRow({
   input,

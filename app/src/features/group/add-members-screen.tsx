@@ -5,20 +5,20 @@ import {
   scoreMember,
   withChanges,
   type GroupMember,
-} from '@pfra/core/group/group';
-import { readRoster } from '@pfra/core/roster/read-roster';
-import { describeProblem, SheetError } from '@pfra/core/sheets/problem';
-import type { Source } from '@pfra/core/sheets/source';
+} from '@pfra/core/groups/group';
+import { readRoster } from '@pfra/core/files/roster/read-roster';
+import { describeProblem, SheetError } from '@pfra/core/files/tables/problem';
+import type { Source } from '@pfra/core/files/tables/source';
 import { useState } from 'react';
 import { useGroupActions } from '../../state/groups';
-import { Button } from '../../ui/button';
-import { Panel } from '../../ui/layout';
-import { useNav } from '../../ui/navigation';
-import { Notice } from '../../ui/notice';
-import { Screen } from '../../ui/screen';
-import { SheetInput, SheetProblems } from '../../ui/sheet-input';
-import { useToast } from '../../ui/toast';
-import { useAction } from '../../ui/use-action';
+import { Button } from '../../ui/controls/button';
+import { Panel } from '../../ui/controls/layout';
+import { useNav } from '../../ui/navigation/routes';
+import { Notice } from '../../ui/controls/notice';
+import { Screen } from '../../ui/navigation/screen';
+import { SheetInput, SheetProblems } from '../../ui/controls/sheet-input';
+import { useToast } from '../../ui/controls/toast';
+import { useAction } from '../../ui/controls/use-action';
 import { MemberFields } from './member-fields';
 import { withGroup } from './with-group';
 

@@ -1,11 +1,11 @@
 import { testDateError } from '@pfra/core/entry/test-form';
-import type { Group } from '@pfra/core/group/group';
+import type { Group } from '@pfra/core/groups/group';
 import type { ReactElement } from 'react';
-import { DateField } from '../../ui/date-field';
-import { FieldError, TextField } from '../../ui/field';
-import { LAYOUT, Row } from '../../ui/layout';
-import { ALTITUDE_OPTIONS } from '../../ui/options';
-import { Select } from '../../ui/select';
+import { DateField } from '../../ui/controls/date-field';
+import { FieldError, TextField } from '../../ui/controls/field';
+import { LAYOUT, Row } from '../../ui/controls/layout';
+import { ALTITUDE_OPTIONS } from '../../ui/score/options';
+import { Select } from '../../ui/controls/select';
 
 export type GroupDetails = Pick<Group, 'name' | 'date' | 'altitudeGroup'>;
 

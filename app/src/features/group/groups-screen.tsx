@@ -6,14 +6,14 @@ import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { useDraftActions } from '../../state/draft';
 import { useGroupActions, useGroups } from '../../state/groups';
-import { Button } from '../../ui/button';
-import { Panel } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
-import { useNav } from '../../ui/navigation';
-import { Notice } from '../../ui/notice';
-import { Screen } from '../../ui/screen';
-import { Select } from '../../ui/select';
-import { useAction } from '../../ui/use-action';
+import { Button } from '../../ui/controls/button';
+import { Panel } from '../../ui/controls/layout';
+import { ListRow } from '../../ui/controls/list-row';
+import { useNav } from '../../ui/navigation/routes';
+import { Notice } from '../../ui/controls/notice';
+import { Screen } from '../../ui/navigation/screen';
+import { Select } from '../../ui/controls/select';
+import { useAction } from '../../ui/controls/use-action';
 import { GroupFields, named, type GroupDetails } from './group-fields';
 
 export function GroupsScreen(): ReactElement {

@@ -1,14 +1,14 @@
 import { formatDate } from '@pfra/core/dates';
-import type { GroupMember, MemberChanges } from '@pfra/core/group/group';
+import type { GroupMember, MemberChanges } from '@pfra/core/groups/group';
 import { LIMITS } from '@pfra/core/scoring/limits';
 import { CHART_NAMES } from '@pfra/core/terms';
 import type { ReactElement } from 'react';
-import { Button } from '../../ui/button';
-import { Checkbox, Segmented } from '../../ui/choices';
-import { Field, TextField } from '../../ui/field';
-import { LAYOUT, Row } from '../../ui/layout';
-import { NumberField } from '../../ui/number-field';
-import { SEX_OPTIONS } from '../../ui/options';
+import { Button } from '../../ui/controls/button';
+import { Checkbox, Segmented } from '../../ui/controls/choices';
+import { Field, TextField } from '../../ui/controls/field';
+import { LAYOUT, Row } from '../../ui/controls/layout';
+import { NumberField } from '../../ui/controls/number-field';
+import { SEX_OPTIONS } from '../../ui/score/options';
 
 /** Who a member is. */
 export function MemberFields({

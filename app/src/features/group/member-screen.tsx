@@ -1,16 +1,16 @@
-import type { MemberChanges } from '@pfra/core/group/group';
+import type { MemberChanges } from '@pfra/core/groups/group';
 import { factsOf } from '@pfra/core/records/facts';
 import { LIMITS } from '@pfra/core/scoring/limits';
 import { useState } from 'react';
 import { useGroupActions } from '../../state/groups';
 import { useWatched } from '../../state/watched';
-import { Button } from '../../ui/button';
-import { Confirm } from '../../ui/confirm';
-import { Panel } from '../../ui/layout';
-import { useNav, useParams } from '../../ui/navigation';
-import { NumberField } from '../../ui/number-field';
-import { Report, ReportBoard } from '../../ui/report';
-import { Screen } from '../../ui/screen';
+import { Button } from '../../ui/controls/button';
+import { Confirm } from '../../ui/controls/confirm';
+import { Panel } from '../../ui/controls/layout';
+import { useNav, useParams } from '../../ui/navigation/routes';
+import { NumberField } from '../../ui/controls/number-field';
+import { Report, ReportBoard } from '../../ui/score/report';
+import { Screen } from '../../ui/navigation/screen';
 import { MemberFields } from './member-fields';
 import { UnsavedNotice, useScoredMember, withGroup } from './with-group';
 

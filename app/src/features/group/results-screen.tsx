@@ -1,15 +1,15 @@
 import { formatTenths } from '@pfra/core/format';
-import { flagsOf, summarizeGroup, type Flags } from '@pfra/core/group/summary';
+import { flagsOf, summarizeGroup, type Flags } from '@pfra/core/groups/summary';
 import { CATEGORIES } from '@pfra/core/terms';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { Segmented } from '../../ui/choices';
-import { LAYOUT, Row, Stack } from '../../ui/layout';
-import { useNav } from '../../ui/navigation';
-import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { SPACE } from '../../ui/tokens';
-import { Verdict } from '../../ui/verdict';
+import { Segmented } from '../../ui/controls/choices';
+import { LAYOUT, Row, Stack } from '../../ui/controls/layout';
+import { useNav } from '../../ui/navigation/routes';
+import { Screen } from '../../ui/navigation/screen';
+import { Text } from '../../ui/controls/text';
+import { SPACE } from '../../ui/controls/tokens';
+import { Verdict } from '../../ui/score/verdict';
 import { MemberRow } from './member-row';
 import { useScoredMembers, withGroup } from './with-group';
 

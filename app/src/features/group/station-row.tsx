@@ -1,12 +1,12 @@
 import { limitOf } from '@pfra/core/entry/test-form';
 import { readTyped } from '@pfra/core/entry/typed';
 import { formatTenths, formatTime } from '@pfra/core/format';
-import type { ScoredMember } from '@pfra/core/group/group';
+import type { ScoredMember } from '@pfra/core/groups/group';
 import { boundsOf, describeBounds } from '@pfra/core/planning/bounds';
 import { chartName } from '@pfra/core/scoring/explain';
 import { EVENT_INFO } from '@pfra/core/terms';
 import { memo, type ReactElement } from 'react';
-import { Text } from '../../ui/text';
+import { Text } from '../../ui/controls/text';
 import { MemberRow } from './member-row';
 import { markAt, type Station } from './stations';
 import { useScoredMember, type GroupProps } from './with-group';

@@ -1,5 +1,5 @@
 import type { TypedField } from '@pfra/core/entry/test-form';
-import type { ScoredMember } from '@pfra/core/group/group';
+import type { ScoredMember } from '@pfra/core/groups/group';
 import { COMPONENT_NAMES, EVENT_COMPONENTS, type Component } from '@pfra/core/terms';
 
 /** One thing that is measured down the whole list. */

@@ -1,14 +1,14 @@
-import { scoreMember, type Group, type ScoredMember } from '@pfra/core/group/group';
+import { scoreMember, type Group, type ScoredMember } from '@pfra/core/groups/group';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { useGroup, useGroupActions } from '../../state/groups';
 import { useInView } from '../../state/use-in-view';
 import { useWatched } from '../../state/watched';
-import { Button } from '../../ui/button';
-import { EmptyState, Loading } from '../../ui/empty-state';
-import { useParams } from '../../ui/navigation';
-import { Notice } from '../../ui/notice';
-import { Screen } from '../../ui/screen';
+import { Button } from '../../ui/controls/button';
+import { EmptyState, Loading } from '../../ui/controls/empty-state';
+import { useParams } from '../../ui/navigation/routes';
+import { Notice } from '../../ui/controls/notice';
+import { Screen } from '../../ui/navigation/screen';
 
 export interface GroupProps {
   group: Group;

@@ -2,9 +2,9 @@ import { plural } from '@pfra/core/format';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { FREE_TESTS } from '../../state/use-tests';
-import { Button } from '../../ui/button';
-import { useNav } from '../../ui/navigation';
-import { Notice } from '../../ui/notice';
+import { Button } from '../../ui/controls/button';
+import { useNav } from '../../ui/navigation/routes';
+import { Notice } from '../../ui/controls/notice';
 
 export function HiddenTests({ count }: { count: number }): ReactElement {
   const navigation = useNav();

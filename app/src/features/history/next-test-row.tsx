@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { useProfile } from '../../state/profile';
 import { useTests } from '../../state/use-tests';
-import { Panel } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
-import { useNav } from '../../ui/navigation';
+import { Panel } from '../../ui/controls/layout';
+import { ListRow } from '../../ui/controls/list-row';
+import { useNav } from '../../ui/navigation/routes';
 
 export function NextTestRow(): ReactElement | null {
   const { today } = useApp();

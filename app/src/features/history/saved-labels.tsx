@@ -2,11 +2,11 @@ import type { TestLabels, TestRecord } from '@pfra/core/records/types';
 import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { reviseTest } from '../../state/tests';
-import { Button } from '../../ui/button';
-import { LabelFields, noteError } from '../../ui/label-fields';
-import { Panel } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
-import { messageOf } from '../../ui/use-action';
+import { Button } from '../../ui/controls/button';
+import { LabelFields, noteError } from '../../ui/score/label-fields';
+import { Panel } from '../../ui/controls/layout';
+import { Notice } from '../../ui/controls/notice';
+import { messageOf } from '../../ui/controls/use-action';
 
 /** Each change is written as it is made, so leaving the screen loses nothing. */
 export function SavedLabels({ record }: { record: TestRecord }): ReactElement {

@@ -2,9 +2,9 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, PanResponder, StyleSheet, View } from 'react-native';
 import { SIDEWAYS_DRAG } from '../../platform/pointer';
-import { Icon } from '../../ui/icon';
-import { themedStyles } from '../../ui/theme';
-import { RADIUS, SPACE } from '../../ui/tokens';
+import { Icon } from '../../ui/controls/icon';
+import { themedStyles } from '../../ui/controls/theme';
+import { RADIUS, SPACE } from '../../ui/controls/tokens';
 
 const STARTS_AT = 12;
 const DELETES_AT = 110;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSyncStatus } from '../../state/sync';
-import { Panel } from '../../ui/layout';
-import { SyncBadge } from '../../ui/sync-badge';
+import { Panel } from '../../ui/controls/layout';
+import { SyncBadge } from '../../ui/navigation/sync-badge';
 
 export function SyncLine(): ReactElement | null {
   const status = useSyncStatus();

@@ -2,8 +2,8 @@ import type { TestRecord } from '@pfra/core/records/types';
 import { useCallback } from 'react';
 import { useApp } from '../../state/app';
 import { deleteTest, restoreTest } from '../../state/tests';
-import { useToast } from '../../ui/toast';
-import { messageOf } from '../../ui/use-action';
+import { useToast } from '../../ui/controls/toast';
+import { messageOf } from '../../ui/controls/use-action';
 
 /** Deletes a test and offers to undo it. It resolves to whether the test was deleted. */
 export function useDelete(): (record: TestRecord) => Promise<boolean> {

@@ -1,8 +1,8 @@
 import { NOT_AFFILIATED, UNOFFICIAL } from '@pfra/core/standards/notices';
 import type { ReactElement } from 'react';
-import { Panel } from '../../ui/layout';
-import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { Panel } from '../../ui/controls/layout';
+import { Screen } from '../../ui/navigation/screen';
+import { Text } from '../../ui/controls/text';
 
 const PRIVACY = {
   'On your device':

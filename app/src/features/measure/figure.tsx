@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect, Text as Label } from 'react-native-svg';
-import { useTheme } from '../../ui/theme';
+import { useTheme } from '../../ui/controls/theme';
 
 const FONT = { fontFamily: 'sans-serif', fontSize: 13 };
 

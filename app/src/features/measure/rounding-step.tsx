@@ -3,10 +3,10 @@ import { scoreBody } from '@pfra/core/scoring/body';
 import type { WaistFromReadings } from '@pfra/core/scoring/waist-readings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LAYOUT, Panel } from '../../ui/layout';
-import { useRowStyles } from '../../ui/list-row';
-import { Notice } from '../../ui/notice';
-import { Text } from '../../ui/text';
+import { LAYOUT, Panel } from '../../ui/controls/layout';
+import { useRowStyles } from '../../ui/controls/list-row';
+import { Notice } from '../../ui/controls/notice';
+import { Text } from '../../ui/controls/text';
 
 interface RoundingStepProps {
   heightIn: number;

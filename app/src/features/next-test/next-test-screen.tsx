@@ -15,12 +15,12 @@ import { sendFile } from '../../platform/files';
 import { useApp } from '../../state/app';
 import { useProfile } from '../../state/profile';
 import { useTests } from '../../state/use-tests';
-import { Button } from '../../ui/button';
-import { Panel } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
-import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { useAction } from '../../ui/use-action';
+import { Button } from '../../ui/controls/button';
+import { Panel } from '../../ui/controls/layout';
+import { Notice } from '../../ui/controls/notice';
+import { Screen } from '../../ui/navigation/screen';
+import { Text } from '../../ui/controls/text';
+import { useAction } from '../../ui/controls/use-action';
 
 export function NextTestScreen(): ReactElement {
   const { today, now } = useApp();

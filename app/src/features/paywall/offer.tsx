@@ -1,14 +1,14 @@
-import type { Plan } from '@pfra/core/billing/entitlement';
+import type { Plan } from '@pfra/core/api/entitlement';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { Package } from '../../platform/storefront-types';
 import { useApp } from '../../state/app';
 import { billingFor } from '../../state/billing';
-import { Button } from '../../ui/button';
-import { Loading } from '../../ui/empty-state';
-import { LAYOUT, Panel, Row, Stack } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
-import { Text } from '../../ui/text';
-import { useAction } from '../../ui/use-action';
+import { Button } from '../../ui/controls/button';
+import { Loading } from '../../ui/controls/empty-state';
+import { LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
+import { Notice } from '../../ui/controls/notice';
+import { Text } from '../../ui/controls/text';
+import { useAction } from '../../ui/controls/use-action';
 
 const TERMS: Record<Plan, { name: string; period: string }> = {
   monthly: { name: 'Monthly', period: 'month' },

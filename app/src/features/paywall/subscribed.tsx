@@ -5,9 +5,9 @@ import { billingFor } from '../../state/billing';
 import { entitlementFor } from '../../state/entitlement';
 import { useServices } from '../../state/use-services';
 import { useWatched } from '../../state/watched';
-import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
-import { useAction } from '../../ui/use-action';
+import { Button } from '../../ui/controls/button';
+import { Notice } from '../../ui/controls/notice';
+import { useAction } from '../../ui/controls/use-action';
 
 export function Subscribed(): ReactElement {
   const app = useApp();

@@ -1,12 +1,12 @@
-import { isCountdown } from '@pfra/core/practice/programs';
+import { isCountdown } from '@pfra/core/training/programs';
 import { COMPONENT_NAMES, EVENT_COMPONENTS, EVENT_INFO, EVENTS, type EventId } from '@pfra/core/terms';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { Panel } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
-import { useNav } from '../../ui/navigation';
-import { Notice } from '../../ui/notice';
-import { Screen } from '../../ui/screen';
+import { Panel } from '../../ui/controls/layout';
+import { ListRow } from '../../ui/controls/list-row';
+import { useNav } from '../../ui/navigation/routes';
+import { Notice } from '../../ui/controls/notice';
+import { Screen } from '../../ui/navigation/screen';
 
 function kindOf(event: EventId): string {
   if (isCountdown(event)) return 'Countdown';

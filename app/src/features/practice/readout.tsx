@@ -1,13 +1,13 @@
 import { formatTenths, formatTime, plural } from '@pfra/core/format';
-import { isCountdown, resultAt, type Program } from '@pfra/core/practice/programs';
+import { isCountdown, resultAt, type Program } from '@pfra/core/training/programs';
 import { scoreEvent } from '@pfra/core/scoring/event';
 import type { Member } from '@pfra/core/scoring/types';
 import { hamrPosition } from '@pfra/core/standards/hamr-levels';
 import { EVENT_INFO, type EventId } from '@pfra/core/terms';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { LAYOUT, Stack } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { LAYOUT, Stack } from '../../ui/controls/layout';
+import { Text } from '../../ui/controls/text';
 import type { Timer } from './use-timer';
 
 interface ReadoutProps {

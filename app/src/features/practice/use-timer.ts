@@ -1,4 +1,4 @@
-import type { Program } from '@pfra/core/practice/programs';
+import type { Program } from '@pfra/core/training/programs';
 import { useEffect, useRef, useState } from 'react';
 import { openSpeaker, type Speaker } from '../../platform/sounds';
 import { useApp } from '../../state/app';

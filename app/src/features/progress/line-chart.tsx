@@ -1,15 +1,15 @@
 import { at } from '@pfra/core/at';
 import { formatDate } from '@pfra/core/dates';
-import { nearestTo, thin, type Point } from '@pfra/core/progress/series';
+import { nearestTo, thin, type Point } from '@pfra/core/records/series';
 import { curveLinear } from 'd3-shape';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, G, Line, Text as Label } from 'react-native-svg';
 import { LineChart as Wagmi } from 'react-native-wagmi-charts';
 import { SIDEWAYS_DRAG } from '../../platform/pointer';
-import { Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
+import { Row } from '../../ui/controls/layout';
+import { Text } from '../../ui/controls/text';
+import { useTheme } from '../../ui/controls/theme';
 
 const LEFT = 30;
 const RIGHT = 8;

@@ -4,12 +4,12 @@ import { COMPONENT_NAMES, COMPONENTS } from '@pfra/core/terms';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTests } from '../../state/use-tests';
-import { Segmented, type Option } from '../../ui/choices';
-import { EmptyState, Loading } from '../../ui/empty-state';
-import { Columns } from '../../ui/layout';
-import { MostRoom } from '../../ui/most-room';
-import { Notice } from '../../ui/notice';
-import { Screen } from '../../ui/screen';
+import { Segmented, type Option } from '../../ui/controls/choices';
+import { EmptyState, Loading } from '../../ui/controls/empty-state';
+import { Columns } from '../../ui/controls/layout';
+import { MostRoom } from '../../ui/score/most-room';
+import { Notice } from '../../ui/controls/notice';
+import { Screen } from '../../ui/navigation/screen';
 import { TrendPanel } from './trend-panel';
 
 const FILTERS: Option<Tag | null>[] = [

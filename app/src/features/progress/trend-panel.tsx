@@ -1,15 +1,15 @@
 import { at } from '@pfra/core/at';
 import { formatDate } from '@pfra/core/dates';
 import { formatTenths } from '@pfra/core/format';
-import { bestOf, describeSeries, seriesOf, type Point } from '@pfra/core/progress/series';
+import { bestOf, describeSeries, seriesOf, type Point } from '@pfra/core/records/series';
 import type { TestRecord } from '@pfra/core/records/types';
 import { minimumTenths } from '@pfra/core/scoring/room';
 import { STANDARDS } from '@pfra/core/standards/current';
 import type { Component } from '@pfra/core/terms';
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { Chip } from '../../ui/chip';
-import { LAYOUT, Panel, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Chip } from '../../ui/controls/chip';
+import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
+import { Text } from '../../ui/controls/text';
 import { LineChart } from './line-chart';
 
 interface TrendPanelProps {

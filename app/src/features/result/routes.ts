@@ -1,6 +1,6 @@
-import type { ScreenRoute } from '../../ui/navigation';
+import type { ScreenRoute } from '../../ui/navigation/routes';
 
-declare module '../../ui/navigation' {
+declare module '../../ui/navigation/routes' {
   interface Routes {
     Result: undefined;
   }

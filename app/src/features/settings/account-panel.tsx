@@ -4,10 +4,10 @@ import { useAccount } from '../../state/account';
 import { useIsPro } from '../../state/entitlement';
 import { useSyncStatus } from '../../state/sync';
 import { useServices } from '../../state/use-services';
-import { Panel } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
-import { useNav } from '../../ui/navigation';
-import { SyncBadge } from '../../ui/sync-badge';
+import { Panel } from '../../ui/controls/layout';
+import { ListRow } from '../../ui/controls/list-row';
+import { useNav } from '../../ui/navigation/routes';
+import { SyncBadge } from '../../ui/navigation/sync-badge';
 
 export function AccountPanel(): ReactElement {
   const navigation = useNav();

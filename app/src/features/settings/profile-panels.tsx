@@ -7,17 +7,17 @@ import { CHART_NAMES, CHARTS, COMPONENT_NAMES, EVENT_COMPONENTS, type EventId } 
 import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { updateProfile, useProfile } from '../../state/profile';
-import { Button } from '../../ui/button';
-import { Segmented, type Option } from '../../ui/choices';
-import { DateField } from '../../ui/date-field';
-import { Field } from '../../ui/field';
-import { LAYOUT, Panel, Row } from '../../ui/layout';
-import { NumberField } from '../../ui/number-field';
-import { ALTITUDE_OPTIONS, eventOptions, SEX_OPTIONS } from '../../ui/options';
-import { Select } from '../../ui/select';
-import { Text } from '../../ui/text';
-import { useToast } from '../../ui/toast';
-import { messageOf } from '../../ui/use-action';
+import { Button } from '../../ui/controls/button';
+import { Segmented, type Option } from '../../ui/controls/choices';
+import { DateField } from '../../ui/controls/date-field';
+import { Field } from '../../ui/controls/field';
+import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
+import { NumberField } from '../../ui/controls/number-field';
+import { ALTITUDE_OPTIONS, eventOptions, SEX_OPTIONS } from '../../ui/score/options';
+import { Select } from '../../ui/controls/select';
+import { Text } from '../../ui/controls/text';
+import { useToast } from '../../ui/controls/toast';
+import { messageOf } from '../../ui/controls/use-action';
 
 const SERVICE_OPTIONS: Option<Service>[] = [
   { value: 'regular', label: 'Regular' },

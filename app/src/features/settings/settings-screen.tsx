@@ -6,12 +6,12 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Columns, LAYOUT, Panel } from '../../ui/layout';
-import { ListRow, useRowStyles } from '../../ui/list-row';
-import { useNav } from '../../ui/navigation';
-import { PageLink } from '../../ui/page-link';
-import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { Columns, LAYOUT, Panel } from '../../ui/controls/layout';
+import { ListRow, useRowStyles } from '../../ui/controls/list-row';
+import { useNav } from '../../ui/navigation/routes';
+import { PageLink } from '../../ui/navigation/page-link';
+import { Screen } from '../../ui/navigation/screen';
+import { Text } from '../../ui/controls/text';
 import { AccountPanel } from './account-panel';
 import { ProfilePanels } from './profile-panels';
 

@@ -1,6 +1,6 @@
-import type { ScreenRoute } from '../../ui/navigation';
+import type { ScreenRoute } from '../../ui/navigation/routes';
 
-declare module '../../ui/navigation' {
+declare module '../../ui/navigation/routes' {
   interface Routes {
     /** A saved test, or without an id the test on Calculate. */
     Share: { id?: string } | undefined;

@@ -3,12 +3,12 @@ import { NOT_AFFILIATED } from '@pfra/core/standards/notices';
 import { COMPONENTS } from '@pfra/core/terms';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LAYOUT, Row, Stack } from '../../ui/layout';
-import { ReportBoard } from '../../ui/report';
-import { ReportRow } from '../../ui/report-row';
-import { Text } from '../../ui/text';
-import { OnSlab } from '../../ui/theme';
-import { SLAB, SPACE } from '../../ui/tokens';
+import { LAYOUT, Row, Stack } from '../../ui/controls/layout';
+import { ReportBoard } from '../../ui/score/report';
+import { ReportRow } from '../../ui/score/report-row';
+import { Text } from '../../ui/controls/text';
+import { OnSlab } from '../../ui/controls/theme';
+import { SLAB, SPACE } from '../../ui/controls/tokens';
 
 interface ScoreCardProps {
   ref: Ref<View>;

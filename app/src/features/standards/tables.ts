@@ -6,7 +6,7 @@ import type { Member, TestInput } from '@pfra/core/scoring/types';
 import { ageBandFor, ageBandName } from '@pfra/core/standards/bands';
 import { STANDARDS } from '@pfra/core/standards/current';
 import { EVENT_COMPONENTS, SEXES, type ChartedEvent } from '@pfra/core/terms';
-import type { TableRow } from '../../ui/table';
+import type { TableRow } from '../../ui/controls/table';
 
 const YOU = 'You';
 

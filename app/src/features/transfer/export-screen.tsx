@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { useTests } from '../../state/use-tests';
 import { exportAll, type ExportKind } from '../../state/transfer';
-import { Panel } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
-import { Notice } from '../../ui/notice';
-import { Screen } from '../../ui/screen';
-import { useAction } from '../../ui/use-action';
+import { Panel } from '../../ui/controls/layout';
+import { ListRow } from '../../ui/controls/list-row';
+import { Notice } from '../../ui/controls/notice';
+import { Screen } from '../../ui/navigation/screen';
+import { useAction } from '../../ui/controls/use-action';
 import { useProgress } from './use-progress';
 
 export function ExportScreen(): ReactElement {

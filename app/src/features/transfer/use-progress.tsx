@@ -1,7 +1,7 @@
-import type { OnProgress } from '@pfra/core/transfer/slices';
+import type { OnProgress } from '@pfra/core/slices';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { PointsBar } from '../../ui/points-bar';
+import { PointsBar } from '../../ui/controls/points-bar';
 
 /** A bar, and the function that runs work which reports to it. */
 export function useProgress(

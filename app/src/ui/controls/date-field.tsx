@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { DatePicker } from '../../platform/date-picker';
+import type { DatePickerProps } from '../../platform/date-picker-types';
+import { Field, FieldBox, type FieldProps } from './field';
+import { useTheme } from './theme';
+
+type DateFieldProps = FieldProps & Omit<DatePickerProps, 'color' | 'scheme'>;
+
+export function DateField({ value, opensOn, onChange, testID, ...field }: DateFieldProps): ReactElement {
+  const { text, scheme } = useTheme();
+  return (
+    <Field {...field}>
+      <FieldBox invalid={Boolean(field.error)}>
+        <DatePicker label={field.label} color={text} {...{ value, opensOn, onChange, testID, scheme }} />
+      </FieldBox>
+    </Field>
+  );
+}

@@ -1,0 +1,82 @@
+import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Announcer } from '../../platform/announcer';
+import { Button } from './button';
+import { LAYOUT, Row } from './layout';
+import { Text } from './text';
+import { OnSlab } from './theme';
+import { RADIUS, SLAB, SPACE } from './tokens';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress(): void };
+}
+
+const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
+
+/** Shows a short message above the tab bar. A new one replaces the last. */
+export const useToast = (): ((toast: Toast) => void) => useContext(ToastContext);
+
+const SHOWN_MS = { plain: 3500, withAction: 10_000 };
+const ABOVE_TAB_BAR = 76;
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const { bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), toast.action ? SHOWN_MS.withAction : SHOWN_MS.plain);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      <Announcer message={toast?.message ?? ''} />
+      {toast && (
+        <View role="region" aria-label="Message" style={[styles.dock, { bottom: bottom + ABOVE_TAB_BAR }]}>
+          <OnSlab>
+            <Row gap="lg" testID="toast" style={styles.toast}>
+              <Text variant="small" style={[LAYOUT.grow, styles.untouchable]}>
+                {toast.message}
+              </Text>
+              {toast.action && (
+                <Button
+                  kind="link"
+                  label={toast.action.label}
+                  onPress={() => {
+                    setToast(null);
+                    toast.action?.onPress();
+                  }}
+                />
+              )}
+            </Row>
+          </OnSlab>
+        </View>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    pointerEvents: 'box-none',
+    maxWidth: '100%',
+    minHeight: 48,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: 2,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: SLAB.outline,
+    backgroundColor: SLAB.well,
+  },
+  untouchable: { pointerEvents: 'none' },
+});

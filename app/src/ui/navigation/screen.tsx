@@ -1,0 +1,109 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { createContext, useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from '../../platform/keyboard';
+import { IconButton } from '../controls/button';
+import { LAYOUT, Row } from '../controls/layout';
+import { useNav } from './routes';
+import { Heading } from '../controls/text';
+import { OnSlab, themedStyles } from '../controls/theme';
+import { PAGE_WIDTH, SLAB, SPACE } from '../controls/tokens';
+
+/** What the shell tells each screen: whether it is a tab, and any notice that every screen must show. */
+export const FrameContext = createContext<{ isTab: boolean; banner: ReactNode }>({
+  isTab: true,
+  banner: null,
+});
+
+export interface ScreenProps {
+  title: string;
+  /** IconButtons beside the title. */
+  actions?: ReactNode;
+  /** Stays in view, on the slab under the title. */
+  board?: ReactNode;
+  /** Stays in view at the foot: the screen's main action. */
+  footer?: ReactNode;
+  /** Uses a wide window's whole width, for Columns or a table. */
+  wide?: boolean;
+  /** The children scroll themselves, as a long list does. */
+  list?: boolean;
+  /** Each change of it scrolls back to the top. */
+  restart?: number;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  actions,
+  board,
+  footer,
+  wide,
+  list,
+  restart,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNav();
+  const { isTab, banner } = useContext(FrameContext);
+  const insets = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (restart) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [restart]);
+  const page = [styles.page, wide && styles.widePage];
+  return (
+    <View role="main" style={[styles.screen, !isTab && !footer && list && { paddingBottom: insets.bottom }]}>
+      <OnSlab>
+        <View style={[styles.slab, { paddingTop: insets.top }]}>
+          <View style={page}>
+            <Row wrap gap="xs" style={[styles.bar, !isTab && styles.barWithBack]}>
+              <Row gap="xs" style={LAYOUT.grow}>
+                {!isTab && <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />}
+                <Heading level={1} style={LAYOUT.grow}>
+                  {title}
+                </Heading>
+              </Row>
+              {actions}
+            </Row>
+            {board && <View style={styles.board}>{board}</View>}
+          </View>
+        </View>
+      </OnSlab>
+      {banner}
+      {list ? (
+        <View style={[page, LAYOUT.fill]}>{children}</View>
+      ) : (
+        <FormScrollView
+          ref={scroller}
+          tabIndex={0}
+          contentContainerStyle={[
+            page,
+            styles.content,
+            !isTab && !footer && { paddingBottom: insets.bottom + SPACE.xl },
+          ]}
+        >
+          {children}
+        </FormScrollView>
+      )}
+      {footer && (
+        <View style={[styles.footer, !isTab && { paddingBottom: insets.bottom }]}>
+          <View style={[page, styles.footerContent]}>{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.ground },
+  slab: { backgroundColor: SLAB.ground, borderBottomWidth: 1, borderBottomColor: SLAB.line },
+  page: { width: '100%', maxWidth: PAGE_WIDTH.narrow, alignSelf: 'center' },
+  widePage: { maxWidth: PAGE_WIDTH.wide },
+  bar: { minHeight: 52, paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
+  barWithBack: { paddingLeft: SPACE.xs },
+  board: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  content: { gap: SPACE.sm, padding: SPACE.sm, paddingBottom: SPACE.xl },
+  footer: { borderTopWidth: 1, borderTopColor: palette.line, backgroundColor: palette.panel },
+  footerContent: { gap: SPACE.sm, padding: SPACE.sm },
+}));

@@ -1,0 +1,34 @@
+import { MAX_NOTE_LENGTH, type TestLabels } from '@pfra/core/records/types';
+import type { ReactElement } from 'react';
+import { Segmented } from '../controls/choices';
+import { TextField } from '../controls/field';
+import { TAG_OPTIONS } from './options';
+
+export function noteError({ note }: TestLabels): string | null {
+  return note.length > MAX_NOTE_LENGTH
+    ? `A note holds ${MAX_NOTE_LENGTH} characters; this one has ${note.length}`
+    : null;
+}
+
+/** A test's tag and note. */
+export function LabelFields({
+  labels,
+  onChange,
+}: {
+  labels: TestLabels;
+  onChange(changes: Partial<TestLabels>): void;
+}): ReactElement {
+  return (
+    <>
+      <Segmented label="Tag" options={TAG_OPTIONS} value={labels.tag} onChange={(tag) => onChange({ tag })} />
+      <TextField
+        label="Note"
+        placeholder="Optional"
+        testID="note"
+        value={labels.note}
+        error={noteError(labels)}
+        onChangeText={(note) => onChange({ note })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { formatRatio } from '@pfra/core/format';
+import { predatesStandards } from '@pfra/core/records/facts';
+import { summarize, type ComponentSummary } from '@pfra/core/records/summary';
+import type { TestFacts } from '@pfra/core/records/types';
+import { COMPONENT_NAMES, type Component } from '@pfra/core/terms';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ComponentBar } from './component-bar';
+import { Icon } from '../controls/icon';
+import { LAYOUT, Row, Stack } from '../controls/layout';
+import { useRowStyles } from '../controls/list-row';
+import { Points } from './points';
+import { Text } from '../controls/text';
+
+const STATUS_WORDS: Record<ComponentSummary['status'], string | null> = {
+  met: 'Minimum met',
+  missed: 'Minimum failed',
+  dnf: 'Did not finish',
+  exempt: 'Exempt',
+  blank: 'Not entered',
+  recorded: null,
+};
+
+export const ReportRow = memo(function ReportRow({
+  facts,
+  component,
+}: {
+  facts: TestFacts;
+  component: Component;
+}): ReactElement {
+  const rows = useRowStyles();
+  const { status, tenths, name, result } = summarize(facts, component);
+  const isBody = component === 'bodyComp';
+  const scaled = tenths !== null && !predatesStandards(facts);
+  const failed = status === 'missed' || status === 'dnf';
+  const ratio = isBody && facts.whtr !== null && `Ratio ${formatRatio(Math.floor(facts.whtr * 100 + 1e-9))}`;
+  const risk = isBody && facts.riskLevel !== null && `${facts.riskLevel} risk`;
+  const detail = [name !== COMPONENT_NAMES[component] && name, result, ratio, risk]
+    .filter(Boolean)
+    .join(' · ');
+  const words = isBody && status === 'met' ? 'No minimum' : STATUS_WORDS[status];
+  const judged = !isBody && (failed || status === 'met');
+  const tone = failed ? 'bad' : judged ? 'good' : 'muted';
+  return (
+    <View testID={`result-${component}`} style={[rows.row, rows.ruled]}>
+      <Stack gap="xs" style={[LAYOUT.fill, styles.spaced]}>
+        <Row wrap>
+          <Text variant="strong" style={LAYOUT.grow}>
+            {COMPONENT_NAMES[component]}
+          </Text>
+          {tenths !== null && <Points tenths={tenths} outOf={scaled ? component : undefined} />}
+        </Row>
+        {scaled && <ComponentBar component={component} status={status} tenths={tenths} />}
+        <Row wrap gap="xs">
+          {detail ? (
+            <Text variant="small" tone="muted" style={LAYOUT.grow}>
+              {detail}
+            </Text>
+          ) : null}
+          {words && (
+            <Row gap="xs">
+              {judged && <Icon glyph={failed ? X : Check} tone={tone} size={16} />}
+              <Text variant="small" tone={tone}>
+                {words}
+              </Text>
+            </Row>
+          )}
+        </Row>
+      </Stack>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ spaced: { paddingVertical: 2 } });

@@ -1,0 +1,93 @@
+import { formatTenths } from '@pfra/core/format';
+import { STANDARDS } from '@pfra/core/standards/current';
+import type { Category } from '@pfra/core/terms';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row, Stack } from '../controls/layout';
+import { PointsBar } from '../controls/points-bar';
+import { Text } from '../controls/text';
+import { Verdict } from './verdict';
+
+const LINES = [STANDARDS.passTenths / 1000, STANDARDS.excellentTenths / 1000];
+
+const Scale = memo(function Scale(): ReactElement {
+  return (
+    <View aria-hidden style={styles.scale}>
+      {LINES.map((line) => (
+        <Text
+          key={line}
+          tone="muted"
+          allowFontScaling={false}
+          style={[styles.mark, { left: `${line * 100}%` }]}
+        >
+          {line * 100}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
+interface ScoreboardProps {
+  tenths: number | null;
+  category: Category | null;
+  /** What failed. It is said first. */
+  failure: string | null;
+  /** Such as "Estimate". */
+  note: string | null;
+  /** Ids for the composite and the category begin with this. */
+  idPrefix?: string;
+}
+
+/** The composite and its verdict, for a Screen's board. */
+export const Scoreboard = memo(function Scoreboard({
+  tenths,
+  category,
+  failure,
+  note,
+  idPrefix = '',
+}: ScoreboardProps): ReactElement {
+  return (
+    <Stack gap="xs">
+      <Row wrap style={styles.row}>
+        <Text
+          variant="display"
+          tone={category === 'Pending' ? 'muted' : 'accentText'}
+          testID={`${idPrefix}composite`}
+          style={styles.composite}
+        >
+          {tenths === null ? '–' : formatTenths(tenths)}
+        </Text>
+        <View style={styles.words}>
+          {failure && (
+            <Text variant="label" tone="bad">
+              {failure}
+            </Text>
+          )}
+          {category && <Verdict category={category} variant="strong" testID={`${idPrefix}category`} />}
+          {note && (
+            <Text variant="small" tone="muted">
+              {note}
+            </Text>
+          )}
+        </View>
+      </Row>
+      <PointsBar share={(tenths ?? 0) / 1000} failed={category === 'Unsatisfactory'} notches={LINES} />
+      <Scale />
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { columnGap: 16, rowGap: 0 },
+  composite: { minWidth: 124, textAlign: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
+  scale: { height: 6 },
+  mark: {
+    position: 'absolute',
+    width: 24,
+    marginLeft: -12,
+    textAlign: 'center',
+    fontSize: 11,
+    lineHeight: 12,
+  },
+});

@@ -1,0 +1,182 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { factsOf } from '../../src/records/facts';
+import { exportCsv, exportJson } from '../../src/files/export/own-format';
+import { readImport } from '../../src/files/import/read-import';
+import { exemptFrom, readFixture, readTable, recordWith, testWith } from '../support';
+
+const read = (text) => readImport(text, { today: '2027-01-06' });
+const LOG = readFixture('own-log.csv');
+const EARLIER = readFixture('earlier-app-export.csv');
+afterEach(() => vi.unstubAllEnvs());
+
+describe('our own files', async () => {
+  const tests = [
+    recordWith({ note: '=1+1', tag: 'official' }),
+    recordWith(
+      factsOf(
+        testWith({ waistIn: 42, coreValue: 'DNF', exempt: exemptFrom('cardio'), bodyFatPct: 26.4 }),
+        '2026-03-04',
+      ),
+    ),
+    ...(await read(LOG)).tests,
+    ...(await read(EARLIER)).tests,
+  ];
+
+  test('restore every field', async () => {
+    const profile = { sex: { value: 'male', updatedAt: tests[0].updatedAt } };
+    expect(await read(await exportJson(tests, profile))).toMatchObject({ tests, profile, problems: [] });
+    expect(await read(await exportCsv(tests))).toMatchObject({ tests, problems: [] });
+  });
+
+  test('keep any note, and never as a formula', async () => {
+    const notes = fc.string({ unit: fc.constantFrom(...'=+-@\'",; \t\nñ💪a1'), maxLength: 6 });
+    await fc.assert(
+      fc.asyncProperty(fc.oneof(notes, fc.constant('n/a')), async (note) => {
+        const csv = await exportCsv([recordWith({ note })]);
+        expect(Papa.parse(csv, { header: true, delimiter: ',' }).data[0].note).not.toMatch(/^\s*[=+\-@]/);
+        expect((await read(csv)).tests[0].note).toBe(note);
+      }),
+      { seed: 3 },
+    );
+  });
+
+  test.each(['Mar-26', '3/1/2026'])('survive a spreadsheet that saved the version as %s', async (version) => {
+    const csv = (await exportCsv([tests[0]]))
+      .replace('2026-07-14,', '7/14/2026,')
+      .replace(',2026-03,', `,${version},`)
+      .replaceAll('false', 'FALSE');
+    expect((await read(csv)).tests).toEqual([tests[0]]);
+  });
+
+  test('survive a tool that wrote their stamps with an offset', async () => {
+    for (const text of [await exportCsv([tests[0]]), await exportJson([tests[0]], {})]) {
+      const shifted = text.replaceAll('2026-07-14T12:00:00.000Z', '2026-07-14 17:30:00+05:30');
+      expect([shifted === text, (await read(shifted)).tests]).toEqual([false, [tests[0]]]);
+    }
+  });
+
+  test('of format 1 still open whole', async () => {
+    const stored = JSON.parse(readFixture('export-v1.json'));
+    expect(stored.tests).toHaveLength(6);
+    for (const name of ['export-v1.json', 'export-v1.csv'])
+      expect((await read(readFixture(name))).tests).toEqual(stored.tests);
+  });
+
+  test('lose only a damaged test', async () => {
+    const { tests: good, problems } = await read(
+      await exportJson([{ ...tests[0], composite: 'x' }, tests[1]], {}),
+    );
+    expect([good, problems]).toEqual([
+      [tests[1]],
+      [expect.stringMatching(/^Test 1: composite is not valid/)],
+    ]);
+  });
+});
+
+describe("a member's own log", () => {
+  test('keeps its scores, tags and notes, and an old run is not a 2-mile time', async () => {
+    expect((await read(LOG)).tests).toMatchObject([
+      {
+        date: '2024-03-14',
+        composite: 91.2,
+        tag: 'official',
+        note: '1.5-mile test',
+        cardioEvent: null,
+        cardioValue: 702,
+        category: null,
+        source: 'legacy',
+      },
+      { date: '2025-03-12', composite: 88.4, tag: 'official', note: '', cardioEvent: null, sex: null },
+      {
+        date: '2026-05-20',
+        composite: 79.5,
+        tag: 'diagnostic',
+        note: 'first try at 2 miles, windy',
+        cardioEvent: 'run2mi',
+        cardioPts: null,
+      },
+    ]);
+  });
+
+  test('gives the same tests however it was saved', async () => {
+    const resaved = Papa.unparse(
+      readTable('own-log.csv').map((row) => ({
+        ...row,
+        Score: row.Score.replace('.', ','),
+        Run: `${row.Run}:00`,
+      })),
+      { delimiter: ';' },
+    );
+    expect((await read(`My PT log\n\n${resaved}`)).tests).toEqual((await read(LOG)).tests);
+  });
+
+  test('reads slash dates month first, unless the file shows otherwise', async () => {
+    const dates = async (...days) =>
+      (await read(`Date,Score\n${days.map((day) => `${day},80`).join('\n')}`)).tests.map(({ date }) => date);
+    expect(await dates('3/4/2025')).toEqual(['2025-03-04']);
+    expect(await dates('3/4/2025', '14/4/25')).toEqual(['2025-04-03', '2025-04-14']);
+    expect((await read('Date,Score\n3/4/2025,80\n14/4/2025,80\n4/14/2025,80')).problems).toEqual([
+      expect.stringMatching(/^Line 2.*month first or day first/),
+    ]);
+  });
+
+  test('keeps two tests that differ only in their note', async () => {
+    expect(
+      new Set(
+        (await read('Date,Score,Notes\n1/2/2025,80,am\n1/2/2025,80,pm\n1/2/2025,80,am')).tests.map(
+          ({ id }) => id,
+        ),
+      ).size,
+    ).toBe(2);
+  });
+});
+
+describe("the earlier app's export", () => {
+  test.each(['Pacific/Honolulu', 'Asia/Tokyo'])(
+    'takes the day from Date and keeps the scores, in %s',
+    async (zone) => {
+      vi.stubEnv('TZ', zone);
+      expect((await read(EARLIER)).tests).toMatchObject([
+        {
+          date: '2026-07-14',
+          composite: 86,
+          ageBand: '30-34',
+          ageAtTest: null,
+          heightIn: null,
+          cardioValue: 1230,
+          coreEvent: 'plank',
+          category: 'Satisfactory',
+        },
+        {
+          date: '2026-04-02',
+          composite: 82,
+          strengthEvent: 'hrpushup2m',
+          cardioEvent: 'hamr',
+          corePts: 11.5,
+        },
+      ]);
+    },
+  );
+
+  test('is the same tests as its stored JSON, and with thousands marks', async () => {
+    const stored = readTable('earlier-app-export.csv').map((row) =>
+      Object.fromEntries(Object.entries(row).map(([key, value]) => [key.replace('_', ''), value])),
+    );
+    const ids = async (text) => (await read(text)).tests.map(({ id, cardioValue }) => [id, cardioValue]);
+    expect(await ids(JSON.stringify(stored))).toEqual(await ids(EARLIER));
+    expect(await ids(EARLIER.replace('"1230"', '"1,230"'))).toEqual(await ids(EARLIER));
+  });
+});
+
+test.each([
+  ['{"app":"pfra-calculator","format":2}', /newer version/],
+  ['{"app":"pfra-calc', /damaged or cut short/],
+  ['{"a":1}', /not an export/],
+  ['[{"a":1}]', /not an export/],
+  ['hello', /No header row/],
+  [`Date,Score\n${'1/2/2025,80\n'.repeat(10_001)}`, /more than 10,000 tests/],
+])('a file that cannot be imported says why: %#', async (text, message) => {
+  await expect(read(text)).rejects.toThrow(message);
+});

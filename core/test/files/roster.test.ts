@@ -1,0 +1,146 @@
+import { describe, expect, test } from 'vitest';
+import { readRoster } from '../../src/files/roster/read-roster';
+import { scoreTest } from '../../src/scoring/score';
+import { describeProblem } from '../../src/files/tables/problem';
+import { sourceOf } from '../../src/files/tables/source';
+import { readFixture } from '../support';
+import { workbookOf } from './workbook';
+
+const read = (source, maxRows = 100) => readRoster(source, { date: '2026-07-14', altitudeGroup: 0, maxRows });
+const cell = (heading, text) => read(`Name\t${heading}\nA\t${text}`).rows[0];
+const CLEAN = 'Name,Sex,Age,Height,Waist,Push-ups,Sit-ups,Run\nA,M,27,70,34.5,50,48,15:30\n';
+
+test('the sample roster scores as documented, and names its bad cell', () => {
+  const { rows } = read(readFixture('roster-from-excel.csv'));
+  expect(rows.slice(0, 3).map(({ name, input }) => [name, scoreTest(input).compositeTenths])).toEqual([
+    ['Member A', 855],
+    ['Miembro Ñ', 865],
+    ['=1+1', 800],
+  ]);
+  expect(rows.flatMap(({ problems }) => problems.map(describeProblem))).toEqual([
+    'Line 8, column "Push-ups": "thirty" is not a number',
+  ]);
+});
+
+test.each([
+  ['tabs', CLEAN.replaceAll(',', '\t')],
+  ['bars and CR', CLEAN.replaceAll(',', '|').replaceAll('\n', '\r')],
+  ['a byte order mark, a title and empty rows', `\uFEFFsep=,\nFlight, July\n\n${CLEAN},,,\n`],
+  ['a units row', CLEAN.replace('\n', '\n,,(years),(in),(in),,,mm:ss\n')],
+  ['a code fence', `\`\`\`csv\n${CLEAN}\`\`\`\n`],
+  [
+    'other wording',
+    'MEMBER;gender;Age (yrs);Ht;waist_in;1-min Pushups;SIT UPS;2 Mile Time\n A ;male;27.0;5\'10";34,5;50 reps;4.8E+01;3:30:00 PM',
+  ],
+])('%s read as the clean file does', (_name, text) => {
+  expect(read(text).rows.map(({ name, input, problems }) => [name, input, problems])).toEqual([
+    ['A', read(CLEAN).rows[0].input, []],
+  ]);
+});
+
+describe('a cell', () => {
+  test.each([
+    ['Run', '15:30:00', 930],
+    ['Run', '0:13:25', 805],
+    ['Run', '12:13:25 AM', 805],
+    ['Run', '0.645833333', 930],
+    ['Run', '25:23:00', 1523],
+    ['Run', '1/1/1900 1:23:00 AM', 1523],
+    ['Run', '15:30.0', 930],
+    ['Run', '15m 30s', 930],
+    ['Run', '18', 1080],
+    ['Run (sec)', '930', 930],
+    ['Run', 'dnf', 'DNF'],
+    ['Run', 'n/a', null],
+    ['HAMR', '0', 0],
+    ['Plank', '2:30:00', 150],
+    ['Plank', '0:45:00', 45],
+    ['Plank', '0:03:00', 180],
+  ])('%s "%s" is %s', (heading, text, value) => {
+    const { input, problems } = cell(heading, text);
+    expect([input.cardioValue ?? input.coreValue, problems]).toEqual([value, []]);
+  });
+
+  test.each([
+    ['5 ft 10.5 in', 70.5],
+    ['5’10”', 70],
+    ["6'", 72],
+    ['69 1/2', 69.5],
+  ])('height %s is %d', (text, inches) => {
+    expect(cell('Height', text).input.heightIn).toBe(inches);
+  });
+
+  test.each([
+    ['Run', '930', /could be 9:30 or 15:30/],
+    ['Run', '15.5', /decimal minutes/],
+    ['Run', '15:30.6', /whole seconds/],
+    ['Run', '7:59', /8:00 to 40:00/],
+    ['Height', '178', /48 to 90/],
+    ['Height', '5.10', /48 to 90/],
+    ['Sex', 'x', /not male or female/],
+    ['Altitude', '7', /altitude group/],
+    ['DOB', '3/9/2001', /changes the chart/],
+    ['Date', '2026-02-28', /apply from 1 March 2026/],
+    ['cardioValue', '15:30', /name the event/],
+    ['Run\tHAMR', '15:30\t50', /only one cardio event/],
+    ['Age\tDOB', '24\t1990-01-01', /age column says 24/],
+    ['Waist', '34\t5', /more cells than the header/],
+  ])('%s "%s" is refused with its cause', (heading, text, cause) => {
+    expect(cell(heading, text).problems).toMatchObject([{ line: 2, cause: expect.stringMatching(cause) }]);
+  });
+
+  test('gives age from a birth date, a group from feet, and exemptions', () => {
+    expect(['15 Jul 01', '7/14/2001'].map((text) => cell('DOB', text).input.age)).toEqual([24, 25]);
+    expect(cell('Altitude (ft)', '6,035').input.altitudeGroup).toBe(3);
+    expect(cell('Run\tExempt', 'Exempt\tBody composition').input.exempt).toEqual({
+      bodyComp: true,
+      strength: false,
+      core: false,
+      cardio: true,
+    });
+  });
+});
+
+test('a column that only looks like ours is reported and not read', () => {
+  const { rows, ignored } = read('Name,Sex,Waist (cm),1.5 Mile Run,Push-ups (points)\nA,M,68,11:00,14');
+  expect(ignored).toEqual(['Waist (cm)', '1.5 Mile Run', 'Push-ups (points)']);
+  expect(rows[0].input).toMatchObject({ waistIn: null, cardioValue: null, strengthValue: null });
+});
+
+test('lines are counted through a name that spans two', () => {
+  expect(read('Name,Age\n"A\nB",27\nC,x').rows.map(({ line }) => line)).toEqual([2, 4]);
+});
+
+test('name, sex, age and height may come without a header', () => {
+  expect(read('A\tM\t27\t70\nB\tF\t30\t64').rows).toMatchObject([
+    { line: 1, name: 'A', input: { age: 27, heightIn: 70 } },
+    { line: 2 },
+  ]);
+});
+
+test.each([
+  ['', /No header row/],
+  ['Name,Age\n"A,27\nB,30', /Line 2: a quotation mark/],
+  ['Name,Sex,Gender\n', /mean the same/],
+  [`Name,Age\n${'A,27\n'.repeat(101)}`, /more than 100 members/],
+])('a file that cannot be read says why: %#', (text, message) => {
+  expect(() => read(text)).toThrow(message);
+});
+
+describe('bytes', () => {
+  test('an .xlsx workbook is read, times and large sheets included', async () => {
+    const bytes = workbookOf(4000);
+    const roster = read(await sourceOf(bytes, 10), 4000);
+    expect([roster.rows.length, roster.rows[0].problems, roster.rows[0].input.cardioValue]).toEqual([
+      4000,
+      [],
+      930,
+    ]);
+    await expect(sourceOf(bytes, 0.1)).rejects.toThrow(/over the limit/);
+  });
+
+  test('another encoding is named, never misread', async () => {
+    for (const encoding of ['latin1', 'utf16le'])
+      await expect(sourceOf(Buffer.from('Ñ,27', encoding), 1)).rejects.toThrow(/CSV UTF-8/);
+  });
+});
