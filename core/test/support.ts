@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
-import { newRecord } from '../src/records/changes';
+import { newTest } from '../src/records/flat-test';
 import { factsOf } from '../src/records/facts';
 
 export const readFixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url), 'utf8');
@@ -42,7 +42,7 @@ export function agesOf(band) {
 
 /** That test as a saved record with a new id. */
 export const recordWith = (changes = {}) => ({
-  ...newRecord(
+  ...newTest(
     crypto.randomUUID(),
     { ...factsOf(testWith(), '2026-07-14'), tag: null, note: '' },
     Date.UTC(2026, 6, 14, 12),

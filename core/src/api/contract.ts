@@ -9,7 +9,9 @@ export const PATHS = {
   changePassword: '/auth/change-password',
   requestReset: '/auth/request-reset',
   deleteAccount: '/auth/delete-account',
+  accountExists: '/auth/account-exists',
   session: '/session',
+  records: '/sync/records',
   tests: '/sync/tests',
   profile: '/sync/profile',
   erase: '/sync/erase',
@@ -20,8 +22,10 @@ export const PATHS = {
 
 export const MAX_BODY_BYTES = 1_048_576;
 export const MAX_BATCH = 250;
-/** Tests and tombstones together. Tests alone are limited by MAX_TESTS. */
+/** Records of every kind, with tombstones. Tests alone are limited by MAX_TESTS. */
 export const MAX_ROWS = 50_000;
+/** One record as JSON. */
+export const MAX_RECORD_CHARACTERS = 4000;
 export const PASSWORD_LENGTH = { min: 10, max: 128 } as const;
 
 /** Each stable error code, with its status and its words for the user. */
@@ -34,6 +38,7 @@ export const ERRORS = {
   not_found: [404, 'There is nothing at this address.'],
   email_taken: [409, 'This email already has an account. Sign in instead.'],
   owned_elsewhere: [409, 'This subscription belongs to another account.'],
+  backup_changed: [409, 'Another device has just changed the backup. Try again.'],
   too_large: [413, 'The request is too large.'],
   unsupported_type: [415, 'Send the request as JSON.'],
   invalid_receipt: [422, 'The store does not know this purchase as one of ours.'],

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { PLANS, type Entitlement } from './entitlement';
-import { testRowSchema } from '../records/schema';
 import { ERRORS, MAX_BATCH, PASSWORD_LENGTH, type ErrorCode } from './contract';
 
 const { min, max } = PASSWORD_LENGTH;
@@ -27,26 +26,33 @@ export type Session = z.infer<typeof sessionReply>;
 export const doneReply = z.object({ ok: z.literal(true) });
 export const errorReply = z.object({ code: z.enum(Object.keys(ERRORS) as ErrorCode[]), message: z.string() });
 
-export const pullQuery = z.object({ since: z.string().max(100).optional() });
-const pullReplyOf = <Row extends z.ZodType>(row: Row) =>
-  z.discriminatedUnion('unchanged', [
-    z.object({ unchanged: z.literal(true) }),
-    z.object({ unchanged: z.literal(false), digest: z.string(), tests: z.array(row) }),
-  ]);
-export const pullReply = pullReplyOf(testRowSchema);
-/** As the app reads it: a row that this version cannot read must not hide the others. */
-export const openPullReply = pullReplyOf(z.unknown());
-export type PullReply = z.infer<typeof openPullReply>;
+export const accountExistsBody = z.object({ id: z.string().regex(/^[\w-]{1,100}$/) });
+export const accountExistsReply = z.object({ exists: z.boolean() });
 
-export const pushBody = z.object({
-  tests: z
-    .array(z.unknown().describe('A row as GET returns it. A bad one is refused alone.'))
-    .max(MAX_BATCH, `Send at most ${MAX_BATCH} tests at a time`),
-});
+/** Names one state of a backup. The server replaces it at every change. */
+const changeToken = z.string().max(100);
+
+export const pullQuery = z.object({ since: changeToken.optional() });
+/** Each record is checked by itself, so that one which cannot be read hides no other. */
+export const pullReply = z.discriminatedUnion('unchanged', [
+  z.object({ unchanged: z.literal(true) }),
+  z.object({ unchanged: z.literal(false), token: changeToken, records: z.array(z.unknown()) }),
+]);
+export type PullReply = z.infer<typeof pullReply>;
+
+export const batch = z
+  .array(z.unknown().describe('A record as GET returns it. A bad one is refused alone.'))
+  .max(MAX_BATCH, `Send at most ${MAX_BATCH} records at a time`);
+export const pushBody = z.object({ since: changeToken.nullish(), records: batch });
 export const pushReply = z.object({
   refused: z.array(z.object({ index: z.int(), code: z.enum(['invalid_record', 'account_full']) })),
+  /** The next token, when the backup is now the one that `since` named with these records as they were sent. */
+  token: changeToken.nullable(),
 });
 export type PushReply = z.infer<typeof pushReply>;
+
+/** With `since`, a request that arrives late cannot erase what was backed up after it was sent. */
+export const eraseBody = z.object({ since: changeToken.optional() }).nullish();
 
 export const verifyBody = z.object({
   store: z.enum(['apple', 'google']),

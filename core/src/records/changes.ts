@@ -1,30 +1,55 @@
-import { merge } from './merge';
+// The changes that a person makes. Each is stamped so that it beats the version that it replaces.
+import { isLive, valuesOf, type Address, type Envelope, type Live, type Tombstone } from './envelope';
+import { mergeFields, sameContent } from './merge';
 import { nextStamp } from './stamp';
-import type { TestFacts, TestLabels, TestRecord, TestRow, Tombstone } from './types';
 
-export function newRecord(id: string, content: TestFacts & TestLabels, nowMs: number): TestRecord {
-  const stamp = nextStamp(nowMs);
-  return { id, ...content, createdAt: stamp, updatedAt: stamp, deleted: false };
+/** Stamps the fields whose value the patch changes. It returns `held` itself when there is none. */
+export function patched<Held extends Live | undefined>(
+  { kind, id }: Address,
+  held: Held,
+  patch: Record<string, unknown>,
+  nowMs: number,
+): Live | Held {
+  const updatedAt = nextStamp(nowMs, held?.updatedAt);
+  const changed = Object.entries(patch)
+    .filter(([name, value]) => value !== undefined && !sameContent(value, held?.fields[name]?.value ?? null))
+    .map(([name, value]) => [name, { value, updatedAt }]);
+  if (changed.length === 0) return held;
+  return { kind, id, updatedAt, deleted: false, fields: { ...held?.fields, ...Object.fromEntries(changed) } };
 }
 
-export function tombstoneOf({ id, updatedAt }: Pick<TestRow, 'id' | 'updatedAt'>, nowMs: number): Tombstone {
-  return { id, updatedAt: nextStamp(nowMs, updatedAt), deleted: true };
+export function tombstoneOf({ kind, id, updatedAt }: Envelope, nowMs: number): Tombstone {
+  return { kind, id, updatedAt: nextStamp(nowMs, updatedAt), deleted: true };
 }
 
-/** `record` stamped so that it wins over `held`: an edit, or a deleted test brought back. */
-export function supersede(held: TestRow | undefined, record: TestRecord, nowMs: number): TestRecord {
-  return { ...record, updatedAt: nextStamp(nowMs, held?.updatedAt ?? record.updatedAt) };
+/** Every field emptied, the named ones too, so that no other device's older value comes back. */
+export function emptied(address: Address, held: Envelope | undefined, names: string[], nowMs: number): Live {
+  const updatedAt = nextStamp(nowMs, held?.updatedAt);
+  const all = [...names, ...Object.keys(isLive(held) ? held.fields : {})];
+  const fields = Object.fromEntries(all.map((name) => [name, { value: null, updatedAt }]));
+  return { kind: address.kind, id: address.id, updatedAt, deleted: false, fields };
 }
 
-/** The row after an import. It is `held` itself when the file adds nothing. */
-export function afterImport(held: TestRow | undefined, imported: TestRecord, nowMs: number): TestRow {
-  const winner = merge<TestRow>(held, imported);
-  return winner.deleted ? supersede(held, imported, nowMs) : winner;
+/**
+ * A copy brought back by Undo, from a file, or into an account. That is a new change, so it beats a tombstone;
+ * but its fields keep their stamps, so it undoes no later edit. It returns `held` itself when the copy adds nothing.
+ */
+export function restored(held: Envelope | undefined, copy: Live, nowMs: number): Live {
+  const fields = isLive(held) ? mergeFields(held.fields, copy.fields) : copy.fields;
+  if (isLive(held) && fields === held.fields) return held;
+  const previous = held && held.updatedAt > copy.updatedAt ? held : copy;
+  return { ...copy, fields, updatedAt: nextStamp(nowMs, previous.updatedAt) };
 }
 
-const descending = (a: string, b: string): number => (a < b ? 1 : a > b ? -1 : 0);
-
-/** By test date, then by when the test was saved. */
-export function newestFirst(a: TestRecord, b: TestRecord): number {
-  return descending(a.date, b.date) || descending(a.createdAt, b.createdAt) || descending(a.id, b.id);
+/**
+ * What a copy of a single record, such as the profile, has to add: the values that `held` lacks, and with
+ * `newer` those that were changed later. A blank never erases.
+ */
+export function additionsFrom(held: Live | undefined, copy: Live, newer: boolean): Record<string, unknown> {
+  return Object.fromEntries(
+    Object.entries(valuesOf(copy)).filter(([name]) => {
+      const own = held?.fields[name];
+      return !own || own.value === null || (newer && own.updatedAt < (copy.fields[name]?.updatedAt ?? ''));
+    }),
+  );
 }

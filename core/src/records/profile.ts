@@ -1,5 +1,6 @@
-import { isCalendarDate, type CalendarDate } from '../dates';
-import { limitError, LIMITS } from '../scoring/limits';
+import * as z from 'zod/mini';
+import type { CalendarDate } from '../dates';
+import { LIMITS } from '../scoring/limits';
 import {
   ALTITUDE_GROUPS,
   CHARTS,
@@ -10,93 +11,38 @@ import {
   type EventOf,
   type Sex,
 } from '../terms';
-import { merge } from './merge';
-import { nextStamp, type Stamp } from './stamp';
+import type { Kind } from './kind';
 
 /** Reserve and Guard members share one testing cycle. */
 const SERVICES = ['regular', 'reserveGuard'] as const;
 export type Service = (typeof SERVICES)[number];
 
-/** Null is "not given". */
+/** It holds only what the member gave. */
 export interface Profile {
-  sex: Sex | null;
-  birthDate: CalendarDate | null;
-  heightIn: number | null;
-  chart: Chart | null;
-  defaultAltitudeGroup: AltitudeGroup | null;
-  strengthEvent: EventOf<'strength'> | null;
-  coreEvent: EventOf<'core'> | null;
-  cardioEvent: EventOf<'cardio'> | null;
-  service: Service | null;
+  sex?: Sex;
+  birthDate?: CalendarDate;
+  heightIn?: number;
+  chart?: Chart;
+  defaultAltitudeGroup?: AltitudeGroup;
+  strengthEvent?: EventOf<'strength'>;
+  coreEvent?: EventOf<'core'>;
+  cardioEvent?: EventOf<'cardio'>;
+  service?: Service;
 }
-export type ProfileField = keyof Profile;
 
-/** The profile as it is stored and synced. A field that was never touched is absent. */
-export type StampedProfile = { [F in ProfileField]?: { value: Profile[F]; updatedAt: Stamp } };
-
-const oneOf =
-  (allowed: readonly unknown[]) =>
-  (value: unknown): boolean =>
-    allowed.includes(value);
-
-// Plain checks, because the first screen reads the profile before the schema library is loaded.
-const CHECKS: Record<ProfileField, (value: unknown) => boolean> = {
-  sex: oneOf(SEXES),
-  birthDate: (value) => typeof value === 'string' && isCalendarDate(value),
-  heightIn: (value) => typeof value === 'number' && limitError(LIMITS.height, value) === null,
-  chart: oneOf(CHARTS),
-  defaultAltitudeGroup: oneOf(ALTITUDE_GROUPS),
-  strengthEvent: oneOf(EVENTS.strength),
-  coreEvent: oneOf(EVENTS.core),
-  cardioEvent: oneOf(EVENTS.cardio),
-  service: oneOf(SERVICES),
+export const PROFILE: Kind<Profile> = {
+  name: 'profile',
+  synced: true,
+  single: true,
+  fields: {
+    sex: z.enum(SEXES),
+    birthDate: z.iso.date(),
+    heightIn: z.number().check(z.gte(LIMITS.height.min), z.lte(LIMITS.height.max)),
+    chart: z.enum(CHARTS),
+    defaultAltitudeGroup: z.literal(ALTITUDE_GROUPS),
+    strengthEvent: z.enum(EVENTS.strength),
+    coreEvent: z.enum(EVENTS.core),
+    cardioEvent: z.enum(EVENTS.cardio),
+    service: z.enum(SERVICES),
+  },
 };
-
-export const PROFILE_FIELDS = Object.keys(CHECKS) as ProfileField[];
-
-export function isProfileValue(field: ProfileField, value: unknown): boolean {
-  return value === null || CHECKS[field](value);
-}
-
-export function profileOf(stamped: StampedProfile): Profile {
-  const valueOf = (field: ProfileField): unknown => {
-    const value = stamped[field]?.value;
-    return isProfileValue(field, value) ? value : null;
-  };
-  return Object.fromEntries(PROFILE_FIELDS.map((field) => [field, valueOf(field)])) as unknown as Profile;
-}
-
-/** Stamps the fields whose value changes, and leaves the rest as they are. */
-export function changeProfile(
-  stamped: StampedProfile,
-  changes: Partial<Profile>,
-  nowMs: number,
-): StampedProfile {
-  const changed = PROFILE_FIELDS.filter(
-    (field) => changes[field] !== undefined && changes[field] !== (stamped[field]?.value ?? null),
-  );
-  const entries = changed.map((field) => [
-    field,
-    { value: changes[field], updatedAt: nextStamp(nowMs, stamped[field]?.updatedAt) },
-  ]);
-  return { ...stamped, ...Object.fromEntries(entries) };
-}
-
-/** Field by field, by the rule that merges tests. */
-export function mergeProfiles(held: StampedProfile, incoming: StampedProfile): StampedProfile {
-  const entries = PROFILE_FIELDS.flatMap((field) => {
-    const version = incoming[field];
-    return version ? [[field, merge(held[field], version)]] : [];
-  });
-  return { ...held, ...Object.fromEntries(entries) };
-}
-
-/** Every field emptied, and stamped so that no other device's copy comes back. */
-export function blankProfile(stamped: StampedProfile, nowMs: number): StampedProfile {
-  return Object.fromEntries(
-    PROFILE_FIELDS.map((field) => [
-      field,
-      { value: null, updatedAt: nextStamp(nowMs, stamped[field]?.updatedAt) },
-    ]),
-  );
-}

@@ -1,22 +1,22 @@
 import { z } from 'zod';
 import { ALTITUDE_GROUPS, CATEGORIES, CHARTS, EVENTS, SEXES } from '../terms';
-import { isProfileValue, PROFILE_FIELDS, type ProfileField, type StampedProfile } from './profile';
-import { MAX_NOTE_LENGTH, TAGS, type TestRecord, type TestRow, type Tombstone } from './types';
+import { stampSchema as stamp } from './envelope';
+import type { Kind } from './kind';
+import { MAX_NOTE_LENGTH, TAGS, type TestFields, type TestRecord, type TestRow } from './types';
 
-// Zod would otherwise compile its checks with `new Function`, which the web app's security policy forbids.
-z.config({ jitless: true });
-
-const id = z.guid().lowercase();
-const stamp = z.iso.datetime({ precision: 3 });
+export const testId = z.guid().lowercase();
 const label = z.string().max(20).nullable();
 const flag = z.boolean().nullable();
 // Wider than the scorer's limits: a legacy test keeps the figures that another standard gave it.
 const measure = z.number().min(0).max(10_000).nullable();
 const points = z.number().min(0).max(100).nullable();
 const eventFlags = { strength: z.boolean(), core: z.boolean(), cardio: z.boolean() };
+const status = z.enum(['blank', 'exempt', 'met', 'missed', 'dnf']);
+const tag = z.enum(TAGS);
+const note = z.string().max(MAX_NOTE_LENGTH);
 
-export const testRecordSchema = z.strictObject({
-  id,
+/** The parts of a result that format 1 has. */
+export const FORMAT_1_RESULT = {
   date: z.iso.date(),
   sex: z.enum(SEXES).nullable(),
   ageAtTest: z.int().min(0).max(120).nullable(),
@@ -45,36 +45,33 @@ export const testRecordSchema = z.strictObject({
   minimumsMet: flag,
   category: z.enum(CATEGORIES).nullable(),
   tier2Flag: flag,
-  tag: z.enum(TAGS).nullable(),
-  note: z.string().max(MAX_NOTE_LENGTH),
   source: z.enum(['app', 'legacy']),
   standardsVersion: label,
   createdAt: stamp,
+};
+
+const RESULT = {
+  ...FORMAT_1_RESULT,
+  status: z.object({ bodyComp: status, strength: status, core: status, cardio: status }).optional(),
+};
+
+export const TEST: Kind<TestFields> = {
+  name: 'test',
+  synced: true,
+  fields: { result: z.object(RESULT), tag, note },
+  required: ['result'],
+};
+
+export const testRecordSchema = z.strictObject({
+  id: testId,
+  ...RESULT,
+  tag: tag.nullable(),
+  note,
   updatedAt: stamp,
   deleted: z.literal(false),
 }) satisfies z.ZodType<TestRecord>;
 
-const tombstoneSchema = z.strictObject({
-  id,
-  updatedAt: stamp,
-  deleted: z.literal(true),
-}) satisfies z.ZodType<Tombstone>;
-
 export const testRowSchema = z.discriminatedUnion('deleted', [
   testRecordSchema,
-  tombstoneSchema,
+  z.strictObject({ id: testId, updatedAt: stamp, deleted: z.literal(true) }),
 ]) satisfies z.ZodType<TestRow>;
-
-const stampedField = (field: ProfileField): z.ZodType =>
-  z
-    .strictObject({
-      value: z
-        .union([z.string(), z.number(), z.null()])
-        .refine((value) => isProfileValue(field, value), `Not a valid ${field}`),
-      updatedAt: stamp,
-    })
-    .optional();
-
-export const stampedProfileSchema = z.strictObject(
-  Object.fromEntries(PROFILE_FIELDS.map((field) => [field, stampedField(field)])),
-) as z.ZodType<StampedProfile, StampedProfile>;

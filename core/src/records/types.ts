@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../dates';
+import type { ComponentScore } from '../scoring/types';
 import type { AltitudeGroup, Category, Chart, Component, EventComponent, EventOf, Sex } from '../terms';
 import type { Stamp } from './stamp';
 
@@ -42,6 +43,8 @@ export interface TestFacts {
   minimumsMet: boolean | null;
   category: Category | null;
   tier2Flag: boolean | null;
+  /** Each component as it was judged. Absent from a legacy test, and from one saved in format 1. */
+  status?: Record<Component, ComponentScore['status']>;
   /** A legacy test was scored elsewhere and is never scored again. */
   source: 'app' | 'legacy';
   standardsVersion: string | null;
@@ -53,18 +56,26 @@ export interface TestLabels {
   note: string;
 }
 
-export interface TestRecord extends TestFacts, TestLabels {
-  id: string;
+export interface TestResult extends TestFacts {
   createdAt: Stamp;
+}
+
+/** A saved test's three fields. Inputs and points are one, so that a merge never mixes two versions of them. */
+export interface TestFields {
+  result: TestResult;
+  tag?: Tag;
+  note?: string;
+}
+
+/** A saved test as screens read it. */
+export interface SavedTest extends TestResult, TestLabels {
+  id: string;
+}
+
+/** A saved test in one flat object, as files and `/sync/tests` have it. */
+export interface TestRecord extends SavedTest {
   updatedAt: Stamp;
   deleted: false;
 }
 
-export interface Tombstone {
-  id: string;
-  updatedAt: Stamp;
-  deleted: true;
-}
-
-/** What is stored and synced under one id. */
-export type TestRow = TestRecord | Tombstone;
+export type TestRow = TestRecord | { id: string; updatedAt: Stamp; deleted: true };

@@ -1,23 +1,28 @@
 import type { CalendarDate } from '../../dates';
 import { formatCount } from '../../format';
-import type { StampedProfile } from '../../records/profile';
-import { stampedProfileSchema } from '../../records/schema';
+import { fieldsSchema, isLive, keyOf, liveWith, type Live } from '../../records/envelope';
+import { singleOf } from '../../records/kind';
+import { checkedEnvelope } from '../../records/kinds';
+import { PROFILE } from '../../records/profile';
 import { parseStamp } from '../../records/stamp';
-import { MAX_TESTS, type TestRecord } from '../../records/types';
+import { MAX_TESTS } from '../../records/types';
 import { describeProblem, SheetError } from '../tables/problem';
 import { RowReader } from '../tables/row-reader';
 import type { Source } from '../tables/source';
 import { readTable, type Layout, type Table } from '../tables/table';
 import { EARLIER_FIELDS, EARLIER_LAYOUT, earlierRowReader } from './earlier-app';
-import { checkedRecord, checkFormat, EXPORT_APP, OWN_LAYOUT, ownRowReader } from '../export/own-format';
+import { filedTestSchema, unfiled, type FiledTest } from '../export/filed-test';
+import { EXPORT_APP } from '../export/own-format';
+import { checkFormat, OWN_LAYOUT, ownRowReader } from './own-csv';
 import { LOG_LAYOUT, logRowReader } from './own-log';
 import { mapSlices, type OnProgress } from '../../slices';
 
 export const MAX_IMPORT_MEGABYTES = 30;
 
 export interface Import {
-  tests: TestRecord[];
-  profile: StampedProfile;
+  tests: FiledTest[];
+  /** The profile, groups, and whatever a later version added. */
+  others: Live[];
   /** One message for each fault. A row with a fault is left out whole. */
   problems: string[];
   /** Headings that were not read. */
@@ -25,14 +30,12 @@ export interface Import {
 }
 
 /** A test, or the messages that say why not. */
-type Outcome = TestRecord | string[];
+type Outcome = FiledTest | string[];
 
 function checked(candidate: unknown, place: string): Outcome {
-  try {
-    return checkedRecord(candidate);
-  } catch (error) {
-    return [`${place}: ${(error as SheetError).message}`];
-  }
+  const { data, error } = filedTestSchema.safeParse(candidate);
+  const [issue] = error?.issues ?? [];
+  return data ?? [`${place}: ${issue?.path.join('.') || 'the test'} is not valid (${issue?.message})`];
 }
 
 async function gather<T>(
@@ -48,9 +51,9 @@ async function gather<T>(
     await mapSlices(items, (slice, from) => slice.map((item, index) => read(item, from + index)), onProgress)
   ).flat();
   return {
-    tests: outcomes.filter((outcome): outcome is TestRecord => !Array.isArray(outcome)),
+    tests: outcomes.filter((outcome): outcome is FiledTest => !Array.isArray(outcome)),
     problems: outcomes.filter((outcome) => Array.isArray(outcome)).flat(),
-    profile: {},
+    others: [],
     ignored: [],
   };
 }
@@ -84,9 +87,7 @@ async function readJson(text: string, options: ImportOptions): Promise<Import> {
   let json: unknown;
   try {
     json = JSON.parse(text, (key, value: unknown) =>
-      (key === 'createdAt' || key === 'updatedAt') && typeof value === 'string'
-        ? (parseStamp(value) ?? value)
-        : value,
+      key.endsWith('edAt') && typeof value === 'string' ? (parseStamp(value) ?? value) : value,
     );
   } catch {
     throw new SheetError('The JSON is damaged or cut short. Export it again.');
@@ -101,15 +102,27 @@ async function readJson(text: string, options: ImportOptions): Promise<Import> {
       options,
     )) as Import;
   }
-  const { app, format, tests, profile } = Object(json) as Record<string, unknown>;
+  const { app, format, tests, profile = {}, records = [] } = Object(json) as Record<string, unknown>;
   if (app !== EXPORT_APP) throw new SheetError(NOT_OURS);
   checkFormat(format);
-  if (!Array.isArray(tests)) throw new SheetError(NOT_OURS);
+  if (!Array.isArray(tests) || !Array.isArray(records)) throw new SheetError(NOT_OURS);
   const result = await gather(tests, (test, index) => checked(test, `Test ${index + 1}`), options.onProgress);
-  const stamped = stampedProfileSchema.safeParse(profile ?? {}).data;
-  return stamped
-    ? { ...result, profile: stamped }
-    : { ...result, problems: [...result.problems, 'The profile is not valid, and is left out.'] };
+  const keep = (candidate: unknown, name: string): void => {
+    const record = checkedEnvelope(candidate);
+    if (isLive(record)) result.others.push(record);
+    else result.problems.push(`${name} is not valid, and is left out.`);
+  };
+  const fields = fieldsSchema.safeParse(profile ?? {}).data;
+  if (!fields || Object.keys(fields).length > 0)
+    keep(fields && liveWith(singleOf(PROFILE), fields), 'The profile');
+  records.forEach((record, index) => keep(record, `Record ${index + 1}`));
+  return result;
+}
+
+/** Everything that was read. A test that is also among the others is there in full. */
+export function recordsIn({ tests, others }: Pick<Import, 'tests' | 'others'>): Live[] {
+  const inFull = new Set(others.map(keyOf));
+  return [...tests.map(unfiled).filter((test) => !inFull.has(keyOf(test))), ...others];
 }
 
 export interface ImportOptions {

@@ -1,0 +1,51 @@
+import * as z from 'zod/mini';
+import type { Kind } from '../records/kind';
+import { PROFILE } from '../records/profile';
+import { TAGS, type Tag } from '../records/types';
+import type { TestForm } from './test-form';
+
+/** The fields of a form that someone gave. The rest follow the profile, or the group. */
+export type FormEdits = { [F in keyof TestForm]?: NonNullable<TestForm[F]> };
+
+const text = z.string();
+const flag = z.boolean();
+const eventFlags = { strength: flag, core: flag, cardio: flag };
+const { sex, chart, defaultAltitudeGroup, strengthEvent, coreEvent, cardioEvent } = PROFILE.fields;
+
+export const FORM_FIELDS: Kind<FormEdits>['fields'] = {
+  sex,
+  chart,
+  strengthEvent,
+  coreEvent,
+  cardioEvent,
+  altitudeGroup: defaultAltitudeGroup,
+  date: z.iso.date(),
+  age: text,
+  height: text,
+  waist: text,
+  strengthValue: text,
+  coreValue: text,
+  cardioValue: text,
+  hamrByLevel: flag,
+  hamrLevel: text,
+  hamrShuttle: text,
+  exempt: z.object({ bodyComp: flag, ...eventFlags }),
+  didNotFinish: z.object(eventFlags),
+  bodyFat: text,
+};
+
+export interface DraftFields extends FormEdits {
+  tag?: Tag;
+  /** As typed, so it may be too long to save. */
+  note?: string;
+  /** The id that the test will have, so that two tabs which save one draft make one test. */
+  testId?: string;
+}
+
+/** The member's own test, while it is typed. */
+export const DRAFT: Kind<DraftFields> = {
+  name: 'draft',
+  synced: false,
+  single: true,
+  fields: { ...FORM_FIELDS, tag: z.enum(TAGS), note: text, testId: text },
+};

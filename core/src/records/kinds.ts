@@ -1,0 +1,24 @@
+import { DRAFT } from '../entry/draft';
+import { GROUP, MEMBER } from '../groups/kinds';
+import { asEnvelope, type Envelope } from './envelope';
+import { isValid, type AnyKind } from './kind';
+import { PROFILE } from './profile';
+import { TEST, testId } from './schema';
+
+const KINDS: AnyKind[] = [TEST, PROFILE, DRAFT, GROUP, MEMBER];
+
+/** Undefined for a kind that a later version added. */
+export const kindNamed = (name: string): AnyKind | undefined => KINDS.find((kind) => kind.name === name);
+
+/** A kind that this version does not know came from the backup, and goes back there. */
+export const isSynced = (name: string): boolean => kindNamed(name)?.synced ?? true;
+
+/** A record from outside, or undefined if it is not valid. Kinds and fields that this version does not know pass. */
+export function checkedEnvelope(candidate: unknown): Envelope | undefined {
+  const record = asEnvelope(candidate);
+  const kind = record && kindNamed(record.kind);
+  if (!kind) return record;
+  if (kind.single && (record.deleted || record.id !== kind.name)) return undefined;
+  if (kind === TEST && !testId.safeParse(record.id).success) return undefined;
+  return record.deleted || isValid(kind, record) ? record : undefined;
+}
