@@ -9,8 +9,9 @@ export type Write = Omit<Entry, 'value'> & { value: string | null };
 
 export interface StorageReader {
   get(table: string, key: string): Promise<string | undefined>;
-  /** One table's entries, or with no table every entry. */
-  getAll(table?: string): Promise<Entry[]>;
+  getAll(table: string): Promise<Entry[]>;
+  /** The entries of every table whose name starts with this. Table names are ASCII. */
+  getAllUnder(prefix: string): Promise<Entry[]>;
 }
 
 /**
@@ -23,8 +24,8 @@ export interface Storage {
   write(work: (reader: StorageReader) => Promise<Write[]>): Promise<Write[]>;
   /** Calls back with the tables that another browser tab wrote to. */
   onWrittenElsewhere(listener: (tables: string[]) => void): void;
-  /** Asks the system not to evict the data when it is short of space. */
-  protect(): void;
+  /** Whether the system has promised not to erase the data by itself. With `ask`, it is asked to. */
+  isPersistent(ask: boolean): Promise<boolean>;
 }
 
 /** A few short secrets, kept apart from the database. */

@@ -16,10 +16,9 @@ function readerOf(db: SQLiteDatabase): StorageReader {
     get: async (table, key) =>
       (await db.getFirstAsync<Entry>('SELECT * FROM entries WHERE "table" = ? AND key = ?', [table, key]))
         ?.value,
-    getAll: (table) =>
-      table === undefined
-        ? db.getAllAsync<Entry>('SELECT * FROM entries', [])
-        : db.getAllAsync<Entry>('SELECT * FROM entries WHERE "table" = ?', [table]),
+    getAll: (table) => db.getAllAsync<Entry>('SELECT * FROM entries WHERE "table" = ?', [table]),
+    getAllUnder: (prefix) =>
+      db.getAllAsync<Entry>('SELECT * FROM entries WHERE "table" >= ? AND "table" < ?', [prefix, `${prefix}\x7f`]),
   };
 }
 
@@ -67,6 +66,6 @@ export function createStorage(name: string = 'pfra'): Storage {
     },
     // A phone runs one copy of the app, and does not evict its documents.
     onWrittenElsewhere: () => undefined,
-    protect: () => undefined,
+    isPersistent: async () => true,
   };
 }

@@ -11,7 +11,8 @@ function readerOf(
   return {
     get: async (table, key) => (await entries.get([table, key]))?.value,
     // An array sorts after every string, so this range spans the table's keys.
-    getAll: (table) => entries.getAll(table === undefined ? null : IDBKeyRange.bound([table], [table, []])),
+    getAll: (table) => entries.getAll(IDBKeyRange.bound([table], [table, []])),
+    getAllUnder: (prefix) => entries.getAll(IDBKeyRange.bound([prefix], [`${prefix}\x7f`])),
   };
 }
 
@@ -68,6 +69,6 @@ export function createStorage(name: string = 'pfra'): Storage {
     onWrittenElsewhere: (listener) =>
       tabs.addEventListener('message', ({ data }: MessageEvent<string[]>) => listener(data)),
     // Absent on plain HTTP.
-    protect: () => void navigator.storage?.persist(),
+    isPersistent: async (ask) => (await navigator.storage?.[ask ? 'persist' : 'persisted']()) ?? false,
   };
 }

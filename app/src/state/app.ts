@@ -1,8 +1,12 @@
 import { localDate, type CalendarDate } from '@pfra/core/dates';
+import { DRAFT } from '@pfra/core/entry/draft';
+import type { AnyKind } from '@pfra/core/records/kind';
+import { PROFILE } from '@pfra/core/records/profile';
 import { createContext, useContext } from 'react';
+import { afterPaint } from '../platform/paint';
 import type { Secrets, Storage } from '../platform/storage-types';
 import type { Services } from '../services/services';
-import { createDevice, type Device } from './device';
+import { createDatabase, type Database } from './storage/database';
 
 /** Everything outside the app's own logic. An entry point, or a test, supplies it. */
 export interface Surroundings {
@@ -12,24 +16,26 @@ export interface Surroundings {
   loadServices(): Promise<Services>;
   /** Milliseconds since 1970. */
   now(): number;
+  afterPaint?: typeof afterPaint;
 }
 
-export interface App extends Pick<Surroundings, 'secrets' | 'now'> {
+export interface App extends Pick<Surroundings, 'secrets' | 'now'>, Pick<Storage, 'isPersistent'> {
   services(): Promise<Services>;
-  device: Device;
+  database: Database;
   today(): CalendarDate;
 }
 
-export function createApp({ storage, secrets, loadServices, now }: Surroundings): App {
-  const device = createDevice(storage);
-  void device.open();
+export function createApp(surroundings: Surroundings): App {
+  const { storage, secrets, loadServices, now } = surroundings;
+  const database = createDatabase({ afterPaint, ...surroundings, kinds: [PROFILE, DRAFT] as AnyKind[] });
+  void database.open();
   let loading: Promise<Services> | undefined;
   const services = (): Promise<Services> =>
     (loading ??= loadServices().catch((error: unknown) => {
       loading = undefined;
       throw error;
     }));
-  return { device, secrets, services, now, today: () => localDate(now()) };
+  return { database, secrets, services, now, isPersistent: storage.isPersistent, today: () => localDate(now()) };
 }
 
 /** One instance of a part of the state for each app, made on first use so that its code can load late. */

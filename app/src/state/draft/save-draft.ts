@@ -1,0 +1,50 @@
+import { DRAFT } from '@pfra/core/entry/draft';
+import { isLive, valuesOf } from '@pfra/core/records/envelope';
+import { factsOf } from '@pfra/core/records/facts';
+import { flatten } from '@pfra/core/records/flat-test';
+import { singleOf } from '@pfra/core/records/kind';
+import { PROFILE } from '@pfra/core/records/profile';
+import { TEST } from '@pfra/core/records/schema';
+import { newId } from '../../platform/ids';
+import type { App } from '../app';
+import type { Space } from '../storage/space';
+import { protect } from '../tests/safe-copy';
+import { addsTo, correctTest, putTest } from '../tests/tests';
+import { draftFor, withoutAll, type ReadDraft } from './draft';
+
+async function valuesIn(space: Space, kind: { name: string }): Promise<Record<string, unknown>> {
+  const record = await space.get(singleOf(kind));
+  return isLive(record) ? valuesOf(record) : {};
+}
+
+/**
+ * Saves the test on Calculate and returns its id. If the write fails, the form stays as it is. A correction of
+ * a test that has been deleted rejects with TestDeleted, unless told to `bringBack`.
+ */
+export async function saveDraft(app: App, draft: ReadDraft, bringBack: boolean = false): Promise<string> {
+  const facts = factsOf(draft.input, draft.date);
+  if (draft.mode === 'correction') {
+    await correctTest(app, draft.original, { ...facts, ...draft.labels }, bringBack);
+    draftFor(app).returnToOwn();
+    return draft.original.id;
+  }
+
+  const testId = draft.mode === 'own' ? draft.testId : undefined;
+  // One transaction, so that a restart finds either the draft or the test, never both or neither.
+  const id = await app.database.update(async (space) => {
+    const twin = testId === undefined ? undefined : await space.get({ kind: TEST.name, id: testId });
+    // Another tab has saved this very draft.
+    if (isLive(twin) && !addsTo(flatten(twin), facts)) return twin.id;
+    const fresh = (twin ? undefined : testId) ?? newId();
+    await putTest(space, fresh, { ...facts, tag: null, note: '', ...draft.labels });
+
+    const stored = await valuesIn(space, DRAFT);
+    if (stored.testId === testId) await space.patch(DRAFT, DRAFT.name, withoutAll(stored));
+    const { sex = facts.sex, heightIn = facts.heightIn } = await valuesIn(space, PROFILE);
+    await space.patch(PROFILE, PROFILE.name, { sex, heightIn });
+    return fresh;
+  });
+  draftFor(app).returnToOwn();
+  protect(app);
+  return id;
+}

@@ -1,0 +1,38 @@
+import { inputOf } from '@pfra/core/records/facts';
+import type { TestInput } from '@pfra/core/scoring/types';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useApp } from '../app';
+import { readDraft, useDraftActions } from './draft';
+import { useTests } from '../tests/use-tests';
+
+/**
+ * The test on Calculate as it stood when this screen came into view, so that typing there does not redraw this
+ * one. With no result typed, the member's last saved test fills in, on the form's edition: 'rescored' where
+ * that is not the one it was saved under.
+ */
+export function useOwnTest(): { input: TestInput; source: 'typed' | 'saved' | 'rescored' } {
+  const { today } = useApp();
+  const { current } = useDraftActions();
+  const [draft, setDraft] = useState(current);
+  useFocusEffect(useCallback(() => setDraft(current()), [current]));
+  const newest = useTests()?.find(({ source }) => source === 'app');
+
+  const { input } = readDraft(draft, today());
+  const untouched =
+    draft.mode === 'own' &&
+    (input.waistIn ?? input.strengthValue ?? input.coreValue ?? input.cardioValue) === null;
+  const last = untouched && newest ? inputOf(newest) : null;
+  if (!last) return { input, source: 'typed' };
+  const { edition, sex, age, heightIn } = input;
+  return {
+    source: last.edition === edition ? 'saved' : 'rescored',
+    input: {
+      ...last,
+      edition,
+      sex: sex ?? last.sex,
+      age: age ?? last.age,
+      heightIn: heightIn ?? last.heightIn,
+    },
+  };
+}

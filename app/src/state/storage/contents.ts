@@ -1,0 +1,21 @@
+import { isLive, keyOf, valuesOf } from '@pfra/core/records/envelope';
+import type { Contents, PendingMark, Space } from './space';
+import { parseStoredObject } from './transaction';
+
+export async function contentsOf({ tx, all, pendingTable }: Space): Promise<Contents> {
+  const live = async (kind: string) => (await all(kind)).filter(isLive);
+  const tests = await live('test');
+  const marks = new Map((await tx.getAll(pendingTable)).map(({ key, value }) => [key, value]));
+  const unbacked = tests.filter(
+    (test) => parseStoredObject<PendingMark>(marks.get(keyOf(test))).inBackup === false,
+  ).length;
+  return {
+    tests: tests.length,
+    groups: (await live('group')).length,
+    profile: (await live('profile')).some((record) => Object.keys(valuesOf(record)).length > 0),
+    unbacked,
+    otherChanges: marks.size - unbacked,
+  };
+}
+
+export const holdsAnything = ({ tests, groups, profile }: Contents): boolean => tests + groups > 0 || profile;

@@ -1,0 +1,59 @@
+import type { Kind } from '@pfra/core/records/kind';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useReducer } from 'react';
+import { useHasRow, useRow, useRowCount, useTableListener, useValue } from 'tinybase/ui-react';
+import { useApp } from '../app';
+import { valuesIn } from './cells';
+import type { DatabaseStatus } from './database';
+import { LOADED, unreadableOf } from './mirror';
+import type { Notes } from './space';
+import { NOTES } from './tables';
+
+/** One of the store's values. */
+export const useStoreValue = <T>(name: string): T | undefined => useValue(name, useApp().database.store) as T | undefined;
+
+export const useDatabaseStatus = (): DatabaseStatus => useStoreValue<DatabaseStatus>('status') ?? 'opening';
+
+/** One row's values. The object stays the same until one of them changes, and is empty while there is no such row. */
+export function useValues<V>(table: string, id: string): Partial<V> {
+  const row = useRow(table, id, useApp().database.store);
+  return useMemo(() => valuesIn<Partial<V>>(row), [row]);
+}
+
+export const useNote = <K extends keyof Notes>(name: K): Partial<Notes[K]> => useValues(NOTES, name);
+
+/** Loads a kind, and says whether all of it is in the store. */
+export function useLoaded<V>(kind: Kind<V>): boolean {
+  const { database } = useApp();
+  useEffect(() => void database.load(kind), [database, kind]);
+  return useHasRow(LOADED, kind.name, database.store);
+}
+
+/** How many stored records of a kind cannot be read. They stay in storage. */
+export const useUnreadable = ({ name }: { name: string }): number => useRowCount(unreadableOf(name), useApp().database.store);
+
+/** Draws the screen again when a table changes. One that is out of view catches up only when it returns. It counts those draws. */
+export function useTableInView(table: string): number {
+  const navigation = useNavigation();
+  const [draws, redraw] = useReducer((count: number) => count + 1, 0);
+  const missed = useMemo(() => ({ change: false }), []);
+  useTableListener(
+    table,
+    () => {
+      missed.change = !navigation.isFocused();
+      if (!missed.change) redraw();
+    },
+    [navigation],
+    false,
+    useApp().database.store,
+  );
+  useEffect(
+    () =>
+      navigation.addListener("focus", () => {
+        if (missed.change) redraw();
+        missed.change = false;
+      }),
+    [navigation, missed],
+  );
+  return draws;
+}

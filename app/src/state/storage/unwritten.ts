@@ -1,0 +1,44 @@
+import type { AnyKind } from '@pfra/core/records/kind';
+import type { Owner } from './tables';
+
+export interface Change {
+  /** Null for what was typed before storage opened. That belongs to whoever turns out to be in view. */
+  owner: Owner | null;
+  kind: AnyKind;
+  id: string;
+  patch: Record<string, unknown>;
+}
+
+/** The changes that are on screen but not yet in storage. */
+export interface Unwritten {
+  add(change: Change): void;
+  all(): Change[];
+  patchOf(owner: Owner | null, kind: string, id: string): Change['patch'];
+  /** Drops what was written. A field that has changed again meanwhile stays. */
+  drop(written: Change[]): void;
+}
+
+export function createUnwritten(): Unwritten {
+  const changes = new Map<string, Change>();
+  const place = (owner: Owner | null, kind: string, id: string): string => `${owner ?? ''}/${kind}/${id}`;
+  const keyOf = ({ owner, kind, id }: Change): string => place(owner, kind.name, id);
+  return {
+    add(change) {
+      changes.set(keyOf(change), { ...change, patch: { ...changes.get(keyOf(change))?.patch, ...change.patch } });
+    },
+    all: () => [...changes.values()],
+    patchOf: (owner, kind, id) => ({
+      ...changes.get(place(null, kind, id))?.patch,
+      ...changes.get(place(owner, kind, id))?.patch,
+    }),
+    drop(written) {
+      for (const change of written) {
+        const left = Object.entries(changes.get(keyOf(change))?.patch ?? {}).filter(
+          ([name, value]) => value !== change.patch[name],
+        );
+        if (left.length === 0) changes.delete(keyOf(change));
+        else changes.set(keyOf(change), { ...change, patch: Object.fromEntries(left) });
+      }
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { formatCount } from '@pfra/core/format';
+import { restored } from '@pfra/core/records/changes';
+import { isLive } from '@pfra/core/records/envelope';
+import { sameContent } from '@pfra/core/records/merge';
+import { TEST } from '@pfra/core/records/schema';
+import { nextStamp } from '@pfra/core/records/stamp';
+import { MAX_TESTS, type SavedTest, type TestFacts, type TestLabels } from '@pfra/core/records/types';
+import { newId } from '../../platform/ids';
+import type { App } from '../app';
+import type { Space } from '../storage/space';
+import { Refusal } from '../storage/storage-error';
+import { protect } from './safe-copy';
+
+type Content = TestFacts & TestLabels;
+
+export class TestDeleted extends Refusal {
+  constructor() {
+    super('This test was deleted while you were correcting it.');
+  }
+}
+
+/** Call it after adding tests: it calls the transaction off if there are now too many. */
+export async function checkTestCount(space: Space): Promise<void> {
+  // Tombstones count only towards the rows, so few rows need no closer look.
+  if ((await space.tx.getAll(space.tableOf(TEST.name))).length <= MAX_TESTS) return;
+  if ((await space.all(TEST.name)).filter(isLive).length > MAX_TESTS)
+    throw new Refusal(`That would make more than ${formatCount(MAX_TESTS)} tests, which is the limit.`);
+}
+
+/** Writes a whole test, whether or not there is one under this id. */
+export function putTest(space: Space, id: string, { tag, note, ...facts }: Content & { createdAt?: string }): Promise<void> {
+  const result = { createdAt: nextStamp(space.nowMs), ...facts };
+  return space.patch(TEST, id, { result, tag, note }, true);
+}
+
+export async function addPastTest(app: App, content: Content): Promise<void> {
+  await app.database.update(async (space) => {
+    await putTest(space, newId(), content);
+    await checkTestCount(space);
+  });
+  protect(app);
+}
+
+/** Whether any of these facts differs from the test's. A test from format 1 lacks `status`, and that is no difference. */
+export const addsTo = (test: SavedTest, facts: Partial<TestFacts>): boolean =>
+  Object.entries(facts).some(
+    ([name, value]) => name !== 'status' && !sameContent(value, test[name as keyof TestFacts]),
+  );
+
+export const relabelTest = ({ database }: App, id: string, labels: Partial<TestLabels>): void =>
+  database.change(TEST, id, labels);
+
+/** Writes what differs from `original`, the test as the correction began, so that edits made elsewhere since stay. */
+export function correctTest(
+  { database }: App,
+  original: SavedTest,
+  changes: Partial<Content>,
+  bringBack: boolean,
+): Promise<void> {
+  const { id, tag, note, ...result } = { ...original, ...changes };
+  return database.update(async (space) => {
+    if (isLive(await space.get({ kind: TEST.name, id })))
+      return space.patch(TEST, id, {
+        ...(addsTo(original, result) && { result }),
+        ...(tag !== original.tag && { tag }),
+        ...(note !== original.note && { note }),
+      });
+    if (!bringBack) throw new TestDeleted();
+    await putTest(space, id, { ...result, tag, note });
+  });
+}
+
+/** Returns the function that brings the test back, or null if it was gone already. */
+export async function deleteTest({ database }: App, id: string): Promise<(() => Promise<void>) | null> {
+  const owner = database.owner();
+  const copy = await database.update((space) => space.remove(TEST, id));
+  if (!copy) return null;
+  return () =>
+    database.update(async (space) => {
+      const held = await space.get(copy);
+      const record = restored(held, copy, space.nowMs);
+      if (record !== held) await space.put(record, held, TEST.synced);
+    }, owner);
+}

@@ -1,0 +1,66 @@
+import { DRAFT } from '@pfra/core/entry/draft';
+import { exportCsv, exportJson } from '@pfra/core/files/export/own-format';
+import { recordsIn, type Import } from '@pfra/core/files/import/read-import';
+import { isLive, type Live } from '@pfra/core/records/envelope';
+import { isSynced } from '@pfra/core/records/kinds';
+import { TEST } from '@pfra/core/records/schema';
+import { mapSlices, type OnProgress } from '@pfra/core/slices';
+import { sendFile } from '../../platform/files';
+import type { App } from '../app';
+import { parseRecord } from '../storage/space';
+import { bringIn } from './bring-in';
+import { protect } from './safe-copy';
+import { checkTestCount } from './tests';
+
+const MIME_TYPES = { csv: 'text/csv', json: 'application/json' };
+
+export interface ExportOptions {
+  format: keyof typeof MIME_TYPES;
+  /** Groups are other people's data, and only JSON can hold them. */
+  groups?: boolean;
+  onProgress?: OnProgress;
+}
+
+const countOf = (records: Live[], kind: string): number => records.filter((record) => record.kind === kind).length;
+
+/** Every test, hidden and unwritten ones too. It does not need a screen, so it works after one has crashed. */
+export async function exportFile(
+  { database }: App,
+  { format, groups, onProgress }: ExportOptions,
+): Promise<{ content: string; tests: number }> {
+  const entries = await database.read(({ tx, tableOf }) => tx.getAllUnder(tableOf('')));
+  const slices = await mapSlices(
+    entries,
+    (slice) => slice.map(({ value }) => parseRecord(value)).filter(isLive),
+    (share) => onProgress?.(share / 3),
+  );
+  const records = slices.flat().filter(({ kind }) => isSynced(kind) || (groups && kind !== DRAFT.name));
+  const write = format === 'csv' ? exportCsv : exportJson;
+  const content = await write(records, (share) => onProgress?.((1 + 2 * share) / 3));
+  return { content, tests: countOf(records, TEST.name) };
+}
+
+/** Hands the export to the member, and notes when. */
+export async function exportAll(app: App, options: ExportOptions): Promise<void> {
+  const [owner, atMs] = [app.database.owner(), app.now()];
+  const { content, tests } = await exportFile(app, options);
+  await sendFile({ name: `pfra-tests-${app.today()}.${options.format}`, mimeType: MIME_TYPES[options.format], content });
+  // The copy matters most when writes are failing, so that must not read as a failed export.
+  await app.database.update((space) => space.setNote('copy', { atMs, tests }), owner).catch(() => undefined);
+}
+
+/** Imports all or nothing, and returns how many tests and groups were added or brought up to date. */
+export async function applyImport(
+  app: App,
+  found: Pick<Import, 'tests' | 'others'>,
+): Promise<{ tests: number; groups: number }> {
+  const copies = recordsIn(found).filter(({ kind }) => kind !== DRAFT.name);
+  const changed = await app.database.update(async (space) => {
+    const records = await bringIn(space, copies, true);
+    if (records.length > 0) await checkTestCount(space);
+    return records;
+  });
+  protect(app);
+  const groupIds = changed.flatMap(({ kind, id, fields }) => (kind === 'group' ? id : (fields.groupId?.value ?? [])));
+  return { tests: countOf(changed, TEST.name), groups: new Set(groupIds).size };
+}
