@@ -47,3 +47,9 @@ export function formatGain(event: EventId, amount: number): string {
   if (unit !== 'seconds') return plural(amount, `more ${unit.slice(0, -1)}`);
   return `${amount < 60 ? `${amount} s` : formatTime(amount)} ${lowerIsBetter ? 'faster' : 'longer'}`;
 }
+
+/** "a, b and c", of the parts that are there. */
+export function listOf(parts: (string | false)[]): string {
+  const present = parts.filter((part) => part !== false);
+  return [present.slice(0, -1).join(', '), present.at(-1)].filter(Boolean).join(' and ');
+}

@@ -24,6 +24,8 @@ export interface Storage {
   write(work: (reader: StorageReader) => Promise<Write[]>): Promise<Write[]>;
   /** Calls back with the tables that another browser tab wrote to. */
   onWrittenElsewhere(listener: (tables: string[]) => void): void;
+  /** Text that is written at once and outlives a reload, which can cut a transaction short. Phones have none. */
+  stash?: { get(): string | null; set(text: string | null): void };
   /** Whether the system has promised not to erase the data by itself. With `ask`, it is asked to. */
   isPersistent(ask: boolean): Promise<boolean>;
 }

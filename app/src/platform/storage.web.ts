@@ -68,6 +68,10 @@ export function createStorage(name: string = 'pfra'): Storage {
     write: (work) => write(work).catch(reconnecting),
     onWrittenElsewhere: (listener) =>
       tabs.addEventListener('message', ({ data }: MessageEvent<string[]>) => listener(data)),
+    stash: {
+      get: () => sessionStorage.getItem(`${name}.stash`),
+      set: (text) => (text === null ? sessionStorage.removeItem(`${name}.stash`) : sessionStorage.setItem(`${name}.stash`, text)),
+    },
     // Absent on plain HTTP.
     isPersistent: async (ask) => (await navigator.storage?.[ask ? 'persist' : 'persisted']()) ?? false,
   };

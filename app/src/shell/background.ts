@@ -1,10 +1,11 @@
 import { plural } from '@pfra/core/format';
+import { TEST } from '@pfra/core/records/schema';
 import { onWake } from '../platform/lifecycle';
 import { watchForUpdates } from '../platform/updates';
 import type { App } from '../state/app';
-import { keepCurrent } from '../state/keep-current';
-import { importLegacyOnce } from '../state/legacy-import';
-import { testsFor } from '../state/tests';
+import { keepCurrent } from '../state/account/keep-current';
+import { importLegacyOnce } from '../state/tests/legacy-import';
+import { protect } from '../state/tests/safe-copy';
 import type { Toast } from '../ui/controls/toast';
 
 /** The work that has no screen. It starts once Calculate is usable. */
@@ -12,9 +13,10 @@ export async function startBackground(app: App, toast: (toast: Toast) => void): 
   const wake = keepCurrent(app);
   onWake(wake);
   // Also when a store that failed to open has opened after all.
-  app.device.status.subscribe(wake);
+  app.database.store.addValueListener('status', wake);
   wake();
-  void testsFor(app).prepare();
+  void app.database.load(TEST);
+  protect(app, false);
   watchForUpdates((apply) =>
     toast({ message: 'A new version is ready', action: { label: 'Update', onPress: apply } }),
   );

@@ -1,4 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useStoreValue } from '../state/storage/hooks';
+import { NOBODY } from '../state/storage/tables';
 import { FrameContext } from '../ui/navigation/screen';
 import { CrashBoundary } from './crash-boundary';
 import { StorageBanner } from './storage-banner';
@@ -6,9 +8,11 @@ import { StorageBanner } from './storage-banner';
 function frame(isTab: boolean): (props: { children: ReactNode }) => ReactElement {
   const value = { isTab, banner: <StorageBanner /> };
   return function Frame({ children }) {
+    // What a screen holds of one owner's data must not outlast a change of owner.
+    const owner = useStoreValue<string>('owner') ?? NOBODY;
     return (
       <FrameContext value={value}>
-        <CrashBoundary>{children}</CrashBoundary>
+        <CrashBoundary key={owner}>{children}</CrashBoundary>
       </FrameContext>
     );
   };

@@ -2,9 +2,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardProvider } from '../platform/keyboard';
+import { onLeave } from '../platform/leaving';
 import { AppContext, type App } from '../state/app';
-import { isPro } from '../state/entitlement';
-import { useWatched } from '../state/watched';
+import { isPro } from '../state/account/entitlement';
+import { useDatabaseStatus } from '../state/storage/hooks';
 import { ThemeProvider } from '../ui/controls/theme';
 import { ToastProvider, useToast, type Toast } from '../ui/controls/toast';
 import { Navigator } from './navigator';
@@ -23,27 +24,27 @@ async function afterFirstScreen(app: App, toast: (toast: Toast) => void): Promis
   for (const screen of [...results, ...tabScreens(isPro(app))]) await screen.preload().catch(() => undefined);
 }
 
-function Screens({ app }: { app: App }): ReactElement {
+function Screens({ app }: { app: App }): ReactElement | null {
   const toast = useToast();
-  return <Navigator onReady={() => void afterFirstScreen(app, toast)} />;
-}
-
-export function Root({ app }: { app: App }): ReactElement {
-  const opening = useWatched(app.device.status) === 'opening';
+  const opening = useDatabaseStatus() === 'opening';
   const [waited, setWaited] = useState(false);
   useEffect(() => {
     if (!opening) return;
     const timer = setTimeout(() => setWaited(true), STORE_WAIT_MS);
     return () => clearTimeout(timer);
   }, [opening]);
+  useEffect(() => onLeave(app.database.leave), [app]);
+  return opening && !waited ? null : <Navigator onReady={() => void afterFirstScreen(app, toast)} />;
+}
 
+export function Root({ app }: { app: App }): ReactElement {
   return (
     <AppContext value={app}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeProvider>
             <StatusBar barStyle="light-content" />
-            <ToastProvider>{(!opening || waited) && <Screens app={app} />}</ToastProvider>
+            <ToastProvider><Screens app={app} /></ToastProvider>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -1,18 +1,25 @@
 import type { ReactElement } from 'react';
 import { useApp } from '../state/app';
-import { StorageError } from '../state/storage-error';
-import { useWatched } from '../state/watched';
+import { useDatabaseStatus, useStoreValue } from '../state/storage/hooks';
+import { StorageError } from '../state/storage/storage-error';
 import { Button } from '../ui/controls/button';
 import { Notice } from '../ui/controls/notice';
 
-/** Scoring goes on working when the saved data cannot be opened; this says why nothing is saved. */
+/** Every screen goes on working while storage does not. This says why nothing is being saved. */
 export function StorageBanner(): ReactElement | null {
-  const { device } = useApp();
-  const status = useWatched(device.status);
-  if (status !== 'failed' && status !== 'newer') return null;
+  const { database } = useApp();
+  const status = useDatabaseStatus();
+  const unwritten = useStoreValue<string>('unwritten');
+  if (status === 'failed' || status === 'newer')
+    return (
+      <Notice kind="error" testID="storage-problem" text={new StorageError(status).message}>
+        {status === 'failed' && <Button kind="link" label="Try again" onPress={database.open} />}
+      </Notice>
+    );
+  if (unwritten === undefined || status === 'opening') return null;
   return (
-    <Notice kind="error" testID="storage-problem" text={new StorageError(status).message}>
-      {status === 'failed' && <Button kind="link" label="Try again" onPress={device.open} />}
+    <Notice kind="error" testID="unwritten" title="The latest entries are not saved" text={unwritten}>
+      <Button kind="link" label="Try again" onPress={database.flush} />
     </Notice>
   );
 }

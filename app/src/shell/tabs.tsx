@@ -8,7 +8,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import { CalculateScreen } from '../features/calculate/calculate-screen';
 import { createBottomTabNavigator } from '../platform/navigators';
-import { useIsPro } from '../state/entitlement';
+import { useIsPro } from '../state/account/entitlement';
 import { Icon, type Glyph } from '../ui/controls/icon';
 import type { TabName } from '../ui/navigation/routes';
 import { Text } from '../ui/controls/text';

@@ -9,19 +9,24 @@ export function memorySecrets() {
 /** Storage that needs no timers or disk, for tests that are about something else. */
 export function memoryStorage() {
   const entries = new Map();
+  const where = (fits) => [...entries.values()].filter(({ table }) => fits(table));
   const reader = {
-    get: async (table, key) => entries.get(`${table}/${key}`)?.value ?? undefined,
-    getAll: async (table) =>
-      [...entries.values()].filter((entry) => entry.value !== null && (table ?? entry.table) === entry.table),
+    get: async (table, key) => entries.get(`${table}\n${key}`)?.value,
+    getAll: async (name) => where((table) => table === name),
+    getAllUnder: async (prefix) => where((table) => table.startsWith(prefix)),
   };
   return {
+    entries,
     read: (work) => work(reader),
     async write(work) {
       const writes = await work(reader);
-      for (const write of writes) entries.set(`${write.table}/${write.key}`, write);
+      for (const write of writes) {
+        if (write.value === null) entries.delete(`${write.table}\n${write.key}`);
+        else entries.set(`${write.table}\n${write.key}`, write);
+      }
       return writes;
     },
     onWrittenElsewhere: () => undefined,
-    protect: () => undefined,
+    isPersistent: async () => true,
   };
 }

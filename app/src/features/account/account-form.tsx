@@ -18,12 +18,15 @@ interface AccountFormProps<Values> extends Pick<ButtonProps, 'label' | 'kind'> {
   /** The server's own schema for the request. */
   schema: z.ZodType<Values>;
   fields: Record<keyof Values, TextFieldProps>;
+  /** What is known already. */
+  given?: Record<string, string>;
   onSubmit(values: Values): Promise<unknown>;
 }
 
 export function AccountForm<Values>({
   schema,
   fields,
+  given = {},
   label,
   kind = 'primary',
   onSubmit,
@@ -34,7 +37,7 @@ export function AccountForm<Values>({
   const filled = (values: Record<string, string>): object =>
     Object.fromEntries(entries.map(([name]) => [name, values[name] ?? '']));
   const { values, errors, submitCount, setFieldValue, submitForm } = useFormik<Record<string, string>>({
-    initialValues: {},
+    initialValues: given,
     validate: (typed) =>
       Object.fromEntries(
         schema.safeParse(filled(typed)).error?.issues.map(({ path, message }) => [path[0], message]) ?? [],

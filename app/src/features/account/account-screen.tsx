@@ -4,9 +4,10 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
-import { useAccount } from '../../state/account';
+import { useAccount, useWaitingAccounts } from '../../state/account/account';
+import { useContents } from '../../state/account/deleting';
 import { useApp } from '../../state/app';
-import { changePassword, deleteAccount, signOut } from '../../state/session';
+import { changePassword, deleteAccount, signOut } from '../../state/account/session';
 import { useServices } from '../../state/use-services';
 import { Dialog } from '../../ui/controls/dialog';
 import { EmptyState } from '../../ui/controls/empty-state';
@@ -19,31 +20,42 @@ import { messageOf } from '../../ui/controls/use-action';
 import { AccountForm, PASSWORD } from './account-form';
 import { NEW_PASSWORD, SignIn } from './sign-in';
 import { SyncPanel } from './sync-panel';
+import { WhoseTests } from './whose-tests';
+import { WaitingNotice } from '../../ui/navigation/waiting-notice';
+import { accountDeletion } from './warnings';
 
-function SignedIn({ email }: { email: string }): ReactElement {
+function DeletionWarning(): ReactElement {
+  return <Text>{accountDeletion(useContents())}</Text>;
+}
+
+function SignedIn({ email }: { email?: string }): ReactElement {
   const app = useApp();
   const toast = useToast();
   const [dialog, setDialog] = useState<'password' | 'delete' | null>(null);
   const close = (): void => setDialog(null);
-  const done = (message: string) => (): void => {
+  const [sending, setSending] = useState(false);
+  async function send(request: Promise<void>, message: string): Promise<void> {
+    setSending(true);
+    await request.finally(() => setSending(false));
     close();
     toast({ message });
-  };
+  }
   return (
     <>
+      <WhoseTests email={email} />
       <SyncPanel />
       <Panel flush title="Account">
         <ListRow
           icon={LogOut}
           title="Sign out"
-          detail={`${email}. Your tests stay on this device.`}
+          detail={`${email}. Your tests wait on this device, out of view, until you sign in again.`}
           onPress={() => signOut(app).catch((error: unknown) => toast({ message: messageOf(error) }))}
         />
         <ListRow icon={KeyRound} title="Change password" onPress={() => setDialog('password')} />
         <ListRow danger icon={UserX} title="Delete account" onPress={() => setDialog('delete')} />
       </Panel>
       {dialog === 'password' && (
-        <Dialog title="Change password" onClose={close}>
+        <Dialog title="Change password" locked={sending} onClose={close}>
           <AccountForm
             label="Change password"
             schema={changePasswordBody}
@@ -52,23 +64,20 @@ function SignedIn({ email }: { email: string }): ReactElement {
               newPassword: { ...NEW_PASSWORD, label: 'New password' },
             }}
             onSubmit={(passwords) =>
-              changePassword(app, passwords).then(done('Password changed. Other devices were signed out.'))
+              send(changePassword(app, passwords), 'Password changed. Other devices were signed out.')
             }
           />
         </Dialog>
       )}
       {dialog === 'delete' && (
-        <Dialog title="Delete account" onClose={close}>
-          <Text>
-            This removes your account and its backup for good. Tests on this device stay. A subscription goes
-            on billing until you cancel it in the App Store or Google Play.
-          </Text>
+        <Dialog title="Delete account" locked={sending} onClose={close}>
+          <DeletionWarning />
           <AccountForm
             kind="danger"
             label="Delete my account"
             schema={deleteAccountBody}
             fields={{ password: PASSWORD }}
-            onSubmit={({ password }) => deleteAccount(app, password).then(done('Account deleted'))}
+            onSubmit={({ password }) => send(deleteAccount(app, password), 'Account deleted')}
           />
         </Dialog>
       )}
@@ -78,10 +87,11 @@ function SignedIn({ email }: { email: string }): ReactElement {
 
 export function AccountScreen(): ReactElement {
   const account = useAccount();
+  const waiting = useWaitingAccounts();
   const hasNoServer = useServices()?.backend === null;
   return (
     <Screen title="Account">
-      {account ? (
+      {account?.session ? (
         <SignedIn email={account.email} />
       ) : hasNoServer ? (
         <EmptyState
@@ -90,7 +100,10 @@ export function AccountScreen(): ReactElement {
           text="Export your tests from Settings to keep a backup."
         />
       ) : (
-        <SignIn />
+        <>
+{account ? <SyncPanel /> : <WaitingNotice accounts={waiting} />}
+<SignIn email={account?.email} />
+</>
       )}
     </Screen>
   );

@@ -1,9 +1,9 @@
-import { plural } from '@pfra/core/format';
 import Upload from 'lucide-react-native/icons/upload';
-import { useState, type ReactElement } from 'react';
-import { useAccount } from '../../state/account';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useAccount, useWaitingAccounts } from '../../state/account/account';
+import { checkBackup, deleteEverywhere, deleteFromDevice, useContents } from '../../state/account/deleting';
 import { useApp } from '../../state/app';
-import { syncFor, useSyncStatus } from '../../state/sync';
+import { syncFor } from '../../state/account/sync';
 import { Button } from '../../ui/controls/button';
 import { Confirm } from '../../ui/controls/confirm';
 import { Panel } from '../../ui/controls/layout';
@@ -12,31 +12,28 @@ import { openTab, useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
 import { Text } from '../../ui/controls/text';
 import { useToast } from '../../ui/controls/toast';
+import { useNote } from '../../state/storage/hooks';
+import { deviceDeletion, everywhereDeletion } from './warnings';
 
 export function DeleteDataScreen(): ReactElement {
   const app = useApp();
   const navigation = useNav();
   const toast = useToast();
-  const signedIn = useAccount() !== null;
-  const { pending } = useSyncStatus();
+  const account = useAccount();
+  const signedIn = account?.session !== undefined;
+  const contents = useContents();
+  const waiting = useWaitingAccounts();
+  const unowned = useNote('question').tests !== undefined;
   const [asking, setAsking] = useState<'device' | 'everywhere' | null>(null);
+  // The warnings tell what is really backed up, so that is brought up to date first.
+  useEffect(() => void syncFor(app).run(), [app]);
 
-  const unsynced =
-    pending > 0
-      ? `${plural(pending, 'change')} not yet synced will be lost for good.`
-      : 'Your backup stays, and returns when you sign in.';
-  const warnings = {
-    device: signedIn
-      ? `${unsynced} Groups are never backed up.`
-      : 'Whatever you have not exported or synced is lost for good.',
-    everywhere:
-      'Your tests and profile are erased from the backup and from every device that syncs. This cannot be undone.',
-  };
-  async function deleteAll(): Promise<void> {
-    await syncFor(app).deleteAll(asking === 'everywhere');
-    toast({ message: 'All data deleted' });
-    openTab(navigation, 'Settings');
+  async function deleteAll(everywhere: boolean): Promise<void> {
+    await (everywhere ? deleteEverywhere(app) : deleteFromDevice(app));
+    toast({ message: unowned ? 'This account’s data was deleted' : 'All data deleted' });
+    if (navigation.isFocused()) openTab(navigation, 'Settings');
   }
+  const close = (): void => setAsking(null);
 
   return (
     <Screen title="Delete all data">
@@ -51,8 +48,10 @@ export function DeleteDataScreen(): ReactElement {
       </Panel>
       <Panel title="This device">
         <Text>
-          Removes every test, group, draft and profile setting from this device
-          {signedIn ? ', and signs you out' : ''}. A subscription is not cancelled.
+          {account
+            ? 'Removes this account’s tests, groups, draft and profile from this device, and signs you out.'
+            : 'Removes every test, group, draft and profile setting from this device.'}
+          {unowned ? ' What was here before you signed in stays.' : ''} A subscription is not cancelled.
         </Text>
         <Button kind="danger" label="Delete from this device" onPress={() => setAsking('device')} />
       </Panel>
@@ -65,13 +64,23 @@ export function DeleteDataScreen(): ReactElement {
           <Button kind="danger" label="Delete everywhere" onPress={() => setAsking('everywhere')} />
         </Panel>
       )}
-      {asking && (
+      {asking === 'device' && contents && (
         <Confirm
           title="Delete all data?"
-          text={warnings[asking]}
+          text={deviceDeletion(contents, account, waiting)}
           action="Delete"
-          onConfirm={deleteAll}
-          onClose={() => setAsking(null)}
+          onConfirm={() => deleteAll(false)}
+          onClose={close}
+        />
+      )}
+      {asking === 'everywhere' && contents && (
+        <Confirm
+          title="Delete all data?"
+          text={everywhereDeletion(contents)}
+          action="Delete"
+          prepare={() => checkBackup(app)}
+          onConfirm={() => deleteAll(true)}
+          onClose={close}
         />
       )}
     </Screen>

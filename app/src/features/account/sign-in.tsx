@@ -2,7 +2,7 @@ import { PASSWORD_LENGTH } from '@pfra/core/api/contract';
 import { registerBody, requestResetBody, signInBody } from '@pfra/core/api/schemas';
 import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
-import { register, requestReset, signIn } from '../../state/session';
+import { register, requestReset, signIn } from '../../state/account/session';
 import { Button } from '../../ui/controls/button';
 import { Segmented } from '../../ui/controls/choices';
 import { Dialog } from '../../ui/controls/dialog';
@@ -23,7 +23,8 @@ const MODES = [
   { value: true, label: 'Create account' },
 ];
 
-export function SignIn(): ReactElement {
+/** `email` is that of the account whose session has ended. */
+export function SignIn({ email: known = '' }: { email?: string }): ReactElement {
   const app = useApp();
   const [isNew, setIsNew] = useState(false);
   const [reset, setReset] = useState<'asking' | 'sent' | null>(null);
@@ -38,6 +39,7 @@ export function SignIn(): ReactElement {
         label={isNew ? 'Create account' : 'Sign in'}
         schema={isNew ? registerBody : signInBody}
         fields={{ email: EMAIL, password: isNew ? NEW_PASSWORD : PASSWORD }}
+        given={{ email: known }}
         onSubmit={(credentials) => (isNew ? register : signIn)(app, credentials)}
       />
       {!isNew && <Button kind="link" label="Forgot your password?" onPress={() => setReset('asking')} />}

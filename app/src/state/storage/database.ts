@@ -30,6 +30,8 @@ export interface Database {
   change<V>(kind: Kind<V>, id: string, patch: Patch<V>): void;
   /** Writes the unwritten changes now. It does not reject: see `unwritten`. */
   flush(): Promise<void>;
+  /** Call it when a field loses the focus, and when the app is hidden. */
+  leave(): void;
   /**
    * Runs `work` on the data that storage has in view, after the unwritten changes and in one transaction with
    * them. It resolves once everything is on disk. Otherwise nothing is, and it rejects with words for the user.
@@ -51,7 +53,7 @@ export interface DatabaseOptions {
 }
 
 export function createDatabase({ storage, now, afterPaint, kinds, migrations = MIGRATIONS }: DatabaseOptions): Database {
-  const unwritten = createUnwritten();
+  const unwritten = createUnwritten(storage.stash);
   const mirror = createMirror(unwritten);
   const { store } = mirror;
   // One step at a time, so that the mirror changes in the order in which storage did.
@@ -140,6 +142,10 @@ export function createDatabase({ storage, now, afterPaint, kinds, migrations = M
     flush,
     transact,
     owner: mirror.owner,
+    leave() {
+      unwritten.stash();
+      void flush();
+    },
     async open() {
       await locked(() => refill(() => true));
       // This stores a migration, and what was typed meanwhile.
@@ -152,7 +158,7 @@ export function createDatabase({ storage, now, afterPaint, kinds, migrations = M
     change(kind, id, patch) {
       const fault = faultIn(kind as AnyKind, patch);
       if (fault) throw new TypeError(`Not a valid ${fault} for a ${kind.name}`);
-      unwritten.add({ owner: mirror.owner(), kind: kind as AnyKind, id, patch });
+      unwritten.add({ owner: mirror.owner(), kind: { name: kind.name, synced: kind.synced, single: kind.single }, id, patch });
       store.transaction(() => mirror.draw(kind.name, id));
       afterPaint(() => void flush());
     },

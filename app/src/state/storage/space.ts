@@ -28,7 +28,7 @@ export interface Notes {
   question: Contents & { declined: boolean };
 }
 
-type KindOfChange = Pick<AnyKind, 'name' | 'synced' | 'single'>;
+export type KindOfChange = Pick<AnyKind, 'name' | 'synced' | 'single'>;
 
 /** One owner's data, within one transaction. */
 export interface Space {

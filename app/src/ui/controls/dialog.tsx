@@ -12,11 +12,14 @@ import { RADIUS, SCRIM, SPACE } from './tokens';
 interface DialogProps {
   title: string;
   onClose(): void;
+  /** Something is under way that closing would not stop, so closing is not offered. */
+  locked?: boolean;
   children: ReactNode;
 }
 
 /** A sheet at the foot of a phone, and a box in the middle of a wide window. It is open while it is mounted. */
-export function Dialog({ title, onClose, children }: DialogProps): ReactElement {
+export function Dialog({ title, onClose, locked, children }: DialogProps): ReactElement {
+  const close = (): void => (locked ? undefined : onClose());
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsWide();
@@ -26,18 +29,18 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
       <View style={[styles.scrim, wide && styles.centred, { paddingTop: top + SPACE.xl }]}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Pressable tabIndex={-1} style={LAYOUT.fill} onPress={onClose} />
+          <Pressable tabIndex={-1} style={LAYOUT.fill} onPress={close} />
         </View>
         <View style={[styles.sheet, wide && styles.box, { paddingBottom: bottom }]}>
           <Row style={styles.header}>
             <Heading variant="title" style={LAYOUT.fill}>
               {title}
             </Heading>
-            <IconButton label="Close" icon={X} onPress={onClose} />
+            <IconButton label="Close" icon={X} disabled={locked} onPress={close} />
           </Row>
           <FormScrollView contentContainerStyle={styles.body}>{children}</FormScrollView>
         </View>

@@ -10,7 +10,7 @@ import { useNav } from './routes';
 
 const PHASES = {
   signedOut: [CloudOff, 'Sign in to back up and sync'],
-  asking: [CloudAlert, 'Sync is waiting for your choice'],
+  ended: [CloudAlert, 'Signed out: sign in to back up'],
   syncing: [CloudUpload, 'Syncing'],
   synced: [CloudCheck, 'Synced'],
   offline: [CloudOff, 'Offline – will sync'],
@@ -21,15 +21,18 @@ const PHASES = {
 interface SyncState {
   phase: keyof typeof PHASES;
   pending: number;
+  pendingTests: number;
 }
 
-export function describeSync({ phase, pending }: SyncState): { icon: Glyph; title: string; detail?: string } {
-  const [icon, title] = PHASES[phase === 'synced' && pending > 0 ? 'syncing' : phase];
-  return {
-    icon,
-    title,
-    detail: phase !== 'signedOut' && pending > 0 ? `${plural(pending, 'change')} pending` : undefined,
-  };
+function detailOf({ phase, pending, pendingTests }: SyncState): string | undefined {
+  if (phase === 'signedOut' || pending === 0) return undefined;
+  if (phase === 'ended' && pendingTests > 0) return `${plural(pendingTests, 'test')} not backed up`;
+  return `${plural(pending, 'change')} pending`;
+}
+
+export function describeSync(status: SyncState): { icon: Glyph; title: string; detail?: string } {
+  const [icon, title] = PHASES[status.phase === 'synced' && status.pending > 0 ? 'syncing' : status.phase];
+  return { icon, title, detail: detailOf(status) };
 }
 
 /** The state of sync, as a row that leads to the account. */

@@ -1,0 +1,58 @@
+// What each kind of delete takes for good, from what is really backed up.
+import { listOf, plural } from '@pfra/core/format';
+import type { WaitingAccount } from '../../state/account/account';
+import type { Contents } from '../../state/storage/space';
+import type { Account } from '../../state/storage/tables';
+
+const sentences = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' ');
+
+/** "3 tests, 1 group and a profile". */
+export function describeContents({ tests, groups, profile }: Contents): string {
+  return listOf([tests > 0 && plural(tests, 'test'), groups > 0 && plural(groups, 'group'), profile && 'a profile']);
+}
+
+function lostHere(contents: Contents, account: Account | null): string {
+  const { tests, groups, unbacked, otherChanges } = contents;
+  const all = describeContents(contents);
+  if (all === '') return account ? 'This account has no tests on this device.' : 'There are no tests in view.';
+  if (account && !account.session)
+    return `You are signed out, so the backup cannot be checked. These may be the only copies of ${all}.`;
+  if (!account || (unbacked === tests && tests > 0))
+    return `Nothing here is backed up. These are the only copies of ${all}, and they will be gone for good.`;
+  const lost = listOf([
+    unbacked > 0 && `the only ${unbacked === 1 ? 'copy' : 'copies'} of ${plural(unbacked, 'test')}`,
+    otherChanges > 0 && `${plural(otherChanges, 'change')} not yet synced`,
+    groups > 0 && `${plural(groups, 'group')}, as groups are never backed up`,
+  ]);
+  return sentences(
+    lost !== '' && `Gone for good: ${lost}.`,
+    `Your backup stays, with ${plural(tests - unbacked, 'test')}, and returns when you sign in.`,
+  );
+}
+
+export function deviceDeletion(contents: Contents, account: Account | null, waiting: WaitingAccount[]): string {
+  const others = (account ? [] : waiting).map(({ email = 'An account', ...theirs }) => {
+    const lost = describeContents({ ...theirs, tests: theirs.unbacked, profile: false });
+    return (
+      describeContents(theirs) !== '' &&
+      `What ${email} left here goes too${lost === '' ? '; its backup stays' : `, with the only copies of ${lost}`}.`
+    );
+  });
+  return sentences(lostHere(contents, account), ...others);
+}
+
+export function everywhereDeletion(contents: Contents): string {
+  return sentences(
+    `Gone for good, from the backup and this device: ${describeContents(contents) || 'whatever they hold'}.`,
+    'Your other devices are emptied when they next connect, apart from groups and any test that they never backed up.',
+  );
+}
+
+export function accountDeletion(contents: Contents | null): string {
+  const here = contents && describeContents(contents);
+  return sentences(
+    'This removes your account and its backup for good.',
+    here ? `This device keeps ${here}, with no backup.` : 'What is on your devices stays there.',
+    'A subscription goes on billing until you cancel it in the App Store or Google Play.',
+  );
+}
