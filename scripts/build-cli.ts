@@ -1,3 +1,4 @@
+import { cp } from 'node:fs/promises';
 import { build } from 'esbuild';
 import { ROOT } from './run';
 
@@ -17,5 +18,10 @@ export async function buildCli(): Promise<void> {
     banner: {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },
+  });
+  // The server reads its migrations from beside its own code. drizzle-kit's snapshots stay behind.
+  await cp(`${ROOT}server/src/db/sql`, `${ROOT}cli/dist/sql`, {
+    recursive: true,
+    filter: (path) => !path.endsWith('meta'),
   });
 }

@@ -3,9 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { recordWith } from '../../core/test/support';
 import { startPostgres } from '../../scripts/postgres';
 import { serve } from '../../scripts/serve';
+import { edited, testEnvelope } from '../../server/test/support/records';
 
 let postgres;
 beforeAll(async () => void (postgres = await startPostgres()));
@@ -47,19 +47,22 @@ test.each(['PGlite', 'PostgreSQL'])(
     const first = await start(...settings);
     const { token } = await subscriber(first);
     const acknowledged = [];
-    const batches = Array.from({ length: 30 }, () => Array.from({ length: 50 }, () => recordWith()));
+    const batches = Array.from({ length: 30 }, () => Array.from({ length: 50 }, () => testEnvelope()));
     await Promise.allSettled(
-      batches.map(async (tests) => {
-        expect(await first.call('PUT', '/sync/tests', token, { tests })).toEqual({ refused: [] });
-        if (acknowledged.push(tests) === 5) await first.stop('SIGKILL');
+      batches.map(async (records) => {
+        expect(await first.call('PUT', '/sync/records', token, { records })).toEqual({
+          refused: [],
+          token: null,
+        });
+        if (acknowledged.push(records) === 5) await first.stop('SIGKILL');
       }),
     );
-    const { tests } = await (await start(...settings)).call('GET', '/sync/tests', token);
+    const { records } = await (await start(...settings)).call('GET', '/sync/records', token);
     expect(acknowledged.length).toBeGreaterThanOrEqual(5);
-    expect(tests.map(({ id }) => id)).toEqual(
+    expect(records.map(({ id }) => id)).toEqual(
       expect.arrayContaining(acknowledged.flat().map(({ id }) => id)),
     );
-    expect(tests.length % 50).toBe(0);
+    expect(records.length % 50).toBe(0);
   },
 );
 
@@ -73,19 +76,17 @@ test('a second server on one data folder is refused, and the first stops cleanly
 test('two instances on one PostgreSQL agree', async () => {
   const servers = await Promise.all([1, 2].map(() => start({ DATABASE_URL: postgres.url })));
   const { token } = await subscriber(servers[0]);
-  const row = recordWith();
-  const versions = Array.from({ length: 20 }, (_, ms) => ({
-    ...row,
-    note: String(ms),
-    updatedAt: new Date(ms).toISOString(),
-  }));
+  const record = testEnvelope();
+  const versions = Array.from({ length: 20 }, (_, ms) => edited(record, { note: String(ms) }, ms));
   await Promise.all(
     versions
       .toReversed()
-      .map((version, index) => servers[index % 2].call('PUT', '/sync/tests', token, { tests: [version] })),
+      .map((version, index) =>
+        servers[index % 2].call('PUT', '/sync/records', token, { records: [version] }),
+      ),
   );
-  const [one, two] = await Promise.all(servers.map(({ call }) => call('GET', '/sync/tests', token)));
-  expect([one, one.tests]).toEqual([two, [versions[19]]]);
+  const [one, two] = await Promise.all(servers.map(({ call }) => call('GET', '/sync/records', token)));
+  expect([one, one.records]).toEqual([two, [versions[19]]]);
 });
 
 test('serves the app compressed, at its own addresses, on loopback', async () => {

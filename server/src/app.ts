@@ -25,6 +25,8 @@ import { logFailure, sendError } from './http/errors';
 import { DONE, SIGNED_IN, type Server } from './http/server';
 import { serveWebApp } from './http/web-app';
 import type { Mailer } from './auth/mailer';
+import { createBackupAccess } from './sync/access';
+import { flatRoutes } from './sync/flat-routes';
 import { syncRoutes } from './sync/routes';
 
 export interface AppOptions {
@@ -107,6 +109,7 @@ export async function createApp(options: AppOptions): Promise<Server> {
   const throttle = createThrottle(db, clock);
   const accounts = createAccounts(db, throttle, sendReset);
   const subscriptions = createSubscriptions(db, clock, stores, sandbox);
+  const access = createBackupAccess(sessions, subscriptions);
 
   // A route that needs a session refuses a stranger before it reads the body.
   server.addHook('onRoute', (route) => {
@@ -118,7 +121,8 @@ export async function createApp(options: AppOptions): Promise<Server> {
   });
   authRoutes(server, accounts, sessions, mailer !== null);
   await server.register(accountPages, { accounts });
-  syncRoutes(server, { db, clock, sessions, subscriptions });
+  syncRoutes(server, db, access, clock);
+  flatRoutes(server, db, access);
   billingRoutes(server, subscriptions, sessions, sandbox);
   server.get(PATHS.config, { schema: { hide: true } }, (): HostConfig => ({ backend: true, sandbox }));
   server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());

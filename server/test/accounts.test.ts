@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { recordWith } from '../../core/test/support';
 import { ENGINES, PASSWORD, refusal, startApp, useDatabase } from './support/harness';
+import { push, testEnvelope } from './support/records';
 
 const FORM = { headers: { 'content-type': 'application/x-www-form-urlencoded' } };
 
@@ -84,8 +84,8 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     'deleting an account from the %s removes it and its backup alone',
     async (place) => {
       const { a, b, call, alive } = await twoUsers();
-      const tests = [recordWith()];
-      for (const user of [a, b]) await user.call('PUT', '/sync/tests', { tests });
+      const record = testEnvelope();
+      for (const user of [a, b]) await push(user, [record]);
       const remove = (password) =>
         place === 'app'
           ? a.call('POST', '/auth/delete-account', { password })
@@ -102,10 +102,20 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
         [false, true],
       ]);
       expect(
-        (await database.db.execute(`SELECT user_id FROM tests WHERE id = '${tests[0].id}'`)).rows,
+        (await database.db.execute(`SELECT user_id FROM records WHERE id = '${record.id}'`)).rows,
       ).toEqual([{ user_id: b.id }]);
     },
   );
+
+  test('a signed-out device can ask whether its account still exists', async () => {
+    const { a, b, call } = await twoUsers();
+    const ask = (id) => call('POST', '/auth/account-exists', null, { id });
+    await a.call('POST', '/auth/delete-account', { password: PASSWORD });
+    await b.call('POST', '/auth/sign-out');
+    expect([(await ask(a.id)).body, (await ask(b.id)).body]).toEqual([{ exists: false }, { exists: true }]);
+    for (const id of [b.email, '\0', undefined])
+      expect(await ask(id)).toMatchObject(refusal(400, 'bad_request'));
+  });
 
   test('guessing is stopped for that address and account, not for the base behind it', async () => {
     const { a, b, signIn, time } = await twoUsers({ trustedProxies: ['127.0.0.1'] });

@@ -4,7 +4,7 @@ import { DAY, startWithStore } from './support/stores';
 
 const entitlement = (user) => user.call('GET', '/billing/entitlement');
 const isPro = async (user) => (await entitlement(user)).body.pro;
-const mayWrite = async (user) => (await user.call('PUT', '/sync/tests', { tests: [] })).status === 200;
+const mayWrite = async (user) => (await user.call('PUT', '/sync/records', { records: [] })).status === 200;
 
 describe.each(ENGINES)('billing on %s', (engine) => {
   const database = useDatabase(engine);

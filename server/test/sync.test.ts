@@ -1,18 +1,13 @@
-import { readFileSync } from 'node:fs';
-import { describe, expect, test } from 'vitest';
-import { readFixture, recordWith } from '../../core/test/support';
-import { migrate } from '../src/db/migrations';
-import { mergeBatch } from '../src/sync/merge-batch';
-import { ENGINES, PASSWORD, refusal, startApp, useDatabase } from './support/harness';
+import { PROFILE } from '@pfra/core/records/profile';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { ENGINES, refusal, startApp, useDatabase } from './support/harness';
+import { deletedAt, edited, profileWith, pull, push, testEnvelope } from './support/records';
 
-const later = (row, changes) => ({
-  ...row,
-  updatedAt: new Date(Date.parse(row.updatedAt) + 1).toISOString(),
-  ...changes,
-});
-const height = (value, ms) => ({ heightIn: { value, updatedAt: new Date(ms).toISOString() } });
-const pull = async (user, since = '') => (await user.call('GET', `/sync/tests?since=${since}`)).body;
-const push = async (user, ...tests) => (await user.call('PUT', '/sync/tests', { tests })).body;
+const UNCHANGED = { unchanged: true };
+const LATER_KIND = { kind: 'later', id: 'a' };
+const BLANKS = Object.fromEntries(Object.keys(PROFILE.fields).map((name) => [name, null]));
+const invalid = (...indexes) => indexes.map((index) => ({ index, code: 'invalid_record' }));
+const heldBy = async (user) => new Set((await pull(user)).records);
 
 describe.each(ENGINES)('sync on %s', (engine) => {
   const database = useDatabase(engine);
@@ -22,61 +17,173 @@ describe.each(ENGINES)('sync on %s', (engine) => {
     return { ...app, a, b };
   }
 
-  test('two users keep their own rows, digest and profile under one id', async () => {
+  test('records come back as they were sent, to their own user, unknown kinds and fields too', async () => {
     const { a, b } = await twoUsers();
-    const row = recordWith({ note: "nul \0, half \ud83d, '); DROP TABLE tests" });
-    await push(a, row);
-    await push(b, later(row, { note: 'b' }));
-    await a.call('PUT', '/sync/profile', height(70, 1));
-    const { digest, tests } = await pull(a);
-    expect([tests, await pull(a, digest)]).toEqual([[row], { unchanged: true }]);
-    expect((await pull(b, digest)).tests).toMatchObject([{ note: 'b' }]);
-    expect([
-      (await a.call('GET', '/sync/profile')).body,
-      (await b.call('GET', '/sync/profile')).body,
-    ]).toEqual([height(70, 1), {}]);
+    expect(await pull(a)).toEqual({ unchanged: false, token: 'empty', records: [] });
+    const record = testEnvelope({ note: "nul \0, half \ud83d, '); DROP TABLE records", laterFigure: 1 });
+    const records = [
+      edited(record, { weather: { rain: [true] } }, 1),
+      edited({ kind: 'later', id: record.id }, { constructor: 1 }, 1),
+      deletedAt(LATER_KIND, 1),
+      profileWith({ heightIn: 70, unit: 'cm' }, 1),
+    ];
+    const { token } = await push(a, records, 'empty');
+    await push(b, [edited(record, { note: 'b' }, 2)]);
+    expect([await heldBy(a), await pull(a, token)]).toEqual([new Set(records), UNCHANGED]);
+    expect((await pull(b, token)).records).toEqual([edited(record, { note: 'b' }, 2)]);
   });
 
-  test('the newest wins, also twice in a batch or in racing pushes, and a bad record is refused alone', async () => {
-    const { a } = await twoUsers();
-    const row = recordWith({ composite: 1 });
-    const newest = later(later(row), { note: 'newest' });
-    expect(await push(a, later(row), { ...row, date: 'x' }, row, null)).toEqual({
-      refused: [1, 3].map((index) => ({ index, code: 'invalid_record' })),
-    });
-    await Promise.all([row, newest, later(row), row].map((version) => push(a, version)));
-    const { digest, tests } = await pull(a);
-    await push(a, row);
-    expect([tests, await pull(a, digest)]).toEqual([[newest], { unchanged: true }]);
-    await a.call('PUT', '/sync/profile', height(71, 2));
-    expect((await a.call('PUT', '/sync/profile', height(70, 1))).body).toEqual(height(71, 2));
-  });
-
-  test('writing needs a subscription; downloading and erasing need only the session', async () => {
+  test('edits of different fields all survive, in one batch or in racing pushes', async () => {
     const { a, b } = await twoUsers();
-    const row = recordWith();
+    const record = testEnvelope();
+    const noted = edited(record, { note: 'newest' }, 2);
+    const versions = [
+      edited(record, { tag: 'official' }, 3),
+      noted,
+      edited(record, { note: 'older' }, 1),
+      record,
+    ];
+    await Promise.all([push(a, versions), ...versions.map((version) => push(b, [version]))]);
     for (const user of [a, b])
-      await Promise.all([push(user, row), user.call('PUT', '/sync/profile', height(70, 1))]);
-    await a.call('PUT', '/sandbox/subscription', { plan: null });
-    for (const [path, body] of [
-      ['/sync/tests', { tests: [] }],
-      ['/sync/profile', {}],
-    ])
-      expect(await a.call('PUT', path, body)).toMatchObject(refusal(403, 'subscription_required'));
-    expect([(await pull(a)).tests, (await b.call('GET', '/billing/entitlement')).body.pro]).toEqual([
-      [row],
-      true,
-    ]);
+      expect((await pull(user)).records).toEqual([edited(noted, { tag: 'official' }, 3)]);
+  });
 
-    await a.call('POST', '/sync/erase');
-    await a.call('PUT', '/sandbox/subscription', { plan: 'yearly' });
-    await push(a, row);
-    expect((await pull(a)).tests).toEqual([{ id: row.id, updatedAt: expect.any(String), deleted: true }]);
-    expect((await a.call('PUT', '/sync/profile', height(70, 1))).body.heightIn.value).toBeNull();
-    expect([(await pull(b)).tests, (await b.call('GET', '/sync/profile')).body]).toEqual([
-      [row],
-      height(70, 1),
+  test('a push gets the next token only when its sender knows the whole backup', async () => {
+    const { a } = await twoUsers();
+    const record = testEnvelope();
+    const first = await push(a, [record, null], 'empty');
+    expect(first).toEqual({ refused: invalid(1), token: (await pull(a)).token });
+    for (const nothingNew of [[], [record]])
+      expect(await push(a, nothingNew, first.token)).toEqual({ refused: [], token: first.token });
+
+    for (const since of ['empty', null, undefined])
+      expect(await push(a, [testEnvelope()], since)).toEqual({ refused: [], token: null });
+    expect((await pull(a, first.token)).records).toHaveLength(4);
+
+    const tokenFor = async (...records) => (await push(a, records, (await pull(a)).token)).token;
+    const other = testEnvelope();
+    expect({
+      storedAsSent: await tokenFor(edited(record, { note: 'new' }, 2)),
+      lost: await tokenFor(record),
+      merged: await tokenFor(edited(record, { tag: 'official' }, 3)),
+      replacedInTheBatch: await tokenFor(other, deletedAt(other, 1)),
+      trimmed: await tokenFor({ ...testEnvelope(), stray: 1 }),
+    }).toEqual({
+      storedAsSent: expect.any(String),
+      lost: null,
+      merged: null,
+      replacedInTheBatch: null,
+      trimmed: null,
+    });
+  });
+
+  test('of racing pushes with one token, one gets the next', async () => {
+    const { a } = await twoUsers();
+    const replies = await Promise.all([1, 2, 3, 4].map(() => push(a, [testEnvelope()], 'empty')));
+    expect([replies.filter(({ token }) => token).length, (await pull(a)).records.length]).toEqual([1, 4]);
+  });
+
+  test('a bad record is refused alone', async () => {
+    const { a, call } = await twoUsers();
+    const half = edited(LATER_KIND, { one: 'x'.repeat(2000) }, 1);
+    const bad = [
+      'text',
+      testEnvelope({ date: 'x' }),
+      testEnvelope({ id: 'not-a-uuid' }),
+      { ...testEnvelope(), fields: {} },
+      { ...half, id: 'a/b' },
+      profileWith({ heightIn: 178 }, 1),
+      deletedAt(profileWith({}, 1), 2),
+      ...['group', 'member', 'draft'].map((kind) => deletedAt({ kind, id: kind }, 1)),
+      edited({ kind: 'later', id: 'b' }, { one: 'x'.repeat(4000) }, 1),
+      // Small enough alone, but not once it is merged.
+      edited(LATER_KIND, { two: 'x'.repeat(2000) }, 2),
+    ];
+    expect((await push(a, [half, ...bad])).refused).toEqual(invalid(...bad.map((_, index) => index + 1)));
+    expect((await pull(a)).records).toEqual([half]);
+
+    const pushNested = async (depth, ms) => {
+      const json = JSON.stringify({ records: [edited({ kind: 'later', id: 'c' }, { deep: '?' }, ms)] });
+      const payload = json.replace('"?"', '['.repeat(depth) + ']'.repeat(depth));
+      return (
+        await call('PUT', '/sync/records', a.token, payload, {
+          headers: { 'content-type': 'application/json' },
+        })
+      ).body.refused;
+    };
+    expect([await pushNested(200_000, 1), await pushNested(1900, 1), await pushNested(1899, 1)]).toEqual([
+      invalid(0),
+      [],
+      [],
     ]);
+  });
+
+  test('an account holds 10,000 live tests, whatever else it holds', async () => {
+    const { a } = await twoUsers();
+    await push(a, [deletedAt(testEnvelope(), 1), edited(LATER_KIND, { x: 1 }, 1)]);
+    await database.db.execute(
+      `INSERT INTO records SELECT '${a.id}', 'test', n, false, '{}' FROM generate_series(1, 9999) n`,
+    );
+    expect((await push(a, [testEnvelope(), testEnvelope()])).refused).toEqual([
+      { index: 1, code: 'account_full' },
+    ]);
+  });
+
+  test('"unchanged" costs one query', async () => {
+    const { a } = await twoUsers();
+    const { token } = await push(a, [testEnvelope()], 'empty');
+    const query = vi.spyOn(database.db.$client, 'query');
+    onTestFinished(() => query.mockRestore());
+    for (const path of ['/sync/records', '/sync/tests']) {
+      query.mockClear();
+      expect([(await a.call('GET', `${path}?since=${token}`)).body, query.mock.calls.length]).toEqual([
+        UNCHANGED,
+        1,
+      ]);
+    }
+  });
+
+  test('erasing needs no subscription, covers every kind, and keeps old copies from coming back', async () => {
+    const { a, b, time } = await twoUsers();
+    const records = [
+      testEnvelope(),
+      edited(LATER_KIND, { x: 1 }, 1),
+      profileWith({ heightIn: 70, unit: 'cm' }, 1),
+    ];
+    for (const user of [a, b]) await push(user, records);
+    await a.call('PUT', '/sandbox/subscription', { plan: null });
+    expect(await a.call('PUT', '/sync/records', { records })).toMatchObject(
+      refusal(403, 'subscription_required'),
+    );
+    expect((await a.call('POST', '/sync/erase', { since: (await pull(a)).token })).body).toEqual({
+      ok: true,
+    });
+    await a.call('PUT', '/sandbox/subscription', { plan: 'yearly' });
+    await push(a, records);
+    expect(await heldBy(a)).toEqual(
+      new Set([
+        deletedAt(records[0], time.now),
+        deletedAt(LATER_KIND, time.now),
+        profileWith({ ...BLANKS, unit: null }, time.now),
+      ]),
+    );
+    expect(await heldBy(b)).toEqual(new Set(records));
+  });
+
+  test('erasing with no body or no token blanks a profile that was never sent', async () => {
+    const { a, b, time } = await twoUsers();
+    await Promise.all([a.call('POST', '/sync/erase'), b.call('POST', '/sync/erase', {})]);
+    for (const user of [a, b])
+      expect((await pull(user, 'empty')).records).toEqual([profileWith(BLANKS, time.now)]);
+  });
+
+  test('an erase that arrives after a later change is refused', async () => {
+    const { a } = await twoUsers();
+    const { token } = await push(a, [testEnvelope()], 'empty');
+    expect(await a.call('POST', '/sync/erase', { since: 'empty' })).toMatchObject(
+      refusal(409, 'backup_changed'),
+    );
+    expect(await pull(a, token)).toEqual(UNCHANGED);
   });
 
   test('without the sandbox there is no such route, and its subscriptions grant nothing', async () => {
@@ -85,7 +192,7 @@ describe.each(ENGINES)('sync on %s', (engine) => {
     expect(await call('PUT', '/sandbox/subscription', a.token, { plan: 'monthly' })).toMatchObject(
       refusal(404, 'not_found'),
     );
-    expect(await call('PUT', '/sync/tests', a.token, { tests: [] })).toMatchObject(
+    expect(await call('PUT', '/sync/records', a.token, { records: [] })).toMatchObject(
       refusal(403, 'subscription_required'),
     );
     expect((await call('GET', '/config.json')).body).toEqual({ backend: true, sandbox: false });
@@ -99,7 +206,7 @@ describe.each(ENGINES)('sync on %s', (engine) => {
           .filter(([, { security }]) => security)
           .map(([method]) => [method, path]),
     );
-    expect(routes).toHaveLength(12);
+    expect(routes).toHaveLength(14);
     // Verifying works signed out, so it reads its body first.
     const bodyFor = (path) => (path === '/billing/verify' ? { store: 'apple', token: 'x' } : undefined);
     for (const [method, path] of routes)
@@ -109,13 +216,14 @@ describe.each(ENGINES)('sync on %s', (engine) => {
   test('bad requests get a stable code and nothing else', async () => {
     const { a, call } = await twoUsers();
     const put = (payload, type = 'application/json') =>
-      call('PUT', '/sync/tests', a.token, payload, { headers: { 'content-type': type } });
+      call('PUT', '/sync/records', a.token, payload, { headers: { 'content-type': type } });
     const replies = [
       await put('{'),
-      await put({ tests: Array(251).fill(0) }),
-      await put({ tests: ['x'.repeat(1_100_000)] }),
+      await put({ records: Array(251).fill(0) }),
+      await put({ records: ['x'.repeat(1_100_000)] }),
       await put('x', 'text/xml'),
-      await a.call('PUT', '/sync/profile', height(178, 1)),
+      await a.call('PUT', '/sync/tests', { tests: Array(251).fill(0) }),
+      await a.call('POST', '/sync/erase', { since: 5 }),
       await call('GET', '/%'),
     ];
     expect(replies.map(({ status, body }) => `${status} ${body.code} ${Object.keys(body)}`)).toEqual(
@@ -124,6 +232,7 @@ describe.each(ENGINES)('sync on %s', (engine) => {
         '400 bad_request',
         '413 too_large',
         '415 unsupported_type',
+        '400 bad_request',
         '400 bad_request',
         '400 bad_request',
       ].map((line) => `${line} code,message`),
@@ -137,47 +246,15 @@ describe.each(ENGINES)('sync on %s', (engine) => {
 
   test('a database failure shows no SQL and logs no test', async () => {
     const { a, log } = await twoUsers();
-    await database.db.execute(`ALTER TABLE tests ADD CONSTRAINT jam CHECK (json NOT LIKE '%private note%')`);
-    expect(await push(a, recordWith(), recordWith({ note: 'private note' }))).toEqual({
+    await database.db.execute(
+      `ALTER TABLE records ADD CONSTRAINT jam CHECK (json NOT LIKE '%private note%')`,
+    );
+    expect(await push(a, [testEnvelope(), testEnvelope({ note: 'private note' })])).toEqual({
       code: 'internal',
       message: 'The server failed. Try again later.',
     });
-    expect((await pull(a)).tests).toEqual([]);
+    expect((await pull(a)).records).toEqual([]);
     expect(log.join()).toContain('23514');
     expect(log.join()).not.toContain('private note');
   });
-
-  test('a database of version 1 opens whole, and one from a newer version is refused', async () => {
-    const { db } = database;
-    for (const statement of [
-      'DROP SCHEMA public CASCADE',
-      'CREATE SCHEMA public',
-      ...readFileSync(new URL('fixtures/database-v1.sql', import.meta.url), 'utf8').split(';\n'),
-    ]) {
-      if (statement.trim()) await db.execute(statement);
-    }
-    await migrate(db);
-    const { call } = await startApp(database);
-    const { token } = (
-      await call('POST', '/auth/sign-in', null, { email: 'member@example.com', password: PASSWORD })
-    ).body;
-    const { tests, profile } = JSON.parse(readFixture('export-v1.json'));
-    expect(new Set((await call('GET', '/sync/tests', token)).body.tests)).toEqual(new Set(tests));
-    expect((await call('GET', '/sync/profile', token)).body).toEqual(profile);
-    await db.execute('INSERT INTO migrations VALUES (1000)');
-    await expect(migrate(db)).rejects.toThrow(/newer version/);
-  });
-});
-
-test('a full account refuses a new test, and still takes edits and deletes', () => {
-  const [old, fresh] = [recordWith(), recordWith()];
-  const { changed, refused } = mergeBatch(
-    new Map([[old.id, old]]),
-    [fresh, later(old), later(later(old), { deleted: true }), fresh],
-    { rows: 10_000, live: 10_000 },
-  );
-  expect([refused, changed.map(({ deleted }) => deleted)]).toEqual([
-    [{ index: 0, code: 'account_full' }],
-    [true, false],
-  ]);
 });

@@ -30,6 +30,7 @@ export interface Accounts {
   reset(token: string, newPassword: string): Promise<void>;
   /** Removes the account, its sessions and its backup. Its subscriptions stay, without an owner. */
   remove(credentials: Credentials, address: string): Promise<void>;
+  exists(id: string): Promise<boolean>;
 }
 
 const refusedAs =
@@ -114,5 +115,6 @@ export function createAccounts(
       const { id } = (await signIn(credentials, address)).user;
       await db.delete(user).where(eq(user.id, id));
     },
+    exists: async (id) => (await db.$count(user, eq(user.id, id))) > 0,
   };
 }

@@ -1,5 +1,7 @@
 import { ApiError, PATHS } from '@pfra/core/api/contract';
 import {
+  accountExistsBody,
+  accountExistsReply,
   changePasswordBody,
   deleteAccountBody,
   doneReply,
@@ -66,5 +68,12 @@ export function authRoutes(server: Server, accounts: Accounts, sessions: Session
       await accounts.remove({ email, password: request.body.password }, request.ip);
       return DONE;
     },
+  );
+
+  // It needs no session: an id is random, so only a device that was signed in to the account can ask about it.
+  server.post(
+    PATHS.accountExists,
+    { schema: { body: accountExistsBody, response: { 200: accountExistsReply } } },
+    async ({ body }) => ({ exists: await accounts.exists(body.id) }),
   );
 }

@@ -12,7 +12,7 @@ export interface Caller {
   email: string;
   token: string;
   /** Of the caller's backup. It rides along so that "unchanged" costs one query. */
-  digest: string | null;
+  changeToken: string | null;
 }
 
 export interface Sessions {
@@ -24,7 +24,7 @@ export interface Sessions {
 
 export function createSessions(db: Db, clock: () => number): Sessions {
   const find = db
-    .select({ id: user.id, email: user.email, token: session.token, digest: backups.digest })
+    .select({ id: user.id, email: user.email, token: session.token, changeToken: backups.changeToken })
     .from(session)
     .innerJoin(user, eq(user.id, session.userId))
     .leftJoin(backups, eq(backups.userId, session.userId))

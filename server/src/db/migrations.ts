@@ -1,34 +1,24 @@
+import { readFile } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
+import { convertFlatBackups } from './convert-flat-backups';
 import type { Db } from './database';
 
-const STAMPS = 'created_at timestamptz NOT NULL, updated_at timestamptz NOT NULL';
-const OWNER = 'user_id text NOT NULL REFERENCES users ON DELETE CASCADE';
+type Step = (tx: Db) => Promise<void>;
+
+/** Runs a file that drizzle-kit wrote. The packaged command has its own copy of the folder beside it. */
+function generated(name: string): Step {
+  return async (tx) => {
+    const text = await readFile(new URL(`sql/${name}.sql`, import.meta.url), 'utf8');
+    // drizzle-kit names the schema in foreign keys alone, but the tables are wherever the search path puts them.
+    for (const statement of text.replaceAll('"public".', '').split('--> statement-breakpoint'))
+      await tx.execute(sql.raw(statement));
+  };
+}
 
 /** Entry n makes version n + 1. A released entry is never edited. */
-const MIGRATIONS: string[][] = [
-  [
-    `CREATE TABLE users (id text PRIMARY KEY, name text NOT NULL, email text NOT NULL UNIQUE,
-      email_verified boolean NOT NULL, image text, ${STAMPS})`,
-    `CREATE TABLE sessions (id text PRIMARY KEY, ${OWNER}, token text NOT NULL UNIQUE,
-      expires_at timestamptz NOT NULL, ip_address text, user_agent text, ${STAMPS})`,
-    'CREATE INDEX ON sessions (user_id)',
-    `CREATE TABLE credentials (id text PRIMARY KEY, ${OWNER}, account_id text NOT NULL, provider_id text NOT NULL,
-      password text, access_token text, refresh_token text, id_token text, access_token_expires_at timestamptz,
-      refresh_token_expires_at timestamptz, scope text, ${STAMPS})`,
-    'CREATE INDEX ON credentials (user_id)',
-    `CREATE TABLE verifications (id text PRIMARY KEY, identifier text NOT NULL, value text NOT NULL,
-      expires_at timestamptz NOT NULL, ${STAMPS})`,
-    'CREATE INDEX ON verifications (identifier)',
-    'CREATE TABLE throttles (key text PRIMARY KEY, count integer NOT NULL, ends_at timestamptz NOT NULL)',
-    `CREATE TABLE backups (${OWNER} PRIMARY KEY, digest text NOT NULL, profile text NOT NULL)`,
-    `CREATE TABLE tests (${OWNER}, id text NOT NULL, deleted boolean NOT NULL, json text NOT NULL, PRIMARY KEY (user_id, id))`,
-    `CREATE TABLE subscriptions (store text NOT NULL, environment text NOT NULL, reference text NOT NULL,
-      user_id text REFERENCES users ON DELETE SET NULL, product_id text, active boolean NOT NULL, expires_at timestamptz,
-      will_renew boolean NOT NULL, unacknowledged boolean NOT NULL, replaced boolean NOT NULL DEFAULT false,
-      checked_at timestamptz NOT NULL, PRIMARY KEY (store, environment, reference))`,
-    'CREATE INDEX ON subscriptions (user_id)',
-    'CREATE INDEX ON subscriptions (checked_at) WHERE unacknowledged',
-  ],
+const MIGRATIONS: Step[][] = [
+  [generated('0000_version-1')],
+  [generated('0001_add-records'), convertFlatBackups, generated('0002_drop-flat-backups')],
 ];
 
 /** Instances that start together take turns, and all but the first find nothing to do. */
@@ -39,9 +29,9 @@ export async function migrate(db: Db): Promise<void> {
     const version = await tx.$count(sql`migrations`);
     if (version > MIGRATIONS.length)
       throw new Error('The database is from a newer version of pfra and was left untouched.');
-    for (const [index, statements] of MIGRATIONS.entries()) {
+    for (const [index, steps] of MIGRATIONS.entries()) {
       if (index < version) continue;
-      for (const statement of statements) await tx.execute(sql.raw(statement));
+      for (const step of steps) await step(tx);
       await tx.execute(sql`INSERT INTO migrations VALUES (${index + 1})`);
     }
   });

@@ -1,59 +1,42 @@
-import { ApiError, PATHS } from '@pfra/core/api/contract';
-import { doneReply, pullQuery, pullReply, pushBody, pushReply } from '@pfra/core/api/schemas';
-import { stampedProfileSchema } from '@pfra/core/records/schema';
-import type { FastifyRequest } from 'fastify';
-import type { Sessions } from '../auth/sessions';
-import type { Subscriptions } from '../billing/subscriptions';
+import { PATHS } from '@pfra/core/api/contract';
+import { doneReply, eraseBody, pullQuery, pullReply, pushBody, pushReply } from '@pfra/core/api/schemas';
 import type { Db } from '../db/database';
 import { DONE, SIGNED_IN as security, type Server } from '../http/server';
-import { erase, NO_ROWS, profileOf, pullJson, push, pushProfile } from './backups';
+import type { BackupAccess } from './access';
+import { erase, push } from './backup';
+import { snapshotOf, withBackup } from './stored-backups';
 
-interface Parts {
-  db: Db;
-  clock(): number;
-  sessions: Sessions;
-  subscriptions: Subscriptions;
-}
-
-export function syncRoutes(server: Server, { db, clock, sessions, subscriptions }: Parts): void {
-  const userOf = async (request: FastifyRequest): Promise<string> => (await sessions.callerOf(request)).id;
-  async function subscriberOf(request: FastifyRequest): Promise<string> {
-    const userId = await userOf(request);
-    if (!(await subscriptions.mayWrite(userId))) throw new ApiError('subscription_required');
-    return userId;
-  }
-  const profile = { 200: stampedProfileSchema };
-
+export function syncRoutes(server: Server, db: Db, access: BackupAccess, clock: () => number): void {
   server.get(
-    PATHS.tests,
+    PATHS.records,
     { schema: { security, querystring: pullQuery, response: { 200: pullReply } } },
     async (request, reply) => {
-      const { id, digest } = await sessions.callerOf(request);
-      // The rows were checked when they were written, and go out as the text that they are stored as.
-      const json =
-        request.query.since === (digest ?? NO_ROWS) ? '{"unchanged":true}' : await pullJson(db, id);
-      return reply.type('application/json; charset=utf-8').send(json as never);
+      const { userId, changeToken } = await access.ownerOf(request);
+      // The reply is written as text, so that the records go out as they are stored, unparsed.
+      const send = (json: string): typeof reply =>
+        reply.type('application/json; charset=utf-8').send(json as never);
+      if (request.query.since === changeToken) return send('{"unchanged":true}');
+      const { token, json } = await snapshotOf(db, userId);
+      return send(`{"unchanged":false,"token":"${token}","records":${json}}`);
     },
   );
 
   server.put(
-    PATHS.tests,
+    PATHS.records,
     { schema: { security, body: pushBody, response: { 200: pushReply } } },
-    async (request) => push(db, await subscriberOf(request), request.body.tests),
+    async (request) => {
+      const { since, records } = request.body;
+      return withBackup(db, await access.subscriberOf(request), (backup) => push(backup, since, records));
+    },
   );
 
-  server.get(PATHS.profile, { schema: { security, response: profile } }, async (request) =>
-    profileOf(db, await userOf(request)),
+  server.post(
+    PATHS.erase,
+    { schema: { security, body: eraseBody, response: { 200: doneReply } } },
+    async (request) => {
+      const { userId } = await access.ownerOf(request);
+      await withBackup(db, userId, (backup) => erase(backup, request.body?.since, clock()));
+      return DONE;
+    },
   );
-
-  server.put(
-    PATHS.profile,
-    { schema: { security, body: stampedProfileSchema, response: profile } },
-    async (request) => pushProfile(db, await subscriberOf(request), request.body),
-  );
-
-  server.post(PATHS.erase, { schema: { security, response: { 200: doneReply } } }, async (request) => {
-    await erase(db, await userOf(request), clock());
-    return DONE;
-  });
 }

@@ -1,0 +1,2 @@
+DROP TABLE "tests" CASCADE;--> statement-breakpoint
+ALTER TABLE "backups" DROP COLUMN "profile";

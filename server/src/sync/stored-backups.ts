@@ -1,0 +1,103 @@
+// Backups as the database keeps them. A record was checked when it was written, and is trusted when it is read.
+import { randomUUID } from 'node:crypto';
+import { MAX_BATCH } from '@pfra/core/api/contract';
+import type { Address, Envelope } from '@pfra/core/records/envelope';
+import { TEST } from '@pfra/core/records/schema';
+import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { backups, records } from '../db/schema';
+import type { BackupSize, LockedBackup } from './backup';
+
+/** The change token of a user who has written nothing yet. */
+export const FIRST_TOKEN = 'empty';
+
+async function recordsWhere(db: Db, userId: string, which: SQL): Promise<Envelope[]> {
+  const rows = await db
+    .select({ json: records.json })
+    .from(records)
+    .where(and(eq(records.userId, userId), which));
+  return rows.map(({ json }) => JSON.parse(json));
+}
+
+export function recordsAt(db: Db, userId: string, addresses: Address[]): Promise<Envelope[]> {
+  const kinds = sql.param(addresses.map(({ kind }) => kind));
+  const ids = sql.param(addresses.map(({ id }) => id));
+  return recordsWhere(
+    db,
+    userId,
+    sql`(${records.kind}, ${records.id}) IN (SELECT * FROM unnest(${kinds}::text[], ${ids}::text[]))`,
+  );
+}
+
+async function sizeOf(db: Db, userId: string): Promise<BackupSize> {
+  const [size = { rows: 0, tests: 0 }] = await db
+    .select({
+      rows: count(),
+      tests: count(sql`CASE WHEN ${records.kind} = ${TEST.name} AND NOT ${records.deleted} THEN 1 END`),
+    })
+    .from(records)
+    .where(eq(records.userId, userId));
+  return size;
+}
+
+/** The token is random, not a count, so that a restored database cannot pass for a later one. */
+async function putRecords(tx: Db, userId: string, changed: Envelope[]): Promise<string> {
+  const rows = changed.map((record) => {
+    const { kind, id, deleted } = record;
+    return { userId, kind, id, deleted, json: JSON.stringify(record) };
+  });
+  for (let from = 0; from < rows.length; from += MAX_BATCH) {
+    await tx
+      .insert(records)
+      .values(rows.slice(from, from + MAX_BATCH))
+      .onConflictDoUpdate({
+        target: [records.userId, records.kind, records.id],
+        set: { deleted: sql`excluded.deleted`, json: sql`excluded.json` },
+      });
+  }
+  const changeToken = randomUUID();
+  await tx.update(backups).set({ changeToken }).where(eq(backups.userId, userId));
+  return changeToken;
+}
+
+/** Runs `work` in one transaction, under the lock of the user's row. */
+export function withBackup<T>(
+  db: Db,
+  userId: string,
+  work: (backup: LockedBackup) => Promise<T>,
+): Promise<T> {
+  return db.transaction(async (tx) => {
+    const [locked] = await tx
+      .insert(backups)
+      .values({ userId, changeToken: FIRST_TOKEN })
+      .onConflictDoUpdate({ target: backups.userId, set: { userId } })
+      .returning();
+    return work({
+      token: locked?.changeToken ?? FIRST_TOKEN,
+      get: (addresses) => recordsAt(tx, userId, addresses),
+      live: () => recordsWhere(tx, userId, eq(records.deleted, false)),
+      size: () => sizeOf(tx, userId),
+      put: (changed) => putRecords(tx, userId, changed),
+    });
+  });
+}
+
+/**
+ * All of a user's records, or those of one kind, as a JSON array made of the stored text. One statement reads
+ * them and the token, so the two belong together.
+ */
+export async function snapshotOf(
+  db: Db,
+  userId: string,
+  kind?: string,
+): Promise<{ token: string; json: string }> {
+  const joined = db
+    .select({ json: sql`string_agg(${records.json}, ',')` })
+    .from(records)
+    .where(and(eq(records.userId, userId), kind === undefined ? undefined : eq(records.kind, kind)));
+  const [backup] = await db
+    .select({ token: backups.changeToken, joined: sql<string | null>`${joined}` })
+    .from(backups)
+    .where(eq(backups.userId, userId));
+  return { token: backup?.token ?? FIRST_TOKEN, json: `[${backup?.joined ?? ''}]` };
+}
