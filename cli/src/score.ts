@@ -19,7 +19,7 @@ export const HELP = `Usage: pfra score FILE [--json] [--date YYYY-MM-DD]
 Scores each row of a CSV or .xlsx file, and prints CSV. A FILE of - is standard input.
 
   --json   Print a JSON array, one object a row
-  --date   The test date, for ages from birth dates (default: today)
+  --date   The test date of rows that give none, for the charts and for ages (default: today)
 
 Columns: name, sex, age, chart, altitudeGroup, heightIn, waistIn, strengthEvent, strengthValue,
 coreEvent, coreValue, cardioEvent, cardioValue, exempt, bodyFatPct. Everyday headings work too,

@@ -2,6 +2,10 @@ import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { newRecord } from '../src/records/changes';
 import { factsOf } from '../src/records/facts';
+import { editionByVersion } from '../src/standards/editions';
+
+/** The edition that the fixtures transcribe. */
+export const EDITION = editionByVersion('2026-03');
 
 export const readFixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url), 'utf8');
 
@@ -17,6 +21,7 @@ export const exemptFrom = (...components) =>
 
 /** A male of 22 at sea level with every component at its maximum. */
 export const testWith = (changes = {}) => ({
+  edition: EDITION,
   sex: 'male',
   age: 22,
   chart: 'standard',

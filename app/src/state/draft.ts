@@ -137,7 +137,8 @@ export const useDraftActions = (): DraftActions => draftFor(useApp());
 export type ReadDraft = Draft & FormReading;
 
 export function readDraft(draft: Draft, today: FormContext['today']): ReadDraft {
-  return { ...draft, ...readForm(draft.form, { today, birthDate: draft.birthDate }) };
+  const saved = draft.mode === 'correction' ? draft.record : undefined;
+  return { ...draft, ...readForm(draft.form, { today, birthDate: draft.birthDate, saved }) };
 }
 
 /** The test on Calculate, read. It renders again on every key typed there. */

@@ -107,7 +107,7 @@ export const groupsFor = perApp(({ device }) => {
       void flush();
     },
     async create(
-      details: Pick<Group, 'name' | 'date' | 'altitudeGroup'>,
+      details: Pick<Group, 'name' | 'date' | 'altitudeGroup' | 'standardsVersion'>,
       rosterOf: Group | null,
     ): Promise<string> {
       const group: Group = { ...details, id: newId(), memberIds: [], startedAtMs: null };

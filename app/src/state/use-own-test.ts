@@ -8,9 +8,10 @@ import { useTests } from './use-tests';
 
 /**
  * The test on Calculate as it stood when this screen came into view, so that typing there does not redraw this
- * one. With no result typed, the member's last saved test fills in.
+ * one. With no result typed, the member's last saved test fills in, on the form's edition: 'rescored' where
+ * that is not the one it was saved under.
  */
-export function useOwnTest(): { input: TestInput; source: 'typed' | 'saved' } {
+export function useOwnTest(): { input: TestInput; source: 'typed' | 'saved' | 'rescored' } {
   const { today } = useApp();
   const { current } = useDraftActions();
   const [draft, setDraft] = useState(current.get);
@@ -23,9 +24,15 @@ export function useOwnTest(): { input: TestInput; source: 'typed' | 'saved' } {
     (input.waistIn ?? input.strengthValue ?? input.coreValue ?? input.cardioValue) === null;
   const last = untouched && newest ? inputOf(newest) : null;
   if (!last) return { input, source: 'typed' };
-  const { sex, age, heightIn } = input;
+  const { edition, sex, age, heightIn } = input;
   return {
-    source: 'saved',
-    input: { ...last, sex: sex ?? last.sex, age: age ?? last.age, heightIn: heightIn ?? last.heightIn },
+    source: last.edition === edition ? 'saved' : 'rescored',
+    input: {
+      ...last,
+      edition,
+      sex: sex ?? last.sex,
+      age: age ?? last.age,
+      heightIn: heightIn ?? last.heightIn,
+    },
   };
 }

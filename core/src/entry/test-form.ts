@@ -2,8 +2,9 @@ import { ageOn, formatDate, isCalendarDate, type CalendarDate } from '../dates';
 import { formatValue } from '../format';
 import { limitError, LIMITS, type Limit } from '../scoring/limits';
 import type { EventValue, TestInput } from '../scoring/types';
-import { STANDARDS } from '../standards/current';
+import { editionFor, editionOn, type Saved } from '../standards/editions';
 import { shuttlesInLevel, totalShuttles } from '../standards/hamr-levels';
+import type { Standards } from '../standards/types';
 import {
   noExemptions,
   type AltitudeGroup,
@@ -67,11 +68,8 @@ export const EMPTY_FORM: TestForm = {
   bodyFat: '',
 };
 
-const HAMR_LEVEL: Limit = { name: 'Level', kind: 'whole', min: 1, max: STANDARDS.hamrLevels.length };
-const MOST_SHUTTLES_IN_A_LEVEL = Math.max(...STANDARDS.hamrLevels.map(({ shuttles }) => shuttles));
-
 /** What a field accepts, given the events chosen. */
-export function limitOf(form: TestForm, field: TypedField): Limit {
+export function limitOf(form: TestForm, field: TypedField, edition: Standards): Limit {
   switch (field) {
     case 'strengthValue':
       return LIMITS[form.strengthEvent];
@@ -80,13 +78,15 @@ export function limitOf(form: TestForm, field: TypedField): Limit {
     case 'cardioValue':
       return LIMITS[form.cardioEvent];
     case 'hamrLevel':
-      return HAMR_LEVEL;
+      return { name: 'Level', kind: 'whole', min: 1, max: edition.hamrLevels.length };
     case 'hamrShuttle':
       return {
         name: 'Shuttle',
         kind: 'whole',
         min: 0,
-        max: shuttlesInLevel(Number(form.hamrLevel)) ?? MOST_SHUTTLES_IN_A_LEVEL,
+        max:
+          shuttlesInLevel(Number(form.hamrLevel), edition) ??
+          Math.max(...edition.hamrLevels.map(({ shuttles }) => shuttles)),
       };
     default:
       return LIMITS[field];
@@ -97,6 +97,8 @@ export interface FormContext {
   today: CalendarDate;
   /** When known, it gives the age on the test date and the age field is not read. */
   birthDate: CalendarDate | null;
+  /** The saved test that the form corrects, or the group that it belongs to. */
+  saved?: Saved;
 }
 
 export interface FormReading {
@@ -106,24 +108,27 @@ export interface FormReading {
   errors: FormErrors;
 }
 
-/** Why a test on this date cannot be scored on the current charts, or null if it can. */
+/** Why a test on this date cannot be scored on any edition's charts, or null if it can. */
 export function testDateError(date: CalendarDate): string | null {
   if (!isCalendarDate(date)) return 'Choose a date';
-  if (date >= STANDARDS.effectiveFrom) return null;
-  return `These charts apply from ${formatDate(STANDARDS.effectiveFrom, 'long')}. Add an earlier test from History, with the score it had.`;
+  const { effectiveFrom } = editionOn(date);
+  if (date >= effectiveFrom) return null;
+  return `These charts apply from ${formatDate(effectiveFrom, 'long')}. Add an earlier test from History, with the score it had.`;
 }
 
 export const usesHamrLevels = (form: TestForm): boolean => form.cardioEvent === 'hamr' && form.hamrByLevel;
 
 /** Fields that do not count, such as those of an exempt component, are not read and have no error. */
-export function readForm(form: TestForm, { today, birthDate }: FormContext): FormReading {
+export function readForm(form: TestForm, { today, birthDate, saved }: FormContext): FormReading {
+  const date = form.date ?? today;
+  const edition = editionFor(date, saved);
   const errors: FormErrors = {};
   const keep = (field: TypedField, { value, error }: Reading): number | null => {
     if (error !== null) errors[field] = error;
     return value;
   };
   const read = (field: TypedField): number | null =>
-    keep(field, readTyped(limitOf(form, field), form[field]));
+    keep(field, readTyped(limitOf(form, field, edition), form[field]));
   const within = (field: TypedField, limit: Limit, value: number): number | null => {
     const error = limitError(limit, value);
     return keep(field, { value: error === null ? value : null, error });
@@ -136,14 +141,14 @@ export function readForm(form: TestForm, { today, birthDate }: FormContext): For
     const shuttle = read('hamrShuttle');
     return level === null || shuttle === null
       ? null
-      : within('hamrShuttle', LIMITS.hamr, totalShuttles({ level, shuttle }));
+      : within('hamrShuttle', LIMITS.hamr, totalShuttles({ level, shuttle }, edition));
   };
 
-  const date = form.date ?? today;
   const dateError = testDateError(date);
   if (dateError !== null) errors.date = dateError;
   const measured = !form.exempt.bodyComp;
   const input: TestInput = {
+    edition,
     sex: form.sex,
     age: birthDate === null ? read('age') : within('age', LIMITS.age, ageOn(birthDate, date)),
     chart: form.chart,

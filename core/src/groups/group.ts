@@ -3,6 +3,8 @@ import { EMPTY_FORM, formFromInput, readForm, type FormReading, type TestForm } 
 import type { RosterRow } from '../files/roster/read-roster';
 import { scoreTest } from '../scoring/score';
 import type { Score } from '../scoring/types';
+import { editionFor } from '../standards/editions';
+import type { Standards } from '../standards/types';
 import type { AltitudeGroup } from '../terms';
 
 export const MAX_MEMBERS = 2000;
@@ -12,11 +14,16 @@ export interface Group {
   name: string;
   date: CalendarDate;
   altitudeGroup: AltitudeGroup;
+  /** The edition that scores every member. Set it from `editionFor` whenever the date is set. */
+  standardsVersion: string;
   /** In roster order. */
   memberIds: string[];
   /** When the finish-line stopwatch was started. */
   startedAtMs: number | null;
 }
+
+/** Throws if this build lacks it. */
+export const editionOfGroup = (group: Group): Standards => editionFor(group.date, group);
 
 export interface GroupMember {
   name: string;
@@ -39,11 +46,12 @@ export interface ScoredMember extends FormReading {
 }
 
 export function scoreMember(
-  { date, altitudeGroup }: Pick<Group, 'date' | 'altitudeGroup'>,
+  group: Pick<Group, 'date' | 'altitudeGroup' | 'standardsVersion'>,
   member: GroupMember,
 ): ScoredMember {
+  const { date, altitudeGroup } = group;
   const form = { ...EMPTY_FORM, altitudeGroup, ...member.form, date };
-  const reading = readForm(form, { today: date, birthDate: member.birthDate });
+  const reading = readForm(form, { today: date, birthDate: member.birthDate, saved: group });
   return { name: member.name, form, ...reading, score: scoreTest(reading.input) };
 }
 

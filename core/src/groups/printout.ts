@@ -8,7 +8,7 @@ import { chartName } from '../scoring/explain';
 import { altitudeRange } from '../standards/bands';
 import { NOT_AFFILIATED, UNOFFICIAL } from '../standards/notices';
 import { CATEGORIES, COMPONENT_NAMES, COMPONENTS, EVENT_INFO } from '../terms';
-import type { Group, ScoredMember } from './group';
+import { editionOfGroup, type Group, type ScoredMember } from './group';
 import { remarksOf, summarizeGroup } from './summary';
 
 const STYLE = `body{margin:0;font:10pt/1.3 system-ui,sans-serif;color:#000}h1{margin:0;font-size:16pt}p{margin:3pt 0}
@@ -24,7 +24,7 @@ function page(group: Group, title: string, line: string, headings: string[], row
     `<td>${escapeHtml(text)}<small${text ? '' : ' class=blank'}>${escapeHtml(under ?? '')}</small></td>`;
   const heading = escapeHtml(`${group.name}: ${title} (unofficial)`);
   return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${heading}</title><style>${STYLE}</style><h1>${heading}</h1>
-<p>${formatDate(group.date, 'long')} · ${altitudeRange(group.altitudeGroup)}</p><p>${line}</p>
+<p>${formatDate(group.date, 'long')} · ${altitudeRange(group.altitudeGroup, editionOfGroup(group))}</p><p>${line}</p>
 <p><small>${UNOFFICIAL} This sheet does not replace AF Form 4446. ${NOT_AFFILIATED}</small></p>
 <table><thead><tr>${headings.map((text) => `<th>${text}</th>`).join('')}</tr></thead>
 <tbody>${rows.map((cells) => `<tr>${cells.map(cell).join('')}</tr>`).join('\n')}</tbody></table></html>`;

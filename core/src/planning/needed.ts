@@ -12,7 +12,8 @@ export function onlyBlank({ components }: Score): Component | null {
 
 /** The targets of one component of a test: half inches for the waist. Null where it has none yet, and for the walk. */
 export function ladderOf(input: TestInput, component: Component): readonly Rung[] | null {
-  if (component === 'bodyComp') return input.heightIn === null ? null : waistLadder(input.heightIn);
+  if (component === 'bodyComp')
+    return input.heightIn === null ? null : waistLadder(input.heightIn, input.edition);
   const event = input[`${component}Event`];
   return event === 'walk2km' ? null : eventLadder(event, input);
 }

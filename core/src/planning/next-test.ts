@@ -13,7 +13,8 @@ import type { Service } from '../records/profile';
 import type { TestRecord } from '../records/types';
 import { categoryFor } from '../scoring/score';
 import { ageBandFor } from '../standards/bands';
-import { STANDARDS } from '../standards/current';
+import { editionOn } from '../standards/editions';
+import type { Standards } from '../standards/types';
 
 /** 3.4, 3.10 and 3.8.2. */
 const CYCLES: Record<Service, { months: number; diagnostics: number }> = {
@@ -34,7 +35,8 @@ export function nextDue(tests: TestRecord[], service: Service): Due | null {
   for (const test of tests) {
     const tenths = recordedTenths(test, 'composite');
     // A past test may hold only its score.
-    const category = test.category ?? (tenths === null ? 'Pending' : categoryFor(tenths));
+    const category =
+      test.category ?? (tenths === null ? 'Pending' : categoryFor(tenths, editionOn(test.date)));
     if (test.tag !== 'official' || category === 'Pending') continue;
     const months = category === 'Unsatisfactory' ? MONTHS_AFTER_FAILING : CYCLES[service].months;
     const taken = dateParts(test.date);
@@ -67,9 +69,10 @@ export function chartChange(
   birthDate: CalendarDate,
   today: CalendarDate,
   by: CalendarDate,
+  edition: Standards,
 ): { on: CalendarDate; band: string } | null {
   const age = ageOn(birthDate, today);
-  const next = STANDARDS.ageBands[STANDARDS.ageBands.indexOf(ageBandFor(Math.max(age, 0))) + 1];
+  const next = edition.ageBands[edition.ageBands.indexOf(ageBandFor(Math.max(age, 0), edition)) + 1];
   if (!next) return null;
   const year = dateParts(birthDate).year + next.fromAge;
   const birthday = `${year}${birthDate.slice(4)}`;

@@ -3,24 +3,32 @@ import { outcomeOf } from '../scoring/outcome';
 import { scoreTest } from '../scoring/score';
 import type { EventValue, TestInput } from '../scoring/types';
 import { ageBandFor } from '../standards/bands';
-import { STANDARDS } from '../standards/current';
+import { editionByVersion, editionOn } from '../standards/editions';
+import type { Standards } from '../standards/types';
 import { EVENTS, noExemptions, type Component, type EventComponent } from '../terms';
 import type { TestFacts } from './types';
 
 /** Scores a test and writes it down. Only what counted is kept. */
 export function factsOf(input: TestInput, date: CalendarDate): TestFacts {
   const score = scoreTest(input);
-  const { exempt } = input;
+  const { edition, exempt } = input;
   const result = (component: EventComponent): number | null => {
     const value = input[`${component}Value`];
     return exempt[component] || value === 'DNF' ? null : value;
   };
-  const stopped = (component: EventComponent): boolean => score.components[component].status === 'dnf';
+  const { bodyComp, strength, core, cardio } = score.components;
+  const status = {
+    bodyComp: bodyComp.status,
+    strength: strength.status,
+    core: core.status,
+    cardio: cardio.status,
+  };
+  const stopped = (component: EventComponent): boolean => status[component] === 'dnf';
   return {
     date,
     sex: input.sex,
     ageAtTest: input.age,
-    ageBand: input.age === null ? null : ageBandFor(input.age).id,
+    ageBand: input.age === null ? null : ageBandFor(input.age, edition).id,
     chart: input.chart,
     altitudeGroup: input.altitudeGroup,
     heightIn: score.body && score.body.heightHalves / 2,
@@ -36,19 +44,27 @@ export function factsOf(input: TestInput, date: CalendarDate): TestFacts {
     bodyFatPct: score.tier2 === 'none' ? null : input.bodyFatPct,
     riskLevel: score.body && score.body.risk,
     ...outcomeOf(score),
+    status,
     source: 'app',
-    standardsVersion: STANDARDS.version,
+    standardsVersion: edition.version,
   };
 }
 
-/** The input that gave these facts. Null for a test that today's charts did not score. */
+/** The edition that scored a test, or undefined if this build lacks it. A legacy test is shown against its date's. */
+export function editionOf(facts: TestFacts): Standards | undefined {
+  return facts.source === 'legacy' ? editionOn(facts.date) : editionByVersion(facts.standardsVersion);
+}
+
+/** The input that gave these facts. Null for a legacy test, and for one whose edition this build lacks. */
 export function inputOf(facts: TestFacts): TestInput | null {
   const { sex, chart, altitudeGroup, heightIn, waistIn, exempt, bodyFatPct } = facts;
-  if (facts.source !== 'app' || facts.standardsVersion !== STANDARDS.version) return null;
+  const edition = editionOf(facts);
+  if (facts.source !== 'app' || !edition) return null;
   if (chart === null || altitudeGroup === null) return null;
   const result = (component: EventComponent): EventValue =>
     facts.didNotFinish[component] ? 'DNF' : facts[`${component}Value`];
   return {
+    edition,
     sex,
     chart,
     altitudeGroup,
@@ -104,7 +120,7 @@ export function legacyFacts(date: CalendarDate): TestFacts {
 
 /** Whether the test was taken before the 2026 PFRA, so that its events and points do not compare. */
 export function predatesStandards({ date }: Pick<TestFacts, 'date'>): boolean {
-  return date < STANDARDS.effectiveFrom;
+  return date < editionOn(date).effectiveFrom;
 }
 
 /** The recorded points of a component, or the composite, in tenths. */

@@ -13,6 +13,7 @@ const flag = z.boolean().nullable();
 // Wider than the scorer's limits: a legacy test keeps the figures that another standard gave it.
 const measure = z.number().min(0).max(10_000).nullable();
 const points = z.number().min(0).max(100).nullable();
+const status = z.enum(['blank', 'exempt', 'met', 'missed', 'dnf']);
 const eventFlags = { strength: z.boolean(), core: z.boolean(), cardio: z.boolean() };
 
 export const testRecordSchema = z.strictObject({
@@ -45,6 +46,7 @@ export const testRecordSchema = z.strictObject({
   minimumsMet: flag,
   category: z.enum(CATEGORIES).nullable(),
   tier2Flag: flag,
+  status: z.strictObject({ bodyComp: status, strength: status, core: status, cardio: status }).optional(),
   tag: z.enum(TAGS).nullable(),
   note: z.string().max(MAX_NOTE_LENGTH),
   source: z.enum(['app', 'legacy']),

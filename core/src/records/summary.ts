@@ -16,6 +16,7 @@ export interface ComponentSummary {
 }
 
 function statusOf(facts: TestFacts, component: Component, known: boolean): ComponentSummary['status'] {
+  if (facts.status) return facts.status[component];
   if (facts.exempt[component]) return 'exempt';
   if (component !== 'bodyComp' && facts.didNotFinish[component]) return 'dnf';
   if (facts.source === 'legacy') return known ? 'recorded' : 'blank';

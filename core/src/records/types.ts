@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../dates';
+import type { ComponentScore } from '../scoring/types';
 import type { AltitudeGroup, Category, Chart, Component, EventComponent, EventOf, Sex } from '../terms';
 import type { Stamp } from './stamp';
 
@@ -42,6 +43,8 @@ export interface TestFacts {
   minimumsMet: boolean | null;
   category: Category | null;
   tier2Flag: boolean | null;
+  /** Absent in a legacy test and in one saved in format 1. Read it through `summarize`. */
+  status?: Record<Component, ComponentScore['status']>;
   /** A legacy test was scored elsewhere and is never scored again. */
   source: 'app' | 'legacy';
   standardsVersion: string | null;

@@ -1,6 +1,5 @@
 import { at } from '../at';
 import { formatTenths, formatTime } from '../format';
-import { STANDARDS } from '../standards/current';
 import { lookUp } from './event';
 import type { Member } from './types';
 
@@ -18,7 +17,7 @@ export function altitudeGap(seconds: number, member: Member): AltitudeGap | null
   });
   const own = run(seconds);
   // Two times further apart than the largest correction cannot change places.
-  const reach = at(at(STANDARDS.runAltitude, -1).secondsOffByGroup, member.altitudeGroup);
+  const reach = at(at(member.edition.runAltitude, -1).secondsOffByGroup, member.altitudeGroup);
   for (let distance = 1; distance <= reach; distance += 1) {
     const slower = run(seconds + distance);
     if (slower.tenths > own.tenths) return { faster: own, slower };

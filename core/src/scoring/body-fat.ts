@@ -1,4 +1,5 @@
-import tables from '../standards/editions/2026-03-body-fat.json';
+import { bodyFatTable } from '../standards/body-fat-tables';
+import type { Standards } from '../standards/types';
 import type { Sex } from '../terms';
 import { heightToHalves } from './body';
 import type { Limit } from './limits';
@@ -46,6 +47,7 @@ export function bodyFatByTape(
   sex: Sex,
   heightIn: number,
   measured: (site: TapeSite) => number | null,
+  edition: Standards,
 ): TapeResult | null {
   let quarters = 0;
   for (const site of TAPE_SITES[sex]) {
@@ -54,7 +56,7 @@ export function bodyFatByTape(
     quarters += tapeQuarters(site, value) * (site === 'neck' ? -1 : 1);
   }
   const halves = heightToHalves(heightIn);
-  const { firstQuarters, firstHeightHalves, percent } = tables[sex];
+  const { firstQuarters, firstHeightHalves, percent } = bodyFatTable(sex, edition);
   const printed = percent[quarters - firstQuarters]?.[halves - firstHeightHalves];
   return {
     circumferenceIn: quarters / 4,

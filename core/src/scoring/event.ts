@@ -1,14 +1,13 @@
 import { at } from '../at';
 import { ageBandFor } from '../standards/bands';
-import { STANDARDS } from '../standards/current';
 import { EVENT_INFO, type ChartedEvent, type EventId } from '../terms';
 import { correctForAltitude } from './altitude';
 import type { ComponentScore, EventValue, Member } from './types';
 
 /** The member's column of the points charts, or null until sex and age are known. */
-export function columnFor({ chart, sex, age }: Member): string | null {
+export function columnFor({ edition, chart, sex, age }: Member): string | null {
   if (chart === 'specwar-eod') return chart;
-  return sex === null || age === null ? null : `${sex} ${ageBandFor(age).id}`;
+  return sex === null || age === null ? null : `${sex} ${ageBandFor(age, edition).id}`;
 }
 
 export interface ChartLookup {
@@ -22,10 +21,10 @@ export interface ChartLookup {
 /** A row means "this or better". Below the last row there are no points (3.7.4). */
 export function lookUp(event: ChartedEvent, recorded: number, member: Member): ChartLookup | null {
   const column = columnFor(member);
-  const { tenths, columns } = STANDARDS.events[event];
+  const { tenths, columns } = member.edition.events[event];
   const values = column === null ? undefined : columns[column];
   if (!values) return null;
-  const corrected = correctForAltitude(event, recorded, member.altitudeGroup);
+  const corrected = correctForAltitude(event, recorded, member.altitudeGroup, member.edition);
   const row = EVENT_INFO[event].lowerIsBetter
     ? values.findIndex((value) => corrected <= value)
     : values.findIndex((value) => corrected >= value);
@@ -33,10 +32,9 @@ export function lookUp(event: ChartedEvent, recorded: number, member: Member): C
 }
 
 /** The slowest passing walk in seconds (Tables 3.1, A3.2 and A3.3), or null until sex and age are known. */
-export function walkLimit({ sex, age, altitudeGroup }: Member): number | null {
+export function walkLimit({ edition: { walk }, sex, age, altitudeGroup }: Member): number | null {
   if (sex === null || age === null) return null;
-  const { ageBands, secondsByGroup } = STANDARDS.walk;
-  return secondsByGroup[`${sex} ${ageBandFor(age, ageBands).id}`]?.[altitudeGroup] ?? null;
+  return walk.secondsByGroup[`${sex} ${ageBandFor(age, walk).id}`]?.[altitudeGroup] ?? null;
 }
 
 export const BLANK: ComponentScore = { status: 'blank', tenths: null };

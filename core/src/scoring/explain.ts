@@ -1,7 +1,7 @@
 import { formatDate } from '../dates';
 import { formatHalves, formatRatio, formatResult, formatTenths, formatTime, plural } from '../format';
 import { ageBandFor, ageBandName, altitudeRange } from '../standards/bands';
-import { STANDARDS } from '../standards/current';
+import type { Standards } from '../standards/types';
 import {
   CHART_NAMES,
   COMPONENT_NAMES,
@@ -22,10 +22,12 @@ export interface Explanation {
 }
 
 /** "Male, 25–29", or the special warfare chart with its date. Null until known. */
-export function chartName({ chart, sex, age }: Member): string | null {
+export function chartName({ edition, chart, sex, age }: Member): string | null {
   if (chart === 'specwar-eod')
-    return `${CHART_NAMES[chart]} chart of ${formatDate(STANDARDS.sources.specwarChart.date)}`;
-  return sex === null || age === null ? null : `${SEX_NAMES[sex]}, ${ageBandName(ageBandFor(age).id)}`;
+    return `${CHART_NAMES[chart]} chart of ${formatDate(edition.sources.specwarChart.date)}`;
+  return sex === null || age === null
+    ? null
+    : `${SEX_NAMES[sex]}, ${ageBandName(ageBandFor(age, edition).id)}`;
 }
 
 function explainBody(input: TestInput, { body, tier2 }: Score): Explanation[] {
@@ -51,7 +53,7 @@ function explainBody(input: TestInput, { body, tier2 }: Score): Explanation[] {
     met: `${input.bodyFatPct}% is within the standard, so body composition is exempt and the test is scored again.`,
     notMet: `${input.bodyFatPct}% is over the standard, so the test stays Unsatisfactory.`,
   }[tier2];
-  const rule = `A ratio of ${formatRatio(STANDARDS.tier2.fromHundredths)} or more on a failed test calls for a body fat assessment.`;
+  const rule = `A ratio of ${formatRatio(input.edition.tier2.fromHundredths)} or more on a failed test calls for a body fat assessment.`;
   return [...steps, { title: 'Tier 2', text: `${rule} ${outcome}`, source: '3.15.4.7, 3.7.2' }];
 }
 
@@ -67,7 +69,7 @@ function explainEvent(input: TestInput, score: Score, component: EventComponent)
   if (value === 'DNF')
     return [{ title, text: 'Not finished, which makes the test Unsatisfactory.', source: '3.10.4' }];
   if (value === null) return [];
-  const place = `Group ${input.altitudeGroup} (${altitudeRange(input.altitudeGroup)})`;
+  const place = `Group ${input.altitudeGroup} (${altitudeRange(input.altitudeGroup, input.edition)})`;
 
   if (event === 'walk2km') {
     const limit = walkLimit(input);
@@ -106,12 +108,10 @@ function explainEvent(input: TestInput, score: Score, component: EventComponent)
   ];
 }
 
-function explainComposite({
-  compositeTenths,
-  earnedTenths,
-  availableTenths,
-  prorated,
-}: Score): Explanation[] {
+function explainComposite(
+  { compositeTenths, earnedTenths, availableTenths, prorated }: Score,
+  edition: Standards,
+): Explanation[] {
   if (compositeTenths === null) return [];
   const composite = formatTenths(compositeTenths);
   const total = prorated
@@ -121,7 +121,7 @@ function explainComposite({
         source: '3.7.2, 3.7.3, 3.9',
       }
     : { title: 'Composite', text: `The four components add up to ${composite}.`, source: '3.7.1' };
-  const text = `Excellent starts at ${STANDARDS.excellentTenths / 10} and Satisfactory at ${STANDARDS.passTenths / 10}. A missed minimum is Unsatisfactory at any composite.`;
+  const text = `Excellent starts at ${edition.excellentTenths / 10} and Satisfactory at ${edition.passTenths / 10}. A missed minimum is Unsatisfactory at any composite.`;
   return [total, { title: 'Category', text, source: '3.6.1' }];
 }
 
@@ -131,6 +131,6 @@ export function explain(input: TestInput): Explanation[] {
   return [
     ...explainBody(input, score),
     ...EVENT_COMPONENTS.flatMap((component) => explainEvent(input, score, component)),
-    ...explainComposite(score),
+    ...explainComposite(score, input.edition),
   ];
 }

@@ -1,4 +1,4 @@
-import { STANDARDS } from '../standards/current';
+import type { Standards } from '../standards/types';
 import { COMPONENTS, type Category } from '../terms';
 import { scoreBody } from './body';
 import { BLANK, scoreEvent } from './event';
@@ -12,16 +12,21 @@ function prorate(earnedTenths: number, availableTenths: number): number {
 }
 
 /** The category that a composite earns when no minimum is missed (3.6.1). */
-export function categoryFor(compositeTenths: number): Category {
-  if (compositeTenths >= STANDARDS.excellentTenths) return 'Excellent';
-  return compositeTenths >= STANDARDS.passTenths ? 'Satisfactory' : 'Unsatisfactory';
+export function categoryFor(compositeTenths: number, edition: Standards): Category {
+  if (compositeTenths >= edition.excellentTenths) return 'Excellent';
+  return compositeTenths >= edition.passTenths ? 'Satisfactory' : 'Unsatisfactory';
 }
 
 /** Whether the walk counts in this test, which then cannot be Excellent. */
 export const isWalked = (input: TestInput): boolean =>
   input.cardioEvent === 'walk2km' && !input.exempt.cardio;
 
-function combine(components: Score['components'], body: BodyScore | null, walked: boolean): Score {
+function combine(
+  components: Score['components'],
+  body: BodyScore | null,
+  walked: boolean,
+  edition: Standards,
+): Score {
   let earnedTenths = 0;
   let availableTenths = 0;
   let complete = true;
@@ -31,14 +36,14 @@ function combine(components: Score['components'], body: BodyScore | null, walked
     const { status, tenths } = components[component];
     earnedTenths += tenths ?? 0;
     if (status !== 'exempt' && !(walked && component === 'cardio'))
-      availableTenths += STANDARDS.maxTenths[component];
+      availableTenths += edition.maxTenths[component];
     if (status === 'blank') complete = false;
     if (status === 'dnf') finished = false;
     if (status === 'dnf' || status === 'missed') minimumsMet = false;
   }
   const compositeTenths = complete && availableTenths > 0 ? prorate(earnedTenths, availableTenths) : null;
 
-  let category: Category = compositeTenths === null ? 'Pending' : categoryFor(compositeTenths);
+  let category: Category = compositeTenths === null ? 'Pending' : categoryFor(compositeTenths, edition);
   // A member who stops leaves the rest blank, and the test is Unsatisfactory all the same (3.10.4, 3.15.13).
   if (!finished || (complete && !minimumsMet)) category = 'Unsatisfactory';
   // 3.7.3, 3.10.1
@@ -59,8 +64,9 @@ function combine(components: Score['components'], body: BodyScore | null, walked
 }
 
 export function scoreTest(input: TestInput): Score {
-  const { exempt, heightIn, waistIn, sex, bodyFatPct } = input;
-  const body = exempt.bodyComp || heightIn === null || waistIn === null ? null : scoreBody(heightIn, waistIn);
+  const { edition, exempt, heightIn, waistIn, sex, bodyFatPct } = input;
+  const body =
+    exempt.bodyComp || heightIn === null || waistIn === null ? null : scoreBody(heightIn, waistIn, edition);
   // Body composition has no minimum (3.7.1).
   const measured: ComponentScore = body ? { status: 'met', tenths: body.tenths } : BLANK;
   const components = {
@@ -70,12 +76,12 @@ export function scoreTest(input: TestInput): Score {
     cardio: exempt.cardio ? EXEMPT : scoreEvent(input.cardioEvent, input.cardioValue, input),
   };
   const walked = isWalked(input);
-  const score = combine(components, body, walked);
+  const score = combine(components, body, walked, edition);
 
   // Tier 2 (3.15.4.7): body fat within the standard makes body composition exempt (3.7.2).
-  if (score.category !== 'Unsatisfactory' || !body || body.hundredths < STANDARDS.tier2.fromHundredths)
+  if (score.category !== 'Unsatisfactory' || !body || body.hundredths < edition.tier2.fromHundredths)
     return score;
   if (bodyFatPct === null || sex === null) return { ...score, tier2: 'needed' };
-  if (bodyFatPct > STANDARDS.tier2.maxBodyFatPct[sex]) return { ...score, tier2: 'notMet' };
-  return { ...combine({ ...components, bodyComp: EXEMPT }, body, walked), tier2: 'met' };
+  if (bodyFatPct > edition.tier2.maxBodyFatPct[sex]) return { ...score, tier2: 'notMet' };
+  return { ...combine({ ...components, bodyComp: EXEMPT }, body, walked, edition), tier2: 'met' };
 }

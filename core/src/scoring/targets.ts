@@ -1,4 +1,5 @@
 import { at } from '../at';
+import type { Standards } from '../standards/types';
 import { EVENT_INFO, type ChartedEvent } from '../terms';
 import { heightToHalves, scoreBody } from './body';
 import { columnFor, lookUp } from './event';
@@ -14,6 +15,7 @@ export interface Rung {
 /** From the maximum down to the last rung that earns points. */
 export type Ladder = readonly Rung[];
 
+/** A key names everything that its ladder depends on, the edition included. */
 const ladders = new Map<string, Ladder>();
 
 /** Asks the scorer about each value from the best to the worst, so a target cannot disagree with a score. */
@@ -40,7 +42,7 @@ export function eventLadder(event: ChartedEvent, member: Member): Ladder | null 
   const { min, max } = LIMITS[event];
   const [best, worst] = EVENT_INFO[event].lowerIsBetter ? [min, max] : [max, min];
   return climbDown(
-    `${event} ${column} ${member.altitudeGroup}`,
+    `${member.edition.version} ${event} ${column} ${member.altitudeGroup}`,
     best,
     worst,
     (value) => lookUp(event, value, member)?.tenths ?? 0,
@@ -48,13 +50,13 @@ export function eventLadder(event: ChartedEvent, member: Member): Ladder | null 
 }
 
 /** In half inches of waist. */
-export function waistLadder(heightIn: number): Ladder {
+export function waistLadder(heightIn: number, edition: Standards): Ladder {
   const { min, max } = LIMITS.waist;
   return climbDown(
-    `waist ${heightToHalves(heightIn)}`,
+    `${edition.version} waist ${heightToHalves(heightIn)}`,
     min * 2,
     max * 2,
-    (halves) => scoreBody(heightIn, halves / 2).tenths,
+    (halves) => scoreBody(heightIn, halves / 2, edition).tenths,
   );
 }
 

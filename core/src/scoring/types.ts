@@ -1,7 +1,9 @@
+import type { Standards } from '../standards/types';
 import type { AltitudeGroup, Category, Chart, Component, EventOf, Sex } from '../terms';
 
-/** What selects a column of the charts. Null is "not given". */
+/** The charts, and what selects a column of them. Null is "not given". */
 export interface Member {
+  edition: Standards;
   sex: Sex | null;
   age: number | null;
   chart: Chart;

@@ -1,4 +1,4 @@
-import { STANDARDS } from './current';
+import type { Standards } from './types';
 
 export interface HamrPosition {
   level: number;
@@ -7,18 +7,18 @@ export interface HamrPosition {
 }
 
 /** Null for a level that the test does not have. */
-export function shuttlesInLevel(level: number): number | null {
-  return STANDARDS.hamrLevels[level - 1]?.shuttles ?? null;
+export function shuttlesInLevel(level: number, { hamrLevels }: Standards): number | null {
+  return hamrLevels[level - 1]?.shuttles ?? null;
 }
 
-export function totalShuttles({ level, shuttle }: HamrPosition): number {
-  return STANDARDS.hamrLevels.slice(0, level - 1).reduce((total, { shuttles }) => total + shuttles, shuttle);
+export function totalShuttles({ level, shuttle }: HamrPosition, { hamrLevels }: Standards): number {
+  return hamrLevels.slice(0, level - 1).reduce((total, { shuttles }) => total + shuttles, shuttle);
 }
 
-export function hamrPosition(total: number): HamrPosition {
+export function hamrPosition(total: number, { hamrLevels }: Standards): HamrPosition {
   let level = 1;
   let shuttle = total;
-  for (const { shuttles } of STANDARDS.hamrLevels) {
+  for (const { shuttles } of hamrLevels) {
     if (shuttle <= shuttles) break;
     shuttle -= shuttles;
     level += 1;

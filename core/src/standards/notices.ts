@@ -1,11 +1,12 @@
 import { formatDate } from '../dates';
-import { STANDARDS } from './current';
+import type { Standards } from './types';
 
 export const NOT_AFFILIATED = 'Not affiliated with or endorsed by the U.S. Air Force.';
 
-export const EDITION = `AFMAN 36-2905, ${formatDate(STANDARDS.sources.manual.date, 'long')}`;
+export const manualName = ({ sources }: Standards): string =>
+  `AFMAN 36-2905, ${formatDate(sources.manual.date, 'long')}`;
 
-export const SOURCE = `Source: ${EDITION}, and AFPC charts.`;
+export const sourceLine = (edition: Standards): string => `Source: ${manualName(edition)}, and AFPC charts.`;
 
 /** 3.7.5 */
 export const UNOFFICIAL = 'Unofficial. Only myFitness gives your official score.';

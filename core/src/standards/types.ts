@@ -35,6 +35,8 @@ export interface Standards {
   passTenths: number;
   excellentTenths: number;
   tier2: { fromHundredths: number; maxBodyFatPct: Record<Sex, number> };
+  /** The version whose body fat tables apply. Editions may share them. */
+  bodyFatTables: string;
   ageBands: AgeBand[];
   events: Record<ChartedEvent, EventChart>;
   whtr: WhtrBand[];

@@ -1,5 +1,5 @@
 import { LIMITS } from '../scoring/limits';
-import { STANDARDS } from '../standards/current';
+import type { Standards } from '../standards/types';
 import { EVENT_INFO, type EventId } from '../terms';
 
 /** A beep marks a step; a signal marks the start, the end and a new level. */
@@ -33,9 +33,9 @@ const beepsAt = (...seconds: number[]): Cue[] =>
 const START: Cue = { atMs: 0, sound: 'signal' };
 
 /** The end of each shuttle, up to the most that can be scored. */
-const SHUTTLE_ENDS: Cue[] = (() => {
+function shuttleEnds({ hamrLevels }: Standards): Cue[] {
   let atMs = 0;
-  return STANDARDS.hamrLevels
+  return hamrLevels
     .flatMap(({ shuttles, practiceKmh }) =>
       Array.from({ length: shuttles }, (_, index): Cue => ({
         atMs: (atMs += (SHUTTLE_METRES * 3600) / practiceKmh),
@@ -43,10 +43,10 @@ const SHUTTLE_ENDS: Cue[] = (() => {
       })),
     )
     .slice(0, LIMITS.hamr.max);
-})();
+}
 
 /** `markSeconds` are the plank's point steps or the lap targets. */
-export function programFor(event: EventId, markSeconds: number[]): Program {
+export function programFor(event: EventId, markSeconds: number[], edition: Standards): Program {
   if (event in METRES)
     return { leadInMs: 0, endsAtMs: LIMITS[event].max * 1000, cues: [START, ...beepsAt(...markSeconds)] };
   const countedIn = (endsAtMs: number, cues: Cue[]): Program => ({
@@ -54,7 +54,10 @@ export function programFor(event: EventId, markSeconds: number[]): Program {
     endsAtMs,
     cues: [...beepsAt(-3, -2, -1), START, ...cues],
   });
-  if (event === 'hamr') return countedIn(Math.max(...SHUTTLE_ENDS.map(({ atMs }) => atMs)), SHUTTLE_ENDS);
+  if (event === 'hamr') {
+    const ends = shuttleEnds(edition);
+    return countedIn(Math.max(...ends.map(({ atMs }) => atMs)), ends);
+  }
   const seconds = COUNTDOWN_SECONDS[event];
   if (seconds === undefined) return countedIn(LIMITS.plank.max * 1000, beepsAt(...markSeconds));
   return countedIn(seconds * 1000, [
@@ -66,9 +69,9 @@ export function programFor(event: EventId, markSeconds: number[]): Program {
 export const isCountdown = (event: EventId): boolean => event in COUNTDOWN_SECONDS;
 
 /** The result so far. Part of a second never counts in the member's favour. Null where reps must be counted. */
-export function resultAt(event: EventId, elapsedMs: number): number | null {
+export function resultAt(event: EventId, elapsedMs: number, edition: Standards): number | null {
   if (isCountdown(event)) return null;
-  if (event === 'hamr') return SHUTTLE_ENDS.filter(({ atMs }) => atMs <= elapsedMs).length;
+  if (event === 'hamr') return shuttleEnds(edition).filter(({ atMs }) => atMs <= elapsedMs).length;
   return Math.max(0, (EVENT_INFO[event].lowerIsBetter ? Math.ceil : Math.floor)(elapsedMs / 1000));
 }
 

@@ -9,6 +9,9 @@ import { exemptFrom, readFixture, readTable, recordWith, testWith } from '../sup
 const read = (text) => readImport(text, { today: '2027-01-06' });
 const LOG = readFixture('own-log.csv');
 const EARLIER = readFixture('earlier-app-export.csv');
+/** The CSV has no column for it. */
+const withoutStatus = (record) =>
+  Object.fromEntries(Object.entries(record).filter(([field]) => field !== 'status'));
 afterEach(() => vi.unstubAllEnvs());
 
 describe('our own files', async () => {
@@ -27,7 +30,10 @@ describe('our own files', async () => {
   test('restore every field', async () => {
     const profile = { sex: { value: 'male', updatedAt: tests[0].updatedAt } };
     expect(await read(await exportJson(tests, profile))).toMatchObject({ tests, profile, problems: [] });
-    expect(await read(await exportCsv(tests))).toMatchObject({ tests, problems: [] });
+    expect(await read(await exportCsv(tests))).toMatchObject({
+      tests: tests.map(withoutStatus),
+      problems: [],
+    });
   });
 
   test('keep any note, and never as a formula', async () => {
@@ -47,13 +53,16 @@ describe('our own files', async () => {
       .replace('2026-07-14,', '7/14/2026,')
       .replace(',2026-03,', `,${version},`)
       .replaceAll('false', 'FALSE');
-    expect((await read(csv)).tests).toEqual([tests[0]]);
+    expect((await read(csv)).tests).toEqual([withoutStatus(tests[0])]);
   });
 
   test('survive a tool that wrote their stamps with an offset', async () => {
     for (const text of [await exportCsv([tests[0]]), await exportJson([tests[0]], {})]) {
       const shifted = text.replaceAll('2026-07-14T12:00:00.000Z', '2026-07-14 17:30:00+05:30');
-      expect([shifted === text, (await read(shifted)).tests]).toEqual([false, [tests[0]]]);
+      expect([shifted === text, (await read(shifted)).tests.map(withoutStatus)]).toEqual([
+        false,
+        [withoutStatus(tests[0])],
+      ]);
     }
   });
 

@@ -6,7 +6,7 @@ import { remarksOf, summarizeGroup } from '../../src/groups/summary';
 import { readRoster } from '../../src/files/roster/read-roster';
 import { readFixture } from '../support';
 
-const group = { name: '<i>Flight', date: '2026-07-14', altitudeGroup: 0 };
+const group = { name: '<i>Flight', date: '2026-07-14', altitudeGroup: 0, standardsVersion: '2026-03' };
 const rowsOf = (text) => readRoster(text, { ...group, maxRows: 10 }).rows;
 const roster = rowsOf(`${readFixture('roster-from-excel.csv')}<b>E;M;22;70;42;55;;50;;15:38;\r\n`).map(
   (row) => memberFromRoster(group, row),

@@ -3,10 +3,10 @@ import { chartChange, diagnosticsUsed, dueEvent, nextDue } from '../../src/plann
 import { lapTargets, programFor, resultAt } from '../../src/training/programs';
 import { bestOf, describeSeries, nearestTo, seriesOf, thin } from '../../src/records/series';
 import { bodyFatByEquation, bodyFatByTape } from '../../src/scoring/body-fat';
-import { readTable, recordWith } from '../support';
+import { EDITION, readTable, recordWith } from '../support';
 
 describe('body fat by tape', () => {
-  const tape = (sex, height, sites) => bodyFatByTape(sex, height, (site) => sites[site] ?? null);
+  const tape = (sex, height, sites) => bodyFatByTape(sex, height, (site) => sites[site] ?? null, EDITION);
 
   test.each(['male', 'female'])(
     'every %s cell is looked up, and the equation is within a point of the plausible ones',
@@ -71,7 +71,9 @@ describe('the next test', () => {
 
   test('notices only a birthday that changes the chart before then', () => {
     expect(
-      ['1997-03-10', '1996-03-10', '1997-07-01'].map((born) => chartChange(born, '2027-01-06', '2027-06-30')),
+      ['1997-03-10', '1996-03-10', '1997-07-01'].map((born) =>
+        chartChange(born, '2027-01-06', '2027-06-30', EDITION),
+      ),
     ).toEqual([{ on: '2027-03-10', band: '30-34' }, null, null]);
   });
 
@@ -84,7 +86,7 @@ describe('the next test', () => {
 
 describe('practice', () => {
   test('HAMR beeps follow the levels, and a signal starts each new one', () => {
-    const { cues } = programFor('hamr', []);
+    const { cues } = programFor('hamr', [], EDITION);
     expect(cues.slice(4, 12).map(({ atMs, sound }) => [atMs / 1000, sound[0]].join())).toEqual([
       '9,b',
       '18,b',
@@ -95,15 +97,15 @@ describe('practice', () => {
       '63,s',
       '71,b',
     ]);
-    expect([62_999, 63_000, 1e9].map((ms) => resultAt('hamr', ms))).toEqual([6, 7, 150]);
+    expect([62_999, 63_000, 1e9].map((ms) => resultAt('hamr', ms, EDITION))).toEqual([6, 7, 150]);
   });
 
   test('part of a second never helps', () => {
-    expect([resultAt('run2mi', 930_100), resultAt('plank', 89_900), resultAt('pushup1m', 60_000)]).toEqual([
-      931,
-      89,
-      null,
-    ]);
+    expect([
+      resultAt('run2mi', 930_100, EDITION),
+      resultAt('plank', 89_900, EDITION),
+      resultAt('pushup1m', 60_000, EDITION),
+    ]).toEqual([931, 89, null]);
   });
 
   test('lap targets allow for the 19 m past eight laps', () => {

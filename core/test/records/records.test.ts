@@ -28,7 +28,7 @@ describe('a record', () => {
     expect(factsOf(inputOf(facts), '2026-07-14')).toEqual(facts);
   });
 
-  test('from elsewhere, or from another edition, is never scored again', () => {
+  test('from elsewhere, or from an edition that this build lacks, is never scored again', () => {
     const legacy = newRecord(crypto.randomUUID(), { ...legacyFacts('2024-03-14'), tag: null, note: '' }, 0);
     expect(testRowSchema.parse(legacy)).toEqual(legacy);
     expect([legacy, recordWith({ standardsVersion: '2031-01' })].map(inputOf)).toEqual([null, null]);

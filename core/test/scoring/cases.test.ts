@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { outcomeOf } from '../../src/scoring/outcome';
 import { mostRoom } from '../../src/scoring/room';
 import { scoreTest } from '../../src/scoring/score';
-import { exemptFrom, readTable, testWith, valueOf } from '../support';
+import { EDITION, exemptFrom, readTable, testWith, valueOf } from '../support';
 
 const optional = (text) => (text === '' ? null : valueOf(text));
 
@@ -122,7 +122,7 @@ describe('Tier 2', () => {
 
 test('the component with the most room is the one with the largest gap in points', () => {
   const roomOf = (changes) =>
-    mostRoom((component) => scoreTest(testWith(changes)).components[component].tenths);
+    mostRoom((component) => scoreTest(testWith(changes)).components[component].tenths, EDITION);
   expect(roomOf({ strengthValue: 52, cardioValue: 938 })).toEqual({ component: 'cardio', gapTenths: 60 });
   expect(roomOf({ exempt: exemptFrom('cardio') })).toBeNull();
 });

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { correctForAltitude } from '../../src/scoring/altitude';
 import { scoreBody } from '../../src/scoring/body';
 import { scoreEvent } from '../../src/scoring/event';
-import { agesOf, readTable, testWith, valueOf } from '../support';
+import { EDITION, agesOf, readTable, testWith, valueOf } from '../support';
 
 function membersOf(column) {
   if (column === 'specwar-eod') return [testWith({ chart: column, sex: 'female', age: 50 })];
@@ -47,13 +47,13 @@ test('every altitude row applies up to its time, and the last row beyond it', ()
   for (const group of [1, 2, 3, 4]) {
     rows.forEach((row, index) => {
       const time = valueOf(row.timeUpTo);
-      expect(correctForAltitude('run2mi', time, group)).toBe(time - row[`group${group}`]);
-      expect(correctForAltitude('run2mi', time + 1, group)).toBe(
+      expect(correctForAltitude('run2mi', time, group, EDITION)).toBe(time - row[`group${group}`]);
+      expect(correctForAltitude('run2mi', time + 1, group, EDITION)).toBe(
         time + 1 - (rows[index + 1] ?? row)[`group${group}`],
       );
     });
-    expect(correctForAltitude('hamr', 40, group)).toBe(40 + group);
-    expect(correctForAltitude('pushup1m', 40, group)).toBe(40);
+    expect(correctForAltitude('hamr', 40, group, EDITION)).toBe(40 + group);
+    expect(correctForAltitude('pushup1m', 40, group, EDITION)).toBe(40);
   }
 });
 
@@ -70,7 +70,7 @@ test('every height and waist pair lands in its band', () => {
         [-0.25, 0.49],
         [0.24, 0.01],
       ]) {
-        const body = scoreBody(Number(height) / 2 + heightOff, Number(waist) / 2 + waistOff);
+        const body = scoreBody(Number(height) / 2 + heightOff, Number(waist) / 2 + waistOff, EDITION);
         if (body.hundredths !== hundredths || body.tenths !== band.points * 10 || body.risk !== band.risk)
           wrong.push(body);
       }

@@ -5,16 +5,16 @@ import { scoreBody } from '../../src/scoring/body';
 import { scoreEvent } from '../../src/scoring/event';
 import { LIMITS } from '../../src/scoring/limits';
 import { eventLadder, maximumOf, minimumOf, nextStep, waistLadder } from '../../src/scoring/targets';
-import { STANDARDS } from '../../src/standards/current';
-import { testWith } from '../support';
+import { EDITION, testWith } from '../support';
 
 const members = fc.record({
+  edition: fc.constant(EDITION),
   sex: fc.constantFrom('male', 'female'),
   age: fc.integer({ min: 17, max: 65 }),
   chart: fc.constantFrom('standard', 'standard', 'specwar-eod'),
   altitudeGroup: fc.integer({ min: 0, max: 4 }),
 });
-const events = fc.constantFrom(...Object.keys(STANDARDS.events));
+const events = fc.constantFrom(...Object.keys(EDITION.events));
 const seeded = { seed: 2026, numRuns: 300 };
 
 test('doing what a target says, or better, earns its points, and one unit worse does not', () => {
@@ -22,7 +22,7 @@ test('doing what a target says, or better, earns its points, and one unit worse 
     fc.property(members, events, fc.nat(60), (member, event, margin) => {
       const better = event === 'run2mi' ? -1 : 1;
       const ladder = eventLadder(event, member);
-      expect(ladder.map(({ tenths }) => tenths)).toEqual(STANDARDS.events[event].tenths);
+      expect(ladder.map(({ tenths }) => tenths)).toEqual(EDITION.events[event].tenths);
       for (const { value, tenths } of ladder) {
         expect(scoreEvent(event, value, member).tenths).toBe(tenths);
         expect(scoreEvent(event, value + better * margin, member).tenths).toBeGreaterThanOrEqual(tenths);
@@ -51,12 +51,12 @@ test('the next step gains exactly what it promises', () => {
 
 test('each waist target is the largest half inch that earns its points', () => {
   for (let height = 48; height <= 90; height += 0.5) {
-    for (const { value, tenths } of waistLadder(height)) {
-      expect(scoreBody(height, value / 2).tenths).toBe(tenths);
-      expect(scoreBody(height, value / 2 + 0.5).tenths).toBeLessThan(tenths);
+    for (const { value, tenths } of waistLadder(height, EDITION)) {
+      expect(scoreBody(height, value / 2, EDITION).tenths).toBe(tenths);
+      expect(scoreBody(height, value / 2 + 0.5, EDITION).tenths).toBeLessThan(tenths);
     }
   }
-  expect([70, 68.5].map((height) => maximumOf(waistLadder(height)))).toEqual([
+  expect([70, 68.5].map((height) => maximumOf(waistLadder(height, EDITION)))).toEqual([
     { tenths: 200, value: 69 },
     { tenths: 200, value: 68 },
   ]);
@@ -76,7 +76,7 @@ test('in an altitude gap the target is the safe time, and both sides are told', 
 test('one second slower scores higher at 12 places, and each is reported', () => {
   const reported = [];
   for (const sex of ['male', 'female']) {
-    for (const { fromAge } of STANDARDS.ageBands) {
+    for (const { fromAge } of EDITION.ageBands) {
       for (const altitudeGroup of [1, 2, 3, 4]) {
         const member = testWith({ sex, age: Math.max(fromAge, 17), altitudeGroup });
         const points = (time) => scoreEvent('run2mi', time, member).tenths;

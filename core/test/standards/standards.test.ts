@@ -1,20 +1,25 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { altitudeRange } from '../../src/standards/bands';
+import { bodyFatTable } from '../../src/standards/body-fat-tables';
+import { EDITIONS } from '../../src/standards/bundled';
 import { checkStandards } from '../../src/standards/check';
-import { STANDARDS } from '../../src/standards/current';
 import { hamrPosition, totalShuttles } from '../../src/standards/hamr-levels';
+import { EDITION } from '../support';
 
-const editions = new URL('../../src/standards/editions/', import.meta.url);
+test('every edition file is bundled, in the order in which they took effect', () => {
+  const files = readdirSync(new URL('../../src/standards/editions/', import.meta.url));
+  expect(EDITIONS.map(({ version }) => `${version}.json`)).toEqual(
+    files.filter((name) => /^\d{4}-\d{2}\.json$/.test(name)).sort(),
+  );
+  const dates = EDITIONS.map(({ effectiveFrom }) => effectiveFrom);
+  expect(dates).toEqual([...new Set(dates)].sort());
+});
 
-test.each(readdirSync(editions).filter((name) => /^\d{4}-\d{2}\.json$/.test(name)))(
-  'edition %s passes the checker',
-  (name) => {
-    const edition = JSON.parse(readFileSync(new URL(name, editions), 'utf8'));
-    expect(checkStandards(edition)).toEqual([]);
-    expect(`${edition.version}.json`).toBe(name);
-  },
-);
+test.each(EDITIONS)('edition $version passes the checker and has body fat tables', (edition) => {
+  expect(checkStandards(edition)).toEqual([]);
+  for (const sex of ['male', 'female']) expect(bodyFatTable(sex, edition).percent).not.toHaveLength(0);
+});
 
 test.each([
   [
@@ -31,13 +36,13 @@ test.each([
   ['a skipped ratio', (data) => data.whtr.splice(3, 1), /WHtR ratios/],
   ['a wrong maximum', (data) => (data.maxTenths.core = 200), /do not add up/],
 ])('the checker finds %s', (_name, spoil, fault) => {
-  const data = structuredClone(STANDARDS);
+  const data = structuredClone(EDITION);
   spoil(data);
   expect(checkStandards(data).join('\n')).toMatch(fault);
 });
 
 test('altitude groups show their range in feet', () => {
-  expect([0, 1, 2, 3, 4].map(altitudeRange)).toEqual([
+  expect([0, 1, 2, 3, 4].map((group) => altitudeRange(group, EDITION))).toEqual([
     'Below 5,250 ft',
     '5,250–5,499 ft',
     '5,500–5,999 ft',
@@ -47,11 +52,12 @@ test('altitude groups show their range in feet', () => {
 });
 
 test('HAMR levels and totals convert both ways', () => {
-  expect([7, 8, 50, 87].map(hamrPosition)).toEqual([
+  expect([7, 8, 50, 87].map((total) => hamrPosition(total, EDITION))).toEqual([
     { level: 1, shuttle: 7 },
     { level: 2, shuttle: 1 },
     { level: 6, shuttle: 9 },
     { level: 10, shuttle: 6 },
   ]);
-  for (let total = 0; total <= 155; total += 1) expect(totalShuttles(hamrPosition(total))).toBe(total);
+  for (let total = 0; total <= 155; total += 1)
+    expect(totalShuttles(hamrPosition(total, EDITION), EDITION)).toBe(total);
 });

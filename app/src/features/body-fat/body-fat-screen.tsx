@@ -56,7 +56,7 @@ export function BodyFatScreen(): ReactElement {
       </Screen>
     );
 
-  const tape = bodyFatByTape(sex, heightIn, read);
+  const tape = bodyFatByTape(sex, heightIn, read, input.edition);
   const percent = tape && limitError(LIMITS.bodyFat, tape.percent) === null ? tape.percent : null;
   const facts = factsOf({ ...input, bodyFatPct: percent }, date);
   function use(): void {

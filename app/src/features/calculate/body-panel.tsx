@@ -22,6 +22,7 @@ interface BodyPanelProps extends ScoredProps, Pick<TestForm, 'height' | 'waist'>
 }
 
 export const BodyPanel = memo(function BodyPanel({
+  edition,
   height,
   waist,
   ratio,
@@ -33,6 +34,7 @@ export const BodyPanel = memo(function BodyPanel({
 }: BodyPanelProps): ReactElement {
   const { field } = useControls();
   const navigation = useNav();
+  const maxTenths = edition.maxTenths.bodyComp;
   return (
     <ComponentPanel component="bodyComp" exempt={exempt}>
       <Row wrap top>
@@ -57,11 +59,11 @@ export const BodyPanel = memo(function BodyPanel({
       </Row>
       <Row wrap>
         <Row wrap gap="xs" style={LAYOUT.grow}>
-          {max && <Chip label="Waist for 20 points" value={max} testID="waist-max" />}
+          {max && <Chip label={`Waist for ${maxTenths / 10} points`} value={max} testID="waist-max" />}
         </Row>
-        <Points tenths={tenths} outOf="bodyComp" testID="bodyComp-points" />
+        <Points tenths={tenths} maxTenths={maxTenths} testID="bodyComp-points" />
       </Row>
-      <ComponentBar component="bodyComp" status={status} tenths={tenths} />
+      <ComponentBar edition={edition} component="bodyComp" status={status} tenths={tenths} />
       <Row wrap style={styles.foot}>
         <Text variant="small" tone="muted" testID="bodyComp-hint" style={LAYOUT.grow}>
           {[ratio, status === 'exempt' ? 'Exempt: Tier 2 met' : hint].filter(Boolean).join('\n')}

@@ -1,13 +1,11 @@
-import { NOT_AFFILIATED, SOURCE } from '@pfra/core/standards/notices';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useDraftActions } from '../../state/draft';
 import { useWatched } from '../../state/watched';
-import { Columns, LAYOUT } from '../../ui/controls/layout';
+import { Columns } from '../../ui/controls/layout';
 import { Screen } from '../../ui/navigation/screen';
-import { Text } from '../../ui/controls/text';
 import { FormProvider } from './form-context';
 import { LiveBoard } from './live-board';
-import { LiveBody, LiveEvent, LiveMember, LiveSubmit } from './live-panels';
+import { LiveBody, LiveEvent, LiveMember, LiveSource, LiveSubmit } from './live-panels';
 import { Tools } from './tools';
 
 const TITLES = { own: 'PFRA', guest: 'Someone else', correction: 'Correct a saved test' };
@@ -37,7 +35,7 @@ export function CalculateScreen(): ReactElement {
         actions={<Tools mode={mode} />}
         board={<LiveBoard />}
       >
-        <Text variant="caption" tone="muted" style={LAYOUT.centred}>{`${NOT_AFFILIATED}\n${SOURCE}`}</Text>
+        <LiveSource />
         <Columns>
           <>
             <LiveMember />

@@ -1,5 +1,6 @@
 import type { ComponentScore } from '@pfra/core/scoring/types';
 import { PFRA_HOLD } from '@pfra/core/standards/notices';
+import type { Standards } from '@pfra/core/standards/types';
 import { COMPONENT_NAMES, type Component } from '@pfra/core/terms';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Checkbox } from '../../ui/controls/choices';
@@ -9,6 +10,7 @@ import { useControls } from './controls';
 import type { Guidance } from './guidance';
 
 export interface ScoredProps extends Guidance, ComponentScore {
+  edition: Standards;
   exempt: boolean;
 }
 

@@ -44,7 +44,8 @@ const EventPicker = memo(function EventPicker({
 });
 
 export const EventPanel = memo(function EventPanel(props: EventPanelProps): ReactElement {
-  const { component, event, value, byLevel, exempt, status, tenths, min, max, hint, warning } = props;
+  const { edition, component, event, value, byLevel, exempt, status, tenths, min, max, hint, warning } =
+    props;
   const { field } = useControls();
   const info = EVENT_INFO[event];
   const walk = event === 'walk2km';
@@ -78,10 +79,16 @@ export const EventPanel = memo(function EventPanel(props: EventPanelProps): Reac
                 {min && <Chip label={walk ? 'Pass' : 'Min'} value={min} testID={`${component}-min`} />}
                 {max && <Chip label="Max" value={max} testID={`${component}-max`} />}
               </Stack>
-              {!walk && <Points tenths={tenths} outOf={component} testID={`${component}-points`} />}
+              {!walk && (
+                <Points
+                  tenths={tenths}
+                  maxTenths={edition.maxTenths[component]}
+                  testID={`${component}-points`}
+                />
+              )}
             </Row>
           </Row>
-          {!walk && <ComponentBar component={component} status={status} tenths={tenths} />}
+          {!walk && <ComponentBar edition={edition} component={component} status={status} tenths={tenths} />}
           <Text variant="small" tone={status === 'missed' ? 'bad' : 'muted'} testID={`${component}-hint`}>
             {hint ?? info.name}
           </Text>

@@ -33,7 +33,8 @@ export function FormProvider({ children }: { children: ReactNode }): ReactElemen
   const { form, input, errors } = draft;
   const score = scoreTest(input);
 
-  const unfinished = focused && canContinue(limitOf(form, focused), form[focused]) ? focused : null;
+  const unfinished =
+    focused && canContinue(limitOf(form, focused, input.edition), form[focused]) ? focused : null;
   const invalid = Object.keys(errors).some((field) => field !== unfinished);
   const midway = EVENT_COMPONENTS.find(
     (component) =>

@@ -12,7 +12,6 @@ import { walkLimit } from '@pfra/core/scoring/event';
 import { isWalked } from '@pfra/core/scoring/score';
 import { nextStep } from '@pfra/core/scoring/targets';
 import type { Score, TestInput } from '@pfra/core/scoring/types';
-import { STANDARDS } from '@pfra/core/standards/current';
 import { EVENT_INFO, type Component } from '@pfra/core/terms';
 
 /** What is shown beside an input. */
@@ -29,9 +28,9 @@ function neededLine(input: TestInput, component: Component): string | null {
           first.toLowerCase(),
         );
   const describe = (value: number): string => `${name} ${describeTarget(input, component, value)}`;
-  const pass = neededIn(input, component, STANDARDS.passTenths);
+  const pass = neededIn(input, component, input.edition.passTenths);
   if (!pass) return 'No result here would pass with the others as they are.';
-  const excellent = isWalked(input) ? null : neededIn(input, component, STANDARDS.excellentTenths);
+  const excellent = isWalked(input) ? null : neededIn(input, component, input.edition.excellentTenths);
   return `To pass: ${describe(pass.value)}${excellent ? `\nFor Excellent: ${describe(excellent.value)}` : ''}`;
 }
 

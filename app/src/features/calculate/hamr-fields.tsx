@@ -20,8 +20,9 @@ export function HamrModes({ byLevel }: { byLevel: boolean }): ReactElement {
   const { current, edit } = useDraftActions();
   function switchTo(hamrByLevel: boolean): void {
     if (hamrByLevel === byLevel) return;
-    const { cardioValue: total } = readDraft(current.get(), today()).input;
-    const { level, shuttle } = typeof total === 'number' ? hamrPosition(total) : { level: '', shuttle: '' };
+    const { cardioValue: total, edition } = readDraft(current.get(), today()).input;
+    const { level, shuttle } =
+      typeof total === 'number' ? hamrPosition(total, edition) : { level: '', shuttle: '' };
     edit({
       hamrByLevel,
       cardioValue: String(total ?? ''),
@@ -40,7 +41,7 @@ export function HamrFields(): ReactElement {
       <NumberField
         label="Level"
         testID="hamr-level"
-        limit={limitOf(form, 'hamrLevel')}
+        limit={limitOf(form, 'hamrLevel', input.edition)}
         value={form.hamrLevel}
         style={LAYOUT.fill}
         {...field('hamrLevel')}
@@ -48,7 +49,7 @@ export function HamrFields(): ReactElement {
       <NumberField
         label="Shuttle"
         testID="hamr-shuttle"
-        limit={limitOf(form, 'hamrShuttle')}
+        limit={limitOf(form, 'hamrShuttle', input.edition)}
         value={form.hamrShuttle}
         error={errors.hamrShuttle}
         hint={

@@ -34,6 +34,7 @@ export function LiveBoard(): ReactElement {
   return (
     <>
       <Scoreboard
+        edition={input.edition}
         tenths={tenths}
         category={category}
         failure={failure}

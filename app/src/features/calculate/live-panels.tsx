@@ -3,12 +3,15 @@ import { ageOn } from '@pfra/core/dates';
 import { usesHamrLevels } from '@pfra/core/entry/test-form';
 import { formatRatio } from '@pfra/core/format';
 import { altitudeGap, describeGap } from '@pfra/core/scoring/altitude-gap';
+import { NOT_AFFILIATED, sourceLine } from '@pfra/core/standards/notices';
 import type { Component, EventComponent } from '@pfra/core/terms';
 import { useMemo, type ReactElement } from 'react';
 import { useDraftActions } from '../../state/draft';
 import { useWatched } from '../../state/watched';
 import { Button } from '../../ui/controls/button';
+import { LAYOUT } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
+import { Text } from '../../ui/controls/text';
 import { BodyPanel } from './body-panel';
 import type { ScoredProps } from './component-panel';
 import { EventPanel } from './event-panel';
@@ -21,21 +24,37 @@ function scored({ form, input, score, midway }: LiveTest, component: Component):
     ...score.components[component],
     ...guidanceFor(input, score, component),
     ...(component === midway && { status: 'blank', tenths: null }),
+    edition: input.edition,
     exempt: form.exempt[component],
   };
+}
+
+export function LiveSource(): ReactElement {
+  const { edition } = useLiveTest().input;
+  return useMemo(
+    () => (
+      <Text
+        variant="caption"
+        tone="muted"
+        style={LAYOUT.centred}
+      >{`${NOT_AFFILIATED}\n${sourceLine(edition)}`}</Text>
+    ),
+    [edition],
+  );
 }
 
 export function LiveMember(): ReactElement {
   const {
     mode,
     form: { sex, age, chart, altitudeGroup },
+    input: { edition },
     date,
     birthDate,
     errors,
   } = useLiveTest();
   return (
     <MemberPanel
-      {...{ mode, sex, age, chart, altitudeGroup, date }}
+      {...{ edition, mode, sex, age, chart, altitudeGroup, date }}
       knownAge={birthDate === null ? null : ageOn(birthDate, date)}
       ageError={errors.age}
       dateError={errors.date}

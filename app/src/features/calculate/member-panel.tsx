@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@pfra/core/dates';
 import type { TestForm } from '@pfra/core/entry/test-form';
 import { LIMITS } from '@pfra/core/scoring/limits';
+import type { Standards } from '@pfra/core/standards/types';
 import { CHART_NAMES } from '@pfra/core/terms';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +12,7 @@ import { DateField } from '../../ui/controls/date-field';
 import { Field, FieldError } from '../../ui/controls/field';
 import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
 import { NumberField } from '../../ui/controls/number-field';
-import { ALTITUDE_OPTIONS, SEX_OPTIONS } from '../../ui/score/options';
+import { altitudeOptions, SEX_OPTIONS } from '../../ui/score/options';
 import { Select } from '../../ui/controls/select';
 import { Text } from '../../ui/controls/text';
 import { TOUCH } from '../../ui/controls/tokens';
@@ -20,6 +21,7 @@ import { useControls } from './controls';
 const SEXES = SEX_OPTIONS.map((option) => ({ ...option, testID: `sex-${option.value}` }));
 
 interface MemberPanelProps extends Pick<TestForm, 'sex' | 'age' | 'chart' | 'altitudeGroup'> {
+  edition: Standards;
   mode: Draft['mode'];
   date: CalendarDate;
   /** The age on the test date, when the profile has a birth date. */
@@ -29,7 +31,7 @@ interface MemberPanelProps extends Pick<TestForm, 'sex' | 'age' | 'chart' | 'alt
 }
 
 export const MemberPanel = memo(function MemberPanel(props: MemberPanelProps): ReactElement {
-  const { mode, sex, age, chart, altitudeGroup, date, knownAge, ageError, dateError } = props;
+  const { edition, mode, sex, age, chart, altitudeGroup, date, knownAge, ageError, dateError } = props;
   const { today } = useApp();
   const { edit, field, focus } = useControls();
   const draft = useDraftActions();
@@ -91,7 +93,7 @@ export const MemberPanel = memo(function MemberPanel(props: MemberPanelProps): R
         <Select
           label="Altitude"
           testID="altitude"
-          options={ALTITUDE_OPTIONS}
+          options={altitudeOptions(edition)}
           value={altitudeGroup}
           style={LAYOUT.half}
           onChange={(value) => edit({ altitudeGroup: value })}

@@ -1,12 +1,12 @@
 import { limitOf, type TypedField } from '@pfra/core/entry/test-form';
 import { useMemo, useState } from 'react';
-import { useDraftActions, type Draft } from '../../state/draft';
+import { useDraftActions, type ReadDraft } from '../../state/draft';
 import { useFieldChain } from '../../ui/controls/field-chain';
 import { typingOrder, type Controls } from './controls';
 
 /** The panels' controls, and the field that has the focus. */
 export function useFormControls(
-  { form, birthDate }: Draft,
+  { form, input, birthDate }: ReadDraft,
   onEnd: () => void,
 ): [Controls, TypedField | null] {
   const { current, edit } = useDraftActions();
@@ -14,7 +14,7 @@ export function useFormControls(
   const chain = useFieldChain<TypedField>({
     order: typingOrder(form, birthDate !== null),
     textOf: (field) => form[field],
-    limitOf: (field) => limitOf(form, field),
+    limitOf: (field) => limitOf(form, field, input.edition),
     onChange: (field, text) => edit({ [field]: text }),
     onEnd,
   });

@@ -2,7 +2,6 @@ import { readTyped } from '@pfra/core/entry/typed';
 import { formatTenths } from '@pfra/core/format';
 import { SCORE_LIMIT } from '@pfra/core/scoring/limits';
 import { isWalked, scoreTest } from '@pfra/core/scoring/score';
-import { STANDARDS } from '@pfra/core/standards/current';
 import { useState, type ReactElement } from 'react';
 import { useOwnTest } from '../../state/use-own-test';
 import { Checkbox, Segmented, type Option } from '../../ui/controls/choices';
@@ -13,15 +12,16 @@ import { NumberField } from '../../ui/controls/number-field';
 import { Screen } from '../../ui/navigation/screen';
 import { Plan } from './plan';
 
-const { passTenths, excellentTenths } = STANDARDS;
-const GOALS: Option<number | 'other'>[] = [
-  { value: passTenths, label: `Pass: ${passTenths / 10}` },
-  { value: excellentTenths, label: `Excellent: ${excellentTenths / 10}` },
-  { value: 'other', label: 'Other' },
-];
+const SOURCES = { typed: 'Now', saved: 'Your last test', rescored: 'Last test, on today’s charts' };
 
 export function GoalScreen(): ReactElement {
   const { input, source } = useOwnTest();
+  const { passTenths, excellentTenths, maxTenths } = input.edition;
+  const goals: Option<number | 'other'>[] = [
+    { value: passTenths, label: `Pass: ${passTenths / 10}` },
+    { value: excellentTenths, label: `Excellent: ${excellentTenths / 10}` },
+    { value: 'other', label: 'Other' },
+  ];
   const score = scoreTest(input);
   const [picked, setPicked] = useState<number | 'other' | null>(null);
   const [other, setOther] = useState('');
@@ -38,14 +38,11 @@ export function GoalScreen(): ReactElement {
         title="Aim for"
         actions={
           score.compositeTenths !== null && (
-            <Chip
-              label={source === 'saved' ? 'Your last test' : 'Now'}
-              value={formatTenths(score.compositeTenths)}
-            />
+            <Chip label={SOURCES[source]} value={formatTenths(score.compositeTenths)} />
           )
         }
       >
-        <Segmented label="Goal" options={GOALS} value={goal} onChange={setPicked} />
+        <Segmented label="Goal" options={goals} value={goal} onChange={setPicked} />
         {goal === 'other' && (
           <NumberField
             autoFocus
@@ -56,7 +53,7 @@ export function GoalScreen(): ReactElement {
             onChangeText={setOther}
           />
         )}
-        {score.body && score.body.tenths < STANDARDS.maxTenths.bodyComp && (
+        {score.body && score.body.tenths < maxTenths.bodyComp && (
           <Checkbox label="Leave my waist as it is" checked={waistFixed} onChange={setWaistFixed} />
         )}
       </Panel>

@@ -1,5 +1,6 @@
 import { plural } from '@pfra/core/format';
 import {
+  editionOfGroup,
   MAX_MEMBERS,
   memberFromRoster,
   scoreMember,
@@ -37,6 +38,7 @@ export const AddMembersScreen = withGroup(function AddMembers({ group }) {
     const { rows, ignored } = readRoster(source, {
       date: group.date,
       altitudeGroup: group.altitudeGroup,
+      edition: editionOfGroup(group),
       maxRows: MAX_MEMBERS,
     });
     if (rows.length === 0) throw new SheetError('There are no members under the header.');

@@ -1,5 +1,6 @@
 import { at } from '@pfra/core/at';
 import { formatTime } from '@pfra/core/format';
+import { editionOfGroup } from '@pfra/core/groups/group';
 import { resultAt } from '@pfra/core/training/programs';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
@@ -58,7 +59,7 @@ export const FinishLineScreen = withGroup(function FinishLine({ group }) {
         message: `${name} already has a time`,
         action: { label: 'Clear it', onPress: () => record(id, '') },
       });
-    record(id, formatTime(resultAt('run2mi', now() - startedAtMs) ?? 0));
+    record(id, formatTime(resultAt('run2mi', now() - startedAtMs, editionOfGroup(group)) ?? 0));
     setTaps([...taps, id]);
   }
   function undo(): void {

@@ -1,28 +1,39 @@
 import { testDateError } from '@pfra/core/entry/test-form';
 import type { Group } from '@pfra/core/groups/group';
+import { editionFor } from '@pfra/core/standards/editions';
 import type { ReactElement } from 'react';
 import { DateField } from '../../ui/controls/date-field';
 import { FieldError, TextField } from '../../ui/controls/field';
 import { LAYOUT, Row } from '../../ui/controls/layout';
-import { ALTITUDE_OPTIONS } from '../../ui/score/options';
+import { Notice } from '../../ui/controls/notice';
+import { altitudeOptions } from '../../ui/score/options';
 import { Select } from '../../ui/controls/select';
 
 export type GroupDetails = Pick<Group, 'name' | 'date' | 'altitudeGroup'>;
 
 const UNNAMED = 'Group test';
-export const named = (details: GroupDetails): GroupDetails => ({
+
+/** What is stored for these details. `saved` is the group that they edit. */
+export const toStore = (
+  details: GroupDetails,
+  saved?: Group,
+): GroupDetails & Pick<Group, 'standardsVersion'> => ({
   ...details,
   name: details.name.trim() || UNNAMED,
+  standardsVersion: editionFor(details.date, saved).version,
 });
 
 export function GroupFields({
   details,
+  saved,
   onChange,
 }: {
   details: GroupDetails;
+  saved?: Group;
   onChange(details: GroupDetails): void;
 }): ReactElement {
   const error = testDateError(details.date);
+  const edition = editionFor(details.date, saved);
   return (
     <>
       <TextField
@@ -35,7 +46,7 @@ export function GroupFields({
       <Row wrap top>
         <Select
           label="Altitude"
-          options={ALTITUDE_OPTIONS}
+          options={altitudeOptions(edition)}
           value={details.altitudeGroup}
           style={LAYOUT.half}
           onChange={(altitudeGroup) => onChange({ ...details, altitudeGroup })}
@@ -49,6 +60,12 @@ export function GroupFields({
         />
       </Row>
       {error && <FieldError>{error}</FieldError>}
+      {saved && edition.version !== saved.standardsVersion && (
+        <Notice
+          kind="warning"
+          text="Other charts apply on this date, so every member will be scored again."
+        />
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { formatDate } from '@pfra/core/dates';
 import { testDateError } from '@pfra/core/entry/test-form';
 import { plural } from '@pfra/core/format';
 import { groupCsv } from '@pfra/core/files/export/group-csv';
+import { editionOfGroup } from '@pfra/core/groups/group';
 import { resultsPage, targetsPage } from '@pfra/core/groups/printout';
 import { altitudeRange } from '@pfra/core/standards/bands';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -27,20 +28,18 @@ import { Notice } from '../../ui/controls/notice';
 import { Screen } from '../../ui/navigation/screen';
 import { Text } from '../../ui/controls/text';
 import { useAction } from '../../ui/controls/use-action';
-import { GroupFields, named, type GroupDetails } from './group-fields';
+import { GroupFields, toStore, type GroupDetails } from './group-fields';
 import { isEntered, STATIONS } from './stations';
 import { UnsavedNotice, useScoredMembers, withGroup, type GroupProps } from './with-group';
 
-function EditDialog({
-  group: { id, name, date, altitudeGroup },
-  onClose,
-}: GroupProps & { onClose(): void }): ReactElement {
+function EditDialog({ group, onClose }: GroupProps & { onClose(): void }): ReactElement {
   const groups = useGroupActions();
+  const { id, name, date, altitudeGroup } = group;
   const [details, setDetails] = useState<GroupDetails>({ name, date, altitudeGroup });
-  const save = useAction(() => groups.update(id, named(details)).then(onClose));
+  const save = useAction(() => groups.update(id, toStore(details, group)).then(onClose));
   return (
     <Dialog title="Edit group" onClose={onClose}>
-      <GroupFields details={details} onChange={setDetails} />
+      <GroupFields details={details} saved={group} onChange={setDetails} />
       {save.error && <Notice kind="error" text={save.error} />}
       <Button
         kind="primary"
@@ -69,7 +68,8 @@ export const GroupScreen = withGroup(function GroupOverview({ group }) {
       actions={<IconButton captioned label="Edit" icon={Pencil} onPress={() => setDialog('edit')} />}
       board={
         <Text variant="small" tone="muted">
-          {formatDate(group.date)} · {altitudeRange(group.altitudeGroup)} · {plural(members.length, 'member')}
+          {formatDate(group.date)} · {altitudeRange(group.altitudeGroup, editionOfGroup(group))} ·{' '}
+          {plural(members.length, 'member')}
         </Text>
       }
     >

@@ -14,7 +14,7 @@ import { Notice } from '../../ui/controls/notice';
 import { Screen } from '../../ui/navigation/screen';
 import { Select } from '../../ui/controls/select';
 import { useAction } from '../../ui/controls/use-action';
-import { GroupFields, named, type GroupDetails } from './group-fields';
+import { GroupFields, toStore, type GroupDetails } from './group-fields';
 
 export function GroupsScreen(): ReactElement {
   const navigation = useNav();
@@ -27,7 +27,7 @@ export function GroupsScreen(): ReactElement {
   const roster = rosters.find(({ id }) => id === rosterId) ?? null;
 
   const start = useAction(async () => {
-    const groupId = await actions.create(named(details), roster);
+    const groupId = await actions.create(toStore(details), roster);
     setDetails({ ...details, name: '' });
     navigation.navigate('Group', { groupId });
     if (!roster) navigation.navigate('AddMembers', { groupId });

@@ -54,7 +54,7 @@ export function StationPad({ group, id, station, link, input, onNext }: StationP
           testID="station-value"
           unit={event ? EVENT_INFO[event].unit : 'in'}
           placeholder={mark ?? undefined}
-          limit={limitOf(form, field)}
+          limit={limitOf(form, field, member.input.edition)}
           value={mark ? '' : form[field]}
           style={LAYOUT.fill}
         />

@@ -15,7 +15,10 @@ import { useScoredMember, type GroupProps } from './with-group';
 export function targetsAt({ id, component }: Station, { input }: ScoredMember): string {
   if (id === 'height') return chartName(input) ?? '';
   const bounds = boundsOf(input, component);
-  if (component === 'bodyComp') return bounds.max ? `${bounds.max} or less for 20 points` : 'Needs a height';
+  if (component === 'bodyComp')
+    return bounds.max
+      ? `${bounds.max} or less for ${input.edition.maxTenths.bodyComp / 10} points`
+      : 'Needs a height';
   return `${EVENT_INFO[input[`${component}Event`]].shortName} · ${describeBounds(bounds) || 'Needs sex and age'}`;
 }
 
@@ -41,7 +44,7 @@ export const StationRow = memo(function StationRow({
   onPress,
 }: StationRowProps): ReactElement {
   const member = useScoredMember(group, id);
-  const limit = limitOf(member.form, station.field);
+  const limit = limitOf(member.form, station.field, member.input.edition);
   const text = member.form[station.field];
   const { value, error } = readTyped(limit, text);
   const mark = markAt(station, member);

@@ -1,6 +1,6 @@
 import { at } from '@pfra/core/at';
 import { limitOf } from '@pfra/core/entry/test-form';
-import { scoreMember, type ScoredMember } from '@pfra/core/groups/group';
+import { editionOfGroup, scoreMember, type ScoredMember } from '@pfra/core/groups/group';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
@@ -48,7 +48,7 @@ function StationEntry({ group }: GroupProps): ReactElement {
   const chain = useFieldChain<string>({
     order: ids,
     textOf: (id) => markAt(station, memberOf(id)) ?? memberOf(id).form[station.field],
-    limitOf: (id) => limitOf(memberOf(id).form, station.field),
+    limitOf: (id) => limitOf(memberOf(id).form, station.field, editionOfGroup(group)),
     onChange: (id, text) =>
       markAt(station, memberOf(id)) ?? groups.edit(group.id, id, { form: { [station.field]: text } }),
     skips: (id) => markAt(station, memberOf(id)) !== null,

@@ -1,4 +1,5 @@
 import { scoreMember, type Group, type ScoredMember } from '@pfra/core/groups/group';
+import { editionByVersion } from '@pfra/core/standards/editions';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { useGroup, useGroupActions } from '../../state/groups';
@@ -14,14 +15,24 @@ export interface GroupProps {
   group: Group;
 }
 
-/** A screen of the group that its address names. */
+/** A screen of the group that its address names. `Content` is given only a group that this build can score. */
 export function withGroup(Content: ComponentType<GroupProps>): () => ReactElement {
   return function GroupRoute() {
     const group = useGroup(useParams<'Group'>().groupId);
-    if (group) return <Content group={group} />;
+    if (group && editionByVersion(group.standardsVersion)) return <Content group={group} />;
     return (
       <Screen title="Group test">
-        {group === null ? <Loading /> : <EmptyState icon={Users} title="This group is not on this device" />}
+        {group === null ? (
+          <Loading />
+        ) : group ? (
+          <EmptyState
+            icon={Users}
+            title="Update the app to open this group"
+            text="It was scored on charts that this version does not have. Its results are kept."
+          />
+        ) : (
+          <EmptyState icon={Users} title="This group is not on this device" />
+        )}
       </Screen>
     );
   };

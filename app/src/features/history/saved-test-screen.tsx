@@ -41,6 +41,7 @@ function SavedTest({ record }: { record: TestRecord }): ReactElement {
   const draft = useDraftActions();
   const remove = useDelete();
   const input = inputOf(record);
+  const correctable = input !== null || record.source === 'legacy';
 
   function correct(): void {
     if (!input) return navigation.navigate('PastTest', { id: record.id });
@@ -59,7 +60,7 @@ function SavedTest({ record }: { record: TestRecord }): ReactElement {
       board={<ReportBoard facts={record} />}
       actions={
         <>
-          <IconButton captioned label="Correct" icon={Pencil} onPress={correct} />
+          {correctable && <IconButton captioned label="Correct" icon={Pencil} onPress={correct} />}
           <IconButton
             captioned
             label="Share card"

@@ -5,7 +5,8 @@ import { waistFromReadings } from '@pfra/core/scoring/waist-readings';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { scalable } from '../../platform/fonts';
-import { useDraftActions } from '../../state/draft';
+import { useApp } from '../../state/app';
+import { readDraft, useDraftActions } from '../../state/draft';
 import { Button } from '../../ui/controls/button';
 import { useFieldChain } from '../../ui/controls/field-chain';
 import { LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
@@ -27,6 +28,7 @@ const limitOf = (entry: Entry): Limit => (entry === 'Height' ? LIMITS.height : L
 export function MeasureScreen(): ReactElement {
   const navigation = useNav();
   const draft = useDraftActions();
+  const { edition } = readDraft(draft.current.get(), useApp().today()).input;
   const [step, setStep] = useState(0);
   const [stopped, setStopped] = useState(false);
   const [typed, setTyped] = useState<Partial<Record<Entry, string>>>({
@@ -87,7 +89,7 @@ export function MeasureScreen(): ReactElement {
       }
     >
       {step === 2 && done ? (
-        <RoundingStep {...done} />
+        <RoundingStep edition={edition} {...done} />
       ) : (
         <Panel>
           {step === 0 ? <HeightFigure /> : <WaistFigure />}

@@ -1,6 +1,7 @@
 import { formatHalves, formatRatio, formatTenths } from '@pfra/core/format';
 import { scoreBody } from '@pfra/core/scoring/body';
 import type { WaistFromReadings } from '@pfra/core/scoring/waist-readings';
+import type { Standards } from '@pfra/core/standards/types';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LAYOUT, Panel } from '../../ui/controls/layout';
@@ -9,13 +10,14 @@ import { Notice } from '../../ui/controls/notice';
 import { Text } from '../../ui/controls/text';
 
 interface RoundingStepProps {
+  edition: Standards;
   heightIn: number;
   waist: Extract<WaistFromReadings, { status: 'done' }>;
 }
 
-export function RoundingStep({ heightIn, waist }: RoundingStepProps): ReactElement {
+export function RoundingStep({ edition, heightIn, waist }: RoundingStepProps): ReactElement {
   const styles = useRowStyles();
-  const body = scoreBody(heightIn, waist.waistHalves / 2);
+  const body = scoreBody(heightIn, waist.waistHalves / 2, edition);
   const rows = [
     ['Height', `${heightIn} in, to the nearest half inch`, formatHalves(body.heightHalves)],
     [

@@ -8,6 +8,7 @@ import {
   type Due,
 } from '@pfra/core/planning/next-test';
 import { ageBandName } from '@pfra/core/standards/bands';
+import { editionOn } from '@pfra/core/standards/editions';
 import Cake from 'lucide-react-native/icons/cake';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement } from 'react';
@@ -28,7 +29,10 @@ export function NextTestScreen(): ReactElement {
   const { service, birthDate, chart } = useProfile();
   const due = nextDue(tests, service ?? 'regular');
   const { used, allowed } = diagnosticsUsed(tests, service ?? 'regular', today());
-  const change = due && birthDate && chart !== 'specwar-eod' ? chartChange(birthDate, today(), due.by) : null;
+  const change =
+    due && birthDate && chart !== 'specwar-eod'
+      ? chartChange(birthDate, today(), due.by, editionOn(due.by))
+      : null;
   const add = useAction((event: Due) =>
     sendFile({ name: 'pfra-due.ics', mimeType: 'text/calendar', content: dueEvent(event, now()) }),
   );

@@ -25,14 +25,14 @@ function wordsOf({ event, member, program, timer: { phase, elapsedMs } }: Readou
       phase === 'done' ? 'Stop' : 'Time left',
     ];
 
-  const result = resultAt(event, elapsedMs) ?? 0;
+  const result = resultAt(event, elapsedMs, member.edition) ?? 0;
   const { tenths } = scoreEvent(event, result, member);
   const points =
     tenths === null || phase === 'ready'
       ? []
       : [tenths === 0 ? 'Minimum not reached' : `${formatTenths(tenths)} points`];
   if (event === 'hamr') {
-    const { level, shuttle } = hamrPosition(phase === 'done' ? result : result + 1);
+    const { level, shuttle } = hamrPosition(phase === 'done' ? result : result + 1, member.edition);
     return [
       String(result),
       [`Level ${level}, shuttle ${shuttle}`, `${plural(result, 'shuttle')} done`, ...points].join('\n'),

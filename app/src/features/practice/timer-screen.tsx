@@ -34,9 +34,9 @@ function EventTimer({ component, event }: { component: EventComponent; event: Ev
   const targets = goalSeconds === null ? [] : lapTargets(event, goalSeconds);
   const pointSteps =
     event === 'plank' ? (eventLadder(event, member) ?? []).map(({ value }) => value).reverse() : [];
-  const program = programFor(event, hasLaps ? targets : pointSteps);
+  const program = programFor(event, hasLaps ? targets : pointSteps, member.edition);
   const timer = useTimer(program);
-  const result = corrected ?? typedResult(event, resultAt(event, timer.elapsedMs));
+  const result = corrected ?? typedResult(event, resultAt(event, timer.elapsedMs, member.edition));
 
   function use(): void {
     const { exempt, didNotFinish } = draft.current.get().form;

@@ -1,10 +1,11 @@
 import { at } from '@pfra/core/at';
 import { formatDate } from '@pfra/core/dates';
 import { formatTenths } from '@pfra/core/format';
+import { editionOf } from '@pfra/core/records/facts';
 import { bestOf, describeSeries, seriesOf, type Point } from '@pfra/core/records/series';
 import type { TestRecord } from '@pfra/core/records/types';
 import { minimumTenths } from '@pfra/core/scoring/room';
-import { STANDARDS } from '@pfra/core/standards/current';
+import type { Standards } from '@pfra/core/standards/types';
 import type { Component } from '@pfra/core/terms';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { Chip } from '../../ui/controls/chip';
@@ -18,9 +19,10 @@ interface TrendPanelProps {
   part: Component | 'composite';
 }
 
-function rulesOf(part: TrendPanelProps['part']): number[] {
-  if (part === 'composite') return [STANDARDS.passTenths, STANDARDS.excellentTenths];
-  return [part === 'bodyComp' ? 0 : minimumTenths(part)];
+function rulesOf(part: TrendPanelProps['part'], edition: Standards | undefined): number[] {
+  if (!edition) return [];
+  if (part === 'composite') return [edition.passTenths, edition.excellentTenths];
+  return [part === 'bodyComp' ? 0 : minimumTenths(part, edition)];
 }
 
 export const TrendPanel = memo(function TrendPanel({
@@ -29,7 +31,9 @@ export const TrendPanel = memo(function TrendPanel({
   part,
 }: TrendPanelProps): ReactElement | null {
   const series = useMemo(() => seriesOf(tests, part), [tests, part]);
-  const rules = useMemo(() => rulesOf(part), [part]);
+  // The newest test sets the lines. An older one may stand above that edition's maximum.
+  const edition = tests[0] && editionOf(tests[0]);
+  const rules = useMemo(() => rulesOf(part, edition), [part, edition]);
   const [touched, setTouched] = useState<Point | null>(null);
   if (series.length === 0) return null;
 
@@ -52,7 +56,7 @@ export const TrendPanel = memo(function TrendPanel({
         <LineChart
           series={series}
           rules={rules}
-          maxTenths={isComposite ? 1000 : STANDARDS.maxTenths[part]}
+          maxTenths={isComposite ? 1000 : Math.max(edition?.maxTenths[part] ?? 1, best.tenths)}
           height={isComposite ? 180 : 96}
           label={describeSeries(title, series)}
           shown={shown}

@@ -147,7 +147,7 @@ export function ResultScreen(): ReactElement {
             first
             icon={Target}
             title="Plan a goal"
-            detail="What it takes to pass, or to reach 90"
+            detail={`What it takes to pass, or to reach ${input.edition.excellentTenths / 10}`}
             onPress={() => navigation.navigate('Goal')}
           />
         </Panel>

@@ -4,6 +4,7 @@ import { readTyped } from '@pfra/core/entry/typed';
 import type { Profile, Service } from '@pfra/core/records/profile';
 import { limitError, LIMITS } from '@pfra/core/scoring/limits';
 import { CHART_NAMES, CHARTS, COMPONENT_NAMES, EVENT_COMPONENTS, type EventId } from '@pfra/core/terms';
+import { editionOn } from '@pfra/core/standards/editions';
 import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { updateProfile, useProfile } from '../../state/profile';
@@ -13,7 +14,7 @@ import { DateField } from '../../ui/controls/date-field';
 import { Field } from '../../ui/controls/field';
 import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
 import { NumberField } from '../../ui/controls/number-field';
-import { ALTITUDE_OPTIONS, eventOptions, SEX_OPTIONS } from '../../ui/score/options';
+import { altitudeOptions, eventOptions, SEX_OPTIONS } from '../../ui/score/options';
 import { Select } from '../../ui/controls/select';
 import { Text } from '../../ui/controls/text';
 import { useToast } from '../../ui/controls/toast';
@@ -96,7 +97,7 @@ export function ProfilePanels(): ReactElement {
           <Select
             label="Altitude"
             testID="profile-altitude"
-            options={ALTITUDE_OPTIONS}
+            options={altitudeOptions(editionOn(app.today()))}
             value={defaults.altitudeGroup}
             style={LAYOUT.half}
             onChange={(defaultAltitudeGroup) => change({ defaultAltitudeGroup })}

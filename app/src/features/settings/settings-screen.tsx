@@ -1,11 +1,12 @@
 import { formatDate } from '@pfra/core/dates';
-import { STANDARDS } from '@pfra/core/standards/current';
+import { editionOn } from '@pfra/core/standards/editions';
 import { NOT_AFFILIATED, UNOFFICIAL } from '@pfra/core/standards/notices';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useApp } from '../../state/app';
 import { Columns, LAYOUT, Panel } from '../../ui/controls/layout';
 import { ListRow, useRowStyles } from '../../ui/controls/list-row';
 import { useNav } from '../../ui/navigation/routes';
@@ -15,11 +16,10 @@ import { Text } from '../../ui/controls/text';
 import { AccountPanel } from './account-panel';
 import { ProfilePanels } from './profile-panels';
 
-const { manual, charts } = STANDARDS.sources;
-
 export function SettingsScreen(): ReactElement {
   const navigation = useNav();
   const rows = useRowStyles();
+  const { manual, charts } = editionOn(useApp().today()).sources;
   return (
     <Screen wide title="Settings">
       <Columns>

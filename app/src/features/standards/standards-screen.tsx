@@ -3,15 +3,15 @@ import { chartName } from '@pfra/core/scoring/explain';
 import { LIMITS } from '@pfra/core/scoring/limits';
 import type { Member, TestInput } from '@pfra/core/scoring/types';
 import { ageBandFor, ageBandName } from '@pfra/core/standards/bands';
-import { STANDARDS } from '@pfra/core/standards/current';
-import { SOURCE } from '@pfra/core/standards/notices';
+import { sourceLine } from '@pfra/core/standards/notices';
+import type { Standards } from '@pfra/core/standards/types';
 import { CHART_NAMES, EVENT_COMPONENTS, EVENT_INFO, EVENTS, SEX_NAMES, type EventId } from '@pfra/core/terms';
 import { useState, type ReactElement } from 'react';
 import { Segmented, type Option } from '../../ui/controls/choices';
 import { Field } from '../../ui/controls/field';
 import { Columns, LAYOUT, Panel, Row } from '../../ui/controls/layout';
 import { NumberField } from '../../ui/controls/number-field';
-import { ALTITUDE_OPTIONS, SEX_OPTIONS } from '../../ui/score/options';
+import { altitudeOptions, SEX_OPTIONS } from '../../ui/score/options';
 import { PageLink } from '../../ui/navigation/page-link';
 import { Screen } from '../../ui/navigation/screen';
 import { Select } from '../../ui/controls/select';
@@ -31,8 +31,8 @@ const SUBJECTS: Option<Subject>[] = [
 ];
 
 /** The special warfare chart has one column for all ages, so it stands among the age bands. */
-const BANDS: Option<number | 'specwar-eod'>[] = [
-  ...STANDARDS.ageBands.map(({ id, fromAge }) => ({ value: fromAge, label: ageBandName(id) })),
+const bandOptions = ({ ageBands }: Standards): Option<number | 'specwar-eod'>[] => [
+  ...ageBands.map(({ id, fromAge }) => ({ value: fromAge, label: ageBandName(id) })),
   { value: 'specwar-eod', label: CHART_NAMES['specwar-eod'] },
 ];
 
@@ -57,7 +57,9 @@ function Charts({
 }): ReactElement {
   const [picked, setPicked] = useState<Partial<Member>>({});
   const [height, setHeight] = useState(String(own.heightIn ?? ''));
+  const { edition } = own;
   const member: Member = {
+    edition,
     sex: own.sex ?? 'male',
     age: own.age ?? 0,
     chart: own.chart,
@@ -123,8 +125,10 @@ function Charts({
               <Select
                 label="Age band"
                 testID="standards-band"
-                options={BANDS}
-                value={member.chart === 'standard' ? ageBandFor(member.age ?? 0).fromAge : member.chart}
+                options={bandOptions(edition)}
+                value={
+                  member.chart === 'standard' ? ageBandFor(member.age ?? 0, edition).fromAge : member.chart
+                }
                 style={LAYOUT.half}
                 onChange={(band) =>
                   pick(band === 'specwar-eod' ? { chart: band } : { chart: 'standard', age: band })
@@ -136,7 +140,7 @@ function Charts({
             <Select
               label="Altitude"
               testID="standards-altitude"
-              options={ALTITUDE_OPTIONS}
+              options={altitudeOptions(edition)}
               value={member.altitudeGroup}
               hint={
                 member.altitudeGroup > 0 ? 'The figures below already include the correction.' : undefined
@@ -155,7 +159,7 @@ function Charts({
               onChangeText={setHeight}
             />
           )}
-          <PageLink kind="link" label="Official manual" url={STANDARDS.sources.manual.url} />
+          <PageLink kind="link" label="Official manual" url={edition.sources.manual.url} />
         </Panel>
         <>
           <Panel
@@ -171,7 +175,7 @@ function Charts({
             {table()}
           </Panel>
           <Text variant="caption" tone="muted" style={LAYOUT.centred}>
-            {SOURCE}
+            {sourceLine(edition)}
           </Text>
         </>
       </Columns>

@@ -4,7 +4,6 @@ import { columnFor, scoreEvent, walkLimit } from '@pfra/core/scoring/event';
 import { eventLadder, waistLadder } from '@pfra/core/scoring/targets';
 import type { Member, TestInput } from '@pfra/core/scoring/types';
 import { ageBandFor, ageBandName } from '@pfra/core/standards/bands';
-import { STANDARDS } from '@pfra/core/standards/current';
 import { EVENT_COMPONENTS, SEXES, type ChartedEvent } from '@pfra/core/terms';
 import type { TableRow } from '../../ui/controls/table';
 
@@ -26,24 +25,25 @@ export function eventRows(event: ChartedEvent, member: Member, own: TestInput): 
 }
 
 export function walkRows(member: Member, own: TestInput): TableRow[] {
-  const { ageBands } = STANDARDS.walk;
-  return ageBands.map((band) => ({
+  const { walk } = member.edition;
+  return walk.ageBands.map((band) => ({
     cells: [
       ageBandName(band.id),
       ...SEXES.map((sex) => formatTime(walkLimit({ ...member, sex, age: band.fromAge }) ?? 0)),
     ],
-    mark: own.age !== null && ageBandFor(own.age, ageBands) === band ? YOU : undefined,
+    mark: own.age !== null && ageBandFor(own.age, walk) === band ? YOU : undefined,
   }));
 }
 
 export function ratioRows(heightIn: number | null, own: TestInput): TableRow[] {
-  const ladder = heightIn === null ? [] : waistLadder(heightIn);
+  const { edition } = own;
+  const ladder = heightIn === null ? [] : waistLadder(heightIn, edition);
   const earned =
     own.waistIn !== null && heightIn !== null && heightIn === own.heightIn
-      ? scoreBody(heightIn, own.waistIn).tenths
+      ? scoreBody(heightIn, own.waistIn, edition).tenths
       : null;
-  return STANDARDS.whtr.map(({ hundredths, tenths, risk }, index) => {
-    const last = index === STANDARDS.whtr.length - 1;
+  return edition.whtr.map(({ hundredths, tenths, risk }, index) => {
+    const last = index === edition.whtr.length - 1;
     const halves = ladder.find((rung) => rung.tenths === tenths)?.value;
     const waist =
       halves === undefined ? (last && heightIn !== null ? 'Larger' : '–') : (halves / 2).toFixed(1);

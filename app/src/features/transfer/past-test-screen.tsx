@@ -114,9 +114,16 @@ function PastTestForm({ record }: { record?: TestRecord }): ReactElement {
 export function PastTestScreen(): ReactElement {
   const id = useParams<'PastTest'>()?.id;
   const tests = useTests();
+  const record = tests?.all.find((test) => test.id === id);
   return (
     <Screen title={id ? 'Correct a past test' : 'Add a past test'}>
-      {id && !tests ? <Loading /> : <PastTestForm record={tests?.all.find((test) => test.id === id)} />}
+      {id && !tests ? (
+        <Loading />
+      ) : record?.source === 'app' ? (
+        <Notice text="This test was scored in the app, so its score cannot be typed in." />
+      ) : (
+        <PastTestForm record={record} />
+      )}
     </Screen>
   );
 }

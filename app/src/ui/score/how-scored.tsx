@@ -1,6 +1,6 @@
 import { explain } from '@pfra/core/scoring/explain';
 import type { TestInput } from '@pfra/core/scoring/types';
-import { EDITION } from '@pfra/core/standards/notices';
+import { manualName } from '@pfra/core/standards/notices';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
@@ -37,7 +37,7 @@ export function HowScored({ input }: { input: TestInput }): ReactElement {
           ))}
           <View style={[rows.row, rows.ruled]}>
             <Text variant="caption" tone="muted" style={LAYOUT.fill}>
-              Paragraph numbers refer to {EDITION}.
+              Paragraph numbers refer to {manualName(input.edition)}.
             </Text>
           </View>
         </>

@@ -1,5 +1,5 @@
 import { formatTenths } from '@pfra/core/format';
-import { predatesStandards, recordedTenths } from '@pfra/core/records/facts';
+import { editionOf, predatesStandards, recordedTenths } from '@pfra/core/records/facts';
 import type { TestFacts } from '@pfra/core/records/types';
 import { mostRoom } from '@pfra/core/scoring/room';
 import { COMPONENT_NAMES } from '@pfra/core/terms';
@@ -8,7 +8,11 @@ import type { ReactElement } from 'react';
 import { Notice } from '../controls/notice';
 
 export function MostRoom({ facts }: { facts: TestFacts }): ReactElement | null {
-  const room = predatesStandards(facts) ? null : mostRoom((component) => recordedTenths(facts, component));
+  const edition = editionOf(facts);
+  const room =
+    !edition || predatesStandards(facts)
+      ? null
+      : mostRoom((component) => recordedTenths(facts, component), edition);
   return (
     room && (
       <Notice

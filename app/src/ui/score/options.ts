@@ -1,5 +1,6 @@
 import { TAG_NAMES, TAGS, type Tag } from '@pfra/core/records/types';
 import { altitudeRange } from '@pfra/core/standards/bands';
+import type { Standards } from '@pfra/core/standards/types';
 import {
   ALTITUDE_GROUPS,
   EVENT_INFO,
@@ -15,10 +16,9 @@ import type { Option } from '../controls/choices';
 
 export const SEX_OPTIONS: Option<Sex>[] = SEXES.map((value) => ({ value, label: SEX_NAMES[value] }));
 
-export const ALTITUDE_OPTIONS: Option<AltitudeGroup>[] = ALTITUDE_GROUPS.map((value) => ({
-  value,
-  label: altitudeRange(value),
-}));
+export function altitudeOptions(edition: Standards): Option<AltitudeGroup>[] {
+  return ALTITUDE_GROUPS.map((value) => ({ value, label: altitudeRange(value, edition) }));
+}
 
 export const TAG_OPTIONS: Option<Tag | null>[] = [
   { value: null, label: 'No tag' },

@@ -1,17 +1,15 @@
 import { formatTenths } from '@pfra/core/format';
-import { STANDARDS } from '@pfra/core/standards/current';
-import type { Component } from '@pfra/core/terms';
 import { memo, type ReactElement } from 'react';
 import { Text } from '../controls/text';
 
-/** "9.0 / 15". Points from before the 2026 test had other maximums, so `outOf` may be left out. */
+/** "9.0 / 15". Leave out `maxTenths` where the maximum that these points had is not known. */
 export const Points = memo(function Points({
   tenths,
-  outOf,
+  maxTenths,
   testID,
 }: {
   tenths: number | null;
-  outOf?: Component;
+  maxTenths?: number;
   testID?: string;
 }): ReactElement {
   return (
@@ -19,7 +17,7 @@ export const Points = memo(function Points({
       <Text variant="number" tone={tenths === null ? 'muted' : 'text'} testID={testID}>
         {tenths === null ? '–' : formatTenths(tenths)}
       </Text>
-      {outOf && ` / ${STANDARDS.maxTenths[outOf] / 10}`}
+      {maxTenths !== undefined && ` / ${maxTenths / 10}`}
     </Text>
   );
 });

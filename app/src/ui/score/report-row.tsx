@@ -1,5 +1,5 @@
 import { formatRatio } from '@pfra/core/format';
-import { predatesStandards } from '@pfra/core/records/facts';
+import { editionOf, predatesStandards } from '@pfra/core/records/facts';
 import { summarize, type ComponentSummary } from '@pfra/core/records/summary';
 import type { TestFacts } from '@pfra/core/records/types';
 import { COMPONENT_NAMES, type Component } from '@pfra/core/terms';
@@ -33,7 +33,7 @@ export const ReportRow = memo(function ReportRow({
   const rows = useRowStyles();
   const { status, tenths, name, result } = summarize(facts, component);
   const isBody = component === 'bodyComp';
-  const scaled = tenths !== null && !predatesStandards(facts);
+  const scale = tenths === null || predatesStandards(facts) ? undefined : editionOf(facts);
   const failed = status === 'missed' || status === 'dnf';
   const ratio = isBody && facts.whtr !== null && `Ratio ${formatRatio(Math.floor(facts.whtr * 100 + 1e-9))}`;
   const risk = isBody && facts.riskLevel !== null && `${facts.riskLevel} risk`;
@@ -50,9 +50,9 @@ export const ReportRow = memo(function ReportRow({
           <Text variant="strong" style={LAYOUT.grow}>
             {COMPONENT_NAMES[component]}
           </Text>
-          {tenths !== null && <Points tenths={tenths} outOf={scaled ? component : undefined} />}
+          {tenths !== null && <Points tenths={tenths} maxTenths={scale?.maxTenths[component]} />}
         </Row>
-        {scaled && <ComponentBar component={component} status={status} tenths={tenths} />}
+        {scale && <ComponentBar edition={scale} component={component} status={status} tenths={tenths} />}
         <Row wrap gap="xs">
           {detail ? (
             <Text variant="small" tone="muted" style={LAYOUT.grow}>

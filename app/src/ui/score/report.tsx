@@ -1,5 +1,5 @@
 import { formatDate } from '@pfra/core/dates';
-import { inputOf, recordedTenths } from '@pfra/core/records/facts';
+import { editionOf, inputOf, recordedTenths } from '@pfra/core/records/facts';
 import { failureLine } from '@pfra/core/records/summary';
 import type { TestFacts } from '@pfra/core/records/types';
 import { altitudeGap, describeGap } from '@pfra/core/scoring/altitude-gap';
@@ -36,6 +36,7 @@ export function ReportBoard({
   return (
     <Scoreboard
       idPrefix={idPrefix}
+      edition={editionOf(facts)}
       tenths={recordedTenths(facts, 'composite')}
       category={facts.category}
       failure={failureLine(facts)}
@@ -63,7 +64,7 @@ export function Report({ facts, input: given, tier2, children }: ReportProps): R
       : null;
   const chart =
     input &&
-    [chartName(input), input.altitudeGroup > 0 && altitudeRange(input.altitudeGroup)]
+    [chartName(input), input.altitudeGroup > 0 && altitudeRange(input.altitudeGroup, input.edition)]
       .filter(Boolean)
       .join(' · ');
   return (
@@ -93,6 +94,9 @@ export function Report({ facts, input: given, tier2, children }: ReportProps): R
         <MostRoom facts={facts} />
         {facts.source === 'legacy' && (
           <Notice text="This test keeps the score it was given. It is never scored again." />
+        )}
+        {!editionOf(facts) && (
+          <Notice text="This test is shown as it was saved. It was scored on charts that this version of the app does not have, so update the app to correct it." />
         )}
       </>
       <>

@@ -1,26 +1,24 @@
 import { formatTenths } from '@pfra/core/format';
-import { STANDARDS } from '@pfra/core/standards/current';
+import type { Standards } from '@pfra/core/standards/types';
 import type { Category } from '@pfra/core/terms';
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Stack } from '../controls/layout';
 import { PointsBar } from '../controls/points-bar';
 import { Text } from '../controls/text';
 import { Verdict } from './verdict';
 
-const LINES = [STANDARDS.passTenths / 1000, STANDARDS.excellentTenths / 1000];
-
-const Scale = memo(function Scale(): ReactElement {
+const Scale = memo(function Scale({ lines }: { lines: number[] }): ReactElement {
   return (
     <View aria-hidden style={styles.scale}>
-      {LINES.map((line) => (
+      {lines.map((line) => (
         <Text
           key={line}
           tone="muted"
           allowFontScaling={false}
           style={[styles.mark, { left: `${line * 100}%` }]}
         >
-          {line * 100}
+          {Math.round(line * 1000) / 10}
         </Text>
       ))}
     </View>
@@ -28,6 +26,8 @@ const Scale = memo(function Scale(): ReactElement {
 });
 
 interface ScoreboardProps {
+  /** It places the categories on the bar, which has no marks without one. */
+  edition: Standards | undefined;
   tenths: number | null;
   category: Category | null;
   /** What failed. It is said first. */
@@ -40,12 +40,17 @@ interface ScoreboardProps {
 
 /** The composite and its verdict, for a Screen's board. */
 export const Scoreboard = memo(function Scoreboard({
+  edition,
   tenths,
   category,
   failure,
   note,
   idPrefix = '',
 }: ScoreboardProps): ReactElement {
+  const lines = useMemo(
+    () => (edition ? [edition.passTenths / 1000, edition.excellentTenths / 1000] : []),
+    [edition],
+  );
   return (
     <Stack gap="xs">
       <Row wrap style={styles.row}>
@@ -71,8 +76,8 @@ export const Scoreboard = memo(function Scoreboard({
           )}
         </View>
       </Row>
-      <PointsBar share={(tenths ?? 0) / 1000} failed={category === 'Unsatisfactory'} notches={LINES} />
-      <Scale />
+      <PointsBar share={(tenths ?? 0) / 1000} failed={category === 'Unsatisfactory'} notches={lines} />
+      <Scale lines={lines} />
     </Stack>
   );
 });

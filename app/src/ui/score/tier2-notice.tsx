@@ -1,11 +1,12 @@
+import { editionOf } from '@pfra/core/records/facts';
 import type { TestFacts } from '@pfra/core/records/types';
-import { STANDARDS } from '@pfra/core/standards/current';
 import type { ReactElement, ReactNode } from 'react';
 import { Notice } from '../controls/notice';
 
 export function Tier2Notice({ facts, children }: { facts: TestFacts; children?: ReactNode }): ReactElement {
   const { sex, whtr, bodyFatPct, bodyCompPts } = facts;
-  const limit = sex === null ? 'the standard' : `${STANDARDS.tier2.maxBodyFatPct[sex]}%`;
+  const edition = editionOf(facts);
+  const limit = sex === null || !edition ? 'the standard' : `${edition.tier2.maxBodyFatPct[sex]}%`;
   let words: Parameters<typeof Notice>[0] = {
     kind: 'warning',
     title: 'Tier 2 body fat assessment needed',

@@ -17,7 +17,7 @@ import { mapSlices, type OnProgress } from '../../slices';
 const EXPORT_FORMAT = 1;
 export const EXPORT_APP = 'pfra-calculator';
 
-type Field = Exclude<keyof TestRecord, 'deleted'>;
+type Field = Exclude<keyof TestRecord, 'deleted' | 'status'>;
 type Column = Field | 'format';
 
 const number = readNumber;

@@ -10,7 +10,8 @@ import type { RowReader } from '../tables/row-reader';
 import { READ_EVENT, readFlag, readSex } from '../cells/spellings';
 import type { Layout, Table } from '../tables/table';
 import { squash } from '../tables/words';
-import { STANDARDS } from '../../standards/current';
+import { editionOn } from '../../standards/editions';
+import type { Standards } from '../../standards/types';
 import { EVENT_COMPONENTS, type Category } from '../../terms';
 import { legacyRecord } from './legacy-record';
 
@@ -43,8 +44,8 @@ export const EARLIER_LAYOUT: Layout<Column> = {
 
 const readScore = numberReader(SCORE_LIMIT);
 
-function readBand(text: string): string {
-  const band = STANDARDS.ageBands.find(({ id }) => squash(id) === squash(text.replace('<', 'under')));
+function readBand(text: string, { ageBands }: Standards): string {
+  const band = ageBands.find(({ id }) => squash(id) === squash(text.replace('<', 'under')));
   if (!band) throw new SheetError(`${quoted(text)} is not an age group`);
   return band.id;
 }
@@ -58,7 +59,7 @@ function categoryOf(passed: boolean | null, facts: TestFacts): Category | null {
   );
   const composite = facts.composite ?? 0;
   const exact = Math.round(parts) === composite ? parts : composite;
-  return facts.cardioEvent !== 'walk2km' && categoryFor(exact * 10) === 'Excellent'
+  return facts.cardioEvent !== 'walk2km' && categoryFor(exact * 10, editionOn(facts.date)) === 'Excellent'
     ? 'Excellent'
     : 'Satisfactory';
 }
@@ -74,10 +75,11 @@ export function earlierRowReader(
       : row.report('savedAt', 'it is blank');
     if (savedAt === null) return null;
     // savedAt is UTC, so the day comes from Date. The app's own store has only savedAt, and was written on this device.
+    const date = row.read('date', dates.read) ?? localDate(Date.parse(savedAt));
     const facts: TestFacts = {
-      ...legacyFacts(row.read('date', dates.read) ?? localDate(Date.parse(savedAt))),
+      ...legacyFacts(date),
       sex: row.read('gender', readSex),
-      ageBand: row.read('ageGroup', readBand),
+      ageBand: row.read('ageGroup', (text) => readBand(text, editionOn(date))),
       whtr: row.read('whtrValue', readNumber) || null,
       bodyCompPts: row.read('whtrScore', readScore),
       composite: row.read('compositeScore', readScore),

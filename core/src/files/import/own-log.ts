@@ -12,6 +12,7 @@ import { readTime } from '../cells/times';
 import { vocabulary, wordReader } from '../tables/words';
 import { unescapeText } from '../tables/write-csv';
 import { ageBandFor } from '../../standards/bands';
+import { editionOn } from '../../standards/editions';
 import { EVENT_COMPONENTS } from '../../terms';
 import { legacyLimit, legacyRecord } from './legacy-record';
 
@@ -62,7 +63,7 @@ export function logRowReader(
       category: category === 'Pass' ? null : category,
       sex: row.read('sex', readSex),
       ageAtTest: age,
-      ageBand: age === null ? null : ageBandFor(age).id,
+      ageBand: age === null ? null : ageBandFor(age, editionOn(date)).id,
       heightIn: row.read('heightIn', heightReader(LIMITS.height)),
       waistIn: row.read('waistIn', numberReader(LIMITS.waist)),
     };

@@ -13,7 +13,8 @@ import { readTable, type Layout } from '../tables/table';
 import { vocabulary, wordReader } from '../tables/words';
 import { unescapeText } from '../tables/write-csv';
 import { ageBandFor } from '../../standards/bands';
-import { STANDARDS } from '../../standards/current';
+import { editionOn } from '../../standards/editions';
+import type { Standards } from '../../standards/types';
 import { ALTITUDE_GROUPS, EVENTS, noExemptions, type AltitudeGroup, type EventId } from '../../terms';
 
 const COLUMNS = {
@@ -45,6 +46,8 @@ export interface RosterOptions {
   date: CalendarDate;
   altitudeGroup: AltitudeGroup;
   maxRows: number;
+  /** For every row. Without it, a row takes the edition in force on its date. */
+  edition?: Standards;
 }
 
 export interface Roster {
@@ -61,11 +64,11 @@ const readBodyFat = numberReader(LIMITS.bodyFat);
 const limitOf = (event: EventId): Limit => LIMITS[event];
 
 /** A group from 0 to 4, or the feet where the heading or the cell says feet. */
-function readAltitude(text: string, heading: string): AltitudeGroup {
+function readAltitude(text: string, heading: string, edition: Standards): AltitudeGroup {
   const inFeet = /ft|feet|elevation/i.test(heading + text) || /^\d{1,2},?\d{3}$/.test(text);
   const value = readNumber(text.replace(/^group\s*|\s*(ft|feet)$|,(?=\d{3})/gi, ''));
   const group = inFeet
-    ? STANDARDS.altitudeGroups.filter(({ fromFeet }) => fromFeet <= value).length - 1
+    ? edition.altitudeGroups.filter(({ fromFeet }) => fromFeet <= value).length - 1
     : value;
   const known = ALTITUDE_GROUPS.find((candidate) => candidate === group);
   if (known === undefined) throw new SheetError(`${quoted(text)} is not an altitude group from 0 to 4`);
@@ -80,20 +83,25 @@ function readMember(
   const date = row.read('date', dates.date.read) ?? options.date;
   const dateError = row.has('date') ? testDateError(date) : null;
   if (dateError) row.report('date', dateError);
+  const edition = options.edition ?? editionOn(date);
 
   let age = row.read('age', readAge);
   const birthDate = row.read('birthDate', (text) => {
     const born = dates.birthDate.read(text);
     const years = within(LIMITS.age, ageOn(born, date), text);
     const other = dates.birthDate.otherReading(text);
-    if (age === null && other !== null && ageBandFor(ageOn(other, date)) !== ageBandFor(years)) {
+    if (
+      age === null &&
+      other !== null &&
+      ageBandFor(ageOn(other, date), edition) !== ageBandFor(years, edition)
+    ) {
       throw new SheetError(
         `${quoted(text)} could be ${born} or ${other}, and that changes the chart. Write the one you mean`,
       );
     }
     const given = age;
     age = null;
-    if (given !== null && ageBandFor(given) !== ageBandFor(years))
+    if (given !== null && ageBandFor(given, edition) !== ageBandFor(years, edition))
       throw new SheetError(`it gives an age of ${years}, but the age column says ${given}`);
     age = years;
     return born;
@@ -113,11 +121,12 @@ function readMember(
     row.raw('name').trim() ||
     [row.raw('firstName').trim(), row.raw('lastName').trim()].filter(Boolean).join(' ');
   const input: TestInput = {
+    edition,
     sex: row.read('sex', readSex),
     age,
     chart: row.read('chart', readChart) ?? 'standard',
     altitudeGroup:
-      row.read('altitudeGroup', (text) => readAltitude(text, row.heading('altitudeGroup'))) ??
+      row.read('altitudeGroup', (text) => readAltitude(text, row.heading('altitudeGroup'), edition)) ??
       options.altitudeGroup,
     heightIn: row.read('heightIn', (text) => (isExempt(text) ? null : readHeight(text))),
     waistIn: waistExempt ? null : row.read('waistIn', readWaist),
