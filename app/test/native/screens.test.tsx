@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import NetInfo from '@react-native-community/netinfo';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { play } from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
 import { files } from 'expo-file-system';
@@ -11,61 +10,9 @@ import { printAsync } from 'expo-print';
 import { items } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
-import { secrets } from '../../src/platform/secrets';
-import { createStorage } from '../../src/platform/storage';
-import { createSandboxBilling } from '../../src/services/sandbox-billing';
-import { Root } from '../../src/shell/root';
-import { createApp } from '../../src/state/app';
-import { TYPED_TEST } from '../../../e2e/support/typed-test';
-
-configure({ asyncUtilTimeout: 15_000 });
-beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 6, 12) }));
+import { actOn, enter, launch, pass, press, pressId, sees, shows, tab, type, typeIn } from './drive';
 
 const fixture = (name) => readFileSync(`${__dirname}/../../../core/test/fixtures/${name}`, 'utf8');
-/** Waits for the element, acts on it, and lets the writes that follow finish. */
-async function actOn(finding, event, ...data) {
-  const element = await finding;
-  await act(async () => void fireEvent(element, event, ...data));
-}
-const press = (name, role = 'button') =>
-  actOn(
-    screen.findAllByRole(role, { name }).then(([first]) => first),
-    'press',
-  );
-const pressId = (id) => actOn(screen.findByTestId(id), 'press');
-const tab = (name) => press(name, 'tab');
-const type = (id, text) => actOn(screen.findByTestId(id), 'changeText', text);
-const typeIn = (label, text) =>
-  actOn(
-    screen.findAllByLabelText(label).then((nodes) => nodes.find((node) => node.type === 'TextInput')),
-    'changeText',
-    text,
-  );
-const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
-const shows = (id, text) => waitFor(() => expect(screen.getByTestId(id)).toHaveTextContent(text));
-const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
-
-async function launch({ name = randomUUID(), backend = null } = {}) {
-  const app = createApp({
-    storage: createStorage(name),
-    secrets,
-    now: () => Date.now(),
-    loadServices: async () => ({ backend, billing: createSandboxBilling(secrets, null, Date.now) }),
-  });
-  render(<Root app={app} />);
-  await pass(0);
-  await sees(/Not affiliated/);
-  return name;
-}
-
-async function enter(changes = {}) {
-  await press('Male', 'radio');
-  for (const [id, text] of Object.entries({
-    ...TYPED_TEST,
-    ...changes,
-  }))
-    await type(id, text);
-}
 
 test('a test is scored, saved, shared, found after a restart, deleted and brought back', async () => {
   const name = await launch();
