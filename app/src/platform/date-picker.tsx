@@ -2,7 +2,7 @@ import { dateParts, formatDate, localDate } from '@pfra/core/dates';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
-import type { DatePickerProps } from './date-picker-types';
+import type { DatePickerProps } from './interfaces';
 
 /** iOS draws its own compact control. Android shows a dialog while the picker is mounted. */
 export function DatePicker({

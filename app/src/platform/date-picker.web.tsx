@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { DatePickerProps } from './date-picker-types';
+import type { DatePickerProps } from './interfaces';
 
 export function DatePicker({ label, value, onChange, color, scheme, testID }: DatePickerProps): ReactElement {
   // While a date is half typed the input holds "" or a year such as 0019, which is not passed on.

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { OutgoingFile, PickedFile } from './file-types';
+import type { OutgoingFile, PickedFile } from './interfaces';
 
 /** Hands a file to the system share sheet. */
 export async function sendFile({ name, mimeType, content }: OutgoingFile): Promise<void> {

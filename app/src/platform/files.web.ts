@@ -1,4 +1,4 @@
-import type { OutgoingFile, PickedFile } from './file-types';
+import type { OutgoingFile, PickedFile } from './interfaces';
 
 /** Browsers start reading a download after the click returns. */
 const DOWNLOAD_GRACE_MS = 60_000;

@@ -1,16 +1,8 @@
-import type { Sound } from '@pfra/core/training/programs';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import beep from '../../assets/beep.wav';
 import signal from '../../assets/signal.wav';
-
-export interface Speaker {
-  /** Browsers allow sound only after a tap, so call it in one. */
-  wake(): void;
-  /** The sound, and a buzz with it. */
-  play(sound: Sound): void;
-  close(): void;
-}
+import type { Speaker } from './interfaces';
 
 export function openSpeaker(): Speaker {
   const players = { beep: createAudioPlayer(beep), signal: createAudioPlayer(signal) };

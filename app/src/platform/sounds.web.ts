@@ -1,6 +1,6 @@
 import beep from '../../assets/beep.wav';
 import signal from '../../assets/signal.wav';
-import type { Speaker } from './sounds';
+import type { Speaker } from './interfaces';
 
 export function openSpeaker(): Speaker {
   const context = new AudioContext();

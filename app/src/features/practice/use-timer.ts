@@ -1,6 +1,7 @@
 import type { Program } from '@pfra/core/training/programs';
 import { useEffect, useRef, useState } from 'react';
-import { openSpeaker, type Speaker } from '../../platform/sounds';
+import type { Speaker } from '../../platform/interfaces';
+import { openSpeaker } from '../../platform/sounds';
 import { useApp } from '../../state/app';
 import { useElapsed } from '../../state/use-elapsed';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { DatePicker } from '../../platform/date-picker';
-import type { DatePickerProps } from '../../platform/date-picker-types';
+import type { DatePickerProps } from '../../platform/interfaces';
 import { Field, FieldBox, type FieldProps } from './field';
 import { useTheme } from './theme';
 

@@ -1,0 +1,127 @@
+// What each pair of native and web siblings exports. A new pair gets a line in `Pairs`.
+import type { CalendarDate } from '@pfra/core/dates';
+import type { Sound } from '@pfra/core/training/programs';
+import type { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode, Ref } from 'react';
+import type { PressableProps, ScrollView, ScrollViewProps, View, ViewStyle } from 'react-native';
+
+export interface DatePickerProps {
+  label: string;
+  value: CalendarDate | null;
+  /** Where the picker opens when there is no value. */
+  opensOn: CalendarDate;
+  onChange(date: CalendarDate | null): void;
+  color: string;
+  scheme: 'light' | 'dark';
+  testID?: string;
+}
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  content: string | Uint8Array<ArrayBuffer>;
+}
+
+export interface PickedFile {
+  name: string;
+  /** In bytes, known before the file is read. */
+  size: number;
+  bytes(): Promise<Uint8Array>;
+}
+
+export interface Speaker {
+  /** Browsers allow sound only after a tap, so call it in one. */
+  wake(): void;
+  /** The sound, and a buzz with it. */
+  play(sound: Sound): void;
+  close(): void;
+}
+
+type Stop = () => void;
+
+/** Callers are checked against the native sibling alone, so an export that is not declared is an error too. */
+type Exactly<Declared, Module> = Declared & Record<Exclude<keyof Module, keyof Declared>, never>;
+
+/** Compiles only if both siblings fit. Declare functions as properties: the parameters of a method are checked loosely. */
+type Pair<Native extends Exactly<Declared, Native>, Web extends Exactly<Declared, Web>, Declared> = Declared;
+
+export type Pairs = [
+  Pair<
+    typeof import('./announcer'),
+    typeof import('./announcer.web'),
+    { Announcer: ComponentType<{ message: string }> }
+  >,
+  Pair<
+    typeof import('./browser'),
+    typeof import('./browser.web'),
+    { openPage: (url: string) => Promise<void> }
+  >,
+  Pair<
+    typeof import('./date-picker'),
+    typeof import('./date-picker.web'),
+    { DatePicker: ComponentType<DatePickerProps> }
+  >,
+  Pair<
+    typeof import('./files'),
+    typeof import('./files.web'),
+    { sendFile: (file: OutgoingFile) => Promise<void>; pickFile: () => Promise<PickedFile | null> }
+  >,
+  Pair<
+    typeof import('./fonts'),
+    typeof import('./fonts.web'),
+    { NUMERAL_FONT: string; scalable: (points: number) => number }
+  >,
+  Pair<typeof import('./ids'), typeof import('./ids.web'), { newId: () => string }>,
+  Pair<typeof import('./keep-awake'), typeof import('./keep-awake.web'), { keepAwake: () => Stop }>,
+  Pair<
+    typeof import('./keyboard'),
+    typeof import('./keyboard.web'),
+    {
+      KeyboardProvider: ComponentType<{ children: ReactNode }>;
+      FormScrollView: ComponentType<ScrollViewProps & { ref?: Ref<ScrollView> }>;
+    }
+  >,
+  Pair<
+    typeof import('./legacy-store'),
+    typeof import('./legacy-store.web'),
+    { readLegacyStores: () => Promise<(string | Uint8Array)[]> }
+  >,
+  Pair<
+    typeof import('./navigators'),
+    typeof import('./navigators.web'),
+    {
+      createBottomTabNavigator: typeof createBottomTabNavigator;
+      createNativeStackNavigator: typeof createNativeStackNavigator;
+    }
+  >,
+  Pair<
+    typeof import('./network'),
+    typeof import('./network.web'),
+    { isOnline: () => Promise<boolean>; onConnectionChange: (listener: (online: boolean) => void) => Stop }
+  >,
+  Pair<
+    typeof import('./pointer'),
+    typeof import('./pointer.web'),
+    {
+      SIDEWAYS_DRAG: ViewStyle & { touchAction?: string };
+      pressOnSpace: (press: () => void) => PressableProps;
+    }
+  >,
+  Pair<
+    typeof import('./print'),
+    typeof import('./print.web'),
+    { printHtml: (html: string) => Promise<void> }
+  >,
+  Pair<
+    typeof import('./share-image'),
+    typeof import('./share-image.web'),
+    { shareImage: (view: View, name: string) => Promise<void> }
+  >,
+  Pair<typeof import('./sounds'), typeof import('./sounds.web'), { openSpeaker: () => Speaker }>,
+  Pair<
+    typeof import('./updates'),
+    typeof import('./updates.web'),
+    { watchForUpdates: (onReady: (apply: () => void) => void) => void; reloadApp: () => boolean }
+  >,
+];
