@@ -13,7 +13,11 @@ export function survey(server, devices) {
       const [owner, area] = entry.table.split('/');
       if (area !== 'records') continue;
       if (!parsed.has(entry)) parsed.set(entry, JSON.parse(entry.value));
-      held.push({ place: name, owner: owner === 'nobody' ? `nobody on ${name}` : owner, record: parsed.get(entry) });
+      held.push({
+        place: name,
+        owner: owner === 'nobody' ? `nobody on ${name}` : owner,
+        record: parsed.get(entry),
+      });
     }
   }
   return held;
@@ -53,7 +57,8 @@ export function createAudit() {
     nothingLeaked(held) {
       for (const item of held) {
         const { owner, record } = item;
-        for (const mark of marksOf(record)) assert(granted.has(`${owner}/${mark}`), `${mark} leaked to ${owner}`);
+        for (const mark of marksOf(record))
+          assert(granted.has(`${owner}/${mark}`), `${mark} leaked to ${owner}`);
         if (!record.deleted) continue;
         assert(deletes.has(nameOf(item)) || deletes.has(`${owner}/all`), `nobody deleted ${nameOf(item)}`);
         if (record.updatedAt > (buried.get(nameOf(item)) ?? '')) buried.set(nameOf(item), record.updatedAt);
@@ -71,8 +76,13 @@ export function createAudit() {
       }
       for (const { place, owner, record } of owed.filter(moving)) {
         const stays = (item) =>
-          item.place === place && item.record.id === record.id && (!item.record.deleted || item.owner === owner);
-        assert(record.deleted || record.kind !== 'test' || after.some(stays), `${record.id} was lost in a move`);
+          item.place === place &&
+          item.record.id === record.id &&
+          (!item.record.deleted || item.owner === owner);
+        assert(
+          record.deleted || record.kind !== 'test' || after.some(stays),
+          `${record.id} was lost in a move`,
+        );
       }
     },
   };

@@ -43,7 +43,12 @@ export function createServer(now) {
     endSessions: (id) => sessions.forEach((owner, token) => owner === id && sessions.delete(token)),
     auth: {
       async register({ email }) {
-        const account = { id: unique('account'), email, pro: true, backup: { token: 'empty', records: new Map() } };
+        const account = {
+          id: unique('account'),
+          email,
+          pro: true,
+          backup: { token: 'empty', records: new Map() },
+        };
         accounts.set(account.id, account);
         return sessionFor(account);
       },

@@ -34,7 +34,11 @@ function randomFrom(seed) {
 }
 
 /** A refusal that the member is told of. Any other error is a fault. */
-const told = (error) => assert([Unreachable, ApiError, Refusal].some((type) => error instanceof type), error);
+const told = (error) =>
+  assert(
+    [Unreachable, ApiError, Refusal].some((type) => error instanceof type),
+    error,
+  );
 
 /** It adds to `counts` how often each action had an effect. */
 export async function simulate(seed, counts) {
@@ -85,8 +89,13 @@ export async function simulate(seed, counts) {
   const files = [];
   const snapshots = [];
   const ownerOf = (device) => accountOf(device.app)?.id ?? device.nobody;
-  const heldBy = (device, owner) => world.filter((item) => item.place === device.name && item.owner === owner);
-  const grantAll = (device, from, to) => audit.grant(to, heldBy(device, from).flatMap(({ record }) => marksOf(record)));
+  const heldBy = (device, owner) =>
+    world.filter((item) => item.place === device.name && item.owner === owner);
+  const grantAll = (device, from, to) =>
+    audit.grant(
+      to,
+      heldBy(device, from).flatMap(({ record }) => marksOf(record)),
+    );
   function mark(device, make) {
     const value = make((written += 1));
     audit.grant(ownerOf(device), [value]);
@@ -94,10 +103,13 @@ export async function simulate(seed, counts) {
   }
   const shown = ({ store }, id) => savedTestOf(id, store.getRow('test', id));
   const onTest = (act) => (device) => {
-    const ids = device.store.getRowIds('test').sort((a, b) => shown(device, a).cardioValue - shown(device, b).cardioValue);
+    const ids = device.store
+      .getRowIds('test')
+      .sort((a, b) => shown(device, a).cardioValue - shown(device, b).cardioValue);
     return ids.length > 0 && act(device, pick(ids));
   };
-  const signedIn = (act) => (device) => accountOf(device.app)?.session !== undefined && act(device, ownerOf(device));
+  const signedIn = (act) => (device) =>
+    accountOf(device.app)?.session !== undefined && act(device, ownerOf(device));
   const onAccount = (act) => () => server.accounts.size > 0 && act(pick([...server.accounts.values()]));
   /** Work that ends in a later step, and may move data when it does. */
   function begin(device, work) {
@@ -111,77 +123,158 @@ export async function simulate(seed, counts) {
     const unowned = world.filter(({ place, owner }) => place === device.name && !server.accounts.has(owner));
     mover = device.name;
     await (known ? signIn : register)(device.app, { email });
-    if (!known) audit.grant(ownerOf(device), unowned.flatMap(({ record }) => marksOf(record)));
+    if (!known)
+      audit.grant(
+        ownerOf(device),
+        unowned.flatMap(({ record }) => marksOf(record)),
+      );
     await billingFor(device.app).refresh();
   }
 
   const deliver = (lose) => () => wire.length > 0 && wire.splice(random(wire.length), 1)[0](lose);
   const ACTIONS = {
-    save: [8, (device) => addPastTest(device.app, { ...legacyFacts('2025-01-01'), cardioValue: mark(device, Number), tag: null, note: '' })],
-    note: [6, onTest((device, id) => {
-      const note = mark(device, (count) => `note ${count}`);
-      relabelTest(device.app, id, { note });
-      assert.equal(shown(device, id).note, note);
-    })],
+    save: [
+      8,
+      (device) =>
+        addPastTest(device.app, {
+          ...legacyFacts('2025-01-01'),
+          cardioValue: mark(device, Number),
+          tag: null,
+          note: '',
+        }),
+    ],
+    note: [
+      6,
+      onTest((device, id) => {
+        const note = mark(device, (count) => `note ${count}`);
+        relabelTest(device.app, id, { note });
+        assert.equal(shown(device, id).note, note);
+      }),
+    ],
     tag: [3, onTest(({ app }, id) => relabelTest(app, id, { tag: pick(['official', 'diagnostic', null]) }))],
-    correct: [3, onTest((device, id) => correctTest(device.app, shown(device, id), { cardioValue: mark(device, Number) }, false))],
-    profile: [3, (device) => updateProfile(device.app, pick([{ birthDate: mark(device, (count) => addDays('1990-01-01', count)) }, { heightIn: 60 + random(9) }, { birthDate: null }]))],
-    delete: [3, onTest(async (device, id) => {
-      audit.mayDelete(ownerOf(device), id);
-      device.undos.push(await deleteTest(device.app, id));
-    })],
+    correct: [
+      3,
+      onTest((device, id) =>
+        correctTest(device.app, shown(device, id), { cardioValue: mark(device, Number) }, false),
+      ),
+    ],
+    profile: [
+      3,
+      (device) =>
+        updateProfile(
+          device.app,
+          pick([
+            { birthDate: mark(device, (count) => addDays('1990-01-01', count)) },
+            { heightIn: 60 + random(9) },
+            { birthDate: null },
+          ]),
+        ),
+    ],
+    delete: [
+      3,
+      onTest(async (device, id) => {
+        audit.mayDelete(ownerOf(device), id);
+        device.undos.push(await deleteTest(device.app, id));
+      }),
+    ],
     undo: [2, (device) => device.undos.length > 0 && device.undos.pop()().catch(told)],
-    export: [2, async ({ app }) => files.push((await exportFile(app, { format: pick(['json', 'json', 'csv']) })).content)],
-    restore: [2, async (device) => {
-      if (files.length === 0) return false;
-      const found = await readImport(pick(files), { today: '2027-01-06' });
-      audit.grant(ownerOf(device), recordsIn(found).flatMap(marksOf));
-      await applyImport(device.app, found);
-      for (const { id } of found.tests) assert(device.store.hasRow('test', id), 'a restored test must show');
-    }],
+    export: [
+      2,
+      async ({ app }) =>
+        files.push((await exportFile(app, { format: pick(['json', 'json', 'csv']) })).content),
+    ],
+    restore: [
+      2,
+      async (device) => {
+        if (files.length === 0) return false;
+        const found = await readImport(pick(files), { today: '2027-01-06' });
+        audit.grant(ownerOf(device), recordsIn(found).flatMap(marksOf));
+        await applyImport(device.app, found);
+        for (const { id } of found.tests)
+          assert(device.store.hasRow('test', id), 'a restored test must show');
+      },
+    ],
     signIn: [14, (device) => !accountOf(device.app)?.session && enter(device, pick([EMAILS[0], ...EMAILS]))],
     signOut: [2, signedIn(({ app }) => signOut(app))],
-    accept: [4, signedIn((device, owner) => {
-      if (!device.store.hasRow('notes', 'question')) return false;
-      grantAll(device, device.nobody, owner);
-      begin(device, acceptUnowned(device.app));
-    })],
-    sync: [14, signedIn(({ app }) => running.push(syncFor(app).run().then((phase) => assert.notEqual(phase, 'failed'))))],
+    accept: [
+      4,
+      signedIn((device, owner) => {
+        if (!device.store.hasRow('notes', 'question')) return false;
+        grantAll(device, device.nobody, owner);
+        begin(device, acceptUnowned(device.app));
+      }),
+    ],
+    sync: [
+      14,
+      signedIn(({ app }) =>
+        running.push(
+          syncFor(app)
+            .run()
+            .then((phase) => assert.notEqual(phase, 'failed')),
+        ),
+      ),
+    ],
     // A second tab's rounds overlap the first's.
-    overlap: [4, signedIn(({ app }) => running.push(withSession(app, (token, account) => roundOf(app.database, sync, token, account).exchange()).catch(told)))],
-    deleteHere: [1, (device) => {
-      const account = accountOf(device.app);
-      forfeit = ({ place, owner }) => place === device.name && (!account || owner === account.id);
-      device.undos = [];
-      return deleteFromDevice(device.app);
-    }],
-    deleteEverywhere: [1, signedIn((device, owner) => {
-      const confirmed = () => {
-        if (ownerOf(device) !== owner) return undefined;
-        audit.mayDelete(owner, 'all');
-        const doomed = { owner, ids: survey(server, [device]).filter((item) => item.place === device.name && item.owner === owner).map(({ record }) => record.id) };
-        device.doomed.push(doomed);
-        return deleteEverywhere(device.app).finally(() => (doomed.over = true));
-      };
-      begin(device, checkBackup(device.app).then(confirmed));
-    })],
-    deleteAccount: [1, signedIn((device, account) => {
-      if (random(3) > 0) return false;
-      grantAll(device, account, device.nobody);
-      forfeit = ({ place, owner }) => place === 'server' && owner === account;
-      mover = device.name;
-      return deleteAccount(device.app, '').catch(told);
-    })],
+    overlap: [
+      4,
+      signedIn(({ app }) =>
+        running.push(
+          withSession(app, (token, account) => roundOf(app.database, sync, token, account).exchange()).catch(
+            told,
+          ),
+        ),
+      ),
+    ],
+    deleteHere: [
+      1,
+      (device) => {
+        const account = accountOf(device.app);
+        forfeit = ({ place, owner }) => place === device.name && (!account || owner === account.id);
+        device.undos = [];
+        return deleteFromDevice(device.app);
+      },
+    ],
+    deleteEverywhere: [
+      1,
+      signedIn((device, owner) => {
+        const confirmed = () => {
+          if (ownerOf(device) !== owner) return undefined;
+          audit.mayDelete(owner, 'all');
+          const doomed = {
+            owner,
+            ids: survey(server, [device])
+              .filter((item) => item.place === device.name && item.owner === owner)
+              .map(({ record }) => record.id),
+          };
+          device.doomed.push(doomed);
+          return deleteEverywhere(device.app).finally(() => (doomed.over = true));
+        };
+        begin(device, checkBackup(device.app).then(confirmed));
+      }),
+    ],
+    deleteAccount: [
+      1,
+      signedIn((device, account) => {
+        if (random(3) > 0) return false;
+        grantAll(device, account, device.nobody);
+        forfeit = ({ place, owner }) => place === 'server' && owner === account;
+        mover = device.name;
+        return deleteAccount(device.app, '').catch(told);
+      }),
+    ],
     lapse: [2, onAccount((account) => (account.pro = random(3) > 0))],
     hearOfPlan: [4, ({ app }) => billingFor(app).refresh()],
     resetPassword: [1, onAccount(({ id }) => server.endSessions(id))],
     dumpServer: [2, onAccount((account) => snapshots.push([account, account.backup]))],
-    restoreServer: [1, () => {
-      if (snapshots.length === 0) return false;
-      const [account, backup] = pick(snapshots);
-      forfeit = ({ place, owner }) => place === 'server' && owner === account.id;
-      account.backup = backup;
-    }],
+    restoreServer: [
+      1,
+      () => {
+        if (snapshots.length === 0) return false;
+        const [account, backup] = pick(snapshots);
+        forfeit = ({ place, owner }) => place === 'server' && owner === account.id;
+        account.backup = backup;
+      },
+    ],
     setClock: [1, (device) => (device.skew = skew())],
     deliver: [80, deliver(false)],
     lose: [5, deliver(true)],
@@ -195,21 +288,35 @@ export async function simulate(seed, counts) {
     await setImmediate();
     const deviceAt = (place) => devices.find(({ name }) => name === place);
     // What is saved while "Delete everywhere" waits for the server stays, as nobody's.
-    for (const device of devices) for (const { owner, ids } of device.doomed)
-      audit.grant(device.nobody, heldBy(device, owner).flatMap(({ record }) => (ids.includes(record.id) ? [] : marksOf(record))));
+    for (const device of devices)
+      for (const { owner, ids } of device.doomed)
+        audit.grant(
+          device.nobody,
+          heldBy(device, owner).flatMap(({ record }) => (ids.includes(record.id) ? [] : marksOf(record))),
+        );
     const after = survey(server, devices);
     audit.nothingLeaked(after);
     audit.nothingLost(
       world,
       after,
-      (item) => forfeit(item) || deviceAt(item.place)?.doomed.some(({ owner, ids, over }) => over && owner === item.owner && ids.includes(item.record.id)),
+      (item) =>
+        forfeit(item) ||
+        deviceAt(item.place)?.doomed.some(
+          ({ owner, ids, over }) => over && owner === item.owner && ids.includes(item.record.id),
+        ),
       ({ place }) => place === mover || deviceAt(place)?.ended > 0,
     );
     world = after;
     for (const device of devices) {
       Object.assign(device, { ended: 0, doomed: device.doomed.filter(({ over }) => !over) });
-      const live = heldBy(device, ownerOf(device)).filter(({ record }) => record.kind === 'test' && !record.deleted);
-      assert.deepEqual(device.store.getRowIds('test').sort(), live.map(({ record }) => record.id).sort(), 'the screen');
+      const live = heldBy(device, ownerOf(device)).filter(
+        ({ record }) => record.kind === 'test' && !record.deleted,
+      );
+      assert.deepEqual(
+        device.store.getRowIds('test').sort(),
+        live.map(({ record }) => record.id).sort(),
+        'the screen',
+      );
     }
     return result;
   }
@@ -227,19 +334,31 @@ export async function simulate(seed, counts) {
 
   // In the end each person signs in everywhere: first with the subscription lapsed, then with it back.
   for (const account of server.accounts.values()) {
-    const recordsAt = (place) => new Map(world.filter((item) => item.place === place && item.owner === account.id && item.record.kind !== 'draft').map(({ record }) => [record.id, record]));
+    const recordsAt = (place) =>
+      new Map(
+        world
+          .filter((item) => item.place === place && item.owner === account.id && item.record.kind !== 'draft')
+          .map(({ record }) => [record.id, record]),
+      );
     const syncAll = async () => {
-      for (const { app } of devices) await settle(async () => void (await billingFor(app).refresh(), syncFor(app).run()));
+      for (const { app } of devices)
+        await settle(async () => void (await billingFor(app).refresh(), syncFor(app).run()));
     };
     account.pro = false;
-    for (const device of devices) await settle(() => signOut(device.app).then(() => enter(device, account.email)));
+    for (const device of devices)
+      await settle(() => signOut(device.app).then(() => enter(device, account.email)));
     await syncAll();
-    for (const { name } of devices) for (const [id, { updatedAt }] of recordsAt('server'))
-      assert(recordsAt(name).get(id).updatedAt >= updatedAt, 'a lapsed device must hear of every change');
+    for (const { name } of devices)
+      for (const [id, { updatedAt }] of recordsAt('server'))
+        assert(recordsAt(name).get(id).updatedAt >= updatedAt, 'a lapsed device must hear of every change');
     account.pro = true;
     for (let turn = 0; turn < 2; turn += 1) await syncAll();
     for (const { name, store } of devices)
-      assert.deepEqual([recordsAt(name), store.getRowIds('pending')], [recordsAt('server'), []], `${name} in the end`);
+      assert.deepEqual(
+        [recordsAt(name), store.getRowIds('pending')],
+        [recordsAt('server'), []],
+        `${name} in the end`,
+      );
   }
   return Object.keys(ACTIONS);
 }

@@ -5,6 +5,7 @@ import type { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode, Ref } from 'react';
 import type { PressableProps, ScrollView, ScrollViewProps, View, ViewStyle } from 'react-native';
+import type { Secrets, Storage } from './storage-types';
 
 export interface DatePickerProps {
   label: string;
@@ -83,6 +84,18 @@ export type Pairs = [
     }
   >,
   Pair<
+    typeof import('./installing'),
+    typeof import('./installing.web'),
+    /** Null where the app is installed already. */
+    { howToInstall: () => 'homeScreen' | 'menu' | null }
+  >,
+  Pair<
+    typeof import('./leaving'),
+    typeof import('./leaving.web'),
+    /** Calls back when a field loses the focus, and when the app is hidden. */
+    { onLeave: (listener: () => void) => Stop }
+  >,
+  Pair<
     typeof import('./legacy-store'),
     typeof import('./legacy-store.web'),
     { readLegacyStores: () => Promise<(string | Uint8Array)[]> }
@@ -113,12 +126,18 @@ export type Pairs = [
     typeof import('./print.web'),
     { printHtml: (html: string) => Promise<void> }
   >,
+  Pair<typeof import('./secrets'), typeof import('./secrets.web'), { secrets: Secrets }>,
   Pair<
     typeof import('./share-image'),
     typeof import('./share-image.web'),
     { shareImage: (view: View, name: string) => Promise<void> }
   >,
   Pair<typeof import('./sounds'), typeof import('./sounds.web'), { openSpeaker: () => Speaker }>,
+  Pair<
+    typeof import('./storage'),
+    typeof import('./storage.web'),
+    { createStorage: (name?: string) => Storage }
+  >,
   Pair<
     typeof import('./updates'),
     typeof import('./updates.web'),

@@ -18,7 +18,10 @@ function readerOf(db: SQLiteDatabase): StorageReader {
         ?.value,
     getAll: (table) => db.getAllAsync<Entry>('SELECT * FROM entries WHERE "table" = ?', [table]),
     getAllUnder: (prefix) =>
-      db.getAllAsync<Entry>('SELECT * FROM entries WHERE "table" >= ? AND "table" < ?', [prefix, `${prefix}\x7f`]),
+      db.getAllAsync<Entry>('SELECT * FROM entries WHERE "table" >= ? AND "table" < ?', [
+        prefix,
+        `${prefix}\x7f`,
+      ]),
   };
 }
 

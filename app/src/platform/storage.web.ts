@@ -70,7 +70,10 @@ export function createStorage(name: string = 'pfra'): Storage {
       tabs.addEventListener('message', ({ data }: MessageEvent<string[]>) => listener(data)),
     stash: {
       get: () => sessionStorage.getItem(`${name}.stash`),
-      set: (text) => (text === null ? sessionStorage.removeItem(`${name}.stash`) : sessionStorage.setItem(`${name}.stash`, text)),
+      set: (text) =>
+        text === null
+          ? sessionStorage.removeItem(`${name}.stash`)
+          : sessionStorage.setItem(`${name}.stash`, text),
     },
     // Absent on plain HTTP.
     isPersistent: async (ask) => (await navigator.storage?.[ask ? 'persist' : 'persisted']()) ?? false,

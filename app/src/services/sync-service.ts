@@ -12,7 +12,8 @@ export interface SyncService {
 
 export function createSyncService(api: Api): SyncService {
   return {
-    pull: (token, since) => api('GET', `${PATHS.records}?since=${encodeURIComponent(since ?? '')}`, pullReply, token),
+    pull: (token, since) =>
+      api('GET', `${PATHS.records}?since=${encodeURIComponent(since ?? '')}`, pullReply, token),
     push: (token, since, records) => api('PUT', PATHS.records, pushReply, token, { since, records }),
     erase: (token, since) => api('POST', PATHS.erase, doneReply, token, { since }),
   };

@@ -12,7 +12,9 @@ import { useAction } from '../ui/controls/use-action';
 function Crashed({ onReset }: { onReset(): void }): ReactElement {
   const app = useApp();
   const navigation = useNav();
-  const send = useAction(async () => (await import('../state/tests/transfer')).exportAll(app, { format: 'json' }));
+  const send = useAction(async () =>
+    (await import('../state/tests/transfer')).exportAll(app, { format: 'json' }),
+  );
   function leave(): void {
     openTab(navigation, 'Calculate');
     onReset();

@@ -44,7 +44,9 @@ export function Root({ app }: { app: App }): ReactElement {
         <KeyboardProvider>
           <ThemeProvider>
             <StatusBar barStyle="light-content" />
-            <ToastProvider><Screens app={app} /></ToastProvider>
+            <ToastProvider>
+              <Screens app={app} />
+            </ToastProvider>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

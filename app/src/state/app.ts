@@ -35,7 +35,14 @@ export function createApp(surroundings: Surroundings): App {
       loading = undefined;
       throw error;
     }));
-  return { database, secrets, services, now, isPersistent: storage.isPersistent, today: () => localDate(now()) };
+  return {
+    database,
+    secrets,
+    services,
+    now,
+    isPersistent: storage.isPersistent,
+    today: () => localDate(now()),
+  };
 }
 
 /** One instance of a part of the state for each app, made on first use so that its code can load late. */

@@ -10,7 +10,7 @@ import {
 } from '../dates';
 import { recordedTenths } from '../records/facts';
 import type { Service } from '../records/profile';
-import type { TestRecord } from '../records/types';
+import type { SavedTest } from '../records/types';
 import { categoryFor } from '../scoring/score';
 import { ageBandFor } from '../standards/bands';
 import { editionOn } from '../standards/editions';
@@ -27,11 +27,11 @@ export interface Due {
   /** The last day of the due month. */
   by: CalendarDate;
   months: number;
-  after: TestRecord;
+  after: SavedTest;
 }
 
 /** From the last official test with a verdict. `tests` is newest first. */
-export function nextDue(tests: TestRecord[], service: Service): Due | null {
+export function nextDue(tests: SavedTest[], service: Service): Due | null {
   for (const test of tests) {
     const tenths = recordedTenths(test, 'composite');
     // A past test may hold only its score.
@@ -55,7 +55,7 @@ export function dueMonth({ by }: Due): string {
 
 /** In the 365 days that end today. */
 export function diagnosticsUsed(
-  tests: TestRecord[],
+  tests: SavedTest[],
   service: Service,
   today: CalendarDate,
 ): { used: number; allowed: number } {

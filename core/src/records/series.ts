@@ -2,7 +2,7 @@ import { at } from '../at';
 import { dayNumber, formatDate, type CalendarDate } from '../dates';
 import { formatTenths, plural } from '../format';
 import { recordedTenths } from './facts';
-import type { TestRecord } from './types';
+import type { SavedTest } from './types';
 import type { Component } from '../terms';
 
 export interface Point {
@@ -12,7 +12,7 @@ export interface Point {
 }
 
 /** Oldest first, from tests that are newest first. A test without these points is left out, never drawn as zero. */
-export function seriesOf(tests: TestRecord[], part: Component | 'composite'): Point[] {
+export function seriesOf(tests: SavedTest[], part: Component | 'composite'): Point[] {
   const points: Point[] = [];
   for (const test of tests) {
     const tenths = recordedTenths(test, part);

@@ -101,9 +101,9 @@ export function AccountScreen(): ReactElement {
         />
       ) : (
         <>
-{account ? <SyncPanel /> : <WaitingNotice accounts={waiting} />}
-<SignIn email={account?.email} />
-</>
+          {account ? <SyncPanel /> : <WaitingNotice accounts={waiting} />}
+          <SignIn email={account?.email} />
+        </>
       )}
     </Screen>
   );

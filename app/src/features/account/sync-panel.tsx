@@ -10,7 +10,8 @@ import { describeSync } from '../../ui/navigation/sync-badge';
 
 const REASONS: Record<string, string> = {
   paused: 'Backing up needs PFRA Pro on this account. Everything stays on this device.',
-  ended: 'This device is no longer signed in, as happens when the password changes. Everything is still here.',
+  ended:
+    'This device is no longer signed in, as happens when the password changes. Everything is still here.',
 };
 
 export function SyncPanel(): ReactElement {
@@ -36,10 +37,12 @@ export function SyncPanel(): ReactElement {
       {phase === 'paused' && (
         <Button kind="primary" label="Upgrade" onPress={() => navigation.navigate('Paywall')} />
       )}
-      {phase !== 'ended' && <Button
-        label={phase === 'paused' ? 'Download my backup' : 'Sync now'}
-        onPress={() => syncFor(app).run(true)}
-      />}
+      {phase !== 'ended' && (
+        <Button
+          label={phase === 'paused' ? 'Download my backup' : 'Sync now'}
+          onPress={() => syncFor(app).run(true)}
+        />
+      )}
     </Panel>
   );
 }

@@ -8,13 +8,18 @@ const sentences = (...parts: (string | false)[]): string => parts.filter(Boolean
 
 /** "3 tests, 1 group and a profile". */
 export function describeContents({ tests, groups, profile }: Contents): string {
-  return listOf([tests > 0 && plural(tests, 'test'), groups > 0 && plural(groups, 'group'), profile && 'a profile']);
+  return listOf([
+    tests > 0 && plural(tests, 'test'),
+    groups > 0 && plural(groups, 'group'),
+    profile && 'a profile',
+  ]);
 }
 
 function lostHere(contents: Contents, account: Account | null): string {
   const { tests, groups, unbacked, otherChanges } = contents;
   const all = describeContents(contents);
-  if (all === '') return account ? 'This account has no tests on this device.' : 'There are no tests in view.';
+  if (all === '')
+    return account ? 'This account has no tests on this device.' : 'There are no tests in view.';
   if (account && !account.session)
     return `You are signed out, so the backup cannot be checked. These may be the only copies of ${all}.`;
   if (!account || (unbacked === tests && tests > 0))
@@ -30,7 +35,11 @@ function lostHere(contents: Contents, account: Account | null): string {
   );
 }
 
-export function deviceDeletion(contents: Contents, account: Account | null, waiting: WaitingAccount[]): string {
+export function deviceDeletion(
+  contents: Contents,
+  account: Account | null,
+  waiting: WaitingAccount[],
+): string {
   const others = (account ? [] : waiting).map(({ email = 'An account', ...theirs }) => {
     const lost = describeContents({ ...theirs, tests: theirs.unbacked, profile: false });
     return (

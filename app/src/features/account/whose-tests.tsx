@@ -21,7 +21,10 @@ export function WhoseTests({ email }: { email?: string }): ReactElement | null {
   if (question.tests === undefined) return null;
   const error = accept.error ?? decline.error;
   return (
-    <Panel title={question.declined ? 'Kept apart from this account' : 'Whose tests are these?'} testID="whose-tests">
+    <Panel
+      title={question.declined ? 'Kept apart from this account' : 'Whose tests are these?'}
+      testID="whose-tests"
+    >
       <Text>
         This device has {describeContents(question as Contents)} from before you signed in.{' '}
         {question.declined ? 'They show again when you sign out.' : `Add them to ${email}?`}

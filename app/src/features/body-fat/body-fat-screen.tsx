@@ -11,7 +11,7 @@ import { limitError, LIMITS } from '@pfra/core/scoring/limits';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { useDraft, useDraftActions } from '../../state/draft';
+import { useDraft, useDraftActions } from '../../state/draft/draft';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/controls/empty-state';
 import { useFieldChain } from '../../ui/controls/field-chain';

@@ -1,6 +1,5 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { useDraftActions } from '../../state/draft';
-import { useWatched } from '../../state/watched';
+import { useDraftMode, useDraftStarts } from '../../state/draft/draft';
 import { Columns } from '../../ui/controls/layout';
 import { Screen } from '../../ui/navigation/screen';
 import { FormProvider } from './form-context';
@@ -24,13 +23,12 @@ function LowerPanels(): ReactElement | false {
 }
 
 export function CalculateScreen(): ReactElement {
-  const { current, starts } = useDraftActions();
-  const mode = useWatched({ subscribe: current.subscribe, get: () => current.get().mode });
+  const mode = useDraftMode();
   return (
     <FormProvider>
       <Screen
         wide
-        restart={useWatched(starts)}
+        restart={useDraftStarts()}
         title={TITLES[mode]}
         actions={<Tools mode={mode} />}
         board={<LiveBoard />}

@@ -3,7 +3,7 @@ import { plural } from '@pfra/core/format';
 import { hamrPosition } from '@pfra/core/standards/hamr-levels';
 import type { ReactElement } from 'react';
 import { useApp } from '../../state/app';
-import { readDraft, useDraft, useDraftActions } from '../../state/draft';
+import { readDraft, useDraft, useDraftActions } from '../../state/draft/draft';
 import { Segmented } from '../../ui/controls/choices';
 import { LAYOUT, Row } from '../../ui/controls/layout';
 import { NumberField } from '../../ui/controls/number-field';
@@ -20,7 +20,7 @@ export function HamrModes({ byLevel }: { byLevel: boolean }): ReactElement {
   const { current, edit } = useDraftActions();
   function switchTo(hamrByLevel: boolean): void {
     if (hamrByLevel === byLevel) return;
-    const { cardioValue: total, edition } = readDraft(current.get(), today()).input;
+    const { cardioValue: total, edition } = readDraft(current(), today()).input;
     const { level, shuttle } =
       typeof total === 'number' ? hamrPosition(total, edition) : { level: '', shuttle: '' };
     edit({

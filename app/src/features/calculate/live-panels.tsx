@@ -6,8 +6,6 @@ import { altitudeGap, describeGap } from '@pfra/core/scoring/altitude-gap';
 import { NOT_AFFILIATED, sourceLine } from '@pfra/core/standards/notices';
 import type { Component, EventComponent } from '@pfra/core/terms';
 import { useMemo, type ReactElement } from 'react';
-import { useDraftActions } from '../../state/draft';
-import { useWatched } from '../../state/watched';
 import { Button } from '../../ui/controls/button';
 import { LAYOUT } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
@@ -96,8 +94,7 @@ export function LiveEvent({ component }: { component: EventComponent }): ReactEl
 }
 
 export function LiveSubmit(): ReactElement {
-  const { mode, blocked, errors, submit } = useLiveTest();
-  const unkept = useWatched(useDraftActions().failure);
+  const { blocked, errors, submit } = useLiveTest();
   const button = useMemo(
     () => <Button kind="primary" label="Score" testID="score" onPress={submit} />,
     [submit],
@@ -108,9 +105,6 @@ export function LiveSubmit(): ReactElement {
         <Notice kind="error" title="Fix this to see the result" text={Object.values(errors).join('\n')} />
       )}
       {button}
-      {unkept && mode === 'own' && (
-        <Notice kind="warning" title="This form will not survive a restart" text={unkept} />
-      )}
     </>
   );
 }

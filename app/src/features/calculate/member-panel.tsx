@@ -6,7 +6,7 @@ import { CHART_NAMES } from '@pfra/core/terms';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '../../state/app';
-import { useDraftActions, type Draft } from '../../state/draft';
+import { useDraftActions, type Draft } from '../../state/draft/draft';
 import { Checkbox, Segmented } from '../../ui/controls/choices';
 import { DateField } from '../../ui/controls/date-field';
 import { Field, FieldError } from '../../ui/controls/field';

@@ -4,8 +4,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import Undo from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
-import { memo, useEffect, useState, type ReactElement } from 'react';
-import { useDraftActions, type Draft } from '../../state/draft';
+import { memo, useCallback, useState, type ReactElement } from 'react';
+import { useDraftActions, useOnDraftChange, type Draft } from '../../state/draft/draft';
 import { IconButton } from '../../ui/controls/button';
 import { Row } from '../../ui/controls/layout';
 import { openTab, useNav } from '../../ui/navigation/routes';
@@ -14,11 +14,7 @@ import { openTab, useNav } from '../../ui/navigation/routes';
 function ClearButton(): ReactElement {
   const draft = useDraftActions();
   const [undo, setUndo] = useState<(() => void) | null>(null);
-  useEffect(() => {
-    if (!undo) return;
-    const cleared = draft.current.get();
-    return draft.current.subscribe(() => draft.current.get() !== cleared && setUndo(null));
-  }, [draft, undo]);
+  useOnDraftChange(useCallback(() => setUndo(null), []));
   function clear(): void {
     const restore = draft.clear();
     setUndo(() => restore);

@@ -1,6 +1,6 @@
 import { limitOf, type TypedField } from '@pfra/core/entry/test-form';
 import { useMemo, useState } from 'react';
-import { useDraftActions, type ReadDraft } from '../../state/draft';
+import { useDraftActions, type ReadDraft } from '../../state/draft/draft';
 import { useFieldChain } from '../../ui/controls/field-chain';
 import { typingOrder, type Controls } from './controls';
 
@@ -21,7 +21,7 @@ export function useFormControls(
   const controls = useMemo(
     (): Controls => ({
       edit,
-      mark: (flag, component, on) => edit({ [flag]: { ...current.get().form[flag], [component]: on } }),
+      mark: (flag, component, on) => edit({ [flag]: { ...current().form[flag], [component]: on } }),
       field: (name) => ({
         ...chain.link(name),
         onFocus: () => setFocused(name),

@@ -1,9 +1,14 @@
 import type { FormErrors, TestForm } from '@pfra/core/entry/test-form';
 import { useFormik } from 'formik';
-import { useLayoutEffect } from 'react';
+import { useCallback, useLayoutEffect } from 'react';
 import { useApp } from '../../state/app';
-import { readDraft, useDraftActions, type ReadDraft } from '../../state/draft';
-import { useWatched } from '../../state/watched';
+import {
+  readDraft,
+  useDraftActions,
+  useOnDraftChange,
+  useTypedDraft,
+  type ReadDraft,
+} from '../../state/draft/draft';
 
 export type TestFormState = ReadDraft & {
   submit(): void;
@@ -23,7 +28,7 @@ function blocking(errors: FormErrors): FormErrors {
 export function useTestForm(onScore: () => void): TestFormState {
   const app = useApp();
   const { current } = useDraftActions();
-  const draft = useWatched(current);
+  const draft = useTypedDraft();
   const read = (form: TestForm): ReadDraft => readDraft({ ...draft, form }, app.today());
   const { values, errors, setValues, setErrors, submitForm } = useFormik<TestForm>({
     initialValues: draft.form,
@@ -31,18 +36,12 @@ export function useTestForm(onScore: () => void): TestFormState {
     onSubmit: async () => onScore(),
   });
 
-  useLayoutEffect(() => {
-    let followed: TestForm | undefined;
-    const follow = (): void => {
-      const { form } = current.get();
-      if (form === followed) return;
-      followed = form;
-      void setValues(form, false);
-      setErrors({});
-    };
-    follow();
-    return current.subscribe(follow);
+  const follow = useCallback(() => {
+    void setValues(current().form, false);
+    setErrors({});
   }, [current, setValues, setErrors]);
+  useLayoutEffect(follow, [follow]);
+  useOnDraftChange(follow);
 
   const reading = read(values);
   return {

@@ -3,7 +3,7 @@ import { formatTenths } from '@pfra/core/format';
 import { SCORE_LIMIT } from '@pfra/core/scoring/limits';
 import { isWalked, scoreTest } from '@pfra/core/scoring/score';
 import { useState, type ReactElement } from 'react';
-import { useOwnTest } from '../../state/use-own-test';
+import { useOwnTest } from '../../state/draft/use-own-test';
 import { Checkbox, Segmented, type Option } from '../../ui/controls/choices';
 import { Chip } from '../../ui/controls/chip';
 import { Panel } from '../../ui/controls/layout';

@@ -11,7 +11,7 @@ import { readRoster } from '@pfra/core/files/roster/read-roster';
 import { describeProblem, SheetError } from '@pfra/core/files/tables/problem';
 import type { Source } from '@pfra/core/files/tables/source';
 import { useState } from 'react';
-import { useGroupActions } from '../../state/groups';
+import { useGroupActions } from '../../state/groups/use-groups';
 import { Button } from '../../ui/controls/button';
 import { Panel } from '../../ui/controls/layout';
 import { useNav } from '../../ui/navigation/routes';

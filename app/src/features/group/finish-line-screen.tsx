@@ -5,19 +5,17 @@ import { resultAt } from '@pfra/core/training/programs';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useApp } from '../../state/app';
-import { useGroupActions } from '../../state/groups';
-import { useElapsed } from '../../state/use-elapsed';
+import { useGroupActions } from '../../state/groups/use-groups';
+import { useElapsed } from '../../state/training/use-elapsed';
 import { Button } from '../../ui/controls/button';
 import { Confirm } from '../../ui/controls/confirm';
 import { LAYOUT, Row } from '../../ui/controls/layout';
-import { Notice } from '../../ui/controls/notice';
 import { Screen } from '../../ui/navigation/screen';
 import { Text } from '../../ui/controls/text';
 import { useToast } from '../../ui/controls/toast';
-import { useAction } from '../../ui/controls/use-action';
 import { StationRow } from './station-row';
 import { markAt, STATIONS } from './stations';
-import { UnsavedNotice, useScoredMembers, withGroup } from './with-group';
+import { useScoredMembers, withGroup } from './with-group';
 
 const CARDIO = at(STATIONS, -1);
 
@@ -46,13 +44,12 @@ export const FinishLineScreen = withGroup(function FinishLine({ group }) {
   const [stopping, setStopping] = useState(false);
   const { startedAtMs } = group;
   // The start is stored, so the clock survives a restart.
-  const start = useAction(() => groups.update(group.id, { startedAtMs: now() }));
-  const record = (id: string, cardioValue: string): void =>
-    groups.edit(group.id, id, { form: { cardioValue } });
+  const start = (): void => groups.update(group.id, { startedAtMs: now() });
+  const record = (id: string, cardioValue: string): void => groups.edit(id, { form: { cardioValue } });
 
   function finish(id: string): void {
     if (startedAtMs === null) return;
-    const { name, form } = groups.member(group.id, id).get();
+    const { name, form } = groups.member(id);
     // A second tap must not replace a time.
     if (form.cardioValue)
       return toast({
@@ -76,15 +73,13 @@ export const FinishLineScreen = withGroup(function FinishLine({ group }) {
         <Row wrap>
           <Button label="Undo last" style={LAYOUT.grow} disabled={taps.length === 0} onPress={undo} />
           {startedAtMs === null ? (
-            <Button kind="primary" label="Start" style={LAYOUT.grow} onPress={start.run} />
+            <Button kind="primary" label="Start" style={LAYOUT.grow} onPress={start} />
           ) : (
             <Button label="Stop" onPress={() => setStopping(true)} />
           )}
         </Row>
       }
     >
-      <UnsavedNotice />
-      {start.error && <Notice kind="error" text={start.error} />}
       <FlatList
         windowSize={5}
         data={runners}

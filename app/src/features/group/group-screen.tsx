@@ -17,7 +17,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { sendFile } from '../../platform/files';
 import { printHtml } from '../../platform/print';
-import { useGroupActions } from '../../state/groups';
+import { useGroupActions } from '../../state/groups/use-groups';
 import { Button, IconButton } from '../../ui/controls/button';
 import { Confirm } from '../../ui/controls/confirm';
 import { Dialog } from '../../ui/controls/dialog';
@@ -30,24 +30,20 @@ import { Text } from '../../ui/controls/text';
 import { useAction } from '../../ui/controls/use-action';
 import { GroupFields, toStore, type GroupDetails } from './group-fields';
 import { isEntered, STATIONS } from './stations';
-import { UnsavedNotice, useScoredMembers, withGroup, type GroupProps } from './with-group';
+import { useScoredMembers, withGroup, type GroupProps } from './with-group';
 
 function EditDialog({ group, onClose }: GroupProps & { onClose(): void }): ReactElement {
   const groups = useGroupActions();
   const { id, name, date, altitudeGroup } = group;
   const [details, setDetails] = useState<GroupDetails>({ name, date, altitudeGroup });
-  const save = useAction(() => groups.update(id, toStore(details, group)).then(onClose));
+  function save(): void {
+    groups.update(id, toStore(details, group));
+    onClose();
+  }
   return (
     <Dialog title="Edit group" onClose={onClose}>
       <GroupFields details={details} saved={group} onChange={setDetails} />
-      {save.error && <Notice kind="error" text={save.error} />}
-      <Button
-        kind="primary"
-        label="Save"
-        disabled={testDateError(details.date) !== null}
-        busy={save.busy}
-        onPress={save.run}
-      />
+      <Button kind="primary" label="Save" disabled={testDateError(details.date) !== null} onPress={save} />
     </Dialog>
   );
 }
@@ -73,7 +69,6 @@ export const GroupScreen = withGroup(function GroupOverview({ group }) {
         </Text>
       }
     >
-      <UnsavedNotice />
       <Panel flush>
         <ListRow
           first

@@ -1,11 +1,13 @@
 import { formatDate } from '@pfra/core/dates';
 import { testDateError } from '@pfra/core/entry/test-form';
 import { plural } from '@pfra/core/format';
+import { GROUP, MEMBER } from '@pfra/core/groups/kinds';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
+import { useUnreadable } from '../../state/storage/hooks';
 import { useApp } from '../../state/app';
-import { useDraftActions } from '../../state/draft';
-import { useGroupActions, useGroups } from '../../state/groups';
+import { useDraftActions } from '../../state/draft/draft';
+import { useGroupActions, useGroups } from '../../state/groups/use-groups';
 import { Button } from '../../ui/controls/button';
 import { Panel } from '../../ui/controls/layout';
 import { ListRow } from '../../ui/controls/list-row';
@@ -20,9 +22,10 @@ export function GroupsScreen(): ReactElement {
   const navigation = useNav();
   const actions = useGroupActions();
   const groups = useGroups() ?? [];
-  const { altitudeGroup } = useDraftActions().current.get().form;
+  const { altitudeGroup } = useDraftActions().current().form;
   const [details, setDetails] = useState<GroupDetails>({ name: '', date: useApp().today(), altitudeGroup });
   const [rosterId, setRosterId] = useState<string | null>(null);
+  const unreadable = useUnreadable(GROUP) + useUnreadable(MEMBER);
   const rosters = groups.filter(({ memberIds }) => memberIds.length > 0);
   const roster = rosters.find(({ id }) => id === rosterId) ?? null;
 
@@ -35,6 +38,13 @@ export function GroupsScreen(): ReactElement {
 
   return (
     <Screen title="Group tests">
+      {unreadable > 0 && (
+        <Notice
+          kind="warning"
+          title={`${plural(unreadable, 'group or member', 'groups or members')} could not be read`}
+          text="Nothing was erased. Importing an export brings back a good copy."
+        />
+      )}
       <Panel title="New group test">
         <GroupFields details={details} onChange={setDetails} />
         {rosters.length > 0 && (
@@ -73,7 +83,7 @@ export function GroupsScreen(): ReactElement {
           ))}
         </Panel>
       )}
-      <Notice text="Groups stay on this device. They are never synced or mixed into your History." />
+      <Notice text="Groups stay on this device. They are never synced or mixed into your History. To keep a copy, export them from Settings." />
     </Screen>
   );
 }

@@ -2,8 +2,7 @@ import type { MemberChanges } from '@pfra/core/groups/group';
 import { factsOf } from '@pfra/core/records/facts';
 import { LIMITS } from '@pfra/core/scoring/limits';
 import { useState } from 'react';
-import { useGroupActions } from '../../state/groups';
-import { useWatched } from '../../state/watched';
+import { useGroupActions, useMember } from '../../state/groups/use-groups';
 import { Button } from '../../ui/controls/button';
 import { Confirm } from '../../ui/controls/confirm';
 import { Panel } from '../../ui/controls/layout';
@@ -12,20 +11,19 @@ import { NumberField } from '../../ui/controls/number-field';
 import { Report, ReportBoard } from '../../ui/score/report';
 import { Screen } from '../../ui/navigation/screen';
 import { MemberFields } from './member-fields';
-import { UnsavedNotice, useScoredMember, withGroup } from './with-group';
+import { useScoredMember, withGroup } from './with-group';
 
 export const GroupMemberScreen = withGroup(function GroupMemberResult({ group }) {
   const navigation = useNav();
   const groups = useGroupActions();
   const { memberId } = useParams<'GroupMember'>();
-  const member = useWatched(groups.member(group.id, memberId));
+  const member = useMember(memberId);
   const { form, input, date } = useScoredMember(group, memberId);
   const [removing, setRemoving] = useState(false);
   const facts = factsOf(input, date);
-  const edit = (changes: MemberChanges): void => groups.edit(group.id, memberId, changes);
+  const edit = (changes: MemberChanges): void => groups.edit(memberId, changes);
   return (
     <Screen wide title={member.name || 'Member'} board={<ReportBoard facts={facts} />}>
-      <UnsavedNotice />
       <Report
         facts={facts}
         input={input}
@@ -49,7 +47,7 @@ export const GroupMemberScreen = withGroup(function GroupMemberResult({ group })
           title="Remove this member?"
           text="Their results in this group are removed for good."
           action="Remove"
-          onConfirm={() => groups.removeMember(group.id, memberId).then(navigation.goBack)}
+          onConfirm={() => groups.removeMember(memberId).then(navigation.goBack)}
           onClose={() => setRemoving(false)}
         />
       )}

@@ -2,7 +2,7 @@ import { limitOf, type TestForm } from '@pfra/core/entry/test-form';
 import { EVENT_INFO, type EventId } from '@pfra/core/terms';
 import type { ReactElement, RefObject } from 'react';
 import type { TextInput } from 'react-native';
-import { useGroupActions } from '../../state/groups';
+import { useGroupActions } from '../../state/groups/use-groups';
 import { Button } from '../../ui/controls/button';
 import { Checkbox, Segmented } from '../../ui/controls/choices';
 import type { ChainedProps } from '../../ui/controls/field-chain';
@@ -30,7 +30,7 @@ export function StationPad({ group, id, station, link, input, onNext }: StationP
   const { component, field } = station;
   const event = component === 'bodyComp' ? null : form[`${component}Event`];
   const edit = (changes: Partial<TestForm>): void => {
-    groups.edit(group.id, id, { form: changes });
+    groups.edit(id, { form: changes });
     input.current?.focus();
   };
   const mark = markAt(station, member);

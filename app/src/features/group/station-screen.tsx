@@ -5,7 +5,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { useGroupActions } from '../../state/groups';
+import { useGroupActions } from '../../state/groups/use-groups';
 import { EmptyState } from '../../ui/controls/empty-state';
 import { useFieldChain } from '../../ui/controls/field-chain';
 import { useNav, useParams } from '../../ui/navigation/routes';
@@ -13,7 +13,7 @@ import { Screen } from '../../ui/navigation/screen';
 import { StationPad } from './station-pad';
 import { StationRow } from './station-row';
 import { isEntered, markAt, STATIONS } from './stations';
-import { UnsavedNotice, withGroup, type GroupProps } from './with-group';
+import { withGroup, type GroupProps } from './with-group';
 
 function StationEntry({ group }: GroupProps): ReactElement {
   const navigation = useNav();
@@ -21,7 +21,7 @@ function StationEntry({ group }: GroupProps): ReactElement {
   const wanted = useParams<'Station'>().station;
   const station = STATIONS.find(({ id }) => id === wanted) ?? at(STATIONS, 0);
   const ids = group.memberIds;
-  const memberOf = (id: string): ScoredMember => scoreMember(group, groups.member(group.id, id).get());
+  const memberOf = (id: string): ScoredMember => scoreMember(group, groups.member(id));
   const firstOpen = (place: typeof station): string =>
     ids.find((id) => !isEntered(place, memberOf(id))) ?? at(ids, 0);
   const [current, setCurrent] = useState(() => firstOpen(station));
@@ -50,7 +50,7 @@ function StationEntry({ group }: GroupProps): ReactElement {
     textOf: (id) => markAt(station, memberOf(id)) ?? memberOf(id).form[station.field],
     limitOf: (id) => limitOf(memberOf(id).form, station.field, editionOfGroup(group)),
     onChange: (id, text) =>
-      markAt(station, memberOf(id)) ?? groups.edit(group.id, id, { form: { [station.field]: text } }),
+      markAt(station, memberOf(id)) ?? groups.edit(id, { form: { [station.field]: text } }),
     skips: (id) => markAt(station, memberOf(id)) !== null,
     onMove: select,
     onEnd: nextStation,
@@ -74,7 +74,6 @@ function StationEntry({ group }: GroupProps): ReactElement {
         />
       }
     >
-      <UnsavedNotice />
       {/* Unlike FlatList, it can jump to any row. */}
       <FlashList
         ref={list}

@@ -2,13 +2,9 @@ import { scoreMember, type Group, type ScoredMember } from '@pfra/core/groups/gr
 import { editionByVersion } from '@pfra/core/standards/editions';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
-import { useGroup, useGroupActions } from '../../state/groups';
-import { useInView } from '../../state/use-in-view';
-import { useWatched } from '../../state/watched';
-import { Button } from '../../ui/controls/button';
+import { useGroup, useMember, useMembers } from '../../state/groups/use-groups';
 import { EmptyState, Loading } from '../../ui/controls/empty-state';
 import { useParams } from '../../ui/navigation/routes';
-import { Notice } from '../../ui/controls/notice';
 import { Screen } from '../../ui/navigation/screen';
 
 export interface GroupProps {
@@ -39,29 +35,14 @@ export function withGroup(Content: ComponentType<GroupProps>): () => ReactElemen
 }
 
 export function useScoredMember(group: Group, id: string): ScoredMember {
-  const member = useWatched(useGroupActions().member(group.id, id));
+  const member = useMember(id);
   return useMemo(() => scoreMember(group, member), [group, member]);
 }
 
-/** Everyone, scored. A screen that is out of view does not follow, so typing costs the same in any size of group. */
 export function useScoredMembers(group: Group): (ScoredMember & { id: string })[] {
-  const groups = useGroupActions();
-  const stored = useInView(groups.table(group.id));
+  const members = useMembers(group);
   return useMemo(
-    () =>
-      stored
-        ? group.memberIds.map((id) => ({ id, ...scoreMember(group, groups.member(group.id, id).get()) }))
-        : [],
-    [groups, group, stored],
-  );
-}
-
-export function UnsavedNotice(): ReactElement | null {
-  const groups = useGroupActions();
-  const failure = useWatched(groups.failure);
-  return failure === null ? null : (
-    <Notice kind="error" title="The latest entries are not saved" text={failure}>
-      <Button kind="link" label="Try again" onPress={groups.flush} />
-    </Notice>
+    () => members.map(([id, member]) => ({ id, ...scoreMember(group, member) })),
+    [group, members],
   );
 }

@@ -1,7 +1,7 @@
 import { plural } from '@pfra/core/format';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { FREE_TESTS } from '../../state/use-tests';
+import { FREE_TESTS } from '../../state/tests/use-tests';
 import { Button } from '../../ui/controls/button';
 import { useNav } from '../../ui/navigation/routes';
 import { Notice } from '../../ui/controls/notice';

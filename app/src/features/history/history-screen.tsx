@@ -1,13 +1,13 @@
 import { plural } from '@pfra/core/format';
-import type { TestRecord } from '@pfra/core/records/types';
+import { TEST } from '@pfra/core/records/schema';
+import type { SavedTest } from '@pfra/core/records/types';
 import Download from 'lucide-react-native/icons/download';
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useApp } from '../../state/app';
-import { useVisibleTests } from '../../state/use-tests';
-import { useWatched } from '../../state/watched';
+import { useVisibleTests } from '../../state/tests/use-tests';
+import { useDatabaseStatus, useUnreadable } from '../../state/storage/hooks';
 import { Button, IconButton } from '../../ui/controls/button';
 import { EmptyState, Loading } from '../../ui/controls/empty-state';
 import { Stack } from '../../ui/controls/layout';
@@ -17,11 +17,12 @@ import { Screen } from '../../ui/navigation/screen';
 import { SPACE } from '../../ui/controls/tokens';
 import { HiddenTests } from './hidden-tests';
 import { NextTestRow } from './next-test-row';
+import { SafeCopyRow } from './safe-copy';
 import { SyncLine } from './sync-line';
 import { TestRow } from './test-row';
 
-const keyOf = ({ id }: TestRecord): string => id;
-const renderRow = ({ item }: { item: TestRecord }): ReactElement => (
+const keyOf = ({ id }: SavedTest): string => id;
+const renderRow = ({ item }: { item: SavedTest }): ReactElement => (
   <View style={styles.item}>
     <TestRow record={item} />
   </View>
@@ -30,7 +31,8 @@ const renderRow = ({ item }: { item: TestRecord }): ReactElement => (
 export function HistoryScreen(): ReactElement {
   const navigation = useNav();
   const tests = useVisibleTests();
-  const opened = useWatched(useApp().device.status) === 'ready';
+  const opened = useDatabaseStatus() === 'ready';
+  const unreadable = useUnreadable(TEST);
   const hidden = tests ? tests.all.length - tests.visible.length : 0;
   return (
     <Screen
@@ -65,14 +67,15 @@ export function HistoryScreen(): ReactElement {
           ListHeaderComponent={
             <Stack>
               <SyncLine />
-              {tests.unreadable > 0 && (
+              {unreadable > 0 && (
                 <Notice
                   kind="warning"
-                  title={`${plural(tests.unreadable, 'saved test')} could not be read`}
+                  title={`${plural(unreadable, 'saved test')} could not be read`}
                   text="Nothing was erased. Importing an export, or syncing, brings back a good copy."
                 />
               )}
               <NextTestRow />
+              <SafeCopyRow />
             </Stack>
           }
           ListEmptyComponent={

@@ -3,6 +3,7 @@ import type { ScreenRoute } from '../../ui/navigation/routes';
 declare module '../../ui/navigation/routes' {
   interface Routes {
     SavedTest: { id: string };
+    SafeCopy: undefined;
   }
 }
 
@@ -12,5 +13,11 @@ export const ROUTES: ScreenRoute[] = [
     path: 'history/test/:id',
     title: 'Saved test',
     load: async () => (await import('./saved-test-screen')).SavedTestScreen,
+  },
+  {
+    name: 'SafeCopy',
+    path: 'safe-copy',
+    title: 'Safe copy',
+    load: async () => (await import('./safe-copy')).SafeCopyScreen,
   },
 ];

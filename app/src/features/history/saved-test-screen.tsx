@@ -1,18 +1,19 @@
 import { inputOf } from '@pfra/core/records/facts';
-import type { TestRecord } from '@pfra/core/records/types';
+import type { SavedTest } from '@pfra/core/records/types';
 import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { useDraftActions } from '../../state/draft';
-import { useVisibleTests } from '../../state/use-tests';
+import { useDraftActions } from '../../state/draft/draft';
+import { useVisibleTests } from '../../state/tests/use-tests';
 import { Button, IconButton } from '../../ui/controls/button';
 import { EmptyState, Loading } from '../../ui/controls/empty-state';
 import { openTab, useNav, useParams } from '../../ui/navigation/routes';
 import { Report, ReportBoard } from '../../ui/score/report';
 import { Screen } from '../../ui/navigation/screen';
 import { HiddenTests } from './hidden-tests';
+import { SafeCopyPrompt } from './safe-copy';
 import { SavedLabels } from './saved-labels';
 import { useDelete } from './use-delete';
 
@@ -22,7 +23,7 @@ export function SavedTestScreen(): ReactElement {
   const { id } = useParams<'SavedTest'>();
   const tests = useVisibleTests();
   const record = tests?.visible.find((test) => test.id === id);
-  if (record) return <SavedTest record={record} />;
+  if (record) return <SavedResult record={record} />;
   return (
     <Screen title={TITLE}>
       {!tests ? (
@@ -36,7 +37,7 @@ export function SavedTestScreen(): ReactElement {
   );
 }
 
-function SavedTest({ record }: { record: TestRecord }): ReactElement {
+function SavedResult({ record }: { record: SavedTest }): ReactElement {
   const navigation = useNav();
   const draft = useDraftActions();
   const remove = useDelete();
@@ -70,6 +71,7 @@ function SavedTest({ record }: { record: TestRecord }): ReactElement {
         </>
       }
     >
+      <SafeCopyPrompt record={record} />
       <Report
         facts={record}
         tier2={input && record.bodyFatPct === null && <Button label="Add body fat" onPress={addBodyFat} />}

@@ -1,6 +1,6 @@
 import { formatDate } from '@pfra/core/dates';
 import { failureLine } from '@pfra/core/records/summary';
-import { TAG_NAMES, type TestRecord } from '@pfra/core/records/types';
+import { TAG_NAMES, type SavedTest } from '@pfra/core/records/types';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { memo, useCallback, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -17,7 +17,7 @@ import { Verdict } from '../../ui/score/verdict';
 import { SwipeToDelete } from './swipe-to-delete';
 import { useDelete } from './use-delete';
 
-export const TestRow = memo(function TestRow({ record }: { record: TestRecord }): ReactElement {
+export const TestRow = memo(function TestRow({ record }: { record: SavedTest }): ReactElement {
   const styles = useStyles();
   const navigation = useNav();
   const remove = useDelete();

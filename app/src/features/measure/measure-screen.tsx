@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { scalable } from '../../platform/fonts';
 import { useApp } from '../../state/app';
-import { readDraft, useDraftActions } from '../../state/draft';
+import { readDraft, useDraftActions } from '../../state/draft/draft';
 import { Button } from '../../ui/controls/button';
 import { useFieldChain } from '../../ui/controls/field-chain';
 import { LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
@@ -28,11 +28,11 @@ const limitOf = (entry: Entry): Limit => (entry === 'Height' ? LIMITS.height : L
 export function MeasureScreen(): ReactElement {
   const navigation = useNav();
   const draft = useDraftActions();
-  const { edition } = readDraft(draft.current.get(), useApp().today()).input;
+  const { edition } = readDraft(draft.current(), useApp().today()).input;
   const [step, setStep] = useState(0);
   const [stopped, setStopped] = useState(false);
   const [typed, setTyped] = useState<Partial<Record<Entry, string>>>({
-    Height: draft.current.get().form.height,
+    Height: draft.current().form.height,
   });
 
   const textOf = (entry: Entry): string => typed[entry] ?? '';

@@ -14,8 +14,8 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement } from 'react';
 import { sendFile } from '../../platform/files';
 import { useApp } from '../../state/app';
-import { useProfile } from '../../state/profile';
-import { useTests } from '../../state/use-tests';
+import { useProfile } from '../../state/draft/profile';
+import { useTests } from '../../state/tests/use-tests';
 import { Button } from '../../ui/controls/button';
 import { Panel } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
@@ -25,7 +25,7 @@ import { useAction } from '../../ui/controls/use-action';
 
 export function NextTestScreen(): ReactElement {
   const { today, now } = useApp();
-  const tests = useTests()?.all ?? [];
+  const tests = useTests() ?? [];
   const { service, birthDate, chart } = useProfile();
   const due = nextDue(tests, service ?? 'regular');
   const { used, allowed } = diagnosticsUsed(tests, service ?? 'regular', today());

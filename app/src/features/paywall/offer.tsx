@@ -2,7 +2,7 @@ import type { Plan } from '@pfra/core/api/entitlement';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { Package } from '../../platform/storefront-types';
 import { useApp } from '../../state/app';
-import { billingFor } from '../../state/billing';
+import { billingFor } from '../../state/account/billing';
 import { Button } from '../../ui/controls/button';
 import { Loading } from '../../ui/controls/empty-state';
 import { LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';

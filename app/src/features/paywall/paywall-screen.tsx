@@ -4,10 +4,10 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import History from 'lucide-react-native/icons/history';
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../../state/account';
-import { useIsPro } from '../../state/entitlement';
+import { useAccount } from '../../state/account/account';
+import { useIsPro } from '../../state/account/entitlement';
 import { useServices } from '../../state/use-services';
-import { FREE_TESTS } from '../../state/use-tests';
+import { FREE_TESTS } from '../../state/tests/use-tests';
 import { Button } from '../../ui/controls/button';
 import { Icon } from '../../ui/controls/icon';
 import { LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
@@ -36,14 +36,18 @@ function OnTheWeb({ hasAccounts }: { hasAccounts: boolean }): ReactElement {
     );
   return (
     <Notice
-      title="Subscribe in the phone app"
+      title={
+        account && !account.session ? 'Signed out: sign in to use your plan' : 'Subscribe in the phone app'
+      }
       text={
-        account
+        account?.session
           ? `Sign in there as ${account.email}, and it unlocks here too.`
           : 'Signing in here unlocks a subscription bought on a phone.'
       }
     >
-      {!account && <Button kind="primary" label="Sign in" onPress={() => navigation.navigate('Account')} />}
+      {!account?.session && (
+        <Button kind="primary" label="Sign in" onPress={() => navigation.navigate('Account')} />
+      )}
     </Notice>
   );
 }

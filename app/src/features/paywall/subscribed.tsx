@@ -1,10 +1,9 @@
 import { formatDate, localDate } from '@pfra/core/dates';
 import type { ReactElement } from 'react';
 import { useApp } from '../../state/app';
-import { billingFor } from '../../state/billing';
-import { entitlementFor } from '../../state/entitlement';
+import { billingFor, useLastCheck } from '../../state/account/billing';
+import { useEntitlement } from '../../state/account/entitlement';
 import { useServices } from '../../state/use-services';
-import { useWatched } from '../../state/watched';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/controls/notice';
 import { useAction } from '../../ui/controls/use-action';
@@ -13,8 +12,8 @@ export function Subscribed(): ReactElement {
   const app = useApp();
   const billing = billingFor(app);
   const kind = useServices()?.billing.kind;
-  const { last } = useWatched(entitlementFor(app));
-  const { ownedElsewhere } = useWatched(billing.findings);
+  const { last } = useEntitlement();
+  const ownedElsewhere = useLastCheck()?.ownedElsewhere;
   const act = useAction((work: () => Promise<unknown>) => work());
   const until =
     last?.expiresAt &&

@@ -7,8 +7,8 @@ import { LIMITS } from '@pfra/core/scoring/limits';
 import { eventLadder } from '@pfra/core/scoring/targets';
 import { EVENT_COMPONENTS, EVENT_INFO, EVENTS, type EventComponent, type EventId } from '@pfra/core/terms';
 import { useState, type ReactElement } from 'react';
-import { useDraftActions } from '../../state/draft';
-import { useOwnTest } from '../../state/use-own-test';
+import { useDraftActions } from '../../state/draft/draft';
+import { useOwnTest } from '../../state/draft/use-own-test';
 import { Button } from '../../ui/controls/button';
 import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
 import { openTab, useNav, useParams } from '../../ui/navigation/routes';
@@ -39,7 +39,7 @@ function EventTimer({ component, event }: { component: EventComponent; event: Ev
   const result = corrected ?? typedResult(event, resultAt(event, timer.elapsedMs, member.edition));
 
   function use(): void {
-    const { exempt, didNotFinish } = draft.current.get().form;
+    const { exempt, didNotFinish } = draft.current().form;
     const counted = {
       exempt: { ...exempt, [component]: false },
       didNotFinish: { ...didNotFinish, [component]: false },

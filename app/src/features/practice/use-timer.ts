@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { Speaker } from '../../platform/interfaces';
 import { openSpeaker } from '../../platform/sounds';
 import { useApp } from '../../state/app';
-import { useElapsed } from '../../state/use-elapsed';
+import { useElapsed } from '../../state/training/use-elapsed';
 
 /** A cue that was slept through is dropped: played late, it would set a wrong pace. */
 const TOO_LATE_MS = 500;

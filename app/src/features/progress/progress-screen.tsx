@@ -3,7 +3,7 @@ import { TAG_NAMES, TAGS, type Tag } from '@pfra/core/records/types';
 import { COMPONENT_NAMES, COMPONENTS } from '@pfra/core/terms';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { useTests } from '../../state/use-tests';
+import { useTests } from '../../state/tests/use-tests';
 import { Segmented, type Option } from '../../ui/controls/choices';
 import { EmptyState, Loading } from '../../ui/controls/empty-state';
 import { Columns } from '../../ui/controls/layout';
@@ -18,7 +18,7 @@ const FILTERS: Option<Tag | null>[] = [
 ];
 
 export function ProgressScreen(): ReactElement {
-  const all = useTests()?.all;
+  const all = useTests();
   const [tag, setTag] = useState<Tag | null>(null);
   const { current, earlier } = useMemo(() => {
     const scored = all?.filter((test) => test.composite !== null && (tag === null || test.tag === tag)) ?? [];

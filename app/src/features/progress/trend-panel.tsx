@@ -3,7 +3,7 @@ import { formatDate } from '@pfra/core/dates';
 import { formatTenths } from '@pfra/core/format';
 import { editionOf } from '@pfra/core/records/facts';
 import { bestOf, describeSeries, seriesOf, type Point } from '@pfra/core/records/series';
-import type { TestRecord } from '@pfra/core/records/types';
+import type { SavedTest } from '@pfra/core/records/types';
 import { minimumTenths } from '@pfra/core/scoring/room';
 import type { Standards } from '@pfra/core/standards/types';
 import type { Component } from '@pfra/core/terms';
@@ -15,7 +15,7 @@ import { LineChart } from './line-chart';
 
 interface TrendPanelProps {
   title: string;
-  tests: TestRecord[];
+  tests: SavedTest[];
   part: Component | 'composite';
 }
 

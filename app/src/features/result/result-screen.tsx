@@ -8,8 +8,10 @@ import Share from 'lucide-react-native/icons/share';
 import Target from 'lucide-react-native/icons/target';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
-import { useDraft, useDraftActions, type ReadDraft } from '../../state/draft';
-import { saveDraft } from '../../state/save-draft';
+import { useDraft, useDraftActions, type ReadDraft } from '../../state/draft/draft';
+import { saveDraft } from '../../state/draft/save-draft';
+import { useTest } from '../../state/tests/use-tests';
+import { DeletedMeanwhile } from '../../ui/score/deleted-meanwhile';
 import { Button, IconButton } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/controls/empty-state';
 import { LabelFields, noteError } from '../../ui/score/label-fields';
@@ -33,19 +35,28 @@ export function ResultScreen(): ReactElement {
   const [leaving, setLeaving] = useState<ReadDraft | null>(null);
   const [savedId, setSavedId] = useState<string | null>(null);
   const draft = leaving ?? live;
-  const { mode, form, input, labels } = draft;
+  const { mode, form, input } = draft;
+  const original = draft.mode === 'correction' ? draft.original : undefined;
+  const saved = useTest(original?.id ?? '') ?? original;
+  const labels = { tag: saved?.tag ?? null, note: saved?.note ?? '', ...draft.labels };
+  const [deleted, setDeleted] = useState(false);
   const facts = useMemo(() => factsOf(input, draft.date), [input, draft.date]);
   const { bodyFat: bodyFatError, ...errors } = draft.errors;
   const edit = (): void => openTab(navigation, 'Calculate');
 
-  const save = useAction(async () => {
+  const save = useAction(async (bringBack: boolean) => {
+    setDeleted(false);
     const problem = (facts.tier2Flag && bodyFatError) || noteError(labels);
     if (problem) throw new Error(problem);
     setLeaving(draft);
-    const id = await saveDraft(app, draft).catch((error: unknown) => {
+    const id = await saveDraft(app, draft, bringBack).catch((error: unknown) => {
       setLeaving(null);
       throw error;
     });
+    if (id === null) {
+      setLeaving(null);
+      return setDeleted(true);
+    }
     toast({ message: 'Saved' });
     setSavedId(id);
   });
@@ -92,7 +103,7 @@ export function ResultScreen(): ReactElement {
           testID="save"
           disabled={!savable}
           busy={save.busy || savedId !== null}
-          onPress={save.run}
+          onPress={() => save.run(false)}
         />
       </>
     );
@@ -139,7 +150,7 @@ export function ResultScreen(): ReactElement {
       >
         {mode !== 'guest' && (
           <Panel title="Save as">
-            <LabelFields labels={labels} onChange={actions.label} />
+            <LabelFields labels={labels} onChange={actions.edit} />
           </Panel>
         )}
         <Panel flush>
@@ -152,6 +163,16 @@ export function ResultScreen(): ReactElement {
           />
         </Panel>
       </Report>
+      {deleted && (
+        <DeletedMeanwhile
+          onBringBack={() => save.run(true)}
+          onLeave={() => {
+            actions.returnToOwn();
+            openTab(navigation, 'History');
+          }}
+          onClose={() => setDeleted(false)}
+        />
+      )}
     </Screen>
   );
 }

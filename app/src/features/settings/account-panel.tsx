@@ -1,8 +1,8 @@
 import Gem from 'lucide-react-native/icons/gem';
 import type { ReactElement } from 'react';
-import { useAccount } from '../../state/account';
-import { useIsPro } from '../../state/entitlement';
-import { useSyncStatus } from '../../state/sync';
+import { useAccount } from '../../state/account/account';
+import { useIsPro } from '../../state/account/entitlement';
+import { useSyncStatus } from '../../state/account/sync';
 import { useServices } from '../../state/use-services';
 import { Panel } from '../../ui/controls/layout';
 import { ListRow } from '../../ui/controls/list-row';
@@ -14,7 +14,9 @@ export function AccountPanel(): ReactElement {
   const account = useAccount();
   const status = useSyncStatus();
   const services = useServices();
-  const plan = useIsPro() ? 'PFRA Pro' : 'Free plan · Upgrade or restore purchases';
+  const free =
+    status.phase === 'ended' ? 'Sign in to check your plan' : 'Free plan · Upgrade or restore purchases';
+  const plan = useIsPro() ? 'PFRA Pro' : free;
   return (
     <Panel flush title="Your plan">
       <ListRow

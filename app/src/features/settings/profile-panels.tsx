@@ -1,13 +1,14 @@
 import { ageOn, type CalendarDate } from '@pfra/core/dates';
 import { formFromProfile } from '@pfra/core/entry/form-defaults';
 import { readTyped } from '@pfra/core/entry/typed';
+import type { Patch } from '@pfra/core/records/kind';
 import type { Profile, Service } from '@pfra/core/records/profile';
 import { limitError, LIMITS } from '@pfra/core/scoring/limits';
 import { CHART_NAMES, CHARTS, COMPONENT_NAMES, EVENT_COMPONENTS, type EventId } from '@pfra/core/terms';
 import { editionOn } from '@pfra/core/standards/editions';
 import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
-import { updateProfile, useProfile } from '../../state/profile';
+import { updateProfile, useProfile } from '../../state/draft/profile';
 import { Button } from '../../ui/controls/button';
 import { Segmented, type Option } from '../../ui/controls/choices';
 import { DateField } from '../../ui/controls/date-field';
@@ -17,8 +18,6 @@ import { NumberField } from '../../ui/controls/number-field';
 import { altitudeOptions, eventOptions, SEX_OPTIONS } from '../../ui/score/options';
 import { Select } from '../../ui/controls/select';
 import { Text } from '../../ui/controls/text';
-import { useToast } from '../../ui/controls/toast';
-import { messageOf } from '../../ui/controls/use-action';
 
 const SERVICE_OPTIONS: Option<Service>[] = [
   { value: 'regular', label: 'Regular' },
@@ -31,7 +30,6 @@ const TYPICAL_BIRTH_DATE = '2000-01-01';
 
 export function ProfilePanels(): ReactElement {
   const app = useApp();
-  const toast = useToast();
   const profile = useProfile();
   const defaults = formFromProfile(profile);
   // What is being typed stays on screen whether or not it can be stored.
@@ -40,10 +38,7 @@ export function ProfilePanels(): ReactElement {
   const birthError = (date: CalendarDate | null): string | null =>
     date === null ? null : limitError(LIMITS.age, ageOn(date, app.today()));
 
-  const change = (changes: Partial<Profile>): void =>
-    void updateProfile(app, changes).catch((error: unknown) =>
-      toast({ message: `Not saved. ${messageOf(error)}` }),
-    );
+  const change = (changes: Patch<Profile>): void => updateProfile(app, changes);
   function changeHeight(text: string): void {
     setHeight(text);
     const { value, error } = readTyped(LIMITS.height, text);
@@ -54,7 +49,7 @@ export function ProfilePanels(): ReactElement {
     setBirthDate(valid ? null : date);
     if (valid) change({ birthDate: date });
   }
-  const shownBirthDate = birthDate ?? profile.birthDate;
+  const shownBirthDate = birthDate ?? profile.birthDate ?? null;
 
   return (
     <>
@@ -67,7 +62,7 @@ export function ProfilePanels(): ReactElement {
             <Segmented
               label="Sex"
               options={SEX_OPTIONS}
-              value={profile.sex}
+              value={defaults.sex}
               onChange={(sex) => change({ sex })}
             />
           </Field>

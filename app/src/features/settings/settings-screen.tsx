@@ -30,7 +30,7 @@ export function SettingsScreen(): ReactElement {
             <ListRow
               icon={Upload}
               title="Export"
-              detail="Every test, as CSV or JSON"
+              detail="Every test as CSV or JSON, and your groups"
               onPress={() => navigation.navigate('Export')}
             />
             <ListRow

@@ -18,7 +18,7 @@ import { Select } from '../../ui/controls/select';
 import { Table } from '../../ui/controls/table';
 import { Text } from '../../ui/controls/text';
 import { eventRows, ratioRows, walkRows } from './tables';
-import { useOwnTest } from '../../state/use-own-test';
+import { useOwnTest } from '../../state/draft/use-own-test';
 
 type Subject = EventId | 'whtr';
 

@@ -1,10 +1,13 @@
 import { plural } from '@pfra/core/format';
 import FileJson from 'lucide-react-native/icons/file-braces';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
-import { useTests } from '../../state/use-tests';
-import { exportAll, type ExportKind } from '../../state/transfer';
+import { useTests } from '../../state/tests/use-tests';
+import { exportAll, type ExportOptions } from '../../state/tests/transfer';
+import { useGroups } from '../../state/groups/use-groups';
+import { Checkbox } from '../../ui/controls/choices';
+import { Text } from '../../ui/controls/text';
 import { Panel } from '../../ui/controls/layout';
 import { ListRow } from '../../ui/controls/list-row';
 import { Notice } from '../../ui/controls/notice';
@@ -15,11 +18,15 @@ import { useProgress } from './use-progress';
 export function ExportScreen(): ReactElement {
   const app = useApp();
   const tests = useTests();
+  const groupCount = useGroups()?.length ?? 0;
+  const [groups, setGroups] = useState(false);
   const [bar, track] = useProgress('Exporting');
-  const send = useAction((kind: ExportKind) => track((onProgress) => exportAll(app, kind, onProgress)));
+  const send = useAction((format: ExportOptions['format']) =>
+    track((onProgress) => exportAll(app, { format, groups, onProgress })),
+  );
   return (
     <Screen title="Export">
-      <Panel flush title={tests ? plural(tests.all.length, 'test') : 'Your tests'}>
+      <Panel flush title={tests ? plural(tests.length, 'test') : 'Your tests'}>
         <ListRow
           icon={FileSpreadsheet}
           title="Export as CSV"
@@ -33,6 +40,19 @@ export function ExportScreen(): ReactElement {
           onPress={() => send.run('json')}
         />
       </Panel>
+      {groupCount > 0 && (
+        <Panel>
+          <Checkbox
+            label={`Put ${plural(groupCount, 'group')} in the JSON too`}
+            testID="export-groups"
+            checked={groups}
+            onChange={setGroups}
+          />
+          <Text variant="small" tone="muted">
+            Groups hold other people’s results, so keep that file to yourself.
+          </Text>
+        </Panel>
+      )}
       {bar}
       {send.error && <Notice kind="error" title="Not exported" text={send.error} />}
       <Notice text="Both hold every test, hidden ones too, and Import restores either one in full." />

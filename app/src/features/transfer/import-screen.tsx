@@ -1,11 +1,11 @@
 import { formatDate } from '@pfra/core/dates';
-import { plural } from '@pfra/core/format';
+import { listOf, plural } from '@pfra/core/format';
 import { TAG_NAMES } from '@pfra/core/records/types';
 import { MAX_IMPORT_MEGABYTES, readImport, type Import } from '@pfra/core/files/import/read-import';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useApp } from '../../state/app';
-import { applyImport } from '../../state/transfer';
+import { applyImport } from '../../state/tests/transfer';
 import { Button } from '../../ui/controls/button';
 import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
 import { useRowStyles } from '../../ui/controls/list-row';
@@ -20,13 +20,25 @@ import { useProgress } from './use-progress';
 
 const PREVIEWED = 20;
 
-function Preview({ tests, problems, ignored }: Import): ReactElement {
+/** "3 tests and 1 group". */
+function describe({ tests, groups }: { tests: number; groups: number }): string {
+  return listOf([
+    (tests > 0 || groups === 0) && plural(tests, 'test'),
+    groups > 0 && plural(groups, 'group'),
+  ]);
+}
+
+const describeFound = ({ tests, others }: Import): string =>
+  describe({ tests: tests.length, groups: others.filter(({ kind }) => kind === 'group').length });
+
+function Preview(found: Import): ReactElement {
   const styles = useRowStyles();
+  const { tests, problems, ignored } = found;
   const more = tests.length - PREVIEWED;
   return (
     <>
       <SheetProblems title="These rows will be left out" problems={problems} ignored={ignored} />
-      <Panel flush title={`${plural(tests.length, 'test')} found`}>
+      <Panel flush title={`${describeFound(found)} found`}>
         {tests.slice(0, PREVIEWED).map(({ date, tag, note, composite }, index) => (
           <View key={index} testID="preview-row" style={[styles.row, styles.ruled]}>
             <View style={LAYOUT.fill}>
@@ -60,7 +72,9 @@ export function ImportScreen(): ReactElement {
     const added = await applyImport(app, chosen);
     toast({
       message:
-        added === 0 ? 'Nothing new: you already have these tests' : `${plural(added, 'test')} imported`,
+        added.tests + added.groups === 0
+          ? 'Nothing new: you already have these tests'
+          : `${describe(added)} imported`,
     });
     openTab(navigation, 'History');
   });
@@ -71,9 +85,9 @@ export function ImportScreen(): ReactElement {
         <Button label="Start over" onPress={() => setFound(null)} />
         <Button
           kind="primary"
-          label={`Import ${plural(found.tests.length, 'test')}`}
+          label={`Import ${describeFound(found)}`}
           style={LAYOUT.grow}
-          disabled={found.tests.length + Object.keys(found.profile).length === 0}
+          disabled={found.tests.length + found.others.length === 0}
           busy={add.busy}
           onPress={() => add.run(found)}
         />

@@ -1,16 +1,15 @@
 import type { CalendarDate } from '@pfra/core/dates';
 import { readTyped } from '@pfra/core/entry/typed';
-import { newRecord } from '@pfra/core/records/changes';
 import { legacyFacts } from '@pfra/core/records/facts';
-import type { TestLabels, TestRecord } from '@pfra/core/records/types';
+import type { TestLabels, SavedTest } from '@pfra/core/records/types';
 import { CATEGORIES, type Category } from '@pfra/core/terms';
 import { SCORE_LIMIT } from '@pfra/core/scoring/limits';
 import { useFormik, type FormikErrors } from 'formik';
-import type { ReactElement } from 'react';
-import { newId } from '../../platform/ids';
+import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
-import { addTests, reviseTest } from '../../state/tests';
-import { useTests } from '../../state/use-tests';
+import { addPastTest, correctTest } from '../../state/tests/tests';
+import { useTests } from '../../state/tests/use-tests';
+import { DeletedMeanwhile } from '../../ui/score/deleted-meanwhile';
 import { Button } from '../../ui/controls/button';
 import type { Option } from '../../ui/controls/choices';
 import { DateField } from '../../ui/controls/date-field';
@@ -47,16 +46,19 @@ function errorsOf(values: Values, today: CalendarDate): FormikErrors<Values> {
   return Object.fromEntries(Object.entries(errors).filter(([, message]) => message));
 }
 
-function PastTestForm({ record }: { record?: TestRecord }): ReactElement {
+function PastTestForm({ opened }: { opened?: SavedTest }): ReactElement {
+  // The test as the correction began, whatever becomes of it meanwhile.
+  const [record] = useState(opened);
+  const [deleted, setDeleted] = useState(false);
   const app = useApp();
   const navigation = useNav();
   const toast = useToast();
-  const save = useAction(async ({ score, date: chosen, ...rest }: Values) => {
+  const save = useAction(async ({ score, date: chosen, ...rest }: Values, bringBack: boolean) => {
+    setDeleted(false);
     const date = chosen ?? app.today();
     const content = { ...rest, date, composite: readTyped(SCORE_LIMIT, score).value };
-    await (record
-      ? reviseTest(app, record, content)
-      : addTests(app, [newRecord(newId(), { ...legacyFacts(date), ...content }, app.now())]));
+    if (!record) await addPastTest(app, { ...legacyFacts(date), ...content });
+    else if (!(await correctTest(app, record, content, bringBack))) return setDeleted(true);
     toast({ message: 'Saved' });
     openTab(navigation, 'History');
   });
@@ -69,7 +71,7 @@ function PastTestForm({ record }: { record?: TestRecord }): ReactElement {
       note: record?.note ?? '',
     },
     validate: (typed) => errorsOf(typed, app.today()),
-    onSubmit: save.run,
+    onSubmit: (typed) => save.run(typed, false),
   });
   const change = (changes: Partial<Values>): void => void setValues((latest) => ({ ...latest, ...changes }));
   const shown = submitCount > 0 ? errors : {};
@@ -107,6 +109,13 @@ function PastTestForm({ record }: { record?: TestRecord }): ReactElement {
       <LabelFields labels={values} onChange={change} />
       {save.error && <Notice kind="error" title="Not saved" text={save.error} />}
       <Button kind="primary" label="Save" busy={save.busy} onPress={submitForm} />
+      {deleted && (
+        <DeletedMeanwhile
+          onBringBack={() => save.run(values, true)}
+          onLeave={() => openTab(navigation, 'History')}
+          onClose={() => setDeleted(false)}
+        />
+      )}
     </Panel>
   );
 }
@@ -114,7 +123,7 @@ function PastTestForm({ record }: { record?: TestRecord }): ReactElement {
 export function PastTestScreen(): ReactElement {
   const id = useParams<'PastTest'>()?.id;
   const tests = useTests();
-  const record = tests?.all.find((test) => test.id === id);
+  const record = tests?.find((test) => test.id === id);
   return (
     <Screen title={id ? 'Correct a past test' : 'Add a past test'}>
       {id && !tests ? (
@@ -122,7 +131,7 @@ export function PastTestScreen(): ReactElement {
       ) : record?.source === 'app' ? (
         <Notice text="This test was scored in the app, so its score cannot be typed in." />
       ) : (
-        <PastTestForm record={record} />
+        <PastTestForm opened={record} />
       )}
     </Screen>
   );

@@ -9,14 +9,14 @@ import { ACCOUNT, META, WAITING, type Account } from '../storage/tables';
 /** An account whose data is on this device, out of view until it signs in again. */
 export type WaitingAccount = Omit<Account, 'session'> & Contents;
 
-const orNull = (account: Partial<Account>): Account | null => (account.id === undefined ? null : (account as Account));
+const orNull = (account: Partial<Account>): Account | null =>
+  account.id === undefined ? null : (account as Account);
 
 /** The account whose data is in view. Without a `session`, the server has signed it out. */
-export const accountOf = ({ database }: App): Account | null => orNull(valuesIn(database.store.getRow(META, ACCOUNT)));
+export const accountOf = ({ database }: App): Account | null =>
+  orNull(valuesIn(database.store.getRow(META, ACCOUNT)));
 
 export const useAccount = (): Account | null => orNull(useValues<Account>(META, ACCOUNT));
-
-export const useSignedIn = (): boolean => useAccount()?.session !== undefined;
 
 export function useWaitingAccounts(): WaitingAccount[] {
   const rows = useTable(WAITING, useApp().database.store);

@@ -57,7 +57,9 @@ export const billingFor = perApp((app) => {
     if (!accountOf(app)) return billing.check(null, false);
     // An account whose session has ended may well be subscribed, so the question stays open.
     return withSession(app, (token) => billing.check(token, move)).catch(async (error: unknown) =>
-      hasCode(error, 'unauthenticated') ? { ...(await billing.check(null, false)), open: true } : Promise.reject(error),
+      hasCode(error, 'unauthenticated')
+        ? { ...(await billing.check(null, false)), open: true }
+        : Promise.reject(error),
     );
   }
 
@@ -68,12 +70,19 @@ export const billingFor = perApp((app) => {
       const found = await ask(move);
       await app.database.transact(async ({ tx, nowMs }) => {
         if ((await readAccount(tx))?.id !== askedFor) return;
-        const cached = { ...NOTHING_CACHED, ...parseStoredObject<CachedEntitlement>(await tx.get(META, ENTITLEMENT)) };
+        const cached = {
+          ...NOTHING_CACHED,
+          ...parseStoredObject<CachedEntitlement>(await tx.get(META, ENTITLEMENT)),
+        };
         tx.put(META, ENTITLEMENT, afterFindings(cached, found, nowMs));
       });
       const { ownedElsewhere, purchases } = found;
       const unverified = purchases.some(({ answered }) => !answered);
-      app.database.store.setValue(LAST_CHECK, { count: (count += 1), ownedElsewhere, unverified } satisfies LastCheck);
+      app.database.store.setValue(LAST_CHECK, {
+        count: (count += 1),
+        ownedElsewhere,
+        unverified,
+      } satisfies LastCheck);
       return found;
     });
 

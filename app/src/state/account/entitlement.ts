@@ -20,8 +20,10 @@ export const NOTHING_CACHED: CachedEntitlement = { last: null, seenAt: 0, purcha
 export const grants = ({ last, seenAt }: Partial<CachedEntitlement>, nowMs: number): boolean =>
   Boolean(last && hasAccess(last, nowMs, seenAt));
 
-export const isPro = ({ database, now }: App): boolean => grants(valuesIn(database.store.getRow(META, ENTITLEMENT)), now());
+export const isPro = ({ database, now }: App): boolean =>
+  grants(valuesIn(database.store.getRow(META, ENTITLEMENT)), now());
 
-export const useEntitlement = (): Partial<CachedEntitlement> => useValues<CachedEntitlement>(META, ENTITLEMENT);
+export const useEntitlement = (): Partial<CachedEntitlement> =>
+  useValues<CachedEntitlement>(META, ENTITLEMENT);
 
 export const useIsPro = (): boolean => grants(useEntitlement(), useApp().now());

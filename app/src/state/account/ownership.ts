@@ -4,13 +4,23 @@ import { isLive, valuesOf, type Envelope } from '@pfra/core/records/envelope';
 import { singleOf } from '@pfra/core/records/kind';
 import { contentsOf, holdsAnything } from '../storage/contents';
 import { parseRecord, spaceOf, type Space } from '../storage/space';
-import { ACCOUNT, META, NOBODY, prefixOf, readAccount, WAITING, type Account, type Owner } from '../storage/tables';
+import {
+  ACCOUNT,
+  META,
+  NOBODY,
+  prefixOf,
+  readAccount,
+  WAITING,
+  type Account,
+  type Owner,
+} from '../storage/tables';
 import { parseStoredObject } from '../storage/transaction';
 import { bringIn } from '../tests/bring-in';
 import type { WaitingAccount } from './account';
 
 const other = ({ tx, nowMs }: Space, owner: Owner): Space => spaceOf(tx, owner, nowMs);
-const isTyped = (draft: Envelope | undefined): boolean => isLive(draft) && Object.keys(valuesOf(draft)).length > 0;
+const isTyped = (draft: Envelope | undefined): boolean =>
+  isLive(draft) && Object.keys(valuesOf(draft)).length > 0;
 
 /** Two drafts are never mixed: where both owners have one, each keeps their own. */
 async function moveDraft(from: Space, to: Space): Promise<void> {
@@ -24,7 +34,9 @@ async function moveDraft(from: Space, to: Space): Promise<void> {
 async function move(from: Space, to: Space, newer: boolean): Promise<void> {
   const { tx } = from;
   await moveDraft(from, to);
-  const entries = (await tx.getAllUnder(prefixOf(from.owner))).filter(({ table }) => table !== from.tableOf(DRAFT.name));
+  const entries = (await tx.getAllUnder(prefixOf(from.owner))).filter(
+    ({ table }) => table !== from.tableOf(DRAFT.name),
+  );
   const records = from.tableOf('');
   const copies = [];
   for (const { table, key, value } of entries) {
@@ -82,7 +94,9 @@ export async function enter(space: Space, { account, isNew, deleted }: Arrival):
   const { tx } = space;
   const before = await readAccount(tx);
   if (before) await setAside(space, before);
-  const unconfirmed = (await waitingAccounts(space)).some((waiting) => waiting.id === account.id && waiting.unconfirmed);
+  const unconfirmed = (await waitingAccounts(space)).some(
+    (waiting) => waiting.id === account.id && waiting.unconfirmed,
+  );
   for (const id of [...deleted, ...(unconfirmed ? [account.id] : [])]) await release(space, id);
   tx.write(WAITING, account.id, null);
   tx.put(META, ACCOUNT, account);
@@ -96,6 +110,7 @@ export async function enter(space: Space, { account, isNew, deleted }: Arrival):
   }
   const asked = await own.note('question');
   // The same question is not pressed again at each sign-in.
-  const declined = asked.declined === true && asked.tests === unowned.tests && asked.groups === unowned.groups;
+  const declined =
+    asked.declined === true && asked.tests === unowned.tests && asked.groups === unowned.groups;
   own.setNote('question', { ...unowned, declined });
 }

@@ -40,7 +40,10 @@ export const isCurrent = async ({ tx }: Space, { session }: Account): Promise<bo
   (await readAccount(tx))?.session === session;
 
 /** Runs a call with the session's token. Only our own server's 401 ends the session, and the data stays in view. */
-export async function withSession<T>(app: App, call: (token: string, account: Account) => Promise<T>): Promise<T> {
+export async function withSession<T>(
+  app: App,
+  call: (token: string, account: Account) => Promise<T>,
+): Promise<T> {
   const account = accountOf(app);
   if (!account?.session) throw new ApiError('unauthenticated');
   try {
@@ -80,7 +83,9 @@ async function authenticate(app: App, credentials: Credentials, isNew: boolean):
   // Nobody can sign in to a deleted account, so its tests would otherwise wait out of view for ever.
   const suspects = await app.database.read(async (space) => [
     await readAccount(space.tx),
-    ...(await waitingAccounts(space)).filter(({ email }) => email === credentials.email || email === undefined),
+    ...(await waitingAccounts(space)).filter(
+      ({ email }) => email === credentials.email || email === undefined,
+    ),
   ]);
   const deleted: string[] = [];
   for (const { id } of suspects.filter((suspect) => suspect !== null))
@@ -93,9 +98,11 @@ async function authenticate(app: App, credentials: Credentials, isNew: boolean):
   );
 }
 
-export const register = (app: App, credentials: Credentials): Promise<void> => authenticate(app, credentials, true);
+export const register = (app: App, credentials: Credentials): Promise<void> =>
+  authenticate(app, credentials, true);
 
-export const signIn = (app: App, credentials: Credentials): Promise<void> => authenticate(app, credentials, false);
+export const signIn = (app: App, credentials: Credentials): Promise<void> =>
+  authenticate(app, credentials, false);
 
 export const requestReset = async (app: App, email: string): Promise<unknown> =>
   (await backendOf(app)).auth.requestReset(email);
@@ -111,7 +118,10 @@ export async function signOut(app: App): Promise<void> {
   await dropToken(app, account, true);
 }
 
-export function changePassword(app: App, passwords: { password: string; newPassword: string }): Promise<void> {
+export function changePassword(
+  app: App,
+  passwords: { password: string; newPassword: string },
+): Promise<void> {
   return withSession(app, async (token, { id }) =>
     begin(
       app,

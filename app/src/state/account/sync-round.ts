@@ -55,7 +55,12 @@ export interface Round {
  * The stored token names the state of the backup that the pending marks describe: every record without a mark
  * is the same there. Each step keeps that true in one transaction, so rounds may overlap, as in two tabs.
  */
-export function roundOf(database: Database, service: SyncService, sessionToken: string, account: Account): Round {
+export function roundOf(
+  database: Database,
+  service: SyncService,
+  sessionToken: string,
+  account: Account,
+): Round {
   const checked =
     <T>(work: (space: Space) => Promise<T>) =>
     async (space: Space): Promise<T> =>
@@ -107,13 +112,18 @@ export function roundOf(database: Database, service: SyncService, sessionToken: 
     const replies = [];
     for (let from = 0; from < pending.length; from += MAX_BATCH)
       replies.push(await push(pending.slice(from, from + MAX_BATCH)));
-    return { refused: replies.flatMap(({ refused }) => refused), inStep: replies.every(({ inStep }) => inStep) };
+    return {
+      refused: replies.flatMap(({ refused }) => refused),
+      inStep: replies.every(({ inStep }) => inStep),
+    };
   }
 
   return {
     pull,
     async exchange() {
-      if (await step(async (space) => (await tokenIn(space)) === null || (await pendingIn(space)).length === 0))
+      if (
+        await step(async (space) => (await tokenIn(space)) === null || (await pendingIn(space)).length === 0)
+      )
         await pull();
       const first = await pushPending().catch(async (error: unknown) => {
         // Hearing of a "Delete everywhere" needs no subscription.

@@ -68,7 +68,8 @@ export const syncFor = perApp((app) => {
       const session = accountOf(app)?.session;
       if (session === undefined) return null;
       const show = (outcome: Outcome): Outcome['phase'] => {
-        if (accountOf(app)?.session === session) app.database.store.setValue(LAST_ROUND, { ...outcome, session });
+        if (accountOf(app)?.session === session)
+          app.database.store.setValue(LAST_ROUND, { ...outcome, session });
         return outcome.phase;
       };
       if (asked) show({ phase: 'syncing' });
@@ -91,7 +92,8 @@ export function acceptUnowned(app: App): Promise<void> {
 export function declineUnowned({ database }: App): Promise<void> {
   return database.update(async (space) => {
     const question = await space.note('question');
-    if (question.tests !== undefined) space.setNote('question', { ...(question as Notes['question']), declined: true });
+    if (question.tests !== undefined)
+      space.setNote('question', { ...(question as Notes['question']), declined: true });
   });
 }
 

@@ -41,7 +41,13 @@ function draftOf(own: DraftFields, profile: Profile, { mode, original, ...front 
     ...(note !== undefined && { note }),
   };
   if (!mode)
-    return { mode: 'own', testId, labels, form: { ...formFromProfile(profile), ...edits }, birthDate: profile.birthDate ?? null };
+    return {
+      mode: 'own',
+      testId,
+      labels,
+      form: { ...formFromProfile(profile), ...edits },
+      birthDate: profile.birthDate ?? null,
+    };
   const test = { labels, form: { ...EMPTY_FORM, ...edits }, birthDate: null };
   return original ? { ...test, mode: 'correction', original } : { ...test, mode: 'guest' };
 }

@@ -19,12 +19,16 @@ async function valuesIn(space: Space, kind: { name: string }): Promise<Record<st
 
 /**
  * Saves the test on Calculate and returns its id. If the write fails, the form stays as it is. A correction of
- * a test that has been deleted rejects with TestDeleted, unless told to `bringBack`.
+ * a test that has been deleted resolves to null, unless told to `bringBack`.
  */
-export async function saveDraft(app: App, draft: ReadDraft, bringBack: boolean = false): Promise<string> {
+export async function saveDraft(
+  app: App,
+  draft: ReadDraft,
+  bringBack: boolean = false,
+): Promise<string | null> {
   const facts = factsOf(draft.input, draft.date);
   if (draft.mode === 'correction') {
-    await correctTest(app, draft.original, { ...facts, ...draft.labels }, bringBack);
+    if (!(await correctTest(app, draft.original, { ...facts, ...draft.labels }, bringBack))) return null;
     draftFor(app).returnToOwn();
     return draft.original.id;
   }

@@ -1,5 +1,11 @@
 import { formatCount } from '@pfra/core/format';
-import { forNewTest, MAX_MEMBERS, type Group, type GroupMember, type MemberChanges } from '@pfra/core/groups/group';
+import {
+  forNewTest,
+  MAX_MEMBERS,
+  type Group,
+  type GroupMember,
+  type MemberChanges,
+} from '@pfra/core/groups/group';
 import { GROUP, MEMBER, type GroupFields, type MemberFields } from '@pfra/core/groups/kinds';
 import { isLive, type Live } from '@pfra/core/records/envelope';
 import type { Patch } from '@pfra/core/records/kind';
@@ -22,12 +28,17 @@ export function memberOf({ name = '', birthDate, ...fields }: Partial<MemberFiel
 const fieldsOf = ({ form, ...person }: MemberChanges): Patch<MemberFields> => ({ ...form, ...person });
 
 async function storedMembers(space: Space, groupId: string): Promise<Live[]> {
-  return (await space.all(MEMBER.name)).filter(isLive).filter(({ fields }) => fields.groupId?.value === groupId);
+  return (await space.all(MEMBER.name))
+    .filter(isLive)
+    .filter(({ fields }) => fields.groupId?.value === groupId);
 }
 
 async function append(space: Space, groupId: string, added: GroupMember[]): Promise<void> {
-  if (!isLive(await space.get({ kind: GROUP.name, id: groupId }))) throw new Refusal('This group has been deleted.');
-  const positions = (await storedMembers(space, groupId)).map(({ fields }) => Number(fields.position?.value ?? 0));
+  if (!isLive(await space.get({ kind: GROUP.name, id: groupId })))
+    throw new Refusal('This group has been deleted.');
+  const positions = (await storedMembers(space, groupId)).map(({ fields }) =>
+    Number(fields.position?.value ?? 0),
+  );
   if (positions.length + added.length > MAX_MEMBERS)
     throw new Refusal(`A group holds at most ${formatCount(MAX_MEMBERS)} members.`);
   const first = Math.max(-1, ...positions) + 1;
@@ -40,7 +51,9 @@ async function append(space: Space, groupId: string, added: GroupMember[]): Prom
 
 export const groupsFor = perApp((app) => {
   const { database } = app;
-  const members = createRowCache(database.store, MEMBER.name, (_id, fields: MemberFields) => memberOf(fields));
+  const members = createRowCache(database.store, MEMBER.name, (_id, fields: MemberFields) =>
+    memberOf(fields),
+  );
   return {
     indexes: createIndexes(database.store).setIndexDefinition(ROSTERS, MEMBER.name, 'groupId', 'position'),
     member: members.get,

@@ -12,7 +12,9 @@ const mapText = (values: object, map: (text: string) => string): Row =>
   );
 
 /** A cell for each value that is given. */
-export const rowOf = (values: object): Row => mapText(values, (text) => (NEEDS_ESCAPE.test(text) ? ESCAPE + text : text));
+export const rowOf = (values: object): Row =>
+  mapText(values, (text) => (NEEDS_ESCAPE.test(text) ? ESCAPE + text : text));
 
 /** The values that `rowOf` was given. */
-export const valuesIn = <V>(row: Row): V => mapText(row, (text) => (text.startsWith(ESCAPE) ? text.slice(1) : text)) as V;
+export const valuesIn = <V>(row: Row): V =>
+  mapText(row, (text) => (text.startsWith(ESCAPE) ? text.slice(1) : text)) as V;

@@ -52,7 +52,13 @@ export interface DatabaseOptions {
   migrations?: Migration[];
 }
 
-export function createDatabase({ storage, now, afterPaint, kinds, migrations = MIGRATIONS }: DatabaseOptions): Database {
+export function createDatabase({
+  storage,
+  now,
+  afterPaint,
+  kinds,
+  migrations = MIGRATIONS,
+}: DatabaseOptions): Database {
   const unwritten = createUnwritten(storage.stash);
   const mirror = createMirror(unwritten);
   const { store } = mirror;
@@ -75,7 +81,10 @@ export function createDatabase({ storage, now, afterPaint, kinds, migrations = M
       const [owner, tables] = await storage.read(async (reader) => {
         const { tx, owner: whose } = await begin(reader);
         const names = mirror.tables(whose).filter((table) => whose !== mirror.owner() || wanted(table));
-        return [whose, await Promise.all(names.map(async (name) => [name, await tx.getAll(name)] as const))] as const;
+        return [
+          whose,
+          await Promise.all(names.map(async (name) => [name, await tx.getAll(name)] as const)),
+        ] as const;
       });
       await mirror.fill(owner, new Map(tables));
       setStatus('ready');
@@ -125,7 +134,8 @@ export function createDatabase({ storage, now, afterPaint, kinds, migrations = M
       commit(work).catch((cause: unknown) => {
         const error = explained(cause);
         if (error instanceof StorageError && error.reason === 'newer') setStatus('newer');
-        if (error instanceof StorageError && unwritten.all().length > 0) store.setValue('unwritten', error.message);
+        if (error instanceof StorageError && unwritten.all().length > 0)
+          store.setValue('unwritten', error.message);
         throw error;
       }),
     );
@@ -158,7 +168,12 @@ export function createDatabase({ storage, now, afterPaint, kinds, migrations = M
     change(kind, id, patch) {
       const fault = faultIn(kind as AnyKind, patch);
       if (fault) throw new TypeError(`Not a valid ${fault} for a ${kind.name}`);
-      unwritten.add({ owner: mirror.owner(), kind: { name: kind.name, synced: kind.synced, single: kind.single }, id, patch });
+      unwritten.add({
+        owner: mirror.owner(),
+        kind: { name: kind.name, synced: kind.synced, single: kind.single },
+        id,
+        patch,
+      });
       store.transaction(() => mirror.draw(kind.name, id));
       afterPaint(() => void flush());
     },

@@ -31,7 +31,12 @@ function moveGroups(space: Space, entries: Entry[]): void {
   for (const entry of entries.filter(({ table }) => table === 'groups')) {
     const { id, memberIds, ...group } = parseStoredObject(entry.value);
     if (Array.isArray(memberIds)) memberIds.forEach((memberId, index) => positions.set(memberId, index));
-    keep(space, 'group', entry, id ? unstamped('group', entry.key, { ...group, standardsVersion: EDITION }) : undefined);
+    keep(
+      space,
+      'group',
+      entry,
+      id ? unstamped('group', entry.key, { ...group, standardsVersion: EDITION }) : undefined,
+    );
   }
   for (const entry of entries.filter(({ table }) => table.startsWith('members '))) {
     const { form, ...member } = parseStoredObject<{ form: object }>(entry.value);

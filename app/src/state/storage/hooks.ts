@@ -10,7 +10,8 @@ import type { Notes } from './space';
 import { NOTES } from './tables';
 
 /** One of the store's values. */
-export const useStoreValue = <T>(name: string): T | undefined => useValue(name, useApp().database.store) as T | undefined;
+export const useStoreValue = <T>(name: string): T | undefined =>
+  useValue(name, useApp().database.store) as T | undefined;
 
 export const useDatabaseStatus = (): DatabaseStatus => useStoreValue<DatabaseStatus>('status') ?? 'opening';
 
@@ -30,7 +31,8 @@ export function useLoaded<V>(kind: Kind<V>): boolean {
 }
 
 /** How many stored records of a kind cannot be read. They stay in storage. */
-export const useUnreadable = ({ name }: { name: string }): number => useRowCount(unreadableOf(name), useApp().database.store);
+export const useUnreadable = ({ name }: { name: string }): number =>
+  useRowCount(unreadableOf(name), useApp().database.store);
 
 /** Draws the screen again when a table changes. One that is out of view catches up only when it returns. It counts those draws. */
 export function useTableInView(table: string): number {
@@ -49,7 +51,7 @@ export function useTableInView(table: string): number {
   );
   useEffect(
     () =>
-      navigation.addListener("focus", () => {
+      navigation.addListener('focus', () => {
         if (missed.change) redraw();
         missed.change = false;
       }),

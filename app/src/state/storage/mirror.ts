@@ -54,7 +54,11 @@ export function createMirror(unwritten: Unwritten): Mirror {
     const given = isLive(record) ? valuesOf(record) : kind.single ? {} : undefined;
     const values = given && readValues(kind, { ...given, ...unwritten.patchOf(owner, kind.name, id) });
     setRow(kind.name, id, values);
-    setRow(unreadableOf(kind.name), id, json !== undefined && !record?.deleted && !values ? { id } : undefined);
+    setRow(
+      unreadableOf(kind.name),
+      id,
+      json !== undefined && !record?.deleted && !values ? { id } : undefined,
+    );
   }
 
   function apply(writes: Write[]): void {
@@ -84,7 +88,9 @@ export function createMirror(unwritten: Unwritten): Mirror {
     tables: (whose) => [
       META,
       WAITING,
-      ...[NOTES, PENDING, ...[...kinds.keys()].map((kind) => RECORDS + kind)].map((name) => prefixOf(whose) + name),
+      ...[NOTES, PENDING, ...[...kinds.keys()].map((kind) => RECORDS + kind)].map(
+        (name) => prefixOf(whose) + name,
+      ),
     ],
     async fill(whose, tables) {
       /** Tables that are too long for one frame, with the rows still to show. */

@@ -1,5 +1,12 @@
 import { patched, tombstoneOf } from '@pfra/core/records/changes';
-import { asEnvelope, isLive, keyOf, type Address, type Envelope, type Live } from '@pfra/core/records/envelope';
+import {
+  asEnvelope,
+  isLive,
+  keyOf,
+  type Address,
+  type Envelope,
+  type Live,
+} from '@pfra/core/records/envelope';
 import type { AnyKind } from '@pfra/core/records/kind';
 import { NOTES, PENDING, prefixOf, RECORDS, type Owner } from './tables';
 import { parseStored, parseStoredObject, type Transaction } from './transaction';
@@ -51,7 +58,8 @@ export interface Space {
   setNote<K extends keyof Notes>(name: K, value: Notes[K] | null): void;
 }
 
-export const parseRecord = (json: string | null | undefined): Envelope | undefined => asEnvelope(parseStored(json));
+export const parseRecord = (json: string | null | undefined): Envelope | undefined =>
+  asEnvelope(parseStored(json));
 
 export function spaceOf(tx: Transaction, owner: Owner, nowMs: number): Space {
   const prefix = prefixOf(owner);

@@ -25,7 +25,8 @@ export function beginTransaction(reader: StorageReader): Transaction {
       return written ? (written.value ?? undefined) : reader.get(table, key);
     },
     getAll: async (table) => withWrites(await reader.getAll(table), (name) => name === table),
-    getAllUnder: async (prefix) => withWrites(await reader.getAllUnder(prefix), (name) => name.startsWith(prefix)),
+    getAllUnder: async (prefix) =>
+      withWrites(await reader.getAllUnder(prefix), (name) => name.startsWith(prefix)),
     put: (table, key, value) => write(table, key, JSON.stringify(value)),
     write,
     writes: () => [...writes.values()],

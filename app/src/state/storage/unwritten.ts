@@ -28,7 +28,8 @@ export function createUnwritten(keeper: Storage['stash']): Unwritten {
   let stashed = false;
   function stash(): void {
     try {
-      if (stashed || changes.size > 0) keeper?.set(changes.size > 0 ? JSON.stringify([...changes.values()]) : null);
+      if (stashed || changes.size > 0)
+        keeper?.set(changes.size > 0 ? JSON.stringify([...changes.values()]) : null);
       stashed = changes.size > 0;
     } catch {
       // A browser that blocks storage blocks this too, and the banner has said so.
@@ -44,7 +45,10 @@ export function createUnwritten(keeper: Storage['stash']): Unwritten {
   return {
     stash,
     add(change) {
-      changes.set(keyOf(change), { ...change, patch: { ...changes.get(keyOf(change))?.patch, ...change.patch } });
+      changes.set(keyOf(change), {
+        ...change,
+        patch: { ...changes.get(keyOf(change))?.patch, ...change.patch },
+      });
     },
     all: () => [...changes.values()],
     patchOf: (owner, kind, id) => ({

@@ -1,7 +1,6 @@
 import { additionsFrom, restored } from '@pfra/core/records/changes';
-import { isLive, type Live } from '@pfra/core/records/envelope';
+import { isLive, keyOf, type Live } from '@pfra/core/records/envelope';
 import { isSynced, kindNamed } from '@pfra/core/records/kinds';
-import { keyOf } from '@pfra/core/records/envelope';
 import type { Space } from '../storage/space';
 
 /**

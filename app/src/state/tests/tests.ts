@@ -13,12 +13,6 @@ import { protect } from './safe-copy';
 
 type Content = TestFacts & TestLabels;
 
-export class TestDeleted extends Refusal {
-  constructor() {
-    super('This test was deleted while you were correcting it.');
-  }
-}
-
 /** Call it after adding tests: it calls the transaction off if there are now too many. */
 export async function checkTestCount(space: Space): Promise<void> {
   // Tombstones count only towards the rows, so few rows need no closer look.
@@ -28,7 +22,11 @@ export async function checkTestCount(space: Space): Promise<void> {
 }
 
 /** Writes a whole test, whether or not there is one under this id. */
-export function putTest(space: Space, id: string, { tag, note, ...facts }: Content & { createdAt?: string }): Promise<void> {
+export function putTest(
+  space: Space,
+  id: string,
+  { tag, note, ...facts }: Content & { createdAt?: string },
+): Promise<void> {
   const result = { createdAt: nextStamp(space.nowMs), ...facts };
   return space.patch(TEST, id, { result, tag, note }, true);
 }
@@ -50,23 +48,27 @@ export const addsTo = (test: SavedTest, facts: Partial<TestFacts>): boolean =>
 export const relabelTest = ({ database }: App, id: string, labels: Partial<TestLabels>): void =>
   database.change(TEST, id, labels);
 
-/** Writes what differs from `original`, the test as the correction began, so that edits made elsewhere since stay. */
+/**
+ * Writes what differs from `original`, the test as the correction began, so that edits made elsewhere since stay.
+ * If the test has been deleted it writes nothing and resolves to false, unless told to `bringBack`.
+ */
 export function correctTest(
   { database }: App,
   original: SavedTest,
   changes: Partial<Content>,
   bringBack: boolean,
-): Promise<void> {
+): Promise<boolean> {
   const { id, tag, note, ...result } = { ...original, ...changes };
   return database.update(async (space) => {
-    if (isLive(await space.get({ kind: TEST.name, id })))
-      return space.patch(TEST, id, {
+    const present = isLive(await space.get({ kind: TEST.name, id }));
+    if (present)
+      await space.patch(TEST, id, {
         ...(addsTo(original, result) && { result }),
         ...(tag !== original.tag && { tag }),
         ...(note !== original.note && { note }),
       });
-    if (!bringBack) throw new TestDeleted();
-    await putTest(space, id, { ...result, tag, note });
+    else if (bringBack) await putTest(space, id, { ...result, tag, note });
+    return present || bringBack;
   });
 }
 

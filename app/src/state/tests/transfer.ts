@@ -21,7 +21,8 @@ export interface ExportOptions {
   onProgress?: OnProgress;
 }
 
-const countOf = (records: Live[], kind: string): number => records.filter((record) => record.kind === kind).length;
+const countOf = (records: Live[], kind: string): number =>
+  records.filter((record) => record.kind === kind).length;
 
 /** Every test, hidden and unwritten ones too. It does not need a screen, so it works after one has crashed. */
 export async function exportFile(
@@ -44,7 +45,11 @@ export async function exportFile(
 export async function exportAll(app: App, options: ExportOptions): Promise<void> {
   const [owner, atMs] = [app.database.owner(), app.now()];
   const { content, tests } = await exportFile(app, options);
-  await sendFile({ name: `pfra-tests-${app.today()}.${options.format}`, mimeType: MIME_TYPES[options.format], content });
+  await sendFile({
+    name: `pfra-tests-${app.today()}.${options.format}`,
+    mimeType: MIME_TYPES[options.format],
+    content,
+  });
   // The copy matters most when writes are failing, so that must not read as a failed export.
   await app.database.update((space) => space.setNote('copy', { atMs, tests }), owner).catch(() => undefined);
 }
@@ -61,6 +66,8 @@ export async function applyImport(
     return records;
   });
   protect(app);
-  const groupIds = changed.flatMap(({ kind, id, fields }) => (kind === 'group' ? id : (fields.groupId?.value ?? [])));
+  const groupIds = changed.flatMap(({ kind, id, fields }) =>
+    kind === 'group' ? id : (fields.groupId?.value ?? []),
+  );
   return { tests: countOf(changed, TEST.name), groups: new Set(groupIds).size };
 }

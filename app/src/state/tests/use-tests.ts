@@ -1,19 +1,27 @@
 import { newestFirst, savedTestOf } from '@pfra/core/records/flat-test';
 import { TEST } from '@pfra/core/records/schema';
-import type { SavedTest } from '@pfra/core/records/types';
+import type { SavedTest, TestFields } from '@pfra/core/records/types';
 import { useMemo } from 'react';
 import { useIsPro } from '../account/entitlement';
 import { perApp, useApp } from '../app';
-import { useLoaded, useTableInView } from '../storage/hooks';
+import { useLoaded, useTableInView, useValues } from '../storage/hooks';
 import { createRowCache } from '../storage/row-cache';
 
-export const testsFor = perApp(({ database }) => createRowCache(database.store, TEST.name, savedTestOf, newestFirst));
+export const testsFor = perApp(({ database }) =>
+  createRowCache(database.store, TEST.name, savedTestOf, newestFirst),
+);
 
 /** Every test, newest first, whatever the subscription. Null until loaded. */
 export function useTests(): SavedTest[] | null {
   const tests = testsFor(useApp());
   useTableInView(TEST.name);
   return useLoaded(TEST) ? tests.all() : null;
+}
+
+/** One test as it is now. Undefined once it is deleted. */
+export function useTest(id: string): SavedTest | undefined {
+  const { result, ...labels } = useValues<TestFields>(TEST.name, id);
+  return result && savedTestOf(id, { result, ...labels });
 }
 
 export const FREE_TESTS = 5;

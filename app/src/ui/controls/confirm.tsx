@@ -12,7 +12,7 @@ interface ConfirmProps {
   action: string;
   /** A first step that changes nothing, such as reaching the server. Until it ends, Cancel still cancels. */
   prepare?(): Promise<unknown>;
-  onConfirm(): Promise<unknown> | void;
+  onConfirm(): unknown;
   onClose(): void;
 }
 
