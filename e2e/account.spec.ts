@@ -1,6 +1,4 @@
-import { expect, test } from './support/app';
-
-const newEmail = () => `${crypto.randomUUID()}@example.com`;
+import { expect, newEmail, test } from './support/app';
 
 test('signed out, nothing but the app itself is asked for', async ({ app, page }) => {
   const paths = [];
@@ -12,20 +10,13 @@ test('signed out, nothing but the app itself is asked for', async ({ app, page }
   expect(paths.filter((path) => /^\/(sync|auth|session|billing|sandbox)/.test(path))).toEqual([]);
 });
 
-test('without a subscription sync asks for an upgrade, and another account is asked before any upload', async ({
-  app,
-}) => {
+test('without a subscription sync asks for an upgrade, and goes on after one', async ({ app }) => {
   await app.save();
   await app.signIn(newEmail(), 'Create account');
   await expect(app.id('sync-status')).toContainText('Upgrade or sign in');
   await app.press('Upgrade');
   await app.press('Buy yearly');
   await app.press('Back');
-  await expect(app.id('sync-status')).toContainText('Synced');
-  await app.press(/^Sign out/);
-  await app.press('Back');
-  await app.signIn(newEmail(), 'Create account');
-  await app.press('Add them to this account');
   await expect(app.id('sync-status')).toContainText('Synced');
 });
 

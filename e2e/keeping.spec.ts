@@ -3,21 +3,167 @@ import { drive, expect, fixture, test } from './support/app';
 
 test('a half-typed test survives a reload', async ({ app, page }) => {
   await app.enter({ 'cardio-value': '15' });
-  await app.written();
   await page.reload();
   await expect(app.id('cardio-value')).toHaveValue('15');
 });
 
-test('a reload in mid-save leaves the test or the draft, never both or neither', async ({ app, page }) => {
+/** Stops the transaction that writes a test, at `point`, and resolves when it has got there. */
+function holdSave(point) {
+  const { put } = IDBObjectStore.prototype;
+  window.held = new Promise((reached) => {
+    IDBObjectStore.prototype.put = function (entry) {
+      if (!entry.table.endsWith('/test')) return put.call(this, entry);
+      if (point === 'after the commit') {
+        this.transaction.addEventListener('complete', reached);
+        const request = put.call(this, entry);
+        // The app never hears that it was written.
+        request.addEventListener('success', (event) => event.stopImmediatePropagation());
+        return request;
+      }
+      const request = put.call(this, entry);
+      // A transaction stays open while it has a request under way.
+      const keepOpen = () => (this.count().onsuccess = () => (reached(), keepOpen()));
+      keepOpen();
+      return request;
+    };
+  });
+}
+
+for (const [point, waist, tests] of [
+  ['before the commit', '34.5', 0],
+  ['after the commit', '', 1],
+]) {
+  test(`a reload in mid-save, ${point}, leaves the draft or the test, never both or neither`, async ({
+    app,
+    page,
+  }) => {
+    await app.enter();
+    await app.press('Score');
+    await app.written();
+    await page.evaluate(holdSave, point);
+    await app.press('Save');
+    await page.evaluate('window.held.then(() => true)');
+    await expect(app.id('toast')).toHaveCount(0);
+    await page.goto('/');
+    await expect(app.id('waist')).toHaveValue(waist);
+    expect(await app.export()).toHaveLength(tests);
+  });
+}
+
+test('keys that could not be written yet survive a reload', async ({ app, page }) => {
+  await app.id('age').waitFor();
+  await app.failWrites();
+  await app.enter();
+  await page.reload();
+  await expect(app.id('composite')).toHaveText('85.5');
+});
+
+test('with writes failing, a group’s export has what the screen has', async ({ app }) => {
+  await app.press('Group');
+  await app.press('Start group test');
+  await app.id('paste').fill('Name,Sex,Age,Height,Waist,Sit-ups,Run\nA,M,27,70,34.5,48,15:30');
+  await app.press('Read pasted rows');
+  await app.press(/^Strength/);
+  await app.press('Back');
+  await app.failWrites();
+  await app.press(/^Strength/);
+  await app.id('station-value').fill('50');
+  await expect(app.text('The latest entries are not saved')).toBeVisible();
+  await app.press('Back');
+  expect(String(await app.download(/Results as CSV/))).toContain('85.5');
+});
+
+test('a draft is shared by two tabs, and saving in both makes one test', async ({ app, context }) => {
+  const other = drive(await context.newPage());
+  await other.page.goto('/');
+  await other.id('strength-value').fill('50');
+  await other.written();
+  await app.enter({ 'strength-value': null });
+  for (const tab of [app, other]) {
+    await expect(tab.id('composite')).toHaveText('85.5');
+    await tab.press('Score');
+    await tab.id('save').waitFor();
+  }
+  // Neither tab hears of the other's save in time.
+  for (const tab of [app, other])
+    await tab.page.evaluate(() => (BroadcastChannel.prototype.postMessage = () => undefined));
+  for (const tab of [app, other]) {
+    await tab.press('Save');
+    await expect(tab.id('toast')).toHaveText('Saved');
+  }
+  await app.page.goto('/history');
+  await expect(app.id('history-row')).toHaveCount(1);
+});
+
+test('a correction keeps a note that was changed meanwhile, and asks about a test that was deleted', async ({
+  app,
+  context,
+}) => {
+  await app.save();
+  const other = drive(await context.newPage());
+  await other.page.goto('/history');
+  await other.id('history-row').click();
+  async function correct(reps, meanwhile) {
+    await app.press('Correct');
+    await app.id('core-value').fill(reps);
+    await meanwhile();
+    await other.written();
+    await app.press('Score');
+    await app.press('Save correction');
+  }
+  await app.tab('History');
+  await app.id('history-row').click();
+  await correct('56', () => other.id('note').fill('windy'));
+  await expect(other.id('result-composite')).toHaveText('89.5');
+  await expect(app.id('note')).toHaveValue('windy');
+
+  await correct('48', () => other.press('Delete test'));
+  await expect(app.text('This test was deleted')).toBeVisible();
+  await expect(other.id('history-row')).toHaveCount(0);
+  await app.press('Bring it back, corrected');
+  await expect(other.id('history-row')).toHaveText(/85.5.*windy/);
+});
+
+test('where the browser may erase the data, a save leads to a safe copy, which restores groups too', async ({
+  app,
+  page,
+  newDevice,
+}) => {
+  await page.evaluate(() => (navigator.storage.persist = async () => false));
+  await app.press('Group');
+  await app.press('Start group test');
+  await app.id('paste').fill('Name,Sex,Age\nMember A,M,27');
+  await app.press('Read pasted rows');
+  await app.text('Results and members').waitFor();
+  await page.goto('/');
   await app.enter();
   await app.press('Score');
-  await app.written();
-  await Promise.all([
-    page.waitForEvent('load'),
-    app.id('save').evaluate((button) => (button.click(), setTimeout(() => location.assign('/')))),
-  ]);
-  const drafts = (await app.id('waist').inputValue()) === '34.5' ? 1 : 0;
-  expect(drafts + (await app.export()).length).toBe(1);
+  await app.press('Save');
+  await expect(app.id('safe-copy')).toContainText(/may erase.*install the app/);
+  const copy = String(await app.download('Download a copy'));
+  await expect(app.id('safe-copy')).toContainText('Last copy');
+  await app.press('Back');
+  await app.save();
+  await app.tab('History');
+  await expect(app.id('last-copy')).toContainText(/Last copy: .* · 1 test not in it/);
+
+  const installed = await newDevice();
+  await installed.import(copy);
+  await expect(installed.id('toast')).toHaveText('1 test and 1 group imported');
+  await installed.page.goto('/groups');
+  await expect(installed.text('1 member')).toBeVisible();
+});
+
+test('where the browser promises to keep the data, a save asks for nothing', async ({ app, page }) => {
+  await page.addInitScript(
+    () => (navigator.storage.persist = navigator.storage.persisted = async () => true),
+  );
+  await page.reload();
+  await app.enter();
+  await app.press('Score');
+  await app.press('Save');
+  await expect(app.text('Delete test')).toBeVisible();
+  await expect(app.id('safe-copy')).toHaveCount(0);
 });
 
 test('a full disk says so and keeps the form', async ({ app, page }) => {
@@ -26,7 +172,7 @@ test('a full disk says so and keeps the form', async ({ app, page }) => {
   await page.evaluate(() => {
     const { put } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.put = function (entry) {
-      if (!window.freed && entry.table === 'pending') throw new DOMException('', 'QuotaExceededError');
+      if (!window.freed && entry.table.endsWith('pending')) throw new DOMException('', 'QuotaExceededError');
       return put.call(this, entry);
     };
   });
@@ -39,8 +185,13 @@ test('a full disk says so and keeps the form', async ({ app, page }) => {
   expect(await app.export()).toHaveLength(1);
 });
 
-test('after a failed load it still scores, and a retry finds the tests', async ({ app, page }) => {
+test('after a failed load it still scores, and a retry finds the tests and the draft', async ({
+  app,
+  page,
+}) => {
   await app.save();
+  await app.id('waist').fill('31');
+  await app.written();
   await page.addInitScript(() => {
     const { open } = IDBFactory.prototype;
     IDBFactory.prototype.open = function (...args) {
@@ -49,12 +200,18 @@ test('after a failed load it still scores, and a retry finds the tests', async (
     };
   });
   await page.reload();
-  await app.enter();
-  await expect(app.id('composite')).toHaveText('85.5');
+  await app.enter({ waist: null });
+  await expect(app.id('composite')).toHaveText('65.5');
   await app.tab('History');
   await page.evaluate('window.mended = true');
   await app.press('Try again');
   await expect(app.id('history-row')).toHaveCount(1);
+  await app.tab('Calculate');
+  await app.id('age').fill('28');
+  await app.written();
+  await page.reload();
+  await expect(app.id('waist')).toHaveValue('31');
+  await expect(app.id('composite')).toHaveText('85.5');
 });
 
 test('two tabs see each other’s saves', async ({ app, context }) => {
@@ -91,7 +248,14 @@ test('an export restores everything after all data was deleted, and adds nothing
   await app.import(csv);
   await app.import(csv);
   await expect(app.id('toast')).toContainText('Nothing new');
-  expect(await app.export()).toEqual(before);
+  // Restoring is a new change, and each field keeps the stamp that it had.
+  const stamps = ({ updatedAt, resultChangedAt = updatedAt, ...test }) => ({
+    ...test,
+    resultChangedAt,
+    tagChangedAt: 0,
+    noteChangedAt: 0,
+  });
+  expect((await app.export()).map(stamps)).toEqual(before.map(stamps));
 });
 
 for (const [timezoneId, day] of [

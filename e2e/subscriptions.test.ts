@@ -3,15 +3,15 @@ import { describe, expect, test } from 'vitest';
 import { createApi } from '../app/src/services/api';
 import { createServices } from '../app/src/services/services';
 import { createStoreBilling } from '../app/src/services/store-billing';
-import { accountFor } from '../app/src/state/account';
-import { createApp } from '../app/src/state/app';
-import { billingFor } from '../app/src/state/billing';
-import { isPro } from '../app/src/state/entitlement';
-import { checkSession, signIn, signOut } from '../app/src/state/session';
-import { adoptDevice, syncFor } from '../app/src/state/sync';
-import { readRows } from '../app/src/state/test-rows';
-import { addTests } from '../app/src/state/tests';
-import { memorySecrets, memoryStorage } from '../app/test/support/memory';
+import { accountOf } from '../app/src/state/account/account';
+import { billingFor } from '../app/src/state/account/billing';
+import { checkBackup, deleteEverywhere } from '../app/src/state/account/deleting';
+import { isPro } from '../app/src/state/account/entitlement';
+import { checkSession, deleteAccount, register, signIn, signOut } from '../app/src/state/account/session';
+import { acceptUnowned, syncFor } from '../app/src/state/account/sync';
+import { relabelTest } from '../app/src/state/tests/tests';
+import { addTests, launch } from '../app/test/support/launch';
+import { memoryStorage } from '../app/test/support/memory';
 import { recordWith } from '../core/test/support';
 import { PASSWORD, useDatabase } from '../server/test/support/harness';
 import { DAY, startWithStore } from '../server/test/support/stores';
@@ -40,21 +40,20 @@ async function setUp(store, options) {
           finish: async () => void (item.finished = true),
         })),
     };
-    const app = createApp({
-      storage: memoryStorage(),
-      secrets: memorySecrets(),
+    const storage = memoryStorage();
+    const { app, tests } = await launch(storage, {
       now: () => world.time.now + phone.skew,
       loadServices: async () => createServices(api, createStoreBilling(storefront, api)),
     });
-    await app.device.load('pending');
     const billing = billingFor(app);
     return Object.assign(phone, {
       app,
+      storage,
       billing,
       sync: syncFor(app),
       proAfterRefresh: () => billing.refresh().then(() => isPro(app)),
       signIn: ({ email }) => signIn(app, { email, password: PASSWORD }).then(() => billing.refresh()),
-      rows: async () => [...(await app.device.read(readRows)).values()],
+      tests,
     });
   }
   return { ...world, owned, newPhone, phone: await newPhone() };
@@ -147,11 +146,9 @@ describe.each(['apple', 'google'])('buying from %s', (store) => {
     await phone.signIn(a);
     expect((await second.signIn(b)).ownedElsewhere).toBe(true);
     await addTests(second.app, [recordWith()]);
-    await second.sync.run();
-    expect([isPro(second.app), second.sync.status.get().phase]).toEqual([true, 'paused']);
+    expect([isPro(second.app), await second.sync.run()]).toEqual([true, 'paused']);
     await second.billing.refresh(true);
-    await second.sync.run();
-    expect([second.sync.status.get().phase, (await backupOf(b)).length]).toEqual(['synced', 1]);
+    expect([await second.sync.run(), (await backupOf(b)).length]).toEqual(['synced', 1]);
   });
 
   test('a refund ends access at once, stops sync and deletes nothing', async () => {
@@ -163,11 +160,11 @@ describe.each(['apple', 'google'])('buying from %s', (store) => {
     owned[0].state = 'refunded';
     expect(await phone.proAfterRefresh()).toBe(false);
     await addTests(phone.app, [recordWith()]);
-    await phone.sync.run();
-    expect([phone.sync.status.get(), await phone.rows()]).toMatchObject([
-      { phase: 'paused', pending: 1 },
-      [{ deleted: false }, { deleted: false }],
-    ]);
+    expect([
+      await phone.sync.run(),
+      phone.app.database.store.getRowCount('pending'),
+      phone.tests().length,
+    ]).toEqual(['paused', 1, 2]);
   });
 
   test('a server without that store gives its error, never a grant', async () => {
@@ -189,6 +186,7 @@ describe('the session', () => {
     await world.phone.sync.run();
     expect(world.phone.requests).toEqual(['POST /billing/verify']);
     await world.phone.signIn(user);
+    await acceptUnowned(world.phone.app);
     await world.phone.sync.run();
     return { ...world, user };
   }
@@ -201,29 +199,98 @@ describe('the session', () => {
       async () => Response.json({ error: 'proxy' }, { status: 401 }),
     ]) {
       phone.send = send;
-      await phone.sync.run();
-      expect(phone.sync.status.get().phase).toBe('offline');
+      expect(await phone.sync.run()).toBe('offline');
     }
     phone.send = fetch;
     await user.call('POST', '/auth/change-password', { password: PASSWORD, newPassword: 'a new password' });
     await expect(checkSession(phone.app)).rejects.toThrow();
-    expect([accountFor(phone.app).get(), (await phone.rows()).length]).toEqual([null, 300]);
+    expect([accountOf(phone.app), phone.tests().length]).toEqual([{ id: user.id, email: user.email }, 300]);
   });
 
-  test.each([
-    [true, 300],
-    [false, 0],
-  ])('another account uploads nothing unasked; keeping the tests (%s) gives it %i', async (keep, count) => {
-    const { phone, newUser } = await syncing();
+  test('another account neither sees nor gets the first one’s tests, which wait with their unsynced changes', async () => {
+    const { phone, newUser, user } = await syncing();
     const other = await newUser();
+    await addTests(phone.app, [recordWith()]);
     await signOut(phone.app);
     await phone.signIn(other);
     await phone.billing.refresh(true);
+    expect([await phone.sync.run(), phone.tests(), await backupOf(other)]).toEqual(['synced', [], []]);
+    await signOut(phone.app);
+    await phone.signIn(user);
+    await phone.billing.refresh(true);
     await phone.sync.run();
-    expect([phone.sync.status.get().phase, await backupOf(other)]).toEqual(['asking', []]);
-    await adoptDevice(phone.app, keep);
+    expect([phone.tests().length, (await backupOf(user)).length]).toEqual([301, 301]);
+  });
+
+  test('one save is one request, of about that save’s size', async () => {
+    const { phone, user } = await syncing();
+    const bytes = [];
+    phone.send = async (address, init) => {
+      const reply = await fetch(address, init);
+      bytes.push((init.body ?? '').length + (await reply.clone().text()).length);
+      return reply;
+    };
+    await addTests(phone.app, [recordWith()]);
     await phone.sync.run();
-    expect([(await backupOf(other)).length, (await phone.rows()).length]).toEqual([count, count]);
+    expect([bytes.length, bytes[0] < 2000, (await backupOf(user)).length]).toEqual([1, true, 301]);
+  });
+
+  test('kinds and fields from a later version are kept, passed on, and stop nothing', async () => {
+    const { phone, user } = await syncing();
+    const updatedAt = '2027-01-01T00:00:00.000Z';
+    const later = (kind, id) => ({
+      kind,
+      id,
+      updatedAt,
+      deleted: false,
+      fields: { added: { value: [1], updatedAt } },
+    });
+    const [first] = (await user.call('GET', '/sync/records')).body.records;
+    const test = {
+      ...later('test', first.id),
+      updatedAt: first.updatedAt > updatedAt ? first.updatedAt : updatedAt,
+    };
+    await user.call('PUT', '/sync/records', {
+      records: [
+        later('profile', 'profile'),
+        later('goal', 'a'),
+        { ...test, fields: { ...first.fields, ...test.fields } },
+      ],
+    });
+    relabelTest(phone.app, first.id, { note: 'mine' });
+    expect(await phone.sync.run()).toBe('synced');
+
+    await database.db.execute(`DELETE FROM records WHERE user_id = '${user.id}'`);
+    await user.call('PUT', '/sync/tests', { tests: [recordWith()] });
+    await phone.sync.run();
+    const kept = (await user.call('GET', '/sync/records')).body.records.filter(({ fields }) => fields.added);
+    expect(kept.map(({ kind, fields }) => `${kind} ${fields.note?.value}`).sort()).toEqual([
+      'goal undefined',
+      'profile undefined',
+      'test mine',
+    ]);
+  });
+
+  test('the tests of an account that was deleted elsewhere go to the next new account', async () => {
+    const { phone, newPhone, user } = await syncing();
+    const second = await newPhone();
+    await second.signIn(user);
+    await deleteAccount(second.app, PASSWORD);
+    await phone.sync.run();
+    await register(phone.app, { email: `new-${user.email}`, password: PASSWORD });
+    expect([accountOf(phone.app).email, phone.tests().length]).toEqual([`new-${user.email}`, 300]);
+  });
+
+  test('a slow sign-in does not displace the one that overtook it', async () => {
+    const { newPhone, newUser, user } = await syncing();
+    const [phone, other] = [await newPhone(), await newUser()];
+    phone.send = async (...request) => {
+      phone.send = fetch;
+      await phone.signIn(other);
+      return fetch(...request);
+    };
+    await expect(phone.signIn(user)).rejects.toThrow(/meanwhile/);
+    expect([accountOf(phone.app).id, (await checkSession(phone.app)).user.id]).toEqual([other.id, other.id]);
   });
 
   test('a reply that arrives after signing out is dropped', async () => {
@@ -237,7 +304,7 @@ describe('the session', () => {
       return reply;
     };
     await phone.sync.run();
-    expect(await phone.rows()).toEqual([]);
+    expect([...phone.storage.entries.keys()].filter((key) => key.includes('/test'))).toEqual([]);
   });
 
   test('deleting everywhere empties the other devices, which cannot refill it', async () => {
@@ -245,14 +312,37 @@ describe('the session', () => {
     const second = await newPhone();
     await second.signIn(user);
     await second.sync.run();
-    await phone.sync.deleteAll(true);
+    await checkBackup(phone.app);
+    await deleteEverywhere(phone.app);
     await second.sync.run();
-    const live = (rows) => rows.filter(({ deleted }) => !deleted).length;
-    expect([
-      await phone.rows(),
-      live(await second.rows()),
-      live(await backupOf(user)),
-      accountFor(phone.app).get(),
-    ]).toEqual([[], 0, 0, null]);
+    const live = (await backupOf(user)).filter(({ deleted }) => !deleted);
+    expect([phone.tests(), second.tests(), live, accountOf(phone.app)]).toEqual([[], [], [], null]);
+  });
+
+  test('a test that is saved while the server takes its time over deleting everywhere stays', async () => {
+    const { phone } = await syncing();
+    const saved = recordWith();
+    phone.send = async (...request) => {
+      phone.send = fetch;
+      await addTests(phone.app, [saved]);
+      return fetch(...request);
+    };
+    await deleteEverywhere(phone.app);
+    expect(phone.tests()).toMatchObject([{ id: saved.id }]);
+  });
+
+  test('a file restored after deleting everywhere stays, although the device’s clock is behind', async () => {
+    const { phone, user } = await syncing();
+    const [copy] = await backupOf(user);
+    await deleteEverywhere(phone.app);
+    phone.skew = -DAY / 2;
+    await addTests(phone.app, [copy]);
+    await phone.signIn(user);
+    await acceptUnowned(phone.app);
+    await phone.sync.run();
+    expect([phone.tests(), (await backupOf(user)).filter(({ deleted }) => !deleted)]).toMatchObject([
+      [{ id: copy.id }],
+      [{ id: copy.id }],
+    ]);
   });
 });

@@ -7,6 +7,7 @@ import { serve } from '../../scripts/serve';
 import { TYPED_TEST } from './typed-test';
 
 export { expect };
+export const newEmail = () => `${crypto.randomUUID()}@example.com`;
 export const fixture = (name) => `${ROOT}core/test/fixtures/${name}`;
 
 /** What a person does with one page of the app. Screens that are out of view do not count. */
@@ -84,9 +85,32 @@ export function drive(page) {
       await app.id('submit').click();
       await expect(app.text('Sign out')).toBeVisible();
     },
+    async signOut() {
+      await app.tab('Settings');
+      await app.id('sync-badge').click();
+      await app.press(/^Sign out/);
+      await expect(app.id('email')).toBeVisible();
+      await app.press('Back');
+    },
+    /** Signs in, waits for the first sync, and returns to Settings. */
+    async syncAs(email, mode) {
+      await app.signIn(email, mode);
+      await expect(app.id('sync-status')).toContainText('Synced');
+      await app.press('Back');
+    },
+    /** Until the next load. */
+    failWrites: () =>
+      page.evaluate(() => {
+        IDBObjectStore.prototype.put = () => {
+          throw new DOMException('', 'QuotaExceededError');
+        };
+      }),
+    /** As when the app returns to the front. */
+    wake: () => page.evaluate(() => window.dispatchEvent(new Event('online'))),
     /** Resolves once every write that the page has begun is on disk. */
     written: () =>
       page.evaluate(async () => {
+        await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
         const done = (request) =>
           new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
         const db = await done(indexedDB.open('pfra'));
@@ -114,6 +138,17 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
   baseURL: ({ server }, use) => use(server.url),
+  /** Opens the app on another device. */
+  newDevice: async ({ browser, server }, use) => {
+    const contexts = [];
+    await use(async () => {
+      contexts.push(await browser.newContext({ baseURL: server.url }));
+      const page = await contexts.at(-1).newPage();
+      await page.goto('/');
+      return drive(page);
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
   /** Every test also checks that nothing threw, broke the security policy or left this machine. */
   app: async ({ page }, use) => {
     const faults = [];

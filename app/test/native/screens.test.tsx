@@ -174,7 +174,7 @@ test('signing in keeps the token in secure storage, and deleting all data remove
     signOut: jest.fn(),
   };
   await launch({
-    backend: { auth, sync: { pull: async () => ({ unchanged: true }), pullProfile: async () => ({}) } },
+    backend: { auth, sync: { pull: async () => ({ unchanged: true }) } },
   });
   await tab('Settings');
   await press(/Sign in/);

@@ -1,18 +1,18 @@
 import 'fake-indexeddb/auto';
-import { readFileSync } from 'node:fs';
 import { describe, expect, test, vi } from 'vitest';
-import { readFixture, recordWith } from '../../../core/test/support';
+import { inputOf } from '../../../core/src/records/facts';
+import { recordWith } from '../../../core/test/support';
 import { createStorage as onPhone } from '../../src/platform/storage.ts';
 import { createStorage as inBrowser } from '../../src/platform/storage.web';
-import { createApp } from '../../src/state/app';
-import { createDevice } from '../../src/state/device';
-import { draftFor, readDraft } from '../../src/state/draft';
-import { groupsFor } from '../../src/state/groups';
-import { profileFor, updateProfile } from '../../src/state/profile';
-import { saveDraft } from '../../src/state/save-draft';
-import { addTests, deleteTest, restoreTest, reviseTest, testsFor } from '../../src/state/tests';
-import { wipeDevice } from '../../src/state/wipe';
+import { deleteFromDevice } from '../../src/state/account/deleting';
+import { updateProfile } from '../../src/state/draft/profile';
+import { groupsFor } from '../../src/state/groups/groups';
+import { createDatabase } from '../../src/state/storage/database';
+import { MIGRATIONS } from '../../src/state/storage/migrations';
+import { deleteTest, relabelTest } from '../../src/state/tests/tests';
+import { exportFile } from '../../src/state/tests/transfer';
 import { rawDatabase } from '../support/expo-sqlite';
+import { addTests, everything, launch } from '../support/launch';
 
 vi.stubGlobal('navigator', {});
 
@@ -26,19 +26,7 @@ const TYPED = {
   cardioValue: '1530',
 };
 
-async function launch(storage) {
-  const app = createApp({ storage, now: () => Date.UTC(2027, 0, 6, 12) });
-  await app.device.load('tests');
-  const draft = draftFor(app);
-  return {
-    app,
-    draft,
-    tests: () => testsFor(app).get()?.all,
-    save: () => saveDraft(app, readDraft(draft.current.get(), app.today())),
-    settled: () => app.device.load('tests'),
-  };
-}
-const everything = (storage) => storage.read((reader) => reader.getAll());
+const FLIGHT = { name: 'Flight', date: '2026-07-14', altitudeGroup: 0, standardsVersion: '2026-03' };
 
 describe.each([
   ['SQLite', onPhone],
@@ -50,27 +38,31 @@ describe.each([
     const storage = newStorage();
     const first = await launch(storage);
     first.draft.edit(TYPED);
-    await first.settled();
+    await first.flush();
     const second = await launch(storage);
     const id = await second.save();
     const third = await launch(storage);
     expect(third.tests()).toMatchObject([{ id, composite: 85.5 }]);
-    expect(third.draft.current.get().form).toMatchObject({ sex: 'male', height: '70', waist: '' });
-    expect(await everything(storage)).toContainEqual({ table: 'pending', key: id, value: 'true' });
+    expect(third.draft.current().form).toMatchObject({ sex: 'male', height: '70', waist: '' });
+    expect(await everything(storage)).toContainEqual({
+      table: 'nobody/pending',
+      key: `test/${id}`,
+      value: '{"inBackup":false}',
+    });
   });
 
   test('scoring someone else touches neither the draft nor the profile', async () => {
     const storage = newStorage();
-    const { draft, settled } = await launch(storage);
+    const { draft, flush } = await launch(storage);
     draft.edit({ waist: '31' });
-    await settled();
+    await flush();
     const before = await everything(storage);
     draft.scoreSomeoneElse();
     draft.edit(TYPED);
     draft.clear();
     draft.returnToOwn();
-    await settled();
-    expect([await everything(storage), draft.current.get().form.waist]).toEqual([before, '31']);
+    await flush();
+    expect([await everything(storage), draft.current().form.waist]).toEqual([before, '31']);
   });
 
   test('a write that fails part-way keeps none of it, says so and keeps the form', async () => {
@@ -89,17 +81,13 @@ describe.each([
             : []),
         ]),
     };
-    const { draft, save, tests, settled } = await launch(failing);
+    const { draft, save, tests, flush } = await launch(failing);
     draft.edit(TYPED);
-    await settled();
+    await flush();
     const before = await everything(storage);
     broken = true;
     await expect(save()).rejects.toThrow(/would not store/);
-    expect([await everything(storage), tests(), draft.current.get().form.waist]).toEqual([
-      before,
-      [],
-      '34.5',
-    ]);
+    expect([await everything(storage), tests(), draft.current().form.waist]).toEqual([before, [], '34.5']);
     broken = false;
     await save();
     expect(tests()).toHaveLength(1);
@@ -116,9 +104,9 @@ describe.each([
     });
     draft.edit(TYPED);
     await expect(save()).rejects.toThrow(/could not be opened/);
-    expect([app.device.status.get(), await everything(storage)]).toEqual(['failed', before]);
+    expect([app.database.store.getValue('status'), await everything(storage)]).toEqual(['failed', before]);
     broken = false;
-    await app.device.open();
+    await app.database.open();
     await save();
     expect(tests()).toHaveLength(2);
   });
@@ -127,27 +115,98 @@ describe.each([
     const storage = newStorage();
     const running = await launch(storage);
     await addTests(running.app, [recordWith()]);
-    let runs = 0;
+    const migrations = [
+      ...MIGRATIONS,
+      async (tx) => tx.put('new', 'runs', Number((await tx.get('new', 'runs')) ?? 0) + 1),
+    ];
     for (let launches = 0; launches < 2; launches += 1)
-      await createDevice(storage, [async (tx) => tx.put('values', 'added', (runs += 1))]).open();
+      await createDatabase({ storage, now: Date.now, kinds: [], migrations }).open();
     const before = await everything(storage);
     for (const { app } of [running, await launch(storage)])
-      await expect(wipeDevice(app)).rejects.toThrow(/newer version/);
-    expect([runs, await everything(storage)]).toEqual([1, before]);
+      await expect(deleteFromDevice(app)).rejects.toThrow(/newer version/);
+    expect(before).toContainEqual({ table: 'new', key: 'runs', value: '1' });
+    expect(await everything(storage)).toEqual(before);
   });
 
-  test('an unreadable record is kept and counted, and hides no other', async () => {
+  test('what is typed while storage cannot be opened joins the stored draft', async () => {
     const storage = newStorage();
-    const damaged = { table: 'tests', key: 'bad', value: '{"id":' };
-    await storage.write(async () => [
-      damaged,
-      { table: 'values', key: 'draft', value: '{"edits":{"waist":"33","coreEvent":"x"}}' },
+    const first = await launch(storage);
+    first.draft.edit({ waist: '34.5' });
+    await first.flush();
+    let broken = true;
+    const { app, draft, flush } = await launch({
+      ...storage,
+      read: (work) => (broken ? Promise.reject(new Error('I/O')) : storage.read(work)),
+    });
+    draft.edit({ age: '27' });
+    broken = false;
+    await app.database.open();
+    draft.edit({ height: '70' });
+    await flush();
+    expect((await launch(storage)).draft.current().form).toMatchObject({
+      waist: '34.5',
+      age: '27',
+      height: '70',
+    });
+  });
+
+  test('while writes fail, every change shows, is exported, and is written by the next write that works', async () => {
+    const storage = newStorage();
+    let broken = false;
+    const { app, store, draft, flush, tests } = await launch({
+      ...storage,
+      write: (work) => (broken ? Promise.reject(new Error('I/O')) : storage.write(work)),
+    });
+    const [record, groups] = [recordWith(), groupsFor(app)];
+    await addTests(app, [record]);
+    await groups.add(await groups.create(FLIGHT, null), [{ name: 'A', birthDate: null, form: {} }]);
+    const [memberId] = store.getRowIds('member');
+    broken = true;
+    draft.edit({ waist: '31' });
+    relabelTest(app, record.id, { note: 'windy' });
+    updateProfile(app, { heightIn: 71 });
+    groups.edit(memberId, { form: { strengthValue: '52' } });
+    await flush();
+    expect([store.getValue('unwritten'), tests()[0].note]).toEqual([
+      expect.stringMatching(/would not store/),
+      'windy',
     ]);
-    const { app, draft } = await launch(storage);
-    await addTests(app, [recordWith()]);
-    expect(testsFor(app).get()).toMatchObject({ unreadable: 1, all: [{}] });
-    expect(draft.current.get().form).toMatchObject({ waist: '33', coreEvent: 'situp1m' });
-    expect(await everything(storage)).toContainEqual(damaged);
+    expect(JSON.parse((await exportFile(app, { format: 'json', groups: true })).content)).toMatchObject({
+      profile: { heightIn: { value: 71 } },
+      tests: [{ note: 'windy' }],
+      records: [{ kind: 'group' }, { fields: { strengthValue: { value: '52' } } }],
+    });
+    broken = false;
+    await flush();
+    const next = await launch(storage);
+    expect([
+      store.getValue('unwritten'),
+      next.tests()[0].note,
+      next.draft.current().form,
+      groupsFor(next.app).member(memberId).form,
+    ]).toMatchObject([undefined, 'windy', { waist: '31', height: '71' }, { strengthValue: '52' }]);
+  });
+
+  test('an unreadable record is kept and counted, a damaged field costs only itself, and any text is kept', async () => {
+    const storage = newStorage();
+    const updatedAt = '2027-01-01T00:00:00.000Z';
+    const fields = { waist: { value: '33', updatedAt }, coreEvent: { value: 'x', updatedAt } };
+    const damaged = ['test', 'group'].map((kind) => ({
+      table: `nobody/records/${kind}`,
+      key: 'bad',
+      value: '{"id":',
+    }));
+    const value = JSON.stringify({ kind: 'draft', id: 'draft', updatedAt, deleted: false, fields });
+    await storage.write(async () => [...damaged, { table: 'nobody/records/draft', key: 'draft', value }]);
+    const { app, draft, store, tests } = await launch(storage);
+    await addTests(app, [recordWith({ note: '\uFFFDmile' })]);
+    expect([tests(), store.getRowIds('unreadable test'), store.getRowIds('unreadable group')]).toMatchObject([
+      [{ note: '\uFFFDmile' }],
+      ['bad'],
+      ['bad'],
+    ]);
+    expect(draft.current().form).toMatchObject({ waist: '33', coreEvent: 'situp1m' });
+    expect(await everything(storage)).toEqual(expect.arrayContaining(damaged));
   });
 
   test('a delete survives a restart, undo and import bring the test back, and the profile changes no test', async () => {
@@ -155,32 +214,27 @@ describe.each([
     const record = recordWith();
     const { app, tests } = await launch(storage);
     expect([await addTests(app, [record]), await addTests(app, [record])]).toEqual([1, 0]);
-    for (const bringBack of [() => restoreTest(app, record), () => addTests(app, [record])]) {
-      await deleteTest(app, record);
+    const before = tests();
+    for (const bringBack of [(undo) => undo(), () => addTests(app, [record])]) {
+      const undo = await deleteTest(app, record.id);
       expect((await launch(storage)).tests()).toEqual([]);
-      await bringBack();
+      await bringBack(undo);
     }
-    await updateProfile(app, { sex: 'female' });
-    expect(tests()).toEqual([{ ...record, updatedAt: expect.any(String) }]);
+    updateProfile(app, { sex: 'female' });
+    expect([tests(), before.length]).toEqual([before, 1]);
   });
 
-  test('a store of format 1 opens whole, and a wipe empties it', async () => {
-    const storage = newStorage();
-    await storage.write(async () =>
-      JSON.parse(readFileSync(new URL('../fixtures/device-v1.json', import.meta.url), 'utf8')),
-    );
-    const { app, draft, tests } = await launch(storage);
-    await app.device.load('groups');
-    const [group] = groupsFor(app).all.get();
-    await app.device.load(`members ${group.id}`);
-    expect(tests()).toEqual(JSON.parse(readFixture('export-v1.json')).tests);
-    expect([profileFor(app).get().birthDate, draft.current.get().form.waist]).toEqual(['1999-05-02', '34.5']);
-    expect(groupsFor(app).member(group.id, group.memberIds[0]).get()).toMatchObject({
-      name: 'Member A',
-      form: { strengthValue: '50' },
-    });
-    await wipeDevice(app);
-    expect([tests(), (await everything(storage)).filter(({ table }) => table !== 'meta')]).toEqual([[], []]);
+  test('a correction writes only what was changed in it', async () => {
+    const { app, draft, save, tests } = await launch(newStorage());
+    await addTests(app, [recordWith({ tag: 'official' })]);
+    const [saved] = tests();
+    draft.correct(saved, inputOf(saved));
+    draft.edit({ coreValue: '50', tag: null });
+    relabelTest(app, saved.id, { note: 'elsewhere' });
+    await save();
+    expect(tests()).toMatchObject([
+      { coreValue: 50, tag: null, note: 'elsewhere', createdAt: saved.createdAt },
+    ]);
   });
 });
 
@@ -203,13 +257,23 @@ test('two tabs writing at once keep every write, and each sees the other’s', a
   const [one, two] = [await launch(inBrowser(name)), await launch(inBrowser(name))];
   const shared = recordWith();
   await addTests(one.app, [shared]);
-  await Promise.all([
-    reviseTest(one.app, shared, { note: 'one' }),
-    reviseTest(two.app, shared, { tag: 'official' }),
-    ...Array.from({ length: 44 }, (_, index) => addTests([one, two][index % 2].app, [recordWith()])),
-  ]);
+  relabelTest(one.app, shared.id, { note: 'one' });
+  relabelTest(two.app, shared.id, { tag: 'official' });
+  await Promise.all(
+    Array.from({ length: 44 }, (_, index) => addTests([one, two][index % 2].app, [recordWith()])),
+  );
   await expect.poll(() => [one.tests().length, two.tests().length], { timeout: 20_000 }).toEqual([45, 45]);
   expect(two.tests().find(({ id }) => id === shared.id)).toMatchObject({ note: 'one', tag: 'official' });
+});
+
+test('two tabs that save one draft at the same moment make one test', async () => {
+  const name = crypto.randomUUID();
+  const one = await launch(inBrowser(name));
+  one.draft.edit(TYPED);
+  await one.flush();
+  const two = await launch(inBrowser(name));
+  const ids = await Promise.all([one.save(), two.save()]);
+  expect((await launch(inBrowser(name))).tests().map(({ id }) => [id, id])).toEqual([ids]);
 });
 
 test('an import that would pass 10,000 tests is refused whole', async () => {

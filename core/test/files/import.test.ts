@@ -2,16 +2,17 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { factsOf } from '../../src/records/facts';
-import { exportCsv, exportJson } from '../../src/files/export/own-format';
-import { readImport } from '../../src/files/import/read-import';
+import * as own from '../../src/files/export/own-format';
+import { patched } from '../../src/records/changes';
+import { envelopeOf } from '../../src/records/flat-test';
+import { readImport, recordsIn } from '../../src/files/import/read-import';
 import { exemptFrom, readFixture, readTable, recordWith, testWith } from '../support';
 
 const read = (text) => readImport(text, { today: '2027-01-06' });
+const exportJson = (tests, ...others) => own.exportJson([...tests.map(envelopeOf), ...others]);
+const exportCsv = (tests) => own.exportCsv(tests.map(envelopeOf));
 const LOG = readFixture('own-log.csv');
 const EARLIER = readFixture('earlier-app-export.csv');
-/** The CSV has no column for it. */
-const withoutStatus = (record) =>
-  Object.fromEntries(Object.entries(record).filter(([field]) => field !== 'status'));
 afterEach(() => vi.unstubAllEnvs());
 
 describe('our own files', async () => {
@@ -27,13 +28,24 @@ describe('our own files', async () => {
     ...(await read(EARLIER)).tests,
   ];
 
-  test('restore every field', async () => {
-    const profile = { sex: { value: 'male', updatedAt: tests[0].updatedAt } };
-    expect(await read(await exportJson(tests, profile))).toMatchObject({ tests, profile, problems: [] });
-    expect(await read(await exportCsv(tests))).toMatchObject({
-      tests: tests.map(withoutStatus),
-      problems: [],
-    });
+  test('restore every field, with its own stamp', async () => {
+    const later = Date.UTC(2026, 7, 1);
+    const records = tests.map(envelopeOf).map((test) => patched(test, test, { note: 'edited' }, later));
+    const profile = patched({ kind: 'profile', id: 'profile' }, undefined, { sex: 'male' }, later);
+    expect(new Set(recordsIn(await read(await own.exportJson([...records, profile]))))).toEqual(
+      new Set([...records, profile]),
+    );
+    expect(new Set(recordsIn(await read(await own.exportCsv(records))))).toEqual(new Set(records));
+  });
+
+  test('carry what a later version added', async () => {
+    const test = envelopeOf(recordWith({ lapTimes: [100] }));
+    const records = [
+      patched(test, test, { weather: 'wet' }, 0),
+      patched({ kind: 'goal', id: 'a' }, undefined, { score: 90 }, 0),
+    ];
+    const found = await read(await own.exportJson(records));
+    expect([recordsIn(found), found.tests.length, found.problems]).toEqual([records, 1, []]);
   });
 
   test('keep any note, and never as a formula', async () => {
@@ -53,16 +65,13 @@ describe('our own files', async () => {
       .replace('2026-07-14,', '7/14/2026,')
       .replace(',2026-03,', `,${version},`)
       .replaceAll('false', 'FALSE');
-    expect((await read(csv)).tests).toEqual([withoutStatus(tests[0])]);
+    expect((await read(csv)).tests).toEqual([tests[0]]);
   });
 
   test('survive a tool that wrote their stamps with an offset', async () => {
-    for (const text of [await exportCsv([tests[0]]), await exportJson([tests[0]], {})]) {
+    for (const text of [await exportCsv([tests[0]]), await exportJson([tests[0]])]) {
       const shifted = text.replaceAll('2026-07-14T12:00:00.000Z', '2026-07-14 17:30:00+05:30');
-      expect([shifted === text, (await read(shifted)).tests.map(withoutStatus)]).toEqual([
-        false,
-        [withoutStatus(tests[0])],
-      ]);
+      expect([shifted === text, (await read(shifted)).tests]).toEqual([false, [tests[0]]]);
     }
   });
 
@@ -73,9 +82,23 @@ describe('our own files', async () => {
       expect((await read(readFixture(name))).tests).toEqual(stored.tests);
   });
 
+  test('of format 2 open whole', async () => {
+    const json = readFixture('export-v2.json');
+    const found = await read(json);
+    expect([found.tests.length, found.others.map(({ kind }) => kind), found.problems]).toEqual([
+      7,
+      ['profile', 'group', 'member'],
+      [],
+    ]);
+    expect([
+      await own.exportJson(recordsIn(found)),
+      (await read(readFixture('export-v2.csv'))).tests,
+    ]).toEqual([json, found.tests]);
+  });
+
   test('lose only a damaged test', async () => {
     const { tests: good, problems } = await read(
-      await exportJson([{ ...tests[0], composite: 'x' }, tests[1]], {}),
+      (await exportJson([tests[0], tests[1]])).replace('"composite":100', '"composite":"x"'),
     );
     expect([good, problems]).toEqual([
       [tests[1]],
@@ -180,7 +203,7 @@ describe("the earlier app's export", () => {
 });
 
 test.each([
-  ['{"app":"pfra-calculator","format":2}', /newer version/],
+  ['{"app":"pfra-calculator","format":3}', /newer version/],
   ['{"app":"pfra-calc', /damaged or cut short/],
   ['{"a":1}', /not an export/],
   ['[{"a":1}]', /not an export/],
