@@ -261,11 +261,12 @@ describe('the session', () => {
     expect(await phone.sync.run()).toBe('synced');
 
     await database.db.execute(`DELETE FROM records WHERE user_id = '${user.id}'`);
-    await user.call('PUT', '/sync/tests', { tests: [recordWith()] });
+    await user.call('PUT', '/sync/records', { records: [later('other', 'a')] });
     await phone.sync.run();
     const kept = (await user.call('GET', '/sync/records')).body.records.filter(({ fields }) => fields.added);
     expect(kept.map(({ kind, fields }) => `${kind} ${fields.note?.value}`).sort()).toEqual([
       'goal undefined',
+      'other undefined',
       'profile undefined',
       'test mine',
     ]);

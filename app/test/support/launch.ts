@@ -4,7 +4,7 @@ import { createApp } from '../../src/state/app';
 import { draftFor, readDraft } from '../../src/state/draft/draft';
 import { saveDraft } from '../../src/state/draft/save-draft';
 import { applyImport } from '../../src/state/tests/transfer';
-import { testsFor } from '../../src/state/tests/use-tests';
+import { testsFor } from '../../src/state/tests/tests';
 import { memorySecrets } from './memory';
 
 /** The app's state without its screens. No frame is ever painted, so a change waits until something flushes it. */

@@ -91,9 +91,9 @@ describe('our own files', async () => {
       [],
     ]);
     expect([
-      await own.exportJson(recordsIn(found)),
+      JSON.parse(await own.exportJson(recordsIn(found))),
       (await read(readFixture('export-v2.csv'))).tests,
-    ]).toEqual([json, found.tests]);
+    ]).toEqual([JSON.parse(json), found.tests]);
   });
 
   test('lose only a damaged test', async () => {

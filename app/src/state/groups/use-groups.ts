@@ -4,7 +4,8 @@ import { useMemo } from 'react';
 import { useRowCount, useSliceRowIds, useTable } from 'tinybase/ui-react';
 import { useApp } from '../app';
 import { valuesIn } from '../storage/cells';
-import { useLoaded, useTableInView, useValues } from '../storage/hooks';
+import { useLoaded, useValues } from '../storage/hooks';
+import { useTableInView } from '../storage/use-table-in-view';
 import { groupsFor, memberOf, ROSTERS } from './groups';
 
 export const useGroupActions = (): ReturnType<typeof groupsFor> => groupsFor(useApp());

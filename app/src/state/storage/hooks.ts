@@ -1,7 +1,6 @@
 import type { Kind } from '@pfra/core/records/kind';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useReducer } from 'react';
-import { useHasRow, useRow, useRowCount, useTableListener, useValue } from 'tinybase/ui-react';
+import { useEffect, useMemo } from 'react';
+import { useHasRow, useRow, useRowCount, useValue } from 'tinybase/ui-react';
 import { useApp } from '../app';
 import { valuesIn } from './cells';
 import type { DatabaseStatus } from './database';
@@ -33,29 +32,3 @@ export function useLoaded<V>(kind: Kind<V>): boolean {
 /** How many stored records of a kind cannot be read. They stay in storage. */
 export const useUnreadable = ({ name }: { name: string }): number =>
   useRowCount(unreadableOf(name), useApp().database.store);
-
-/** Draws the screen again when a table changes. One that is out of view catches up only when it returns. It counts those draws. */
-export function useTableInView(table: string): number {
-  const navigation = useNavigation();
-  const [draws, redraw] = useReducer((count: number) => count + 1, 0);
-  const missed = useMemo(() => ({ change: false }), []);
-  useTableListener(
-    table,
-    () => {
-      missed.change = !navigation.isFocused();
-      if (!missed.change) redraw();
-    },
-    [navigation],
-    false,
-    useApp().database.store,
-  );
-  useEffect(
-    () =>
-      navigation.addListener('focus', () => {
-        if (missed.change) redraw();
-        missed.change = false;
-      }),
-    [navigation, missed],
-  );
-  return draws;
-}

@@ -1,17 +1,23 @@
 import { formatCount } from '@pfra/core/format';
 import { restored } from '@pfra/core/records/changes';
 import { isLive } from '@pfra/core/records/envelope';
+import { newestFirst, savedTestOf } from '@pfra/core/records/flat-test';
 import { sameContent } from '@pfra/core/records/merge';
 import { TEST } from '@pfra/core/records/schema';
 import { nextStamp } from '@pfra/core/records/stamp';
 import { MAX_TESTS, type SavedTest, type TestFacts, type TestLabels } from '@pfra/core/records/types';
 import { newId } from '../../platform/ids';
-import type { App } from '../app';
+import { perApp, type App } from '../app';
+import { createRowCache } from '../storage/row-cache';
 import type { Space } from '../storage/space';
 import { Refusal } from '../storage/storage-error';
 import { protect } from './safe-copy';
 
 type Content = TestFacts & TestLabels;
+
+export const testsFor = perApp(({ database }) =>
+  createRowCache(database.store, TEST.name, savedTestOf, newestFirst),
+);
 
 /** Call it after adding tests: it calls the transaction off if there are now too many. */
 export async function checkTestCount(space: Space): Promise<void> {

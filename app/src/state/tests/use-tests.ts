@@ -1,15 +1,12 @@
-import { newestFirst, savedTestOf } from '@pfra/core/records/flat-test';
+import { savedTestOf } from '@pfra/core/records/flat-test';
 import { TEST } from '@pfra/core/records/schema';
 import type { SavedTest, TestFields } from '@pfra/core/records/types';
 import { useMemo } from 'react';
 import { useIsPro } from '../account/entitlement';
-import { perApp, useApp } from '../app';
-import { useLoaded, useTableInView, useValues } from '../storage/hooks';
-import { createRowCache } from '../storage/row-cache';
-
-export const testsFor = perApp(({ database }) =>
-  createRowCache(database.store, TEST.name, savedTestOf, newestFirst),
-);
+import { useApp } from '../app';
+import { useLoaded, useValues } from '../storage/hooks';
+import { useTableInView } from '../storage/use-table-in-view';
+import { testsFor } from './tests';
 
 /** Every test, newest first, whatever the subscription. Null until loaded. */
 export function useTests(): SavedTest[] | null {
