@@ -11,7 +11,7 @@ import { limitError, LIMITS } from '@pfra/core/scoring/limits';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { useDraft, useDraftActions } from '../../state/draft';
+import { useDraft, useDraftActions } from '../../state/draft/draft';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/controls/empty-state';
 import { useFieldChain } from '../../ui/controls/field-chain';
@@ -56,7 +56,7 @@ export function BodyFatScreen(): ReactElement {
       </Screen>
     );
 
-  const tape = bodyFatByTape(sex, heightIn, read);
+  const tape = bodyFatByTape(sex, heightIn, read, input.edition);
   const percent = tape && limitError(LIMITS.bodyFat, tape.percent) === null ? tape.percent : null;
   const facts = factsOf({ ...input, bodyFatPct: percent }, date);
   function use(): void {

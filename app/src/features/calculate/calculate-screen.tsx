@@ -1,13 +1,10 @@
-import { NOT_AFFILIATED, SOURCE } from '@pfra/core/standards/notices';
 import { useDeferredValue, type ReactElement } from 'react';
-import { useDraftActions } from '../../state/draft';
-import { useWatched } from '../../state/watched';
-import { Columns, LAYOUT } from '../../ui/controls/layout';
+import { useDraftMode, useDraftStarts } from '../../state/draft/draft';
+import { Columns } from '../../ui/controls/layout';
 import { Screen } from '../../ui/navigation/screen';
-import { Text } from '../../ui/controls/text';
 import { FormProvider } from './form-context';
 import { LiveBoard } from './live-board';
-import { LiveBody, LiveEvent, LiveMember, LiveSubmit } from './live-panels';
+import { LiveBody, LiveEvent, LiveMember, LiveSource, LiveSubmit } from './live-panels';
 import { Tools } from './tools';
 
 const TITLES = { own: 'PFRA', guest: 'Someone else', correction: 'Correct a saved test' };
@@ -26,18 +23,17 @@ function LowerPanels(): ReactElement | false {
 }
 
 export function CalculateScreen(): ReactElement {
-  const { current, starts } = useDraftActions();
-  const mode = useWatched({ subscribe: current.subscribe, get: () => current.get().mode });
+  const mode = useDraftMode();
   return (
     <FormProvider>
       <Screen
         wide
-        restart={useWatched(starts)}
+        restart={useDraftStarts()}
         title={TITLES[mode]}
         actions={<Tools mode={mode} />}
         board={<LiveBoard />}
       >
-        <Text variant="caption" tone="muted" style={LAYOUT.centred}>{`${NOT_AFFILIATED}\n${SOURCE}`}</Text>
+        <LiveSource />
         <Columns>
           <>
             <LiveMember />

@@ -1,5 +1,6 @@
 import { plural } from '@pfra/core/format';
 import {
+  editionOfGroup,
   MAX_MEMBERS,
   memberFromRoster,
   scoreMember,
@@ -10,7 +11,7 @@ import { readRoster } from '@pfra/core/files/roster/read-roster';
 import { describeProblem, SheetError } from '@pfra/core/files/tables/problem';
 import type { Source } from '@pfra/core/files/tables/source';
 import { useState } from 'react';
-import { useGroupActions } from '../../state/groups';
+import { useGroupActions } from '../../state/groups/use-groups';
 import { Button } from '../../ui/controls/button';
 import { Panel } from '../../ui/controls/layout';
 import { useNav } from '../../ui/navigation/routes';
@@ -37,6 +38,7 @@ export const AddMembersScreen = withGroup(function AddMembers({ group }) {
     const { rows, ignored } = readRoster(source, {
       date: group.date,
       altitudeGroup: group.altitudeGroup,
+      edition: editionOfGroup(group),
       maxRows: MAX_MEMBERS,
     });
     if (rows.length === 0) throw new SheetError('There are no members under the header.');

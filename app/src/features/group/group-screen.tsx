@@ -2,6 +2,7 @@ import { formatDate } from '@pfra/core/dates';
 import { testDateError } from '@pfra/core/entry/test-form';
 import { plural } from '@pfra/core/format';
 import { groupCsv } from '@pfra/core/files/export/group-csv';
+import { editionOfGroup } from '@pfra/core/groups/group';
 import { resultsPage, targetsPage } from '@pfra/core/groups/printout';
 import { altitudeRange } from '@pfra/core/standards/bands';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -16,7 +17,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { sendFile } from '../../platform/files';
 import { printHtml } from '../../platform/print';
-import { useGroupActions } from '../../state/groups';
+import { useGroupActions } from '../../state/groups/use-groups';
 import { Button, IconButton } from '../../ui/controls/button';
 import { Confirm } from '../../ui/controls/confirm';
 import { Dialog } from '../../ui/controls/dialog';
@@ -27,28 +28,22 @@ import { Notice } from '../../ui/controls/notice';
 import { Screen } from '../../ui/navigation/screen';
 import { Text } from '../../ui/controls/text';
 import { useAction } from '../../ui/controls/use-action';
-import { GroupFields, named, type GroupDetails } from './group-fields';
+import { GroupFields, toStore, type GroupDetails } from './group-fields';
 import { isEntered, STATIONS } from './stations';
-import { UnsavedNotice, useScoredMembers, withGroup, type GroupProps } from './with-group';
+import { useScoredMembers, withGroup, type GroupProps } from './with-group';
 
-function EditDialog({
-  group: { id, name, date, altitudeGroup },
-  onClose,
-}: GroupProps & { onClose(): void }): ReactElement {
+function EditDialog({ group, onClose }: GroupProps & { onClose(): void }): ReactElement {
   const groups = useGroupActions();
+  const { id, name, date, altitudeGroup } = group;
   const [details, setDetails] = useState<GroupDetails>({ name, date, altitudeGroup });
-  const save = useAction(() => groups.update(id, named(details)).then(onClose));
+  function save(): void {
+    groups.update(id, toStore(details, group));
+    onClose();
+  }
   return (
     <Dialog title="Edit group" onClose={onClose}>
-      <GroupFields details={details} onChange={setDetails} />
-      {save.error && <Notice kind="error" text={save.error} />}
-      <Button
-        kind="primary"
-        label="Save"
-        disabled={testDateError(details.date) !== null}
-        busy={save.busy}
-        onPress={save.run}
-      />
+      <GroupFields details={details} saved={group} onChange={setDetails} />
+      <Button kind="primary" label="Save" disabled={testDateError(details.date) !== null} onPress={save} />
     </Dialog>
   );
 }
@@ -69,11 +64,11 @@ export const GroupScreen = withGroup(function GroupOverview({ group }) {
       actions={<IconButton captioned label="Edit" icon={Pencil} onPress={() => setDialog('edit')} />}
       board={
         <Text variant="small" tone="muted">
-          {formatDate(group.date)} · {altitudeRange(group.altitudeGroup)} · {plural(members.length, 'member')}
+          {formatDate(group.date)} · {altitudeRange(group.altitudeGroup, editionOfGroup(group))} ·{' '}
+          {plural(members.length, 'member')}
         </Text>
       }
     >
-      <UnsavedNotice />
       <Panel flush>
         <ListRow
           first

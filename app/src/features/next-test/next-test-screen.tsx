@@ -8,13 +8,14 @@ import {
   type Due,
 } from '@pfra/core/planning/next-test';
 import { ageBandName } from '@pfra/core/standards/bands';
+import { editionOn } from '@pfra/core/standards/editions';
 import Cake from 'lucide-react-native/icons/cake';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement } from 'react';
 import { sendFile } from '../../platform/files';
 import { useApp } from '../../state/app';
-import { useProfile } from '../../state/profile';
-import { useTests } from '../../state/use-tests';
+import { useProfile } from '../../state/draft/profile';
+import { useTests } from '../../state/tests/use-tests';
 import { Button } from '../../ui/controls/button';
 import { Panel } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
@@ -24,11 +25,14 @@ import { useAction } from '../../ui/controls/use-action';
 
 export function NextTestScreen(): ReactElement {
   const { today, now } = useApp();
-  const tests = useTests()?.all ?? [];
+  const tests = useTests() ?? [];
   const { service, birthDate, chart } = useProfile();
   const due = nextDue(tests, service ?? 'regular');
   const { used, allowed } = diagnosticsUsed(tests, service ?? 'regular', today());
-  const change = due && birthDate && chart !== 'specwar-eod' ? chartChange(birthDate, today(), due.by) : null;
+  const change =
+    due && birthDate && chart !== 'specwar-eod'
+      ? chartChange(birthDate, today(), due.by, editionOn(due.by))
+      : null;
   const add = useAction((event: Due) =>
     sendFile({ name: 'pfra-due.ics', mimeType: 'text/calendar', content: dueEvent(event, now()) }),
   );

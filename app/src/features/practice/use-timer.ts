@@ -1,8 +1,9 @@
 import type { Program } from '@pfra/core/training/programs';
 import { useEffect, useRef, useState } from 'react';
-import { openSpeaker, type Speaker } from '../../platform/sounds';
+import type { Speaker } from '../../platform/interfaces';
+import { openSpeaker } from '../../platform/sounds';
 import { useApp } from '../../state/app';
-import { useElapsed } from '../../state/use-elapsed';
+import { useElapsed } from '../../state/training/use-elapsed';
 
 /** A cue that was slept through is dropped: played late, it would set a wrong pace. */
 const TOO_LATE_MS = 500;
