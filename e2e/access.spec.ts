@@ -44,6 +44,7 @@ async function tour(app, look) {
     'practice/hamr',
     'practice/run2mi',
     'export',
+    'safe-copy',
     'import',
     'past-test',
     'subscription',

@@ -195,7 +195,7 @@ test('after a failed load it still scores, and a retry finds the tests and the d
   await page.addInitScript(() => {
     const { open } = IDBFactory.prototype;
     IDBFactory.prototype.open = function (...args) {
-      if (!window.mended) throw new DOMException('', 'UnknownError');
+      if (!sessionStorage.mended) throw new DOMException('', 'UnknownError');
       return open.apply(this, args);
     };
   });
@@ -203,7 +203,7 @@ test('after a failed load it still scores, and a retry finds the tests and the d
   await app.enter({ waist: null });
   await expect(app.id('composite')).toHaveText('65.5');
   await app.tab('History');
-  await page.evaluate('window.mended = true');
+  await page.evaluate('sessionStorage.mended = true');
   await app.press('Try again');
   await expect(app.id('history-row')).toHaveCount(1);
   await app.tab('Calculate');

@@ -27,7 +27,8 @@ interface SyncState {
 function detailOf({ phase, pending, pendingTests }: SyncState): string | undefined {
   if (phase === 'signedOut' || pending === 0) return undefined;
   if (phase === 'ended' && pendingTests > 0) return `${plural(pendingTests, 'test')} not backed up`;
-  return `${plural(pending, 'change')} pending`;
+  // A first save also fills in the profile, and to the member that is one change.
+  return `${plural(pendingTests || pending, 'change')} pending`;
 }
 
 export function describeSync(status: SyncState): { icon: Glyph; title: string; detail?: string } {

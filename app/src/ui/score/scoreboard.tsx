@@ -3,6 +3,7 @@ import type { Standards } from '@pfra/core/standards/types';
 import type { Category } from '@pfra/core/terms';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { scalable } from '../../platform/fonts';
 import { Row, Stack } from '../controls/layout';
 import { PointsBar } from '../controls/points-bar';
 import { Text } from '../controls/text';
@@ -85,7 +86,7 @@ export const Scoreboard = memo(function Scoreboard({
 const styles = StyleSheet.create({
   row: { columnGap: 16, rowGap: 0 },
   composite: { minWidth: 124, textAlign: 'center' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(136) },
   scale: { height: 6 },
   mark: {
     position: 'absolute',
