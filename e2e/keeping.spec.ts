@@ -145,7 +145,7 @@ test('where the browser may erase the data, a save leads to a safe copy, which r
   await app.press('Back');
   await app.save();
   await app.tab('History');
-  await expect(app.id('last-copy')).toContainText(/Last copy: .* · 1 test not in it/);
+  await expect(app.id('last-copy')).toContainText(/Last copy exported .* · 1 test not in it/);
 
   const installed = await newDevice();
   await installed.import(copy);

@@ -9,6 +9,9 @@ import { checkBackup, deleteEverywhere } from '../app/src/state/account/deleting
 import { isPro } from '../app/src/state/account/entitlement';
 import { checkSession, deleteAccount, register, signIn, signOut } from '../app/src/state/account/session';
 import { acceptUnowned, syncFor } from '../app/src/state/account/sync';
+import { updateProfile } from '../app/src/state/draft/profile';
+import { applyImport, exportFile } from '../app/src/state/tests/transfer';
+import { readImport } from '../core/src/files/import/read-import';
 import { relabelTest } from '../app/src/state/tests/tests';
 import { addTests, launch } from '../app/test/support/launch';
 import { memoryStorage } from '../app/test/support/memory';
@@ -41,7 +44,7 @@ async function setUp(store, options) {
         })),
     };
     const storage = memoryStorage();
-    const { app, tests } = await launch(storage, {
+    const { app, tests, draft, save } = await launch(storage, {
       now: () => world.time.now + phone.skew,
       loadServices: async () => createServices(api, createStoreBilling(storefront, api)),
     });
@@ -54,6 +57,8 @@ async function setUp(store, options) {
       proAfterRefresh: () => billing.refresh().then(() => isPro(app)),
       signIn: ({ email }) => signIn(app, { email, password: PASSWORD }).then(() => billing.refresh()),
       tests,
+      draft,
+      save,
     });
   }
   return { ...world, owned, newPhone, phone: await newPhone() };
@@ -272,14 +277,56 @@ describe('the session', () => {
     ]);
   });
 
-  test('the tests of an account that was deleted elsewhere go to the next new account', async () => {
+  test.each([
+    ['its own email takes', '', 300, undefined],
+    ['another email is asked about', 'new-', 0, 300],
+  ])(
+    'a new account with %s the tests of an account that was deleted elsewhere',
+    async (_name, prefix, taken, asked) => {
+      const { phone, newPhone, user } = await syncing();
+      const second = await newPhone();
+      await second.signIn(user);
+      await deleteAccount(second.app, PASSWORD);
+      await phone.sync.run();
+      await register(phone.app, { email: prefix + user.email, password: PASSWORD });
+      expect([phone.tests().length, phone.app.database.store.getCell('notes', 'question', 'tests')]).toEqual([
+        taken,
+        asked,
+      ]);
+    },
+  );
+
+  test('a file restored on a device that has not yet heard of Delete everywhere stays, with its profile', async () => {
     const { phone, newPhone, user } = await syncing();
+    updateProfile(phone.app, { heightIn: 70 });
+    await phone.sync.run();
     const second = await newPhone();
     await second.signIn(user);
-    await deleteAccount(second.app, PASSWORD);
+    await second.sync.run();
+    const file = await readImport((await exportFile(second.app, { format: 'json' })).content, {
+      today: '2027-01-06',
+    });
+    await deleteEverywhere(phone.app);
+    expect([await applyImport(second.app, file), second.app.database.store.getRowCount('pending')]).toEqual([
+      { tests: 0, groups: 0 },
+      0,
+    ]);
+    await second.sync.run();
+    const live = (await backupOf(user)).filter(({ deleted }) => !deleted);
+    expect([live.length, (await user.call('GET', '/sync/profile')).body.heightIn.value]).toEqual([300, 70]);
+  });
+
+  test('a save before the backup has come down leaves the account’s profile alone', async () => {
+    const { phone, newPhone, user, time } = await syncing();
+    updateProfile(phone.app, { sex: 'male' });
     await phone.sync.run();
-    await register(phone.app, { email: `new-${user.email}`, password: PASSWORD });
-    expect([accountOf(phone.app).email, phone.tests().length]).toEqual([`new-${user.email}`, 300]);
+    time.now += 1000;
+    const second = await newPhone();
+    await second.signIn(user);
+    second.draft.edit({ sex: 'female', age: '30', strengthValue: '30' });
+    await second.save();
+    await second.sync.run();
+    expect((await user.call('GET', '/sync/profile')).body.sex.value).toBe('male');
   });
 
   test('a slow sign-in does not displace the one that overtook it', async () => {

@@ -5,7 +5,7 @@ import { keyOf } from '../../core/src/records/envelope';
 import { erase, push } from '../../server/src/sync/backup';
 import { noFindings } from '../../app/src/services/billing-service';
 
-export function createServer(now) {
+export function createServer(now, onErased) {
   let count = 0;
   const unique = (prefix) => `${prefix}${(count += 1)}`;
   /** By id. `backup` is replaced at each change, so an earlier one can be restored. */
@@ -74,7 +74,11 @@ export function createServer(now) {
         if (!caller(token).pro) throw new ApiError('subscription_required');
         return push(locked(caller(token)), since, records);
       },
-      erase: async (token, since) => erase(locked(caller(token)), since, now()),
+      async erase(token, since) {
+        const account = caller(token);
+        await erase(locked(account), since, now());
+        for (const { id } of account.backup.records.values()) onErased(account.id, id);
+      },
     },
   };
 }

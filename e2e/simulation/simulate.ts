@@ -10,6 +10,8 @@ import { deleteAccount, register, signIn, signOut, withSession } from '../../app
 import { acceptUnowned, syncFor } from '../../app/src/state/account/sync';
 import { roundOf } from '../../app/src/state/account/sync-round';
 import { createApp } from '../../app/src/state/app';
+import { draftFor } from '../../app/src/state/draft/draft';
+import { groupsFor } from '../../app/src/state/groups/groups';
 import { updateProfile } from '../../app/src/state/draft/profile';
 import { Refusal } from '../../app/src/state/storage/storage-error';
 import { addPastTest, correctTest, deleteTest, relabelTest } from '../../app/src/state/tests/tests';
@@ -25,6 +27,7 @@ import { createAudit, marksOf, survey } from './audit';
 import { createServer } from './server';
 
 const STEPS = 200;
+const FLIGHT = { date: '2026-07-14', altitudeGroup: 0, standardsVersion: '2026-03' };
 const EMAILS = ['a@example.com', 'b@example.com'];
 
 function randomFrom(seed) {
@@ -45,8 +48,8 @@ export async function simulate(seed, counts) {
   const random = randomFrom(seed);
   const pick = (items) => items[random(items.length)];
   let time = Date.UTC(2027, 0, 6);
-  const server = createServer(() => time);
   const audit = createAudit();
+  const server = createServer(() => time, audit.mayDelete);
 
   /** Requests and replies on their way, each a function that delivers it or, given true, loses it. */
   const wire = [];
@@ -116,13 +119,28 @@ export async function simulate(seed, counts) {
     running.push(work.catch(told).then(() => (device.ended += 1)));
   }
 
+  /** Returns the function that promises these tests will outlive the deletes that the server has now. */
+  function promise(device, tests) {
+    const account = server.accounts.get(ownerOf(device));
+    const { backup, restores } = account ?? {};
+    const tombstones = tests
+      .map(({ id }) => backup?.records.get(`test/${id}`))
+      .filter((record) => record?.deleted);
+    const kept = () => account.restores === restores && device.doomed.length === 0;
+    return () =>
+      tombstones.forEach((tombstone) => kept() && audit.mustOutlive(device.name, account.id, tombstone));
+  }
+
   async function enter(device, email) {
     const known = server.withEmail(email);
     for (const { owner } of world.filter(({ place }) => place === device.name))
       if (!server.accounts.has(owner)) grantAll(device, owner, device.nobody);
     const unowned = world.filter(({ place, owner }) => place === device.name && !server.accounts.has(owner));
+    const draft = unowned.flatMap(({ record }) => (record.kind === 'draft' ? marksOf(record) : []));
     mover = device.name;
     await (known ? signIn : register)(device.app, { email });
+    // A draft goes to no backup, and stays on the form.
+    audit.grant(ownerOf(device), draft);
     if (!known)
       audit.grant(
         ownerOf(device),
@@ -170,10 +188,17 @@ export async function simulate(seed, counts) {
           ]),
         ),
     ],
+    draft: [2, (device) => draftFor(device.app).edit({ waist: mark(device, (count) => `waist ${count}`) })],
+    group: [
+      1,
+      (device) =>
+        groupsFor(device.app).create({ ...FLIGHT, name: mark(device, (count) => `group ${count}`) }, null),
+    ],
     delete: [
       3,
       onTest(async (device, id) => {
         audit.mayDelete(ownerOf(device), id);
+        audit.excuse(id);
         device.undos.push(await deleteTest(device.app, id));
       }),
     ],
@@ -190,6 +215,7 @@ export async function simulate(seed, counts) {
         const found = await readImport(pick(files), { today: '2027-01-06' });
         audit.grant(ownerOf(device), recordsIn(found).flatMap(marksOf));
         await applyImport(device.app, found);
+        promise(device, found.tests)();
         for (const { id } of found.tests)
           assert(device.store.hasRow('test', id), 'a restored test must show');
       },
@@ -201,7 +227,8 @@ export async function simulate(seed, counts) {
       signedIn((device, owner) => {
         if (!device.store.hasRow('notes', 'question')) return false;
         grantAll(device, device.nobody, owner);
-        begin(device, acceptUnowned(device.app));
+        const unowned = heldBy(device, device.nobody).flatMap(({ record }) => (record.deleted ? [] : record));
+        begin(device, acceptUnowned(device.app).then(promise(device, unowned)));
       }),
     ],
     sync: [
@@ -231,6 +258,7 @@ export async function simulate(seed, counts) {
         const account = accountOf(device.app);
         forfeit = ({ place, owner }) => place === device.name && (!account || owner === account.id);
         device.undos = [];
+        audit.excuse(device.name);
         return deleteFromDevice(device.app);
       },
     ],
@@ -239,7 +267,6 @@ export async function simulate(seed, counts) {
       signedIn((device, owner) => {
         const confirmed = () => {
           if (ownerOf(device) !== owner) return undefined;
-          audit.mayDelete(owner, 'all');
           const doomed = {
             owner,
             ids: survey(server, [device])
@@ -247,6 +274,7 @@ export async function simulate(seed, counts) {
               .map(({ record }) => record.id),
           };
           device.doomed.push(doomed);
+          audit.excuse(device.name);
           return deleteEverywhere(device.app).finally(() => (doomed.over = true));
         };
         begin(device, checkBackup(device.app).then(confirmed));
@@ -273,6 +301,8 @@ export async function simulate(seed, counts) {
         const [account, backup] = pick(snapshots);
         forfeit = ({ place, owner }) => place === 'server' && owner === account.id;
         account.backup = backup;
+        account.restores = (account.restores ?? 0) + 1;
+        audit.excuse(account.id);
       },
     ],
     setClock: [1, (device) => (device.skew = skew())],
@@ -337,7 +367,12 @@ export async function simulate(seed, counts) {
     const recordsAt = (place) =>
       new Map(
         world
-          .filter((item) => item.place === place && item.owner === account.id && item.record.kind !== 'draft')
+          .filter(
+            (item) =>
+              item.place === place &&
+              item.owner === account.id &&
+              ['test', 'profile'].includes(item.record.kind),
+          )
           .map(({ record }) => [record.id, record]),
       );
     const syncAll = async () => {

@@ -83,7 +83,7 @@ export function drive(page) {
       await app.id('email').fill(email);
       await app.id('password').fill('correct horse');
       await app.id('submit').click();
-      await expect(app.text('Sign out')).toBeVisible();
+      await expect(app.text('Change password')).toBeVisible();
     },
     async signOut() {
       await app.tab('Settings');

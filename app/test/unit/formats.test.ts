@@ -3,14 +3,16 @@ import 'fake-indexeddb/auto';
 import { readFileSync } from 'node:fs';
 import { describe, expect, test, vi } from 'vitest';
 import { envelopeOf } from '../../../core/src/records/flat-test';
-import { readFixture } from '../../../core/test/support';
+import { readFixture, recordWith } from '../../../core/test/support';
 import { createStorage as onPhone } from '../../src/platform/storage.ts';
 import { createStorage as inBrowser } from '../../src/platform/storage.web';
 import { accountOf } from '../../src/state/account/account';
 import { deleteFromDevice } from '../../src/state/account/deleting';
-import { signIn, signOut, withSession } from '../../src/state/account/session';
+import { register, signIn, signOut, withSession } from '../../src/state/account/session';
+import { updateProfile } from '../../src/state/draft/profile';
+import { deleteTest } from '../../src/state/tests/tests';
 import { groupsFor, ROSTERS } from '../../src/state/groups/groups';
-import { everything, launch } from '../support/launch';
+import { addTests, everything, launch } from '../support/launch';
 import { memorySecrets } from '../support/memory';
 
 vi.stubGlobal('navigator', {});
@@ -19,9 +21,11 @@ const deviceFixture = (format) =>
   JSON.parse(readFileSync(new URL(`../fixtures/device-v${format}.json`, import.meta.url), 'utf8'));
 const { tests: TESTS } = JSON.parse(readFixture('export-v1.json'));
 const value = (key, content) => ({ table: 'values', key, value: JSON.stringify(content) });
+const session = async ({ email }) => ({ token: 'token', user: { id: email[0], email } });
 const auth = {
+  register: session,
   exists: async () => true,
-  signIn: async ({ email }) => ({ token: 'token', user: { id: email[0], email } }),
+  signIn: session,
   signOut: async () => undefined,
 };
 
@@ -121,15 +125,26 @@ describe.each([
     ]).toEqual(['old token', [`test/${TESTS[0].id}`]]);
   });
 
-  test('an account that had signed out keeps its tests in view, hidden from another, and is asked about unsynced ones', async () => {
+  test('an account that had signed out keeps its tests in view, and gets nothing unsynced without a question', async () => {
     const device = await open(ofAccount());
     const { app, store, tests } = device;
     expectWhole(device);
-    await signIn(app, { email: 'b@example.com' });
-    expect([tests(), store.hasRow('notes', 'question')]).toEqual([[], false]);
-    await signOut(app);
+    await addTests(app, [recordWith()]);
+    await deleteTest(app, TESTS[1].id);
+    updateProfile(app, { sex: 'female' });
     await signIn(app, { email: 'a@example.com' });
-    expect([store.getRowCount('pending'), store.getCell('notes', 'question', 'tests')]).toEqual([0, 6]);
+    expect([tests().length, store.getRowCount('pending'), store.getRow('profile', 'profile')]).toEqual([
+      4,
+      0,
+      {},
+    ]);
+    expect(store.getRow('notes', 'question')).toMatchObject({ tests: 2, groups: 1, profile: true });
+  });
+
+  test('a new account there is asked too, and only about what was not synced', async () => {
+    const { app, store, tests } = await open(ofAccount());
+    await register(app, { email: 'b@example.com' });
+    expect([tests(), store.getCell('notes', 'question', 'tests')]).toEqual([[], 1]);
   });
 
   test('a second account that had not answered gets no synced test of the first, and is asked about the rest', async () => {

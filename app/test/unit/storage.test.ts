@@ -1,5 +1,6 @@
 import 'fake-indexeddb/auto';
 import { describe, expect, test, vi } from 'vitest';
+import { readImport } from '../../../core/src/files/import/read-import';
 import { inputOf } from '../../../core/src/records/facts';
 import { recordWith } from '../../../core/test/support';
 import { createStorage as onPhone } from '../../src/platform/storage.ts';
@@ -10,7 +11,7 @@ import { groupsFor } from '../../src/state/groups/groups';
 import { createDatabase } from '../../src/state/storage/database';
 import { MIGRATIONS } from '../../src/state/storage/migrations';
 import { deleteTest, relabelTest } from '../../src/state/tests/tests';
-import { exportFile } from '../../src/state/tests/transfer';
+import { applyImport, exportFile } from '../../src/state/tests/transfer';
 import { rawDatabase } from '../support/expo-sqlite';
 import { addTests, everything, launch } from '../support/launch';
 
@@ -224,16 +225,26 @@ describe.each([
     expect([tests(), before.length]).toEqual([before, 1]);
   });
 
+  test('a fresh export adds nothing', async () => {
+    const { app, draft, save } = await launch(newStorage());
+    draft.edit(TYPED);
+    await save();
+    for (const format of ['json', 'csv']) {
+      const file = await readImport((await exportFile(app, { format })).content, { today: app.today() });
+      expect([file.tests.length, await applyImport(app, file)]).toEqual([1, { tests: 0, groups: 0 }]);
+    }
+  });
+
   test('a correction writes only what was changed in it', async () => {
     const { app, draft, save, tests } = await launch(newStorage());
     await addTests(app, [recordWith({ tag: 'official' })]);
     const [saved] = tests();
     draft.correct(saved, inputOf(saved));
-    draft.edit({ coreValue: '50', tag: null });
-    relabelTest(app, saved.id, { note: 'elsewhere' });
+    relabelTest(app, saved.id, { note: 'elsewhere', tag: 'diagnostic' });
+    draft.edit({ coreValue: '50', tag: 'official' });
     await save();
     expect(tests()).toMatchObject([
-      { coreValue: 50, tag: null, note: 'elsewhere', createdAt: saved.createdAt },
+      { coreValue: 50, tag: 'official', note: 'elsewhere', createdAt: saved.createdAt },
     ]);
   });
 });

@@ -1,5 +1,14 @@
 // The changes that a person makes. Each is stamped so that it beats the version that it replaces.
-import { isLive, valuesOf, type Address, type Envelope, type Live, type Tombstone } from './envelope';
+import {
+  isLive,
+  liveWith,
+  valuesOf,
+  type Stamped,
+  type Address,
+  type Envelope,
+  type Live,
+  type Tombstone,
+} from './envelope';
 import { mergeFields, sameContent } from './merge';
 import { nextStamp } from './stamp';
 
@@ -30,26 +39,41 @@ export function emptied(address: Address, held: Envelope | undefined, names: str
   return { kind: address.kind, id: address.id, updatedAt, deleted: false, fields };
 }
 
+const where = ({ fields }: Live, keep: (name: string, field: Stamped) => boolean): Live['fields'] =>
+  Object.fromEntries(Object.entries(fields).filter(([name, field]) => keep(name, field)));
+
 /**
  * A copy brought back by Undo, from a file, or into an account. That is a new change, so it beats a tombstone;
  * but its fields keep their stamps, so it undoes no later edit. It returns `held` itself when the copy adds nothing.
  */
 export function restored(held: Envelope | undefined, copy: Live, nowMs: number): Live {
-  const fields = isLive(held) ? mergeFields(held.fields, copy.fields) : copy.fields;
+  // A file spells out a blank where a record simply has no such field.
+  const fields = isLive(held)
+    ? mergeFields(
+        held.fields,
+        where(copy, (name, { value }) => value !== null || Object.hasOwn(held.fields, name)),
+      )
+    : copy.fields;
   if (isLive(held) && fields === held.fields) return held;
   const previous = held && held.updatedAt > copy.updatedAt ? held : copy;
   return { ...copy, fields, updatedAt: nextStamp(nowMs, previous.updatedAt) };
 }
 
 /**
- * What a copy of a single record, such as the profile, has to add: the values that `held` lacks, and with
- * `newer` those that were changed later. A blank never erases.
+ * The same for a single record, such as the profile. The copy fills the blanks, and with `newer` its later values
+ * win too. A blank in the copy never erases.
  */
-export function additionsFrom(held: Live | undefined, copy: Live, newer: boolean): Record<string, unknown> {
-  return Object.fromEntries(
-    Object.entries(valuesOf(copy)).filter(([name]) => {
-      const own = held?.fields[name];
-      return !own || own.value === null || (newer && own.updatedAt < (copy.fields[name]?.updatedAt ?? ''));
-    }),
-  );
+export function filledFrom(
+  held: Live | undefined,
+  copy: Live,
+  newer: boolean,
+  nowMs: number,
+): Live | undefined {
+  const own = held?.fields ?? {};
+  const given = where(copy, (name, { value }) => value !== null && (newer || !Object.hasOwn(own, name)));
+  const fields = mergeFields(own, given);
+  const merged = fields === own ? held : liveWith(copy, fields);
+  // A value that was taken away has a stamp, which only a new change can beat.
+  const blanks = Object.entries(valuesOf(copy)).filter(([name]) => fields[name]?.value === null);
+  return patched(copy, merged, Object.fromEntries(blanks), nowMs);
 }

@@ -29,7 +29,7 @@ export function mergeFields(held: Live['fields'], incoming: Live['fields']): Liv
 }
 
 /**
- * The one merge of sync, import and two devices: field by field, whatever the kind. A tombstone beats a record
+ * The one merge of two versions of a record: field by field, whatever the kind. A tombstone beats a record
  * that has not changed since, and loses to one that has. It returns `held` itself when `incoming` adds nothing.
  */
 export function merge(held: Envelope | undefined, incoming: Envelope): Envelope {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { additionsFrom, emptied, patched, restored, tombstoneOf } from '../../src/records/changes';
+import { emptied, filledFrom, patched, restored, tombstoneOf } from '../../src/records/changes';
 import { factsOf, inputOf, legacyFacts } from '../../src/records/facts';
 import { merge } from '../../src/records/merge';
 import { valuesOf } from '../../src/records/envelope';
@@ -140,9 +140,16 @@ describe('the profile', () => {
       6000,
     );
     const copy = merge(given({ sex: 'male' }, 1000), given({ heightIn: 71 }, 9000));
-    expect([additionsFrom(held, copy, false), additionsFrom(held, copy, true)]).toEqual([
-      { sex: 'male' },
+    expect([false, true].map((newer) => valuesOf(filledFrom(held, copy, newer, 0)))).toEqual([
+      { sex: 'male', heightIn: 70 },
       { sex: 'male', heightIn: 71 },
     ]);
+  });
+
+  test('restored from an old file, it does not beat an edit that this device has not seen', () => {
+    const fromFile = filledFrom(undefined, given({ birthDate: '1990-01-01' }, 1000), true, 9000);
+    expect(valuesOf(merge(fromFile, given({ birthDate: '1999-01-01' }, 2000)))).toEqual({
+      birthDate: '1999-01-01',
+    });
   });
 });

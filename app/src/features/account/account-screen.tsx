@@ -28,6 +28,20 @@ function DeletionWarning(): ReactElement {
   return <Text>{accountDeletion(useContents())}</Text>;
 }
 
+function SignOutRow({ email, first }: { email?: string; first?: boolean }): ReactElement {
+  const app = useApp();
+  const toast = useToast();
+  return (
+    <ListRow
+      first={first}
+      icon={LogOut}
+      title="Sign out"
+      detail={`${email ? `${email}. ` : ''}Your tests wait on this device, out of view, until you sign in again.`}
+      onPress={() => signOut(app).catch((error: unknown) => toast({ message: messageOf(error) }))}
+    />
+  );
+}
+
 function SignedIn({ email }: { email?: string }): ReactElement {
   const app = useApp();
   const toast = useToast();
@@ -45,12 +59,7 @@ function SignedIn({ email }: { email?: string }): ReactElement {
       <WhoseTests email={email} />
       <SyncPanel />
       <Panel flush title="Account">
-        <ListRow
-          icon={LogOut}
-          title="Sign out"
-          detail={`${email}. Your tests wait on this device, out of view, until you sign in again.`}
-          onPress={() => signOut(app).catch((error: unknown) => toast({ message: messageOf(error) }))}
-        />
+        <SignOutRow email={email} />
         <ListRow icon={KeyRound} title="Change password" onPress={() => setDialog('password')} />
         <ListRow danger icon={UserX} title="Delete account" onPress={() => setDialog('delete')} />
       </Panel>
@@ -103,6 +112,11 @@ export function AccountScreen(): ReactElement {
         <>
           {account ? <SyncPanel /> : <WaitingNotice accounts={waiting} />}
           <SignIn email={account?.email} />
+          {account && (
+            <Panel flush>
+              <SignOutRow first email={account.email} />
+            </Panel>
+          )}
         </>
       )}
     </Screen>

@@ -15,23 +15,29 @@ export function describeContents({ tests, groups, profile }: Contents): string {
   ]);
 }
 
-function lostHere(contents: Contents, account: Account | null): string {
-  const { tests, groups, unbacked, otherChanges } = contents;
-  const all = describeContents(contents);
-  if (all === '')
-    return account ? 'This account has no tests on this device.' : 'There are no tests in view.';
-  if (account && !account.session)
-    return `You are signed out, so the backup cannot be checked. These may be the only copies of ${all}.`;
-  if (!account || (unbacked === tests && tests > 0))
-    return `Nothing here is backed up. These are the only copies of ${all}, and they will be gone for good.`;
+/** What no backup holds, and whether the backup has anything. */
+function fateOf({ tests, groups, unbacked, otherChanges }: Contents): { lost: string; stays: boolean } {
   const lost = listOf([
     unbacked > 0 && `the only ${unbacked === 1 ? 'copy' : 'copies'} of ${plural(unbacked, 'test')}`,
     otherChanges > 0 && `${plural(otherChanges, 'change')} not yet synced`,
     groups > 0 && `${plural(groups, 'group')}, as groups are never backed up`,
   ]);
+  return { lost, stays: tests > unbacked };
+}
+
+function lostHere(contents: Contents, account: Account | null): string {
+  const { tests, unbacked } = contents;
+  const all = describeContents(contents);
+  if (all === '')
+    return account ? 'This account has no tests on this device.' : 'There are no tests in view.';
+  if (account && !account.session)
+    return `You are signed out, so the backup cannot be checked. These may be the only copies of ${all}.`;
+  const { lost, stays } = fateOf(contents);
+  if (!account || (!stays && tests > 0))
+    return `No test here is backed up. These are the only copies of ${all}, and they will be gone for good.`;
   return sentences(
-    lost !== '' && `Gone for good: ${lost}.`,
-    `Your backup stays, with ${plural(tests - unbacked, 'test')}, and returns when you sign in.`,
+    lost === '' ? 'Everything here is backed up.' : `Gone for good: ${lost}.`,
+    stays && `Your backup stays, with ${plural(tests - unbacked, 'test')}, and returns when you sign in.`,
   );
 }
 
@@ -40,11 +46,11 @@ export function deviceDeletion(
   account: Account | null,
   waiting: WaitingAccount[],
 ): string {
-  const others = (account ? [] : waiting).map(({ email = 'An account', ...theirs }) => {
-    const lost = describeContents({ ...theirs, tests: theirs.unbacked, profile: false });
+  const others = (account ? [] : waiting).map(({ email = 'an account', ...theirs }) => {
+    const { lost, stays } = fateOf(theirs);
     return (
       describeContents(theirs) !== '' &&
-      `What ${email} left here goes too${lost === '' ? '; its backup stays' : `, with the only copies of ${lost}`}.`
+      sentences(`What ${email} left here goes too${lost && `, with ${lost}`}.`, stays && 'Its backup stays.')
     );
   });
   return sentences(lostHere(contents, account), ...others);
@@ -53,7 +59,7 @@ export function deviceDeletion(
 export function everywhereDeletion(contents: Contents): string {
   return sentences(
     `Gone for good, from the backup and this device: ${describeContents(contents) || 'whatever they hold'}.`,
-    'Your other devices are emptied when they next connect, apart from groups and any test that they never backed up.',
+    'Your other devices are emptied when they next connect, apart from their groups, a half-typed test, and any test that they never backed up.',
   );
 }
 

@@ -83,7 +83,11 @@ export function GroupsScreen(): ReactElement {
           ))}
         </Panel>
       )}
-      <Notice text="Groups stay on this device. They are never synced or mixed into your History. To keep a copy, export them from Settings." />
+      <Notice text="Groups stay on this device. They are never synced or mixed into your History.">
+        {groups.length > 0 && (
+          <Button kind="link" label="Keep a safe copy" onPress={() => navigation.navigate('SafeCopy')} />
+        )}
+      </Notice>
     </Screen>
   );
 }

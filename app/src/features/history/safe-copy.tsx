@@ -1,5 +1,5 @@
 import { formatDate, localDate } from '@pfra/core/dates';
-import { plural } from '@pfra/core/format';
+import { listOf, plural } from '@pfra/core/format';
 import type { SavedTest } from '@pfra/core/records/types';
 import Download from 'lucide-react-native/icons/download';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { howToInstall } from '../../platform/installing';
 import { useSyncStatus } from '../../state/account/sync';
 import { useApp } from '../../state/app';
+import { useGroupCount } from '../../state/groups/use-groups';
 import { useNote } from '../../state/storage/hooks';
 import { useMayBeErased } from '../../state/tests/safe-copy';
 import { useTests } from '../../state/tests/use-tests';
@@ -38,15 +39,21 @@ const savedAfter = (test: SavedTest, atMs: number = -Infinity): boolean => Date.
 
 function useLastCopy(): { words: string; current: boolean } {
   const tests = useTests() ?? [];
-  const { atMs, tests: copied = 0 } = useNote('copy');
+  const groups = useGroupCount();
+  const { atMs, ...copied } = useNote('copy');
+  const changedAtMs = useNote('changed').atMs ?? 0;
   if (atMs === undefined) return { words: 'No copy made yet', current: false };
   // An imported test can be older than the copy and still be missing from it.
-  const missing = Math.max(tests.filter((test) => savedAfter(test, atMs)).length, tests.length - copied);
-  const words = `Last copy: ${formatDate(localDate(atMs))}`;
-  return {
-    words: missing > 0 ? `${words} · ${plural(missing, 'test')} not in it` : words,
-    current: missing === 0,
-  };
+  const newTests = Math.max(
+    tests.filter((test) => savedAfter(test, atMs)).length,
+    tests.length - (copied.tests ?? 0),
+  );
+  const newGroups = groups - (copied.groups ?? 0);
+  const missing =
+    listOf([newTests > 0 && plural(newTests, 'test'), newGroups > 0 && plural(newGroups, 'group')]) ||
+    (changedAtMs > atMs && 'Later changes');
+  const words = `Last copy exported ${formatDate(localDate(atMs))}`;
+  return { words: missing ? `${words} · ${missing} not in it` : words, current: !missing };
 }
 
 function SafeCopy(): ReactElement {
@@ -63,7 +70,7 @@ function SafeCopy(): ReactElement {
       kind={current ? 'success' : 'warning'}
       icon={current ? ShieldCheck : ShieldAlert}
       title={current ? words : TITLE}
-      text={`${mayBeErased ? 'This browser may erase your tests if you stay away; Safari does after seven days.' : 'Your tests are only on this device.'} One file holds your tests, profile and groups.`}
+      text={`${mayBeErased ? 'This browser may erase your data if you stay away; Safari does after seven days.' : 'A copy kept elsewhere outlives this device.'} One file holds your tests, profile and groups.`}
     >
       <Button kind="primary" icon={Download} label="Download a copy" busy={send.busy} onPress={send.run} />
       {send.error && <Notice kind="error" text={send.error} />}
@@ -85,7 +92,8 @@ export function SafeCopyRow(): ReactElement | null {
   const navigation = useNav();
   const { words, current } = useLastCopy();
   const hasTests = Boolean(useTests()?.length);
-  if (useBackedUp() || !hasTests) return null;
+  const hasGroups = useGroupCount() > 0;
+  if ((useBackedUp() || !hasTests) && !hasGroups) return null;
   return (
     <Panel flush>
       <ListRow

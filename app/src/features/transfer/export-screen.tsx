@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { useTests } from '../../state/tests/use-tests';
 import { exportAll, type ExportOptions } from '../../state/tests/transfer';
-import { useGroups } from '../../state/groups/use-groups';
+import { useGroupCount } from '../../state/groups/use-groups';
 import { Checkbox } from '../../ui/controls/choices';
 import { Text } from '../../ui/controls/text';
 import { Panel } from '../../ui/controls/layout';
@@ -18,7 +18,7 @@ import { useProgress } from './use-progress';
 export function ExportScreen(): ReactElement {
   const app = useApp();
   const tests = useTests();
-  const groupCount = useGroups()?.length ?? 0;
+  const groupCount = useGroupCount();
   const [groups, setGroups] = useState(false);
   const [bar, track] = useProgress('Exporting');
   const send = useAction((format: ExportOptions['format']) =>

@@ -46,6 +46,11 @@ function errorsOf(values: Values, today: CalendarDate): FormikErrors<Values> {
   return Object.fromEntries(Object.entries(errors).filter(([, message]) => message));
 }
 
+const changedIn = <T extends Partial<SavedTest>>(content: T, record: SavedTest): Partial<T> =>
+  Object.fromEntries(
+    Object.entries(content).filter(([name, value]) => value !== record[name as keyof SavedTest]),
+  ) as Partial<T>;
+
 function PastTestForm({ opened }: { opened?: SavedTest }): ReactElement {
   // The test as the correction began, whatever becomes of it meanwhile.
   const [record] = useState(opened);
@@ -58,7 +63,8 @@ function PastTestForm({ opened }: { opened?: SavedTest }): ReactElement {
     const date = chosen ?? app.today();
     const content = { ...rest, date, composite: readTyped(SCORE_LIMIT, score).value };
     if (!record) await addPastTest(app, { ...legacyFacts(date), ...content });
-    else if (!(await correctTest(app, record, content, bringBack))) return setDeleted(true);
+    else if (!(await correctTest(app, record, changedIn(content, record), bringBack)))
+      return setDeleted(true);
     toast({ message: 'Saved' });
     openTab(navigation, 'History');
   });

@@ -7,7 +7,7 @@ import type { Contents } from '../storage/space';
 import { ACCOUNT, META, WAITING, type Account } from '../storage/tables';
 
 /** An account whose data is on this device, out of view until it signs in again. */
-export type WaitingAccount = Omit<Account, 'session'> & Contents;
+export type WaitingAccount = Pick<Account, 'id' | 'email'> & Contents;
 
 const orNull = (account: Partial<Account>): Account | null =>
   account.id === undefined ? null : (account as Account);

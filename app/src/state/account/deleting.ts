@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { useDidFinishTransactionListener } from 'tinybase/ui-react';
+import { useTable } from 'tinybase/ui-react';
 import { useApp, type App } from '../app';
 import { draftFor } from '../draft/draft';
 import { contentsOf } from '../storage/contents';
 import type { Contents } from '../storage/space';
-import { NOBODY, prefixOf } from '../storage/tables';
+import { NOBODY, NOTES, prefixOf } from '../storage/tables';
 import { accountOf } from './account';
 import { forget, release, waitingAccounts } from './ownership';
 import { backendOf, dropToken } from './session';
@@ -49,8 +49,8 @@ export async function deleteEverywhere(app: App): Promise<void> {
 export function useContents(): Contents | null {
   const { database } = useApp();
   const [contents, setContents] = useState<Contents | null>(null);
-  const [changes, setChanges] = useState(0);
-  useDidFinishTransactionListener(() => setChanges((count) => count + 1), [], database.store);
-  useEffect(() => void database.read(contentsOf).then(setContents, () => undefined), [database, changes]);
+  // Every write that changes them also changes a note, and loading a table does not.
+  const notes = useTable(NOTES, database.store);
+  useEffect(() => void database.read(contentsOf).then(setContents, () => undefined), [database, notes]);
   return contents;
 }

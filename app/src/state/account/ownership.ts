@@ -1,7 +1,8 @@
 // The only code that moves data from one owner to another, or out of view.
 import { DRAFT } from '@pfra/core/entry/draft';
-import { isLive, valuesOf, type Envelope } from '@pfra/core/records/envelope';
+import { isLive, keyOf, valuesOf, type Envelope } from '@pfra/core/records/envelope';
 import { singleOf } from '@pfra/core/records/kind';
+import { isSynced } from '@pfra/core/records/kinds';
 import { contentsOf, holdsAnything } from '../storage/contents';
 import { parseRecord, spaceOf, type Space } from '../storage/space';
 import {
@@ -71,11 +72,27 @@ export async function adopt(space: Space): Promise<void> {
   space.setNote('question', null);
 }
 
+/** What an unconfirmed account has not synced may be anyone's, so it becomes nobody's. Its deletes are dropped. */
+async function releaseUnsynced(from: Space): Promise<void> {
+  const { tx, pendingTable } = from;
+  const pending = new Set((await tx.getAll(pendingTable)).map(({ key }) => key));
+  const unsynced = (await from.all()).filter(
+    (record) => record.kind !== DRAFT.name && (pending.has(keyOf(record)) || !isSynced(record.kind)),
+  );
+  for (const record of unsynced) {
+    tx.write(from.tableOf(record.kind), record.id, null);
+    tx.write(pendingTable, keyOf(record), null);
+  }
+  await moveDraft(from, other(from, NOBODY));
+  await bringIn(other(from, NOBODY), unsynced.filter(isLive), true);
+}
+
 /** The account's data leaves the view, and waits for its next sign-in. */
 export async function setAside(space: Space, { id, email, unconfirmed }: Account): Promise<void> {
+  if (unconfirmed) await releaseUnsynced(other(space, id));
   const contents = await contentsOf(other(space, id));
   space.tx.write(META, ACCOUNT, null);
-  space.tx.put(WAITING, id, { id, email, unconfirmed, ...contents } satisfies WaitingAccount);
+  space.tx.put(WAITING, id, { id, email, ...contents } satisfies WaitingAccount);
 }
 
 export async function waitingAccounts({ tx }: Space): Promise<Partial<WaitingAccount>[]> {
@@ -89,21 +106,22 @@ export interface Arrival {
   deleted: string[];
 }
 
-/** Brings an account's data into view. A new one takes what is nobody's; any other is asked. */
+/** Brings an account's data into view. A new one takes what was nobody's already; anything else is asked about. */
 export async function enter(space: Space, { account, isNew, deleted }: Arrival): Promise<void> {
   const { tx } = space;
   const before = await readAccount(tx);
   if (before) await setAside(space, before);
-  const unconfirmed = (await waitingAccounts(space)).some(
-    (waiting) => waiting.id === account.id && waiting.unconfirmed,
+  const released = (await waitingAccounts(space)).filter(
+    ({ id }) => id !== undefined && deleted.includes(id),
   );
-  for (const id of [...deleted, ...(unconfirmed ? [account.id] : [])]) await release(space, id);
+  for (const id of deleted) await release(space, id);
+  const someoneElses = before?.unconfirmed || released.some(({ email }) => email !== account.email);
   tx.write(WAITING, account.id, null);
   tx.put(META, ACCOUNT, account);
 
   const own = other(space, account.id);
   const unowned = await contentsOf(other(space, NOBODY));
-  if (isNew) return adopt(own);
+  if (isNew && !someoneElses) return adopt(own);
   if (!holdsAnything(unowned)) {
     own.setNote('question', null);
     return moveDraft(other(space, NOBODY), own);

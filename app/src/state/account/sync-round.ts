@@ -8,6 +8,7 @@ import type { Database } from '../storage/database';
 import type { PendingMark, Space } from '../storage/space';
 import { Refusal } from '../storage/storage-error';
 import type { Account } from '../storage/tables';
+import { withCopy } from '../tests/bring-in';
 import { isCurrent } from './session';
 
 /** The session that began a round has ended, so its replies are dropped. */
@@ -24,9 +25,11 @@ async function mergeAll(space: Space, backup: Envelope[]): Promise<void> {
     new Map(records.filter(({ kind }) => isSynced(kind)).map((record) => [keyOf(record), record]));
   const [ours, theirs] = [byKey(await space.all()), byKey(backup)];
   const marks = new Map((await tx.getAll(pendingTable)).map(({ key, value }) => [key, value]));
+  const justRestored = new Set((await space.note('restored')).keys);
   for (const key of new Set([...ours.keys(), ...theirs.keys(), ...marks.keys()])) {
     const [held, incoming] = [ours.get(key), theirs.get(key)];
-    const merged = incoming ? merge(held, incoming) : held;
+    let merged = incoming ? merge(held, incoming) : held;
+    if (isLive(held) && justRestored.has(key)) merged = withCopy(merged, held, false, space.nowMs);
     if (merged && merged !== held) tx.put(space.tableOf(merged.kind), merged.id, merged);
     const mark = sameContent(merged, incoming)
       ? null
@@ -44,9 +47,14 @@ async function pendingIn({ tx, pendingTable }: Space): Promise<Address[]> {
 
 const tokenIn = async (space: Space): Promise<string | null> => (await space.note('sync')).token ?? null;
 
+interface Start {
+  since: string | null;
+  restores: number | undefined;
+}
+
 export interface Round {
-  /** Downloads the backup, unless it is as this device last saw it. It returns the backup's change token. */
-  pull(): Promise<string | null>;
+  /** Downloads the backup, unless it is as this device last saw it. */
+  pull(): Promise<void>;
   /** Uploads what is pending, and pulls only if it must. It returns what the server refused. */
   exchange(): Promise<PushReply['refused']>;
 }
@@ -66,34 +74,39 @@ export function roundOf(
     async (space: Space): Promise<T> =>
       (await isCurrent(space, account)) ? work(space) : Promise.reject(new Superseded());
   const step = <T>(work: (space: Space) => Promise<T>): Promise<T> => database.transact(checked(work));
-  const remember = (space: Space, token: string | null): void =>
-    space.setNote('sync', { token, lastSyncedAt: space.nowMs });
 
-  async function pull(): Promise<string | null> {
-    const since = await step(tokenIn);
-    const reply = await service.pull(sessionToken, since);
-    if (reply.unchanged) {
-      await step(async (space) => remember(space, await tokenIn(space)));
-      return since;
-    }
+  /** What a request starts from. */
+  const startOf = async (space: Space): Promise<Start> => ({
+    since: await tokenIn(space),
+    restores: (await space.note('restored')).count,
+  });
+  /** Notes that the backup has been seen, after every restore that came before the request. */
+  async function remember(space: Space, start: Start, token: string | null): Promise<void> {
+    space.setNote('sync', { token, lastSyncedAt: space.nowMs });
+    if ((await startOf(space)).restores === start.restores) space.setNote('restored', null);
+  }
+
+  async function pull(): Promise<void> {
+    const start = await step(startOf);
+    const reply = await service.pull(sessionToken, start.since);
+    if (reply.unchanged) return step(async (space) => remember(space, start, await tokenIn(space)));
     const records = reply.records.flatMap((record) => asEnvelope(record) ?? []);
     await step(async (space) => {
       await mergeAll(space, records);
       // What this version cannot read at all must be offered again to a later one.
-      remember(space, records.length === reply.records.length ? reply.token : null);
+      await remember(space, start, records.length === reply.records.length ? reply.token : null);
     });
-    return reply.token;
   }
 
   /** `inStep` says that the device knows the backup as it now is, and need not pull. */
   async function push(addresses: Address[]): Promise<PushReply & { inStep: boolean }> {
-    const { since, records } = await step(async (space) => ({
-      since: await tokenIn(space),
+    const { start, records } = await step(async (space) => ({
+      start: await startOf(space),
       records: (await Promise.all(addresses.map(space.get))).filter((record) => record !== undefined),
     }));
-    const reply = await service.push(sessionToken, since, records);
+    const reply = await service.push(sessionToken, start.since, records);
     const inStep = await step(async (space) => {
-      if (reply.token === null || (await tokenIn(space)) !== since) return false;
+      if (reply.token === null || (await tokenIn(space)) !== start.since) return false;
       const refused = new Set(reply.refused.map(({ index }) => index));
       const settle = async (sent: Envelope): Promise<void> => {
         // A record that was edited during the push stays pending.
@@ -101,7 +114,7 @@ export function roundOf(
         else space.tx.put(space.pendingTable, keyOf(sent), { inBackup: isLive(sent) } satisfies PendingMark);
       };
       await Promise.all(records.filter((_record, index) => !refused.has(index)).map(settle));
-      remember(space, reply.token);
+      await remember(space, start, reply.token);
       return true;
     });
     return { ...reply, inStep };

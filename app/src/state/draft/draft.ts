@@ -83,10 +83,14 @@ export const draftFor = perApp(({ database }) => {
     edit,
     /** Empties the form, and returns the function that puts it back. */
     clear(): () => void {
-      const [before, mine] = [front(), own()];
+      const [before, mine, owner] = [front(), own(), database.owner()];
       if (!before.mode) changeOwn(withoutAll(mine));
       start(before.mode ? { ...nextPersonForm(current().form), mode: before.mode } : null);
-      return () => (before.mode ? show(before) : changeOwn(mine));
+      return () => {
+        if (owner !== null && owner !== database.owner()) return;
+        if (before.mode) show(before);
+        else changeOwn(mine);
+      };
     },
     /** Someone else is scored at the same place, on the same day. */
     scoreSomeoneElse: (): void => start({ ...nextPersonForm(current().form), mode: 'guest' }),

@@ -7,12 +7,12 @@ import { PROFILE } from '@pfra/core/records/profile';
 import { TEST } from '@pfra/core/records/schema';
 import { newId } from '../../platform/ids';
 import type { App } from '../app';
-import type { Space } from '../storage/space';
+import { spaceOf, type Space } from '../storage/space';
 import { protect } from '../tests/safe-copy';
 import { addsTo, correctTest, putTest } from '../tests/tests';
 import { draftFor, withoutAll, type ReadDraft } from './draft';
 
-async function valuesIn(space: Space, kind: { name: string }): Promise<Record<string, unknown>> {
+async function storedValues(space: Space, kind: { name: string }): Promise<Record<string, unknown>> {
   const record = await space.get(singleOf(kind));
   return isLive(record) ? valuesOf(record) : {};
 }
@@ -39,13 +39,14 @@ export async function saveDraft(
     const twin = testId === undefined ? undefined : await space.get({ kind: TEST.name, id: testId });
     // Another tab has saved this very draft.
     if (isLive(twin) && !addsTo(flatten(twin), facts)) return twin.id;
+    const { sex = facts.sex, heightIn = facts.heightIn } = await storedValues(space, PROFILE);
+    // With the oldest stamp that it can have: a guess must not beat a value in a backup that is still on its way.
+    await spaceOf(space.tx, space.owner, 0).patch(PROFILE, PROFILE.name, { sex, heightIn });
     const fresh = (twin ? undefined : testId) ?? newId();
     await putTest(space, fresh, { ...facts, tag: null, note: '', ...draft.labels });
 
-    const stored = await valuesIn(space, DRAFT);
+    const stored = await storedValues(space, DRAFT);
     if (stored.testId === testId) await space.patch(DRAFT, DRAFT.name, withoutAll(stored));
-    const { sex = facts.sex, heightIn = facts.heightIn } = await valuesIn(space, PROFILE);
-    await space.patch(PROFILE, PROFILE.name, { sex, heightIn });
     return fresh;
   });
   draftFor(app).returnToOwn();

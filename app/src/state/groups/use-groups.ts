@@ -19,6 +19,11 @@ const groupOf = (id: string, fields: GroupFields, memberIds: string[]): Group =>
 
 const useGroupsLoaded = (): boolean => [useLoaded(GROUP), useLoaded(MEMBER)].every(Boolean);
 
+export function useGroupCount(): number {
+  useLoaded(GROUP);
+  return useRowCount(GROUP.name, useApp().database.store);
+}
+
 /** The newest first. Null until loaded. */
 export function useGroups(): Group[] | null {
   const { store } = useApp().database;

@@ -87,8 +87,5 @@ export async function fromFormat1(tx: Transaction): Promise<void> {
   }
   if (signedIn.id !== undefined) tx.put(META, ACCOUNT, signedIn);
   // Signed out, the account's tests were still in view, and they stay so.
-  else if (owner !== NOBODY) {
-    const unconfirmed = (await tx.getAll(synced.pendingTable)).length > 0;
-    tx.put(META, ACCOUNT, { id: owner, unconfirmed } satisfies Account);
-  }
+  else if (owner !== NOBODY) tx.put(META, ACCOUNT, { id: owner, unconfirmed: true } satisfies Account);
 }

@@ -1,3 +1,4 @@
+import { DRAFT } from '@pfra/core/entry/draft';
 import { patched, tombstoneOf } from '@pfra/core/records/changes';
 import {
   asEnvelope,
@@ -29,8 +30,12 @@ export interface Contents {
 /** What is known about an owner's data, beside the records. */
 export interface Notes {
   sync: { token: string | null; lastSyncedAt: number };
-  /** The last export, and how many tests it held. */
-  copy: { atMs: number; tests: number };
+  /** The records restored since the backup was last seen, in `count` imports. A delete that it had by then spares them. */
+  restored: { keys: string[]; count: number };
+  /** The last export, and what it held. */
+  copy: { atMs: number; tests: number; groups: number };
+  /** The last change made here that an export would hold. */
+  changed: { atMs: number };
   /** What was nobody's at sign-in, and has not been accepted into this account. */
   question: Contents & { declined: boolean };
 }
@@ -67,8 +72,12 @@ export function spaceOf(tx: Transaction, owner: Owner, nowMs: number): Space {
   const pendingTable = prefix + PENDING;
   const get: Space['get'] = async ({ kind, id }) => parseRecord(await tx.get(tableOf(kind), id));
 
+  const setNote: Space['setNote'] = (name, value) =>
+    tx.write(prefix + NOTES, name, value && JSON.stringify(value));
+
   const put: Space['put'] = async (record, held, synced) => {
     tx.put(tableOf(record.kind), record.id, record);
+    if (record.kind !== DRAFT.name) setNote('changed', { atMs: nowMs });
     if (!synced) return;
     const mark = held && parseStoredObject<PendingMark>(await tx.get(pendingTable, keyOf(record)));
     tx.put(pendingTable, keyOf(record), { inBackup: mark?.inBackup ?? isLive(held) } satisfies PendingMark);
@@ -100,6 +109,6 @@ export function spaceOf(tx: Transaction, owner: Owner, nowMs: number): Space {
       return held;
     },
     note: async (name) => parseStoredObject(await tx.get(prefix + NOTES, name)),
-    setNote: (name, value) => tx.write(prefix + NOTES, name, value && JSON.stringify(value)),
+    setNote,
   };
 }

@@ -25,7 +25,7 @@ export interface Account {
   email?: string;
   /** New at each sign-in, so that a late reply to an earlier one is known as such. Absent once the server has ended it. */
   session?: string;
-  /** Format 1 let anyone change this data while signed out, so it is not uploaded without a question. */
+  /** Format 1 let anyone change this data while signed out, so what has not been synced may be anyone's. */
   unconfirmed?: boolean;
 }
 

@@ -55,7 +55,8 @@ export const relabelTest = ({ database }: App, id: string, labels: Partial<TestL
   database.change(TEST, id, labels);
 
 /**
- * Writes what differs from `original`, the test as the correction began, so that edits made elsewhere since stay.
+ * Writes the labels given, and the result if it differs from that of `original`, the test as the correction began.
+ * So edits made elsewhere since stay.
  * If the test has been deleted it writes nothing and resolves to false, unless told to `bringBack`.
  */
 export function correctTest(
@@ -70,8 +71,8 @@ export function correctTest(
     if (present)
       await space.patch(TEST, id, {
         ...(addsTo(original, result) && { result }),
-        ...(tag !== original.tag && { tag }),
-        ...(note !== original.note && { note }),
+        tag: changes.tag,
+        note: changes.note,
       });
     else if (bringBack) await putTest(space, id, { ...result, tag, note });
     return present || bringBack;

@@ -1,6 +1,7 @@
 import { DRAFT } from '@pfra/core/entry/draft';
 import { exportCsv, exportJson } from '@pfra/core/files/export/own-format';
 import { recordsIn, type Import } from '@pfra/core/files/import/read-import';
+import { GROUP } from '@pfra/core/groups/kinds';
 import { isLive, type Live } from '@pfra/core/records/envelope';
 import { isSynced } from '@pfra/core/records/kinds';
 import { TEST } from '@pfra/core/records/schema';
@@ -28,7 +29,7 @@ const countOf = (records: Live[], kind: string): number =>
 export async function exportFile(
   { database }: App,
   { format, groups, onProgress }: ExportOptions,
-): Promise<{ content: string; tests: number }> {
+): Promise<{ content: string; tests: number; groups: number }> {
   const entries = await database.read(({ tx, tableOf }) => tx.getAllUnder(tableOf('')));
   const slices = await mapSlices(
     entries,
@@ -38,20 +39,26 @@ export async function exportFile(
   const records = slices.flat().filter(({ kind }) => isSynced(kind) || (groups && kind !== DRAFT.name));
   const write = format === 'csv' ? exportCsv : exportJson;
   const content = await write(records, (share) => onProgress?.((1 + 2 * share) / 3));
-  return { content, tests: countOf(records, TEST.name) };
+  return {
+    content,
+    tests: countOf(records, TEST.name),
+    groups: format === 'json' ? countOf(records, GROUP.name) : 0,
+  };
 }
 
 /** Hands the export to the member, and notes when. */
 export async function exportAll(app: App, options: ExportOptions): Promise<void> {
   const [owner, atMs] = [app.database.owner(), app.now()];
-  const { content, tests } = await exportFile(app, options);
+  const { content, ...held } = await exportFile(app, options);
   await sendFile({
     name: `pfra-tests-${app.today()}.${options.format}`,
     mimeType: MIME_TYPES[options.format],
     content,
   });
   // The copy matters most when writes are failing, so that must not read as a failed export.
-  await app.database.update((space) => space.setNote('copy', { atMs, tests }), owner).catch(() => undefined);
+  await app.database
+    .update((space) => space.setNote('copy', { atMs, ...held }), owner)
+    .catch(() => undefined);
 }
 
 /** Imports all or nothing, and returns how many tests and groups were added or brought up to date. */
@@ -67,7 +74,7 @@ export async function applyImport(
   });
   protect(app);
   const groupIds = changed.flatMap(({ kind, id, fields }) =>
-    kind === 'group' ? id : (fields.groupId?.value ?? []),
+    kind === GROUP.name ? id : (fields.groupId?.value ?? []),
   );
   return { tests: countOf(changed, TEST.name), groups: new Set(groupIds).size };
 }

@@ -59,7 +59,7 @@ export const CSV_COLUMNS = [
 ] as const;
 
 /** The tests, newest first, and the records that those flat rows do not hold in full. */
-async function sorted(
+async function partition(
   records: Live[],
   onProgress?: OnProgress,
 ): Promise<{ tests: FiledTest[]; others: Live[] }> {
@@ -75,7 +75,7 @@ async function sorted(
 }
 
 export async function exportJson(records: Live[], onProgress?: OnProgress): Promise<string> {
-  const { tests, others } = await sorted(records, onProgress);
+  const { tests, others } = await partition(records, onProgress);
   const profile = others.find(({ kind }) => kind === PROFILE.name);
   const list = (items: object[]): string => `[${items.map((item) => `\n${JSON.stringify(item)}`).join()}\n]`;
   return `{"app":"${EXPORT_APP}","format":${EXPORT_FORMAT},"profile":${JSON.stringify(profile?.fields ?? {})},"tests":${list(tests)},"records":${list(others.filter((record) => record !== profile))}}\n`;
@@ -97,7 +97,7 @@ const rowOf = (test: FiledTest): Cell[] => [
 
 /** It holds the tests alone. */
 export async function exportCsv(records: Live[], onProgress?: OnProgress): Promise<string> {
-  const { tests } = await sorted(records, (share) => onProgress?.(share / 2));
+  const { tests } = await partition(records, (share) => onProgress?.(share / 2));
   const slices = await mapSlices(
     tests,
     (slice) => writeCsv(slice.map(rowOf), '\r\n'),
