@@ -360,7 +360,10 @@ describe('the session', () => {
     const second = await newPhone();
     await second.signIn(user);
     await second.sync.run();
-    await checkBackup(phone.app);
+    await addTests(second.app, [recordWith()]);
+    await second.sync.run();
+    await expect(checkBackup(phone.app, 300)).rejects.toThrow(/new count/);
+    await checkBackup(phone.app, 301);
     await deleteEverywhere(phone.app);
     await second.sync.run();
     const live = (await backupOf(user)).filter(({ deleted }) => !deleted);

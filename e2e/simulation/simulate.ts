@@ -277,7 +277,7 @@ export async function simulate(seed, counts) {
           audit.excuse(device.name);
           return deleteEverywhere(device.app).finally(() => (doomed.over = true));
         };
-        begin(device, checkBackup(device.app).then(confirmed));
+        begin(device, checkBackup(device.app, Infinity).then(confirmed));
       }),
     ],
     deleteAccount: [

@@ -156,6 +156,18 @@ describe.each(ENGINES)('the flat routes on %s', (engine) => {
     }
   });
 
+  test('a flat tag does not blank a note that was added meanwhile, but clearing the note alone does', async () => {
+    const { a } = await twoUsers();
+    const row = flatTestWith();
+    await push(a, row);
+    await pushRecords(a, [edited((await pullRecords(a)).records[0], { note: 'windy' }, 5)]);
+    await push(a, { ...row, tag: 'official', updatedAt: at(9) });
+    const [both] = (await pull(a)).tests;
+    expect(both).toMatchObject({ tag: 'official', note: 'windy', updatedAt: at(10) });
+    await push(a, later(both, { note: '' }));
+    expect((await pull(a)).tests).toMatchObject([{ tag: 'official', note: '' }]);
+  });
+
   test('a flat edit keeps the parts that it cannot see, unless it replaces the result', async () => {
     const { a } = await twoUsers();
     await pushRecords(a, [edited(testEnvelope(), { weather: 'rain' }, 0)]);

@@ -15,6 +15,7 @@ import { faultIn } from '@pfra/core/records/kind';
 import { sameContent } from '@pfra/core/records/merge';
 import { PROFILE } from '@pfra/core/records/profile';
 import { FORMAT_1_RESULT, TEST, testRecordSchema, testRowSchema } from '@pfra/core/records/schema';
+import { nextStamp, type Stamp } from '@pfra/core/records/stamp';
 import type { TestRow } from '@pfra/core/records/types';
 import { z } from 'zod';
 import type { Db } from '../db/database';
@@ -80,6 +81,25 @@ const flatRowOf = (record: Envelope): unknown =>
 const flatProfileOf = ([profile]: Envelope[]): Record<string, Stamped> =>
   isLive(profile) ? pick(profile.fields, PROFILE_FIELDS) : {};
 
+/**
+ * The labels that were added by themselves, and that a row which changes something else still has blank: its
+ * sender has most likely not seen them. Their new stamp makes it take them.
+ */
+function unseenLabels(sent: Live['fields'], held: Live, sentAt: Stamp): Live['fields'] {
+  const changed = Object.keys(sent).filter(
+    (name) => !sameContent(sent[name]?.value || null, held.fields[name]?.value || null),
+  );
+  const addedLater = (label: Stamped): boolean =>
+    label.updatedAt > (held.fields.result?.updatedAt ?? '') && label.updatedAt < sentAt;
+  const unseen = Object.entries(pick(held.fields, changed)).filter(
+    ([name, label]) => !sent[name]?.value && addedLater(label),
+  );
+  if (unseen.length === changed.length) return {};
+  return Object.fromEntries(
+    unseen.map(([name, { value }]) => [name, { value, updatedAt: nextStamp(0, sentAt) }]),
+  );
+}
+
 /** What a flat row really changes in `held`, since it gives all its fields one stamp and sees only part of a result. */
 function changeFrom(row: TestRow, held: Envelope | undefined): Envelope {
   const sent = envelopeOf(row);
@@ -90,7 +110,8 @@ function changeFrom(row: TestRow, held: Envelope | undefined): Envelope {
   const result = held.fields.result?.value as Record<string, unknown>;
   if (sameContent(pick(result, RESULT_KEYS), fields.result?.value))
     fields.result = { value: result, updatedAt: row.updatedAt };
-  if (row.updatedAt !== held.updatedAt) return { ...sent, fields };
+  if (row.updatedAt !== held.updatedAt)
+    return liveWith(sent, { ...fields, ...unseenLabels(fields, held, row.updatedAt) });
 
   // With the record's own stamp it echoes a pull, perhaps from before an older change was merged in. It must
   // not undo that change, so it speaks only for the fields that have this stamp.

@@ -78,7 +78,7 @@ export function DeleteDataScreen(): ReactElement {
           title="Delete all data?"
           text={everywhereDeletion(contents)}
           action="Delete"
-          prepare={() => checkBackup(app)}
+          prepare={() => checkBackup(app, contents.tests)}
           onConfirm={() => deleteAll(true)}
           onClose={close}
         />

@@ -10,8 +10,7 @@ import { describeSync } from '../../ui/navigation/sync-badge';
 
 const REASONS: Record<string, string> = {
   paused: 'Backing up needs PFRA Pro on this account. Everything stays on this device.',
-  ended:
-    'This device is no longer signed in, as happens when the password changes. Everything is still here.',
+  ended: 'This device is no longer signed in. Everything is still here.',
 };
 
 export function SyncPanel(): ReactElement {

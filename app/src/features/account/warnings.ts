@@ -28,8 +28,7 @@ function fateOf({ tests, groups, unbacked, otherChanges }: Contents): { lost: st
 function lostHere(contents: Contents, account: Account | null): string {
   const { tests, unbacked } = contents;
   const all = describeContents(contents);
-  if (all === '')
-    return account ? 'This account has no tests on this device.' : 'There are no tests in view.';
+  if (all === '') return 'There is no saved test in view. Anything typed on Calculate goes.';
   if (account && !account.session)
     return `You are signed out, so the backup cannot be checked. These may be the only copies of ${all}.`;
   const { lost, stays } = fateOf(contents);

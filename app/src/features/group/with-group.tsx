@@ -27,7 +27,11 @@ export function withGroup(Content: ComponentType<GroupProps>): () => ReactElemen
             text="It was scored on charts that this version does not have. Its results are kept."
           />
         ) : (
-          <EmptyState icon={Users} title="This group is not on this device" />
+          <EmptyState
+            icon={Users}
+            title="This group is not in view"
+            text="It was deleted, is on another device, or belongs to an account that is not signed in."
+          />
         )}
       </Screen>
     );

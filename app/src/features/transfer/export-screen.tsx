@@ -2,6 +2,8 @@ import { plural } from '@pfra/core/format';
 import FileJson from 'lucide-react-native/icons/file-braces';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
+import { useAccount, useWaitingAccounts } from '../../state/account/account';
+import { WaitingNotice } from '../../ui/navigation/waiting-notice';
 import { useApp } from '../../state/app';
 import { useTests } from '../../state/tests/use-tests';
 import { exportAll, type ExportOptions } from '../../state/tests/transfer';
@@ -18,6 +20,8 @@ import { useProgress } from './use-progress';
 export function ExportScreen(): ReactElement {
   const app = useApp();
   const tests = useTests();
+  const account = useAccount();
+  const waiting = useWaitingAccounts();
   const groupCount = useGroupCount();
   const [groups, setGroups] = useState(false);
   const [bar, track] = useProgress('Exporting');
@@ -52,6 +56,11 @@ export function ExportScreen(): ReactElement {
             Groups hold other people’s results, so keep that file to yourself.
           </Text>
         </Panel>
+      )}
+      {!account && (
+        <WaitingNotice accounts={waiting}>
+          <Text variant="small">These are not in the export. Sign in to export them.</Text>
+        </WaitingNotice>
       )}
       {bar}
       {send.error && <Notice kind="error" title="Not exported" text={send.error} />}

@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTable } from 'tinybase/ui-react';
+import { Unreachable } from '../../services/api';
 import { useApp, type App } from '../app';
 import { draftFor } from '../draft/draft';
 import { contentsOf } from '../storage/contents';
 import type { Contents } from '../storage/space';
+import { Refusal } from '../storage/storage-error';
 import { NOBODY, NOTES, prefixOf } from '../storage/tables';
 import { accountOf } from './account';
 import { forget, release, waitingAccounts } from './ownership';
@@ -24,8 +26,22 @@ export async function deleteFromDevice(app: App): Promise<void> {
   if (account) await dropToken(app, account, true);
 }
 
-/** Makes sure that the server answers, and learns what the backup holds. It deletes nothing, so it can be called off. */
-export const checkBackup = (app: App): Promise<unknown> => syncFor(app).withRound((round) => round.pull());
+/**
+ * Makes sure that the server answers, and that the backup has no more than the `agreed` number of tests.
+ * It deletes nothing, so it can be called off.
+ */
+export async function checkBackup(app: App, agreed: number): Promise<void> {
+  await syncFor(app).withRound((round) => round.pull());
+  if ((await app.database.read(contentsOf)).tests > agreed)
+    throw new Refusal('Another device has just added to the backup. Check the new count, then delete again.');
+}
+
+function withoutAnswer(error: unknown): never {
+  if (!(error instanceof Unreachable)) throw error;
+  throw new Refusal(
+    'No answer came, so the backup may already be erased, and its tests may yet vanish here. Delete again to finish.',
+  );
+}
 
 /** Erases the backup as `checkBackup` found it, and then this device's copy. */
 export async function deleteEverywhere(app: App): Promise<void> {
@@ -35,7 +51,7 @@ export async function deleteEverywhere(app: App): Promise<void> {
   );
   await syncFor(app).withRound(async (_round, token, account) => {
     const { token: since } = await database.update((space) => space.note('sync'), owner);
-    await (await backendOf(app)).sync.erase(token, since ?? undefined);
+    await (await backendOf(app)).sync.erase(token, since ?? undefined).catch(withoutAnswer);
     await database.transact(async (space) => {
       for (const { table, key } of agreed) space.tx.write(table, key, null);
       // A test that was saved while the server took its time is not one that the member agreed to delete.
