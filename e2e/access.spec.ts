@@ -60,7 +60,7 @@ async function tour(app, look) {
   await app
     .id('paste')
     .fill('Name,Sex,Age,Height,Waist,Push-ups\nA member with a rather long name,F,30,64,30,5\nB,M,22,70,,');
-  await open('Read pasted rows');
+  await open(/^Add \d/);
   for (const name of [/^Core/, /^Finish-line/]) {
     await open(name);
     await app.press('Back');

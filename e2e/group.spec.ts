@@ -10,7 +10,7 @@ async function startGroup(app, names = NAMES) {
   await app
     .id('paste')
     .fill(`Name\tSex\tAge\tHeight\n${names.map((name) => `${name}\tM\t27\t5'10"`).join('\n')}`);
-  await app.press('Read pasted rows');
+  await app.press(/^Add \d/);
 }
 
 test('30 pasted members reach an export in under 16 actions each, through a reload half-way', async ({
@@ -60,7 +60,7 @@ test('a roster file names its bad cell; members have their own events and open t
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press('Choose a file')]);
   await chooser.setFiles(fixture('roster-from-excel.csv'));
   await expect(app.id('problems')).toContainText('Line 8, column "Push-ups"');
-  await app.press('Done: 4 members');
+  await app.press('Add 4 members');
   await app.press(/^Strength/);
   await expect(app.id('current-member')).toHaveText('Member D');
   await app.choose('Hand-release');
@@ -110,9 +110,9 @@ test('a workbook of 2,000 members is read, and one more is refused', async ({ ap
   await app.press('Start group test');
   for (const [members, message] of [
     [2001, 'more than 2,000 members'],
-    [2000, '2,000 members added'],
+    [2000, '2,000 new members'],
   ]) {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press('Choose a file')]);
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press(/^Choose a/)]);
     await chooser.setFiles({
       name: 'flight.xlsx',
       mimeType: 'application/octet-stream',
@@ -120,6 +120,7 @@ test('a workbook of 2,000 members is read, and one more is refused', async ({ ap
     });
     await expect(app.text(message)).toBeVisible();
   }
+  await app.press('Add 2,000 members');
   await expect(app.text('2000 of 2000 entered')).toBeVisible();
 });
 

@@ -62,7 +62,7 @@ test('with writes failing, a group’s export has what the screen has', async ({
   await app.press('Group');
   await app.press('Start group test');
   await app.id('paste').fill('Name,Sex,Age,Height,Waist,Sit-ups,Run\nA,M,27,70,34.5,48,15:30');
-  await app.press('Read pasted rows');
+  await app.press(/^Add \d/);
   await app.press(/^Strength/);
   await app.press('Back');
   await app.failWrites();
@@ -133,7 +133,7 @@ test('where the browser may erase the data, a save leads to a safe copy, which r
   await app.press('Group');
   await app.press('Start group test');
   await app.id('paste').fill('Name,Sex,Age\nMember A,M,27');
-  await app.press('Read pasted rows');
+  await app.press(/^Add \d/);
   await app.text('Results and members').waitFor();
   await page.goto('/');
   await app.enter();
@@ -149,7 +149,7 @@ test('where the browser may erase the data, a save leads to a safe copy, which r
 
   const installed = await newDevice();
   await installed.import(copy);
-  await expect(installed.id('toast')).toHaveText('1 test and 1 group imported');
+  await expect(installed.id('toast')).toHaveText('1 test, 1 group and your profile imported');
   await installed.page.goto('/groups');
   await expect(installed.text('1 member')).toBeVisible();
 });
@@ -246,7 +246,7 @@ test('an export restores everything after all data was deleted, and adds nothing
   await app.id('confirm').click();
   expect(await app.export()).toEqual([]);
   await app.import(csv);
-  await app.import(csv);
+  await app.import(csv, 'Done');
   await expect(app.id('toast')).toContainText('Nothing new');
   // Restoring is a new change, and each field keeps the stamp that it had.
   const stamps = ({ updatedAt, resultChangedAt = updatedAt, ...test }) => ({

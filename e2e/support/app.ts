@@ -45,12 +45,11 @@ export function drive(page) {
       await expect(page.getByRole('heading', { name: 'Saved test' })).toBeVisible();
       await app.press('Back');
     },
-    async import(text) {
+    async import(text, button = /^Import \d/) {
       await app.tab('History');
       await app.press('Import');
       await app.id('paste').fill(text);
-      await app.press('Read pasted rows');
-      await app.press(/^Import \d/);
+      await app.press(button);
       await expect(page.getByRole('tab', { name: 'History' })).toBeVisible();
     },
     /** Past tests, one a month from March 2026. */

@@ -33,7 +33,7 @@ async function startGroup() {
   await press('Group');
   await press('Start group test');
   await type('paste', 'Name,Sex,Age,Height,Waist,Push-ups,Sit-ups,Run\nA,M,27,70,34.5,50,48,15:30');
-  await press('Read pasted rows');
+  await press(/^Add \d/);
 }
 
 async function printsAverage(average) {

@@ -133,7 +133,7 @@ test('first launch imports an earlier app’s file; an import, the paywall, Prog
   await tab('History');
   await press('Import');
   await press('Choose a file');
-  await press('Import 6 tests');
+  await press(/^Import 6 tests/);
   await sees('3 older tests hidden');
   await tab('Progress');
   await press('Buy monthly');
@@ -157,7 +157,7 @@ test('a group is pasted, entered down the list and printed', async () => {
     'paste',
     'Name,Sex,Age,Height,Waist,Sit-ups,Run\n<b>,M,27,70,34.5,48,15:30\nB,F,30,64,30,40,20:00',
   );
-  await press('Read pasted rows');
+  await press(/^Add \d/);
   await press(/^Strength/);
   await type('station-value', '50');
   await shows('current-member', 'B');

@@ -31,6 +31,7 @@ export async function launch(storage, surroundings = {}) {
 }
 
 /** Imports flat tests, and returns how many changed anything. */
-export const addTests = async (app, tests) => (await applyImport(app, { tests, others: [] })).tests;
+export const addTests = async (app, tests) =>
+  (await applyImport(app, { own: true, tests, others: [] })).tests;
 
 export const everything = (storage) => storage.read((reader) => reader.getAllUnder(''));

@@ -231,7 +231,10 @@ describe.each([
     await save();
     for (const format of ['json', 'csv']) {
       const file = await readImport((await exportFile(app, { format })).content, { today: app.today() });
-      expect([file.tests.length, await applyImport(app, file)]).toEqual([1, { tests: 0, groups: 0 }]);
+      expect([file.tests.length, await applyImport(app, file)]).toEqual([
+        1,
+        { tests: 0, groups: 0, updates: 0, profile: false },
+      ]);
     }
   });
 
@@ -287,14 +290,10 @@ test('two tabs that save one draft at the same moment make one test', async () =
   expect((await launch(inBrowser(name))).tests().map(({ id }) => [id, id])).toEqual([ids]);
 });
 
-test('an import that would pass 10,000 tests is refused whole', async () => {
+test('a spreadsheet that would pass 10,000 tests is refused whole', async () => {
   const { app, tests } = await launch(onPhone(crypto.randomUUID()));
   await addTests(app, [recordWith()]);
-  await expect(
-    addTests(
-      app,
-      Array.from({ length: 10_000 }, () => recordWith()),
-    ),
-  ).rejects.toThrow(/more than 10,000/);
+  const rows = Array.from({ length: 10_000 }, () => recordWith({ composite: 50 }));
+  await expect(applyImport(app, { own: false, tests: rows, others: [] })).rejects.toThrow(/more than 10,000/);
   expect(tests()).toHaveLength(1);
 });

@@ -1,11 +1,11 @@
 import type { CalendarDate } from '../dates';
-import { EMPTY_FORM, formFromInput, readForm, type FormReading, type TestForm } from '../entry/test-form';
-import type { RosterRow } from '../files/roster/read-roster';
+import { EMPTY_FORM, readForm, type FormReading, type TestForm } from '../entry/test-form';
 import { scoreTest } from '../scoring/score';
 import type { Score } from '../scoring/types';
 import { editionFor } from '../standards/editions';
 import type { Standards } from '../standards/types';
 import type { AltitudeGroup } from '../terms';
+import type { MemberFields } from './kinds';
 
 export const MAX_MEMBERS = 2000;
 
@@ -27,13 +27,28 @@ export const editionOfGroup = (group: Group): Standards => editionFor(group.date
 
 export interface GroupMember {
   name: string;
+  rank?: string;
+  flight?: string;
   birthDate: CalendarDate | null;
-  /** What was given for this member. The rest follows the group. */
+  /** What was given for this member, such as a test date of their own. The rest follows the group. */
   form: Partial<TestForm>;
 }
 
+export const NOBODY: GroupMember = { name: '', birthDate: null, form: {} };
+
 /** Fields of `form` that it does not name stay as they are. */
 export type MemberChanges = Partial<GroupMember>;
+
+export function memberOf({
+  name = '',
+  rank,
+  flight,
+  birthDate,
+  ...fields
+}: Partial<MemberFields>): GroupMember {
+  const form = Object.entries(fields).filter(([field]) => field !== 'groupId' && field !== 'position');
+  return { name, rank, flight, birthDate: birthDate ?? null, form: Object.fromEntries(form) };
+}
 
 export function withChanges<T extends MemberChanges>(member: T, changes: MemberChanges | null): T {
   return changes ? { ...member, ...changes, form: { ...member.form, ...changes.form } } : member;
@@ -41,6 +56,8 @@ export function withChanges<T extends MemberChanges>(member: T, changes: MemberC
 
 export interface ScoredMember extends FormReading {
   name: string;
+  rank: string;
+  flight: string;
   form: TestForm;
   score: Score;
 }
@@ -50,28 +67,17 @@ export function scoreMember(
   member: GroupMember,
 ): ScoredMember {
   const { date, altitudeGroup } = group;
-  const form = { ...EMPTY_FORM, altitudeGroup, ...member.form, date };
+  const form = { ...EMPTY_FORM, altitudeGroup, ...member.form, date: member.form.date ?? date };
+  const { name, rank = '', flight = '' } = member;
   const reading = readForm(form, { today: date, birthDate: member.birthDate, saved: group });
-  return { name: member.name, form, ...reading, score: scoreTest(reading.input) };
-}
-
-export function memberFromRoster(
-  group: Pick<Group, 'altitudeGroup'>,
-  { name, line, input, birthDate }: RosterRow,
-): GroupMember {
-  const inherited: TestForm = { ...EMPTY_FORM, altitudeGroup: group.altitudeGroup };
-  const given = Object.entries(formFromInput(input, null)).filter(
-    ([field, value]) => JSON.stringify(value) !== JSON.stringify(inherited[field as keyof TestForm]),
-  );
-  return { name: name || `Line ${line}`, birthDate, form: Object.fromEntries(given) };
+  return { name, rank, flight, form, ...reading, score: scoreTest(reading.input) };
 }
 
 /** The same person on another day: who they are and their events, without any result. */
-export function forNewTest({ name, birthDate, form }: GroupMember): GroupMember {
+export function forNewTest({ form, ...person }: GroupMember): GroupMember {
   const lasting = ['sex', 'age', 'chart', 'height', 'strengthEvent', 'coreEvent', 'cardioEvent'];
   return {
-    name,
-    birthDate,
+    ...person,
     form: Object.fromEntries(Object.entries(form).filter(([field]) => lasting.includes(field))),
   };
 }

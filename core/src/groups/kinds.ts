@@ -32,6 +32,8 @@ export interface MemberFields extends FormEdits {
   /** Members stand in this order. */
   position?: number;
   name?: string;
+  rank?: string;
+  flight?: string;
   birthDate?: CalendarDate;
 }
 
@@ -43,6 +45,8 @@ export const MEMBER: Kind<MemberFields> = {
     groupId: z.string(),
     position: z.number(),
     name: z.string(),
+    rank: z.string(),
+    flight: z.string(),
     birthDate: z.iso.date(),
   },
   required: ['groupId'],

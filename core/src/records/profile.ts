@@ -14,8 +14,12 @@ import {
 import type { Kind } from './kind';
 
 /** Reserve and Guard members share one testing cycle. */
-const SERVICES = ['regular', 'reserveGuard'] as const;
+export const SERVICES = ['regular', 'reserveGuard'] as const;
 export type Service = (typeof SERVICES)[number];
+export const SERVICE_NAMES: Record<Service, string> = {
+  regular: 'Regular',
+  reserveGuard: 'Reserve or Guard',
+};
 
 /** It holds only what the member gave. */
 export interface Profile {

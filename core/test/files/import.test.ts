@@ -97,13 +97,10 @@ describe('our own files', async () => {
   });
 
   test('lose only a damaged test', async () => {
-    const { tests: good, problems } = await read(
+    const { tests: good, leftOut } = await read(
       (await exportJson([tests[0], tests[1]])).replace('"composite":100', '"composite":"x"'),
     );
-    expect([good, problems]).toEqual([
-      [tests[1]],
-      [expect.stringMatching(/^Test 1: composite is not valid/)],
-    ]);
+    expect([good, leftOut]).toEqual([[tests[1]], [expect.stringMatching(/^Test 1: composite is not valid/)]]);
   });
 });
 
@@ -149,9 +146,37 @@ describe("a member's own log", () => {
       (await read(`Date,Score\n${days.map((day) => `${day},80`).join('\n')}`)).tests.map(({ date }) => date);
     expect(await dates('3/4/2025')).toEqual(['2025-03-04']);
     expect(await dates('3/4/2025', '14/4/25')).toEqual(['2025-04-03', '2025-04-14']);
-    expect((await read('Date,Score\n3/4/2025,80\n14/4/2025,80\n4/14/2025,80')).problems).toEqual([
+    expect((await read('Date,Score\n3/4/2025,80\n14/4/2025,80\n4/14/2025,80')).leftOut).toEqual([
       expect.stringMatching(/^Line 2.*month first or day first/),
     ]);
+  });
+
+  test.each(['PFRA Score', 'PT Test Score', 'Total Score'])(
+    'takes "%s", and the points beside each event',
+    async (score) => {
+      const { tests } = await read(
+        `Assessment Date,Push-ups,Points,Run,Points,${score}\n7/14/2026,50,10.5,15:30,44,85.5`,
+      );
+      expect(tests).toMatchObject([{ composite: 85.5, strengthValue: 50, strengthPts: 10.5, cardioPts: 44 }]);
+    },
+  );
+
+  test.each(['12/5/2027', '3/14/28', '3/14/1925', '1925'])(
+    'refuses the date %s, with its line',
+    async (date) => {
+      expect(await read(`Date,Score\n${date},80`)).toMatchObject({
+        tests: [],
+        leftOut: [expect.stringMatching(/^Line 2, column "Date"/)],
+      });
+    },
+  );
+
+  test('keeps a test with an odd cell, which is read or named', async () => {
+    expect(await read('Date,Score,Type,Waist\n7/14/2026,80,Annual,Exempt')).toMatchObject({
+      tests: [{ composite: 80, tag: null, exempt: { bodyComp: true } }],
+      problems: [expect.stringMatching(/^Line 2, column "Type": "Annual"/)],
+      leftOut: [],
+    });
   });
 
   test('keeps two tests that differ only in their note', async () => {

@@ -1,13 +1,14 @@
 import { expect, test } from 'vitest';
 import { groupCsv } from '../../src/files/export/group-csv';
-import { forNewTest, memberFromRoster, scoreMember } from '../../src/groups/group';
+import { memberFromRoster } from '../../src/groups/from-roster';
+import { forNewTest, scoreMember } from '../../src/groups/group';
 import { resultsPage, targetsPage } from '../../src/groups/printout';
 import { remarksOf, summarizeGroup } from '../../src/groups/summary';
-import { readRoster } from '../../src/files/roster/read-roster';
+import { read } from '../files/read';
 import { readFixture } from '../support';
 
 const group = { name: '<i>Flight', date: '2026-07-14', altitudeGroup: 0, standardsVersion: '2026-03' };
-const rowsOf = (text) => readRoster(text, { ...group, maxRows: 10 }).rows;
+const rowsOf = (text) => read(text).rows;
 const roster = rowsOf(`${readFixture('roster-from-excel.csv')}<b>E;M;22;70;42;55;;50;;15:38;\r\n`).map(
   (row) => memberFromRoster(group, row),
 );
@@ -34,6 +35,7 @@ test('members follow a change of the group’s altitude', () => {
 test('the CSV keeps names as text, and reads back as the same roster', () => {
   const csv = groupCsv(members);
   expect(csv).toContain(`"'=1+1"`);
+  expect(read(csv)).toMatchObject({ doubts: [], ignored: [] });
   expect(rowsOf(csv).map(({ name, input }) => ({ name, input }))).toEqual(
     members.map(({ name, input }) => ({ name, input })),
   );

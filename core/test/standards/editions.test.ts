@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 import { EMPTY_FORM, formFromInput, readForm, testDateError } from '../../src/entry/test-form';
-import { readRoster } from '../../src/files/roster/read-roster';
+import { read } from '../files/read';
 import { scoreMember } from '../../src/groups/group';
 import { boundsOf } from '../../src/planning/bounds';
 import { applyChanges, planGoal } from '../../src/planning/goal';
@@ -71,12 +71,9 @@ test('a roster’s rows take the edition of their own dates, or the one given', 
     'Date,Sex,Age,Height,Waist,Push-ups,Sit-ups,Run',
     ...[BEFORE, AFTER, ''].map((date) => `${date},M,27,70,34.5,50,48,15:30`),
   ].join('\n');
-  const scores = (edition) =>
-    readRoster(text, { date: AFTER, altitudeGroup: 0, maxRows: 9, edition }).rows.map(({ input }) =>
-      composite(input),
-    );
+  const scores = (saved) => read(text, { date: AFTER, saved }).rows.map(({ input }) => composite(input));
   expect(scores(undefined)).toEqual([85.5, 83, 83]);
-  expect(scores(EDITION)).toEqual([85.5, 85.5, 85.5]);
+  expect(scores({ date: AFTER, standardsVersion: EDITION.version })).toEqual([85.5, 85.5, 85.5]);
 });
 
 describe('a saved walk that only the newer edition would pass', () => {

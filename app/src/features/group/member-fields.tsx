@@ -58,6 +58,11 @@ export function MemberFields({
           onChangeText={(height) => onChange({ form: { height } })}
         />
       </Row>
+      {form.date && (
+        <Field label={`Tested on ${formatDate(form.date)}`}>
+          <Button label="Use the group’s date instead" onPress={() => onChange({ form: { date: null } })} />
+        </Field>
+      )}
       <Checkbox
         label={`${CHART_NAMES['specwar-eod']} chart`}
         checked={form.chart === 'specwar-eod'}

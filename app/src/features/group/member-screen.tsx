@@ -5,7 +5,8 @@ import { useState } from 'react';
 import { useGroupActions, useMember } from '../../state/groups/use-groups';
 import { Button } from '../../ui/controls/button';
 import { Confirm } from '../../ui/controls/confirm';
-import { Panel } from '../../ui/controls/layout';
+import { TextField } from '../../ui/controls/field';
+import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
 import { useNav, useParams } from '../../ui/navigation/routes';
 import { NumberField } from '../../ui/controls/number-field';
 import { Report, ReportBoard } from '../../ui/score/report';
@@ -39,6 +40,22 @@ export const GroupMemberScreen = withGroup(function GroupMemberResult({ group })
       >
         <Panel title="Details">
           <MemberFields member={member} onChange={edit} />
+          <Row wrap top>
+            <TextField
+              label="Rank"
+              autoCorrect={false}
+              value={member.rank ?? ''}
+              style={LAYOUT.half}
+              onChangeText={(rank) => edit({ rank })}
+            />
+            <TextField
+              label="Flight"
+              autoCorrect={false}
+              value={member.flight ?? ''}
+              style={LAYOUT.half}
+              onChangeText={(flight) => edit({ flight })}
+            />
+          </Row>
           <Button kind="danger" label="Remove from group" onPress={() => setRemoving(true)} />
         </Panel>
       </Report>

@@ -2,7 +2,7 @@ import { ageOn, type CalendarDate } from '@pfra/core/dates';
 import { formFromProfile } from '@pfra/core/entry/form-defaults';
 import { readTyped } from '@pfra/core/entry/typed';
 import type { Patch } from '@pfra/core/records/kind';
-import type { Profile, Service } from '@pfra/core/records/profile';
+import { SERVICE_NAMES, SERVICES, type Profile } from '@pfra/core/records/profile';
 import { limitError, LIMITS } from '@pfra/core/scoring/limits';
 import { CHART_NAMES, CHARTS, COMPONENT_NAMES, EVENT_COMPONENTS, type EventId } from '@pfra/core/terms';
 import { editionOn } from '@pfra/core/standards/editions';
@@ -10,7 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { updateProfile, useProfile } from '../../state/draft/profile';
 import { Button } from '../../ui/controls/button';
-import { Segmented, type Option } from '../../ui/controls/choices';
+import { Segmented } from '../../ui/controls/choices';
 import { DateField } from '../../ui/controls/date-field';
 import { Field } from '../../ui/controls/field';
 import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
@@ -19,10 +19,7 @@ import { altitudeOptions, eventOptions, SEX_OPTIONS } from '../../ui/score/optio
 import { Select } from '../../ui/controls/select';
 import { Text } from '../../ui/controls/text';
 
-const SERVICE_OPTIONS: Option<Service>[] = [
-  { value: 'regular', label: 'Regular' },
-  { value: 'reserveGuard', label: 'Reserve or Guard' },
-];
+const SERVICE_OPTIONS = SERVICES.map((value) => ({ value, label: SERVICE_NAMES[value] }));
 const CHART_OPTIONS = CHARTS.map((value) => ({ value, label: CHART_NAMES[value] }));
 
 /** Where a birth date picker opens: about the middle of the ages that test. */

@@ -15,7 +15,7 @@ import { ListRow } from '../../ui/controls/list-row';
 import { Notice } from '../../ui/controls/notice';
 import { Screen } from '../../ui/navigation/screen';
 import { useAction } from '../../ui/controls/use-action';
-import { useProgress } from './use-progress';
+import { useProgress } from '../../ui/controls/use-progress';
 
 export function ExportScreen(): ReactElement {
   const app = useApp();

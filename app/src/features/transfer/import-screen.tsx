@@ -1,63 +1,72 @@
-import { formatDate } from '@pfra/core/dates';
+import { describeTest } from '@pfra/core/files/import/describe';
+import { LOG_KEYS } from '@pfra/core/files/import/own-log';
+import { importedBy, type Imported, type ImportPlan } from '@pfra/core/files/import/plan-import';
+import { IMPORT_LIMITS, readImport, type Import } from '@pfra/core/files/import/read-import';
+import { isSettled } from '@pfra/core/files/tables/table';
+import { detailsOf } from '@pfra/core/files/updates';
 import { listOf, plural } from '@pfra/core/format';
-import { TAG_NAMES } from '@pfra/core/records/types';
-import { MAX_IMPORT_MEGABYTES, readImport, type Import } from '@pfra/core/files/import/read-import';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { Live } from '@pfra/core/records/envelope';
+import { flatten } from '@pfra/core/records/flat-test';
+import { TEST } from '@pfra/core/records/schema';
+import { useCallback, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
-import { applyImport } from '../../state/tests/transfer';
+import { applyImport, previewImport } from '../../state/tests/transfer';
 import { Button } from '../../ui/controls/button';
-import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
-import { useRowStyles } from '../../ui/controls/list-row';
-import { openTab, useNav } from '../../ui/navigation/routes';
+import { Panel } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
-import { Screen } from '../../ui/navigation/screen';
-import { SheetInput, SheetProblems } from '../../ui/controls/sheet-input';
 import { Text } from '../../ui/controls/text';
 import { useToast } from '../../ui/controls/toast';
 import { useAction } from '../../ui/controls/use-action';
-import { useProgress } from './use-progress';
+import { openTab, useNav } from '../../ui/navigation/routes';
+import { Screen } from '../../ui/navigation/screen';
+import { SheetColumns, SheetDoubts } from '../../ui/sheets/sheet-columns';
+import { SheetProblems, SheetRows, SheetUpdates, type RowAsRead } from '../../ui/sheets/sheet-findings';
+import { SheetInput } from '../../ui/sheets/sheet-input';
+import { useSheet, type SheetReader, type SheetState } from '../../ui/sheets/use-sheet';
 
-const PREVIEWED = 20;
+type Found = Import & { plan: ImportPlan };
 
-/** "3 tests and 1 group". */
-function describe({ tests, groups }: { tests: number; groups: number }): string {
-  return listOf([
-    (tests > 0 || groups === 0) && plural(tests, 'test'),
+/** "3 tests and 1 group". Empty for nothing. */
+const describe = ({ tests, groups, updates, profile }: Imported): string =>
+  listOf([
+    tests > 0 && plural(tests, 'test'),
     groups > 0 && plural(groups, 'group'),
+    updates > 0 && plural(updates, 'change'),
+    profile && 'your profile',
   ]);
+
+const testsIn = (records: Live[]): Live[] => records.filter(({ kind }) => kind === TEST.name);
+
+function rowOf(record: Live): RowAsRead {
+  const { Date: date, Score: score, Note: note, ...others } = describeTest(flatten(record));
+  return { title: String(date), details: [...detailsOf(others), note], figure: String(score ?? '–') };
 }
 
-const describeFound = ({ tests, others }: Import): string =>
-  describe({ tests: tests.length, groups: others.filter(({ kind }) => kind === 'group').length });
-
-function Preview(found: Import): ReactElement {
-  const styles = useRowStyles();
-  const { tests, problems, ignored } = found;
-  const more = tests.length - PREVIEWED;
+function Preview({ sheet, found }: { sheet: SheetState; found: Found }): ReactElement {
+  const { reading, plan, leftOut, problems, tests } = found;
+  const [added, known] = [testsIn(plan.added), testsIn(plan.known).length];
+  const columns = reading && { sheet, reading, keys: LOG_KEYS };
+  const empty = tests.length + leftOut.length + found.others.length === 0 && (!reading || isSettled(reading));
   return (
     <>
-      <SheetProblems title="These rows will be left out" problems={problems} ignored={ignored} />
-      <Panel flush title={`${describeFound(found)} found`}>
-        {tests.slice(0, PREVIEWED).map(({ date, tag, note, composite }, index) => (
-          <View key={index} testID="preview-row" style={[styles.row, styles.ruled]}>
-            <View style={LAYOUT.fill}>
-              <Text variant="strong">{formatDate(date, 'long')}</Text>
-              {tag || note ? (
-                <Text variant="small" tone="muted">
-                  {[tag && TAG_NAMES[tag], note].filter(Boolean).join(' · ')}
-                </Text>
-              ) : null}
-            </View>
-            <Text variant="number">{composite?.toFixed(1) ?? '–'}</Text>
-          </View>
-        ))}
-        {more > 0 && (
-          <View style={[styles.row, styles.ruled]}>
-            <Text tone="muted">And {plural(more, 'more test')}</Text>
-          </View>
-        )}
-      </Panel>
+      {reading?.understood === false && (
+        <Notice
+          kind="warning"
+          text="No header row with a Date and a Score was found. Choose those columns below, or add a first row that names them."
+        />
+      )}
+      {empty && <Notice text="There are no tests here yet." />}
+      {columns && <SheetDoubts {...columns} />}
+      <SheetProblems title="These rows will be left out" problems={leftOut} />
+      <SheetProblems title="These cells will be left out. Their tests are kept" problems={problems} />
+      {known > 0 && (
+        <Notice
+          text={`You already have ${known === tests.length ? (known === 1 ? 'this test' : 'these tests') : `${known} of these tests`}.`}
+        />
+      )}
+      <SheetUpdates sheet={sheet} updates={plan.updates} />
+      <SheetRows title={plural(added.length, 'new test')} items={added} rowOf={rowOf} />
+      {columns && <SheetColumns {...columns} />}
     </>
   );
 }
@@ -66,54 +75,45 @@ export function ImportScreen(): ReactElement {
   const app = useApp();
   const navigation = useNav();
   const toast = useToast();
-  const [found, setFound] = useState<Import | null>(null);
-  const [bar, track] = useProgress('Reading');
+  const read = useCallback<SheetReader<Found>>(
+    async (source, choices, onProgress) => {
+      const found = await readImport(source, { today: app.today(), choices, onProgress });
+      return { ...found, plan: await previewImport(app, found) };
+    },
+    [app],
+  );
+  const sheet = useSheet(IMPORT_LIMITS, read);
+  const { found, answers } = sheet;
   const add = useAction(async (chosen: Import) => {
-    const added = await applyImport(app, chosen);
-    toast({
-      message:
-        added.tests + added.groups === 0
-          ? 'Nothing new: you already have these tests'
-          : `${describe(added)} imported`,
-    });
+    const done = describe(await applyImport(app, chosen, answers));
+    toast({ message: done ? `${done} imported` : 'Nothing new was imported' });
     openTab(navigation, 'History');
   });
-  const footer = found && (
+  const coming = found && describe(importedBy(found.plan, answers));
+  const footer = found && found.tests.length + found.others.length > 0 && (
     <>
       {add.error && <Notice kind="error" title="Not imported" text={add.error} />}
-      <Row wrap>
-        <Button label="Start over" onPress={() => setFound(null)} />
-        <Button
-          kind="primary"
-          label={`Import ${describeFound(found)}`}
-          style={LAYOUT.grow}
-          disabled={found.tests.length + found.others.length === 0}
-          busy={add.busy}
-          onPress={() => add.run(found)}
-        />
-      </Row>
+      <Button
+        kind={coming ? 'primary' : 'secondary'}
+        label={coming ? `Import ${coming}` : 'Done'}
+        disabled={sheet.stale}
+        busy={add.busy}
+        onPress={() => add.run(found)}
+      />
     </>
   );
   return (
     <Screen title="Import" footer={footer}>
-      {found && <Preview {...found} />}
-      {/* Hidden, not removed, so that pasted text is still there to mend after Start over. */}
-      <View style={found && { display: 'none' }}>
-        <Panel>
+      <Panel>
+        {!found && (
           <Text variant="small" tone="muted">
             Bring in this app’s export, an earlier app’s, or your own spreadsheet with a Date and a Score
             column. Scores from elsewhere are kept as they are. You see a preview first.
           </Text>
-          <SheetInput
-            example={'Date, Score, Notes\n3/14/2025, 91.2, windy'}
-            maxMegabytes={MAX_IMPORT_MEGABYTES}
-            onSource={async (source) =>
-              setFound(await track((onProgress) => readImport(source, { today: app.today(), onProgress })))
-            }
-          />
-          {bar}
-        </Panel>
-      </View>
+        )}
+        <SheetInput sheet={sheet} example={'Date, Score, Notes\n3/14/2025, 91.2, windy'} />
+      </Panel>
+      {found && <Preview sheet={sheet} found={found} />}
     </Screen>
   );
 }

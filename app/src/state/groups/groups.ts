@@ -2,6 +2,7 @@ import { formatCount } from '@pfra/core/format';
 import {
   forNewTest,
   MAX_MEMBERS,
+  memberOf,
   type Group,
   type GroupMember,
   type MemberChanges,
@@ -20,20 +21,15 @@ import { protect } from '../tests/safe-copy';
 /** An index with a slice for each group: its members' ids, in roster order. */
 export const ROSTERS = 'rosters';
 
-export function memberOf({ name = '', birthDate, ...fields }: Partial<MemberFields>): GroupMember {
-  const form = Object.entries(fields).filter(([field]) => field !== 'groupId' && field !== 'position');
-  return { name, birthDate: birthDate ?? null, form: Object.fromEntries(form) };
-}
+export const fieldsOf = ({ form, ...person }: MemberChanges): Patch<MemberFields> => ({ ...form, ...person });
 
-const fieldsOf = ({ form, ...person }: MemberChanges): Patch<MemberFields> => ({ ...form, ...person });
-
-async function storedMembers(space: Space, groupId: string): Promise<Live[]> {
+export async function storedMembers(space: Space, groupId: string): Promise<Live[]> {
   return (await space.all(MEMBER.name))
     .filter(isLive)
     .filter(({ fields }) => fields.groupId?.value === groupId);
 }
 
-async function append(space: Space, groupId: string, added: GroupMember[]): Promise<void> {
+export async function append(space: Space, groupId: string, added: GroupMember[]): Promise<void> {
   if (!isLive(await space.get({ kind: GROUP.name, id: groupId })))
     throw new Refusal('This group has been deleted.');
   const positions = (await storedMembers(space, groupId)).map(({ fields }) =>

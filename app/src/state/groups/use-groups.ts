@@ -1,4 +1,4 @@
-import type { Group, GroupMember } from '@pfra/core/groups/group';
+import { memberOf, type Group, type GroupMember } from '@pfra/core/groups/group';
 import { GROUP, MEMBER, type GroupFields, type MemberFields } from '@pfra/core/groups/kinds';
 import { useMemo } from 'react';
 import { useRowCount, useSliceRowIds, useTable } from 'tinybase/ui-react';
@@ -6,7 +6,7 @@ import { useApp } from '../app';
 import { valuesIn } from '../storage/cells';
 import { useLoaded, useValues } from '../storage/hooks';
 import { useTableInView } from '../storage/use-table-in-view';
-import { groupsFor, memberOf, ROSTERS } from './groups';
+import { groupsFor, ROSTERS } from './groups';
 
 export const useGroupActions = (): ReturnType<typeof groupsFor> => groupsFor(useApp());
 

@@ -16,9 +16,14 @@ export function withCopy(
 }
 
 /** Brings copies of records into a space, from a file or from another owner, and returns those that changed something. */
-export async function bringIn(space: Space, copies: Live[], newer: boolean): Promise<Live[]> {
+export async function bringIn(
+  space: Space,
+  copies: Live[],
+  newer: boolean,
+  stored?: Envelope[],
+): Promise<Live[]> {
   // One read serves a large file.
-  const records = new Map((await space.all()).map((record) => [keyOf(record), record]));
+  const records = new Map((stored ?? (await space.all())).map((record) => [keyOf(record), record]));
   const changed = new Map<string, Live>();
   for (const copy of copies) {
     const held = records.get(keyOf(copy));

@@ -15,19 +15,20 @@ export async function importLegacyOnce(app: App): Promise<LegacyOutcome | null> 
   if (await app.database.read(({ tx }) => tx.get(META, LOOKED))) return null;
   const outcome: LegacyOutcome = { added: 0, problems: [] };
   for (const stored of await readLegacyStores()) {
-    const [{ MAX_IMPORT_MEGABYTES, readImport }, { sourceOf }, { applyImport }] = await Promise.all([
+    const [{ IMPORT_LIMITS, NO_LOG_HEADER, readImport }, { sourceOf }, { applyImport }] = await Promise.all([
       import('@pfra/core/files/import/read-import'),
       import('@pfra/core/files/tables/source'),
       import('./transfer'),
     ]);
     const read = async (): ReturnType<typeof readImport> =>
-      readImport(typeof stored === 'string' ? stored : await sourceOf(stored, MAX_IMPORT_MEGABYTES), {
+      readImport(typeof stored === 'string' ? stored : await sourceOf(stored, IMPORT_LIMITS), {
         today: app.today(),
       });
     const found = await read().catch((error: Error) => void outcome.problems.push(error.message));
     if (!found) continue;
     outcome.added += (await applyImport(app, found)).tests;
-    outcome.problems.push(...found.problems);
+    outcome.problems.push(...found.leftOut, ...found.problems);
+    if (found.reading?.understood === false) outcome.problems.push(NO_LOG_HEADER);
   }
   await app.database.transact(({ tx }) => tx.put(META, LOOKED, true));
   return outcome;

@@ -1,6 +1,8 @@
 import { DRAFT } from '@pfra/core/entry/draft';
 import { exportCsv, exportJson } from '@pfra/core/files/export/own-format';
-import { recordsIn, type Import } from '@pfra/core/files/import/read-import';
+import { importedBy, planImport, type Imported, type ImportPlan } from '@pfra/core/files/import/plan-import';
+import type { Import } from '@pfra/core/files/import/read-import';
+import { acceptedOf, type Answers } from '@pfra/core/files/updates';
 import { GROUP } from '@pfra/core/groups/kinds';
 import { isLive, type Live } from '@pfra/core/records/envelope';
 import { isSynced } from '@pfra/core/records/kinds';
@@ -61,20 +63,21 @@ export async function exportAll(app: App, options: ExportOptions): Promise<void>
     .catch(() => undefined);
 }
 
-/** Imports all or nothing, and returns how many tests and groups were added or brought up to date. */
-export async function applyImport(
-  app: App,
-  found: Pick<Import, 'tests' | 'others'>,
-): Promise<{ tests: number; groups: number }> {
-  const copies = recordsIn(found).filter(({ kind }) => kind !== DRAFT.name);
-  const changed = await app.database.update(async (space) => {
-    const records = await bringIn(space, copies, true);
-    if (records.length > 0) await checkTestCount(space);
-    return records;
+type Found = Pick<Import, 'own' | 'tests' | 'others'>;
+
+export const previewImport = ({ database }: App, found: Found): Promise<ImportPlan> =>
+  database.read(async (space) => planImport(found, await space.all(), space.nowMs));
+
+/** Imports all or nothing. It is planned again as it is written, so that a second tap or another tab adds nothing twice. */
+export async function applyImport(app: App, found: Found, answers: Answers = new Map()): Promise<Imported> {
+  const imported = await app.database.update(async (space) => {
+    const held = await space.all();
+    const plan = planImport(found, held, space.nowMs);
+    const updates = acceptedOf(plan.updates, answers).map(({ change }) => change);
+    await bringIn(space, [...plan.added, ...plan.known, ...updates], true, held);
+    if (!found.own && plan.added.length > 0) await checkTestCount(space);
+    return importedBy(plan, answers);
   });
   protect(app);
-  const groupIds = changed.flatMap(({ kind, id, fields }) =>
-    kind === GROUP.name ? id : (fields.groupId?.value ?? []),
-  );
-  return { tests: countOf(changed, TEST.name), groups: new Set(groupIds).size };
+  return imported;
 }

@@ -1,5 +1,6 @@
 import { limitError, type Limit } from '../../scoring/limits';
 import { quoted, SheetError } from '../tables/problem';
+import { toShownDigits } from '../tables/workbook/shown';
 
 const FRACTIONS: Record<string, number> = {
   '1/4': 0.25,
@@ -12,7 +13,8 @@ const FRACTIONS: Record<string, number> = {
 
 /** 34.5, 34,5 or 34 1/2, with or without a unit. */
 export function readNumber(text: string): number {
-  if (/^\d+(\.\d+)?(e[+-]?\d+)?$/i.test(text)) return Number(text);
+  if (/^\d+(\.\d+)?(e[+-]?\d+)?$/i.test(text))
+    return text.length > 15 ? toShownDigits(Number(text)) : Number(text);
   const match =
     /^'?\+?(\d*[.,]?\d+)(?:[\s-]*([¼½¾])|[\s-]+([13]\/[24]))?\s*(?:in\.?|inch(?:es)?|["”″%]|reps?|shuttles?|yrs?|years?|pts?|points)?$/i.exec(
       text,
@@ -21,7 +23,7 @@ export function readNumber(text: string): number {
   const value =
     Number(match?.[1]?.replace(',', '.')) + (fraction === undefined ? 0 : (FRACTIONS[fraction] ?? NaN));
   if (Number.isNaN(value)) throw new SheetError(`${quoted(text)} is not a number`);
-  return value;
+  return toShownDigits(value);
 }
 
 export function within(limit: Limit, value: number, text: string): number {

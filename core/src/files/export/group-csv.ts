@@ -42,13 +42,15 @@ function cellsOf(member: ScoredMember): Cell[] {
     ...outcomeCells(outcomeOf(score)),
     remarksOf(member),
     'Unofficial',
+    member.rank,
+    member.flight,
   ];
 }
 
 /** It reads back as a roster, in the app and with `pfra score`. */
 export function groupCsv(members: ScoredMember[]): string {
   return writeExcelCsv([
-    [...INPUT_COLUMNS, ...OUTCOME_COLUMNS, 'remarks', 'status'],
+    [...INPUT_COLUMNS, ...OUTCOME_COLUMNS, 'remarks', 'status', 'rank', 'flight'],
     ...members.map(cellsOf),
   ]);
 }

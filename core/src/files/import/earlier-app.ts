@@ -7,13 +7,14 @@ import { dateReader, readStamp } from '../tables/dates';
 import { numberReader, readCount, readNumber } from '../cells/numbers';
 import { quoted, SheetError } from '../tables/problem';
 import type { RowReader } from '../tables/row-reader';
-import { READ_EVENT, readFlag, readSex } from '../cells/spellings';
-import type { Layout, Table } from '../tables/table';
+import { readEvent, readPassed, readSex } from '../cells/words';
+import type { Layout } from '../tables/header';
+import type { Table } from '../tables/table';
 import { squash } from '../tables/words';
 import { editionOn } from '../../standards/editions';
 import type { Standards } from '../../standards/types';
 import { EVENT_COMPONENTS, type Category } from '../../terms';
-import { legacyRecord } from './legacy-record';
+import { legacyRecord, pastDate } from './legacy-record';
 
 /** The fields of the public af-pfra-app. Its CSV has each with an underscore in front, beside columns for people. */
 export const EARLIER_FIELDS = [
@@ -32,13 +33,13 @@ type Column = (typeof EARLIER_FIELDS)[number] | 'date';
 
 const COLUMNS = new Map(EARLIER_FIELDS.map((field) => [squash(field), field]));
 
+function keyOf(heading: string): Column | undefined {
+  if (heading.startsWith('_')) return COLUMNS.get(squash(heading));
+  return squash(heading) === 'date' ? 'date' : undefined;
+}
+
 export const EARLIER_LAYOUT: Layout<Column> = {
-  keyOf: (heading) =>
-    heading.trim().startsWith('_')
-      ? COLUMNS.get(squash(heading))
-      : squash(heading) === 'date'
-        ? 'date'
-        : undefined,
+  keysOf: (headings) => headings.map(keyOf),
   accepts: (keys) => keys.includes('savedAt') && keys.includes('compositeScore'),
 };
 
@@ -68,14 +69,14 @@ export function earlierRowReader(
   table: Table<Column>,
   today: CalendarDate,
 ): (row: RowReader<Column>) => TestRecord | null {
-  const dates = dateReader(table, 'date', today);
+  const readDate = pastDate(dateReader(table, 'date', today), today);
   return (row) => {
     const savedAt = row.has('savedAt')
       ? row.read('savedAt', readStamp)
       : row.report('savedAt', 'it is blank');
     if (savedAt === null) return null;
     // savedAt is UTC, so the day comes from Date. The app's own store has only savedAt, and was written on this device.
-    const date = row.read('date', dates.read) ?? localDate(Date.parse(savedAt));
+    const date = row.read('date', readDate) ?? localDate(Date.parse(savedAt));
     const facts: TestFacts = {
       ...legacyFacts(date),
       sex: row.read('gender', readSex),
@@ -86,14 +87,14 @@ export function earlierRowReader(
     };
     for (const component of EVENT_COMPONENTS) {
       Object.assign(facts, {
-        [`${component}Event`]: row.read(`${component}Type`, (text) => READ_EVENT[component](text)),
+        [`${component}Event`]: row.read(`${component}Type`, (text) => readEvent(component, text)),
         [`${component}Value`]: row.read(`${component}Value`, readCount),
         [`${component}Pts`]: row.read(`${component}Score`, readScore),
       });
     }
     return legacyRecord(
       `af-pfra-app ${savedAt}`,
-      { ...facts, category: categoryOf(row.read('passed', readFlag), facts), tag: null, note: '' },
+      { ...facts, category: categoryOf(row.read('passed', readPassed), facts), tag: null, note: '' },
       savedAt,
     );
   };

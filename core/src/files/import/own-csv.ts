@@ -1,13 +1,14 @@
 import { isCalendarDate, type CalendarDate } from '../../dates';
 import { COMPONENTS, noExemptions } from '../../terms';
 import { readCount, readNumber } from '../cells/numbers';
-import { readComponents, readFlag } from '../cells/spellings';
+import { readComponents, readTick } from '../cells/words';
 import { STAMP_COLUMNS } from '../export/filed-test';
 import { CSV_COLUMNS, EXPORT_FORMAT, TEST_FIELDS } from '../export/own-format';
 import { dateReader, monthNamed, readStamp } from '../tables/dates';
 import { SheetError } from '../tables/problem';
 import type { RowReader } from '../tables/row-reader';
-import type { Layout, Table } from '../tables/table';
+import type { Layout } from '../tables/header';
+import type { Table } from '../tables/table';
 import { squash } from '../tables/words';
 import { unescapeText } from '../tables/write-csv';
 
@@ -17,13 +18,14 @@ const number = readNumber;
 const lower = (text: string): string => text.toLowerCase();
 const same = (text: string): string => text;
 
+const VALUE_FIELDS = TEST_FIELDS.filter((field) => field !== 'note');
+
 /** How each column is read back. */
-const READERS: Record<(typeof TEST_FIELDS)[number], (text: string) => unknown> = {
+const READERS: Record<(typeof VALUE_FIELDS)[number], (text: string) => unknown> = {
   date: same,
   composite: number,
   category: same,
   tag: lower,
-  note: same,
   sex: lower,
   ageAtTest: number,
   ageBand: same,
@@ -46,9 +48,9 @@ const READERS: Record<(typeof TEST_FIELDS)[number], (text: string) => unknown> =
   cardioPts: number,
   exempt: readComponents,
   didNotFinish: readComponents,
-  prorated: readFlag,
-  minimumsMet: readFlag,
-  tier2Flag: readFlag,
+  prorated: readTick,
+  minimumsMet: readTick,
+  tier2Flag: readTick,
   source: lower,
   standardsVersion: same,
   id: lower,
@@ -64,7 +66,7 @@ export function checkFormat(format: unknown): void {
 const COLUMNS = new Map(CSV_COLUMNS.map((column) => [squash(column), column]));
 
 export const OWN_LAYOUT: Layout<Column> = {
-  keyOf: (heading) => COLUMNS.get(squash(heading)),
+  keysOf: (headings) => headings.map((heading) => COLUMNS.get(squash(heading))),
   accepts: (keys) => keys.includes('id') && keys.includes('updatedAt') && keys.includes('source'),
 };
 
@@ -82,9 +84,9 @@ export function ownRowReader(table: Table<Column>, today: CalendarDate): (row: R
       : text;
   }
   return (row) => {
-    checkFormat(row.raw('format'));
+    checkFormat(row.text('format'));
     const record = Object.fromEntries(
-      TEST_FIELDS.map((field) => [
+      VALUE_FIELDS.map((field) => [
         field,
         row.read(
           field,
@@ -100,7 +102,7 @@ export function ownRowReader(table: Table<Column>, today: CalendarDate): (row: R
       ...record,
       ...(status.some(([, word]) => word !== null) && { status: Object.fromEntries(status) }),
       ...Object.fromEntries(stamps.filter(([, stamp]) => stamp !== null)),
-      note: unescapeText(row.raw('note')),
+      note: unescapeText(row.words('note')),
       exempt: record.exempt ?? none,
       didNotFinish: { strength, core, cardio },
       deleted: false,

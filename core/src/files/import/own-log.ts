@@ -2,35 +2,41 @@ import type { CalendarDate } from '../../dates';
 import { legacyFacts, predatesStandards } from '../../records/facts';
 import { MAX_NOTE_LENGTH, type TestFacts, type TestRecord } from '../../records/types';
 import { LIMITS, SCORE_LIMIT } from '../../scoring/limits';
-import { dateReader } from '../tables/dates';
-import { heightReader, numberReader } from '../cells/numbers';
-import { readResult } from '../cells/results';
-import type { RowReader } from '../tables/row-reader';
-import { readSex, TEST_COLUMNS } from '../cells/spellings';
-import type { Layout, Table } from '../tables/table';
-import { readTime } from '../cells/times';
-import { vocabulary, wordReader } from '../tables/words';
-import { unescapeText } from '../tables/write-csv';
 import { ageBandFor } from '../../standards/bands';
 import { editionOn } from '../../standards/editions';
-import { EVENT_COMPONENTS } from '../../terms';
-import { legacyLimit, legacyRecord } from './legacy-record';
+import { COMPONENTS, EVENT_COMPONENTS } from '../../terms';
+import { numberReader, readNumber, within } from '../cells/numbers';
+import { PERFORMANCE_KEYS, performanceReader } from '../cells/performance';
+import { readTime } from '../cells/times';
+import { isDnf, isExempt, readSex } from '../cells/words';
+import { keysAmong, repeats } from '../columns/keys';
+import type { Key } from '../columns/meanings';
+import { dateReader } from '../tables/dates';
+import type { Layout } from '../tables/header';
+import type { RowReader } from '../tables/row-reader';
+import type { Table } from '../tables/table';
+import { wordReader } from '../tables/words';
+import { unescapeText } from '../tables/write-csv';
+import { legacyLimit, legacyRecord, pastDate } from './legacy-record';
 
-const COLUMNS = {
-  ...TEST_COLUMNS,
-  composite:
-    'score total totalscore compositescore overall overallscore points totalpoints ptscore finalscore',
-  category: 'rating result',
-  tag: 'type testtype kind',
-  note: 'notes',
-  remarks: 'comment comments',
-  shortRun: '15mile 15milerun 15mirun 15mileruntime run15mile run15mi',
-};
-type Column = keyof typeof COLUMNS;
+export const LOG_KEYS: Key[] = [
+  'date',
+  'composite',
+  'category',
+  'tag',
+  'note',
+  'sex',
+  'age',
+  ...PERFORMANCE_KEYS,
+  'shortRun',
+  ...COMPONENTS.map((component) => `${component}Pts` as const),
+];
 
-export const LOG_LAYOUT: Layout<Column> = {
-  keyOf: vocabulary(COLUMNS),
+export const LOG_LAYOUT: Layout<Key> = {
+  keysOf: keysAmong(LOG_KEYS),
   accepts: (keys) => keys.includes('date') && keys.includes('composite'),
+  repeats,
+  spreads: (text) => isExempt(text) || isDnf(text),
 };
 
 const readTag = wordReader(
@@ -42,39 +48,63 @@ const readCategory = wordReader(
   { Excellent: '', Satisfactory: 'sat', Unsatisfactory: 'unsat fail failed', Pass: 'passed' },
   'a category',
 );
+const readAge = numberReader(LIMITS.age);
+const readScore = numberReader(SCORE_LIMIT);
 
-/** A member's own spreadsheet: a date and a score, and whatever else they kept. */
+function readNote(row: RowReader<Key>): string {
+  const note = unescapeText(row.words('note').trim());
+  if (note.length > MAX_NOTE_LENGTH)
+    row.report(
+      'note',
+      `a note holds ${MAX_NOTE_LENGTH} characters, so the last ${note.length - MAX_NOTE_LENGTH} are left out`,
+    );
+  return note.slice(0, MAX_NOTE_LENGTH);
+}
+
+/** A member's own spreadsheet. Null for a row without a date and a score; any other cell that is odd costs only itself. */
 export function logRowReader(
-  table: Table<Column>,
+  table: Table<Key>,
   today: CalendarDate,
-): (row: RowReader<Column>) => TestRecord | null {
-  const dates = dateReader(table, 'date', today);
+): (row: RowReader<Key>) => TestRecord | null {
+  const readDate = pastDate(dateReader(table, 'date', today), today);
+  const readPerformance = performanceReader(table, legacyLimit);
   const labelsSeen = new Map<string, Map<string, number>>();
   return (row) => {
-    const date = row.has('date') ? row.read('date', dates.read) : row.report('date', 'the date is blank');
-    if (!row.has('composite')) row.report('composite', 'the score is blank');
-    if (date === null) return null;
+    const date = row.has('date') ? row.read('date', readDate) : row.report('date', 'the date is blank');
+    const composite = row.has('composite')
+      ? row.read('composite', readScore)
+      : row.report('composite', 'the score is blank');
+    if (date === null || composite === null) return null;
 
-    const age = row.read('age', numberReader(LIMITS.age));
+    const edition = editionOn(date);
+    const age = row.read('age', readAge);
     const category = row.read('category', readCategory);
+    const { heightIn, waistIn, exempt, ...results } = readPerformance(row, edition);
     const facts: TestFacts = {
       ...legacyFacts(date),
-      composite: row.read('composite', numberReader(SCORE_LIMIT)),
+      composite,
       category: category === 'Pass' ? null : category,
       sex: row.read('sex', readSex),
       ageAtTest: age,
-      ageBand: age === null ? null : ageBandFor(age, editionOn(date)).id,
-      heightIn: row.read('heightIn', heightReader(LIMITS.height)),
-      waistIn: row.read('waistIn', numberReader(LIMITS.waist)),
+      ageBand: age === null ? null : ageBandFor(age, edition).id,
+      heightIn,
+      waistIn,
+      exempt,
     };
     for (const component of EVENT_COMPONENTS) {
-      const { event, value } = readResult(row, component, legacyLimit);
+      const { event, value } = results[component];
       Object.assign(facts, {
         [`${component}Event`]: event,
-        [`${component}Value`]: typeof value === 'number' ? value : null,
+        [`${component}Value`]: value === 'DNF' ? null : value,
       });
-      facts.exempt[component] = value === 'exempt';
       facts.didNotFinish[component] = value === 'DNF';
+    }
+    for (const component of COMPONENTS) {
+      // Earlier standards shared the points out in other ways.
+      const max = predatesStandards(facts) ? SCORE_LIMIT.max : edition.maxTenths[component] / 10;
+      facts[`${component}Pts`] = row.read(`${component}Pts`, (text) =>
+        isExempt(text) ? null : within({ ...SCORE_LIMIT, name: 'Points', max }, readNumber(text), text),
+      );
     }
     // The run was not two miles then. Its time is kept without an event.
     if (facts.cardioEvent === 'run2mi' && predatesStandards(facts)) facts.cardioEvent = null;
@@ -83,21 +113,18 @@ export function logRowReader(
     );
 
     const tag = row.read('tag', readTag);
-    const note = unescapeText(row.raw(table.columns.note ? 'note' : 'remarks').trim());
-    if (note.length > MAX_NOTE_LENGTH)
-      row.report('note', `a note holds ${MAX_NOTE_LENGTH} characters; this one has ${note.length}`);
-
-    // A test is known by its results, so that editing its note does not import it twice. Rows that differ only there are numbered.
-    const results = JSON.stringify([
+    const note = readNote(row);
+    // Two devices that import the same row give it the same id. Rows that differ only in their labels are numbered.
+    const identity = JSON.stringify([
       date,
-      facts.composite,
+      composite,
       facts.strengthValue,
       facts.coreValue,
       facts.cardioValue,
     ]);
-    const seen = labelsSeen.get(results) ?? new Map<string, number>();
+    const seen = labelsSeen.get(identity) ?? new Map<string, number>();
     const number = seen.get(`${tag} ${note}`) ?? seen.size;
-    labelsSeen.set(results, seen.set(`${tag} ${note}`, number));
-    return legacyRecord(`log ${results} ${number}`, { ...facts, tag: tag === 'none' ? null : tag, note });
+    labelsSeen.set(identity, seen.set(`${tag} ${note}`, number));
+    return legacyRecord(`log ${identity} ${number}`, { ...facts, tag: tag === 'none' ? null : tag, note });
   };
 }

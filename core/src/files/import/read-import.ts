@@ -1,87 +1,94 @@
 import type { CalendarDate } from '../../dates';
-import { formatCount } from '../../format';
 import { fieldsSchema, isLive, keyOf, liveWith, type Live } from '../../records/envelope';
 import { singleOf } from '../../records/kind';
 import { checkedEnvelope } from '../../records/kinds';
 import { PROFILE } from '../../records/profile';
 import { parseStamp } from '../../records/stamp';
 import { MAX_TESTS } from '../../records/types';
-import { describeProblem, SheetError } from '../tables/problem';
-import { RowReader } from '../tables/row-reader';
-import type { Source } from '../tables/source';
-import { readTable, type Layout, type Table } from '../tables/table';
-import { EARLIER_FIELDS, EARLIER_LAYOUT, earlierRowReader } from './earlier-app';
+import { mapSlices, type OnProgress } from '../../slices';
+import type { Key } from '../columns/meanings';
 import { filedTestSchema, unfiled, type FiledTest } from '../export/filed-test';
 import { EXPORT_APP } from '../export/own-format';
+import { describePlace, describeProblem, SheetError } from '../tables/problem';
+import { RowReader } from '../tables/row-reader';
+import { piecesOf, type Limits, type Source } from '../tables/source';
+import { isSettled, mapRows, readTables, type Choices, type Reading, type Table } from '../tables/table';
+import { EARLIER_FIELDS, EARLIER_LAYOUT, earlierRowReader } from './earlier-app';
 import { checkFormat, OWN_LAYOUT, ownRowReader } from './own-csv';
 import { LOG_LAYOUT, logRowReader } from './own-log';
-import { mapSlices, type OnProgress } from '../../slices';
 
-export const MAX_IMPORT_MEGABYTES = 30;
+/** Ten times the largest account, so that our own export always imports. Other files stop at MAX_TESTS. */
+export const IMPORT_LIMITS: Limits = { megabytes: 150, rows: 10 * MAX_TESTS };
+
+export const NO_LOG_HEADER =
+  'No header row was found. A spreadsheet needs a first row that names at least a Date and a Score column.';
 
 export interface Import {
+  /** Whether it is this app's export, whose ids and stamps can be trusted. */
+  own: boolean;
   tests: FiledTest[];
   /** The profile, groups, and whatever a later version added. */
   others: Live[];
-  /** One message for each fault. A row with a fault is left out whole. */
+  /** Why each row that is left out is. */
+  leftOut: string[];
+  /** Cells that could not be read, in tests that are kept. */
   problems: string[];
-  /** Headings that were not read. */
-  ignored: string[];
+  /** How a member's own spreadsheet was understood. It gives no tests until that `isSettled`. */
+  reading?: Reading<Key>;
 }
 
-/** A test, or the messages that say why not. */
-type Outcome = FiledTest | string[];
+export interface ImportOptions {
+  today: CalendarDate;
+  choices?: Choices<Key>;
+  onProgress?: OnProgress;
+}
 
-function checked(candidate: unknown, place: string): Outcome {
+const nothing = (own: boolean): Import => ({ own, tests: [], others: [], leftOut: [], problems: [] });
+
+function addChecked(found: Import, candidate: unknown, place: string): void {
   const { data, error } = filedTestSchema.safeParse(candidate);
   const [issue] = error?.issues ?? [];
-  return data ?? [`${place}: ${issue?.path.join('.') || 'the test'} is not valid (${issue?.message})`];
+  if (data) found.tests.push(data);
+  else
+    found.leftOut.push(`${place}: ${issue?.path.join('.') || 'the test'} is not valid (${issue?.message})`);
 }
 
-async function gather<T>(
-  items: T[],
-  read: (item: T, index: number) => Outcome,
-  onProgress?: OnProgress,
-): Promise<Import> {
-  if (items.length > MAX_TESTS)
-    throw new SheetError(
-      `There are more than ${formatCount(MAX_TESTS)} tests, which is the limit. Split the file.`,
-    );
-  const outcomes = (
-    await mapSlices(items, (slice, from) => slice.map((item, index) => read(item, from + index)), onProgress)
-  ).flat();
-  return {
-    tests: outcomes.filter((outcome): outcome is FiledTest => !Array.isArray(outcome)),
-    problems: outcomes.filter((outcome) => Array.isArray(outcome)).flat(),
-    others: [],
-    ignored: [],
-  };
-}
-
+/** In an app's export, a bad cell is damage, and costs its row. In a person's spreadsheet it costs only itself. */
 async function readRows<K extends string>(
-  source: Source,
-  layout: Layout<K>,
+  { tables }: Reading<K>,
   readerFor: (table: Table<K>, today: CalendarDate) => (row: RowReader<K>) => unknown,
+  kind: 'own' | 'earlier' | 'log',
   { today, onProgress }: ImportOptions,
-): Promise<Import | null> {
-  const table = readTable(source, layout, { rows: MAX_TESTS, of: 'tests' });
-  if (!table) return null;
-  const read = readerFor(table, today);
-  const result = await gather(
-    table.rows,
-    (line) => {
+): Promise<Import> {
+  const found = nothing(kind === 'own');
+  const rows = mapRows(tables, { rows: found.own ? IMPORT_LIMITS.rows : MAX_TESTS, of: 'tests' }, (table) => {
+    const read = readerFor(table, today);
+    return (line) => (): void => {
       const row = new RowReader(table, line);
       const candidate = read(row);
-      return row.problems.length > 0
-        ? row.problems.map(describeProblem)
-        : checked(candidate, `Line ${line.line}`);
-    },
-    onProgress,
-  );
-  return { ...result, ignored: table.ignored };
+      const problems = row.problems.map(describeProblem);
+      if (candidate === null || (kind !== 'log' && problems.length > 0))
+        return void found.leftOut.push(...problems);
+      found.problems.push(...problems);
+      addChecked(found, candidate, describePlace({ line: line.line, sheet: table.sheet.name }));
+    };
+  });
+  await mapSlices([...rows], (slice) => slice.forEach((read) => read()), onProgress);
+  return found;
 }
 
 const NOT_OURS = 'This JSON is not an export of this app or of an earlier one that it knows.';
+
+/** The earlier app's store is its CSV's rows as objects. */
+function readEarlierStore(tests: unknown[], options: ImportOptions): Promise<Import> {
+  const rows = tests.map((test) => EARLIER_FIELDS.map((field) => String(Object(test)[field] ?? '')));
+  if (rows.length > 0 && rows.every((cells) => cells[0] === '')) throw new SheetError(NOT_OURS);
+  const lines = [EARLIER_FIELDS.map((field) => `_${field}`), ...rows].map((cells, index) => ({
+    line: index + 1,
+    cells,
+  }));
+  return readRows(readTables([{ lines: () => lines }], EARLIER_LAYOUT), earlierRowReader, 'earlier', options);
+}
 
 async function readJson(text: string, options: ImportOptions): Promise<Import> {
   let json: unknown;
@@ -92,31 +99,27 @@ async function readJson(text: string, options: ImportOptions): Promise<Import> {
   } catch {
     throw new SheetError('The JSON is damaged or cut short. Export it again.');
   }
-  if (Array.isArray(json)) {
-    const rows = json.map((test) => EARLIER_FIELDS.map((field) => String(Object(test)[field] ?? '')));
-    if (rows.length > 0 && rows.every((cells) => cells[0] === '')) throw new SheetError(NOT_OURS);
-    return (await readRows(
-      [[EARLIER_FIELDS.map((field) => `_${field}`), ...rows]],
-      EARLIER_LAYOUT,
-      earlierRowReader,
-      options,
-    )) as Import;
-  }
+  if (Array.isArray(json)) return readEarlierStore(json, options);
   const { app, format, tests, profile = {}, records = [] } = Object(json) as Record<string, unknown>;
   if (app !== EXPORT_APP) throw new SheetError(NOT_OURS);
   checkFormat(format);
   if (!Array.isArray(tests) || !Array.isArray(records)) throw new SheetError(NOT_OURS);
-  const result = await gather(tests, (test, index) => checked(test, `Test ${index + 1}`), options.onProgress);
+  const found = nothing(true);
+  await mapSlices(
+    tests,
+    (slice, from) => slice.forEach((test, index) => addChecked(found, test, `Test ${from + index + 1}`)),
+    options.onProgress,
+  );
   const keep = (candidate: unknown, name: string): void => {
     const record = checkedEnvelope(candidate);
-    if (isLive(record)) result.others.push(record);
-    else result.problems.push(`${name} is not valid, and is left out.`);
+    if (isLive(record)) found.others.push(record);
+    else found.leftOut.push(`${name} is not valid.`);
   };
   const fields = fieldsSchema.safeParse(profile ?? {}).data;
   if (!fields || Object.keys(fields).length > 0)
     keep(fields && liveWith(singleOf(PROFILE), fields), 'The profile');
   records.forEach((record, index) => keep(record, `Record ${index + 1}`));
-  return result;
+  return found;
 }
 
 /** Everything that was read. A test that is also among the others is there in full. */
@@ -125,24 +128,20 @@ export function recordsIn({ tests, others }: Pick<Import, 'tests' | 'others'>): 
   return [...tests.map(unfiled).filter((test) => !inFull.has(keyOf(test))), ...others];
 }
 
-export interface ImportOptions {
-  today: CalendarDate;
-  onProgress?: OnProgress;
-}
-
-/** Reads our own exports, an earlier app's, or a member's spreadsheet. Throws a SheetError for anything else. */
+/** Reads our own exports, an earlier app's, or a member's spreadsheet. Throws a SheetError when it cannot. */
 export async function readImport(source: Source, options: ImportOptions): Promise<Import> {
-  if (typeof source === 'string' && /^\s*(\{|\[\s*[{\]])/.test(source))
-    return readJson(source.trim(), options);
-  const own = await readRows(source, OWN_LAYOUT, ownRowReader, options);
-  const earlier = own ?? (await readRows(source, EARLIER_LAYOUT, earlierRowReader, options));
-  // The earlier app's other columns repeat the ones that were read.
-  const result = earlier
-    ? { ...earlier, ignored: [] }
-    : await readRows(source, LOG_LAYOUT, logRowReader, options);
-  if (!result)
-    throw new SheetError(
-      'No header row was found. A spreadsheet needs a first row that names at least a Date and a Score column.',
-    );
-  return result;
+  if (!Array.isArray(source)) {
+    const [start = ''] = piecesOf(source);
+    if (/^\s*(\{|\[\s*[{\]])/.test(start)) return readJson([...piecesOf(source)].join('').trim(), options);
+  }
+  const own = readTables(source, OWN_LAYOUT);
+  if (own.understood) return readRows(own, ownRowReader, 'own', options);
+  const earlier = readTables(source, EARLIER_LAYOUT);
+  if (earlier.understood) return readRows(earlier, earlierRowReader, 'earlier', options);
+  const reading = readTables(source, LOG_LAYOUT, options.choices);
+  if (reading.columns.length < 2) throw new SheetError(NO_LOG_HEADER);
+  return {
+    ...(isSettled(reading) ? await readRows(reading, logRowReader, 'log', options) : nothing(false)),
+    reading,
+  };
 }

@@ -1,44 +1,36 @@
 import { ageOn, type CalendarDate } from '../../dates';
 import { testDateError } from '../../entry/test-form';
-import { LIMITS, type Limit } from '../../scoring/limits';
+import { LIMITS } from '../../scoring/limits';
 import type { TestInput } from '../../scoring/types';
-import { dateReader, type DateReader } from '../tables/dates';
-import { heightReader, numberReader, readNumber, within } from '../cells/numbers';
-import { quoted, SheetError, type Problem } from '../tables/problem';
-import { isExempt, readResult } from '../cells/results';
-import { RowReader } from '../tables/row-reader';
-import type { Source } from '../tables/source';
-import { readComponents, readSex, TEST_COLUMNS } from '../cells/spellings';
-import { readTable, type Layout } from '../tables/table';
-import { vocabulary, wordReader } from '../tables/words';
-import { unescapeText } from '../tables/write-csv';
 import { ageBandFor } from '../../standards/bands';
-import { editionOn } from '../../standards/editions';
+import { editionFor, type Saved } from '../../standards/editions';
 import type { Standards } from '../../standards/types';
-import { ALTITUDE_GROUPS, EVENTS, noExemptions, type AltitudeGroup, type EventId } from '../../terms';
-
-const COLUMNS = {
-  ...TEST_COLUMNS,
-  name: 'member membername fullname airman namelastfirst rankname',
-  firstName: 'first givenname',
-  lastName: 'last surname',
-  birthDate: 'dob dateofbirth birthday born',
-  chart: '',
-  altitudeGroup: 'altitude altitudeft altitudefeet elevation elevationft',
-  exempt: 'exemption exemptions exemptcomponents',
-  bodyFatPct: 'bodyfat bodyfatpercent bf',
-};
-type Column = keyof typeof COLUMNS;
-
-const LAYOUT: Layout<Column> = { keyOf: vocabulary(COLUMNS), accepts: (keys) => new Set(keys).size >= 2 };
+import { ALTITUDE_GROUPS, EVENT_COMPONENTS, EVENTS, type AltitudeGroup, type Chart } from '../../terms';
+import { numberReader, readNumber, within } from '../cells/numbers';
+import { performanceReader } from '../cells/performance';
+import { readSex, readTick } from '../cells/words';
+import type { Key } from '../columns/meanings';
+import { dateReader, type DateReader } from '../tables/dates';
+import { quoted, SheetError } from '../tables/problem';
+import { RowReader } from '../tables/row-reader';
+import type { Line, Source } from '../tables/source';
+import { mapRows, readTables, type Choices, type Reading, type Table } from '../tables/table';
+import { wordReader } from '../tables/words';
+import { unescapeText } from '../tables/write-csv';
+import { ROSTER_LAYOUT } from './layout';
 
 export interface RosterRow {
   line: number;
   name: string;
+  rank: string;
+  flight: string;
   /** A cell with a problem is blank here. */
   input: TestInput;
+  date: CalendarDate;
   birthDate: CalendarDate | null;
-  problems: Problem[];
+  /** Whether the row has a value under this column. */
+  gives(key: Key): boolean;
+  problems: RowReader<Key>['problems'];
 }
 
 export interface RosterOptions {
@@ -46,137 +38,173 @@ export interface RosterOptions {
   date: CalendarDate;
   altitudeGroup: AltitudeGroup;
   maxRows: number;
-  /** For every row. Without it, a row takes the edition in force on its date. */
-  edition?: Standards;
+  /** The group that the rows are for. Without it, a row takes the edition in force on its date. */
+  saved?: Saved;
+  choices?: Choices<Key>;
 }
 
-export interface Roster {
-  rows: RosterRow[];
-  /** Headings that were not read. */
-  ignored: string[];
+export interface Roster extends Reading<Key> {
+  /** It reads as it goes, and throws a SheetError when the rest of the file cannot be read. */
+  rows(): Iterable<RosterRow>;
 }
 
-const readChart = wordReader({ standard: 'regular', 'specwar-eod': 'afspecwar afspecwareod specwar eod' });
+export const NO_ROSTER_HEADER =
+  'No header row was found. Name the columns in a first row, such as: Name, Sex, Age, Height, Waist, Push-ups, Sit-ups, Run.';
+
+const readChartName = wordReader({
+  standard: 'regular',
+  'specwar-eod': 'afspecwar afspecwareod specwar eod',
+});
 const readAge = numberReader(LIMITS.age);
-const readHeight = heightReader(LIMITS.height);
-const readWaist = numberReader(LIMITS.waist);
 const readBodyFat = numberReader(LIMITS.bodyFat);
-const limitOf = (event: EventId): Limit => LIMITS[event];
 
-/** A group from 0 to 4, or the feet where the heading or the cell says feet. */
+/** A chart's name, or a tick under a heading that names the special one. */
+function readChart(text: string, heading: string): Chart {
+  if (!/war|eod/i.test(heading) || /war|eod|standard/i.test(text)) return readChartName(text);
+  return readTick(text) ? 'specwar-eod' : 'standard';
+}
+
+/** A group from 0 to 4, or feet where the heading, the cell or its size says so. */
 function readAltitude(text: string, heading: string, edition: Standards): AltitudeGroup {
-  const inFeet = /ft|feet|elevation/i.test(heading + text) || /^\d{1,2},?\d{3}$/.test(text);
-  const value = readNumber(text.replace(/^group\s*|\s*(ft|feet)$|,(?=\d{3})/gi, ''));
+  if (text === '0') return 0;
+  const value = readNumber(text.replace(/^group\s*|\s*(ft|feet)$|[,\s](?=\d{3})/gi, ''));
+  if (/^\d\.\d{3}$/.test(text) && !Number.isInteger(value))
+    throw new SheetError(`${quoted(text)} is not clear. Write the feet without a point`);
+  const inFeet = value >= 100 || (!/group/i.test(heading + text) && /ft|feet|elev/i.test(heading + text));
   const group = inFeet
     ? edition.altitudeGroups.filter(({ fromFeet }) => fromFeet <= value).length - 1
     : value;
   const known = ALTITUDE_GROUPS.find((candidate) => candidate === group);
-  if (known === undefined) throw new SheetError(`${quoted(text)} is not an altitude group from 0 to 4`);
+  if (known === undefined)
+    throw new SheetError(`${quoted(text)} is not an altitude group from 0 to 4, or feet`);
   return known;
 }
 
-function readMember(
-  row: RowReader<Column>,
-  options: RosterOptions,
-  dates: Record<'date' | 'birthDate', DateReader>,
-): Omit<RosterRow, 'line'> {
-  const date = row.read('date', dates.date.read) ?? options.date;
-  const dateError = row.has('date') ? testDateError(date) : null;
-  if (dateError) row.report('date', dateError);
-  const edition = options.edition ?? editionOn(date);
-
-  let age = row.read('age', readAge);
+/** The birth date gives the age, unless it could mean two charts or the age column disagrees. */
+function readAges(
+  row: RowReader<Key>,
+  births: DateReader,
+  date: CalendarDate,
+  edition: Standards,
+): { age: number | null; birthDate: CalendarDate | null } {
+  const stated = row.read('age', readAge);
+  if (!row.has('birthDate')) return { age: stated, birthDate: null };
   const birthDate = row.read('birthDate', (text) => {
-    const born = dates.birthDate.read(text);
+    const born = births.read(text);
     const years = within(LIMITS.age, ageOn(born, date), text);
-    const other = dates.birthDate.otherReading(text);
-    if (
-      age === null &&
-      other !== null &&
-      ageBandFor(ageOn(other, date), edition) !== ageBandFor(years, edition)
-    ) {
+    const differs = (age: number): boolean => ageBandFor(age, edition) !== ageBandFor(years, edition);
+    if (stated !== null && differs(stated))
+      throw new SheetError(`it gives an age of ${years}, but the age column says ${stated}`);
+    const other = births.otherReading(text);
+    if (stated === null && other !== null && differs(ageOn(other, date)))
       throw new SheetError(
         `${quoted(text)} could be ${born} or ${other}, and that changes the chart. Write the one you mean`,
       );
-    }
-    const given = age;
-    age = null;
-    if (given !== null && ageBandFor(given, edition) !== ageBandFor(years, edition))
-      throw new SheetError(`it gives an age of ${years}, but the age column says ${given}`);
-    age = years;
     return born;
   });
-
-  const strength = readResult(row, 'strength', limitOf);
-  const core = readResult(row, 'core', limitOf);
-  const cardio = readResult(row, 'cardio', limitOf);
-  const exempt = row.read('exempt', readComponents) ?? noExemptions();
-  const waistExempt = isExempt(row.raw('waistIn').trim());
-  exempt.bodyComp ||= waistExempt;
-  exempt.strength ||= strength.value === 'exempt';
-  exempt.core ||= core.value === 'exempt';
-  exempt.cardio ||= cardio.value === 'exempt';
-
-  const name =
-    row.raw('name').trim() ||
-    [row.raw('firstName').trim(), row.raw('lastName').trim()].filter(Boolean).join(' ');
-  const input: TestInput = {
-    edition,
-    sex: row.read('sex', readSex),
-    age,
-    chart: row.read('chart', readChart) ?? 'standard',
-    altitudeGroup:
-      row.read('altitudeGroup', (text) => readAltitude(text, row.heading('altitudeGroup'), edition)) ??
-      options.altitudeGroup,
-    heightIn: row.read('heightIn', (text) => (isExempt(text) ? null : readHeight(text))),
-    waistIn: waistExempt ? null : row.read('waistIn', readWaist),
-    strengthEvent: strength.event ?? EVENTS.strength[0],
-    strengthValue: strength.value === 'exempt' ? null : strength.value,
-    coreEvent: core.event ?? EVENTS.core[0],
-    coreValue: core.value === 'exempt' ? null : core.value,
-    cardioEvent: cardio.event ?? EVENTS.cardio[0],
-    cardioValue: cardio.value === 'exempt' ? null : cardio.value,
-    exempt,
-    bodyFatPct: row.read('bodyFatPct', readBodyFat),
-  };
-  return { name: unescapeText(name), input, birthDate, problems: row.problems };
+  return { age: birthDate === null ? null : ageOn(birthDate, date), birthDate };
 }
 
-/** Rows copied from a spreadsheet often come without their header. Name, sex, age and height are plain enough. */
-const HEADERLESS = /^\s*[^\t,;\n]+([\t,;])\s*(?:m|f|male|female)\s*\1\s*\d\d\s*(?:\1[^\t,;\n]*)?$/im;
+/** Beside a first name, "Name" is the last name, and the other way round. */
+function readName(row: RowReader<Key>): string {
+  const [name, first, last] = [
+    row.words('name').trim(),
+    row.words('firstName').trim(),
+    row.words('lastName').trim(),
+  ];
+  if (first === '' && last === '') return unescapeText(name);
+  const missing = (part: string): string =>
+    name
+      .toLowerCase()
+      .split(/[\s,]+/)
+      .includes(part.toLowerCase().split(' ')[0] ?? '')
+      ? ''
+      : part;
+  return unescapeText([missing(first), name, missing(last)].filter(Boolean).join(' '));
+}
 
-/** Throws a SheetError when the file as a whole cannot be read. A bad cell is a problem of its row alone. */
-export function readRoster(source: Source, options: RosterOptions): Roster {
-  const limit = { rows: options.maxRows, of: 'members' };
-  let table = readTable(source, LAYOUT, limit);
-  const separator =
-    !table &&
-    typeof source === 'string' &&
-    HEADERLESS.exec(
-      source
-        .trimStart()
-        .split(/[\r\n]/, 1)
-        .join(),
-    )?.[1];
-  if (separator) {
-    table = readTable(`${['Name', 'Sex', 'Age', 'Height'].join(separator)}\n${source}`, LAYOUT, limit);
-    for (const row of table?.rows ?? []) row.line -= 1;
+/** A row of totals, or a remark in a column that is not read. */
+function isNobody(row: RowReader<Key>): boolean {
+  const name = row.text('name');
+  if (name !== '') return /^(totals?|sum|average|avg|mean):?$/i.test(name) && !row.has('sex');
+  return row.problems.length === 0 && ![...row.table.byKey.keys()].some((key) => row.has(key));
+}
+
+function memberReader(table: Table<Key>, options: RosterOptions): (line: Line) => RosterRow | null {
+  const [dates, births] = [
+    dateReader(table, 'date', options.date),
+    dateReader(table, 'birthDate', options.date),
+  ];
+  const readPerformance = performanceReader(table, (event) => LIMITS[event]);
+  const unread = table.columns.filter(({ key, quiet }) => key === null && !quiet);
+  const usual = editionFor(options.date, options.saved);
+  const readDate = (text: string): CalendarDate => {
+    const date = dates.read(text);
+    const error = testDateError(date);
+    if (error) throw new SheetError(error);
+    return date;
+  };
+
+  /** A column of remarks or statuses is harmless, until one of them says what would change the verdict. */
+  function checkUnread(row: RowReader<Key>, input: TestInput): void {
+    for (const column of unread) {
+      const [said] = /\b(dnf|did not finish|exempt(ed)?)\b/i.exec(row.row.cells[column.index] ?? '') ?? [];
+      const heeded = /^e/i.test(said ?? '')
+        ? Object.values(input.exempt).includes(true)
+        : EVENT_COMPONENTS.some((component) => input[`${component}Value`] === 'DNF');
+      if (said && !heeded)
+        row.report(
+          null,
+          `it says ${quoted(said)}, and this column is not read. Say what it holds, or to ignore it`,
+          column,
+        );
+    }
   }
-  if (!table)
-    throw new SheetError(
-      'No header row was found. Name the columns in a first row, such as: Name, Sex, Age, Height, Waist, Push-ups, Sit-ups, Run.',
-    );
 
-  const found = table;
-  const dates = {
-    date: dateReader(found, 'date', options.date),
-    birthDate: dateReader(found, 'birthDate', options.date),
+  return (line) => {
+    const row = new RowReader(table, line);
+    if (isNobody(row)) return null;
+    const date = row.read('date', readDate) ?? options.date;
+    const edition = date === options.date ? usual : editionFor(date, options.saved);
+    const { age, birthDate } = readAges(row, births, date, edition);
+    const { heightIn, waistIn, strength, core, cardio, exempt } = readPerformance(row, edition);
+    const input: TestInput = {
+      edition,
+      sex: row.read('sex', readSex),
+      age,
+      chart: row.read('chart', (text) => readChart(text, row.heading('chart'))) ?? 'standard',
+      altitudeGroup:
+        row.read('altitudeGroup', (text) => readAltitude(text, row.heading('altitudeGroup'), edition)) ??
+        options.altitudeGroup,
+      heightIn,
+      waistIn,
+      strengthEvent: strength.event ?? EVENTS.strength[0],
+      strengthValue: strength.value,
+      coreEvent: core.event ?? EVENTS.core[0],
+      coreValue: core.value,
+      cardioEvent: cardio.event ?? EVENTS.cardio[0],
+      cardioValue: cardio.value,
+      exempt,
+      bodyFatPct: row.read('bodyFatPct', readBodyFat),
+    };
+    checkUnread(row, input);
+    return {
+      line: line.line,
+      name: readName(row),
+      rank: unescapeText(row.words('rank').trim()),
+      flight: unescapeText(row.words('flight').trim()),
+      input,
+      date,
+      birthDate,
+      gives: (key) => row.has(key),
+      problems: row.problems,
+    };
   };
-  return {
-    ignored: found.ignored,
-    rows: found.rows.map((row) => ({
-      line: row.line,
-      ...readMember(new RowReader(found, row), options, dates),
-    })),
-  };
+}
+
+/** Nobody may be scored until it is `understood` and no column has a `doubt`. A bad cell is a problem of its row alone. */
+export function readRoster(source: Source, options: RosterOptions): Roster {
+  const reading = readTables(source, ROSTER_LAYOUT, options.choices);
+  const limit = { rows: options.maxRows, of: 'members' };
+  return { ...reading, rows: () => mapRows(reading.tables, limit, (table) => memberReader(table, options)) };
 }

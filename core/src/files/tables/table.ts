@@ -1,112 +1,223 @@
-import Papa from 'papaparse';
 import { formatCount } from '../../format';
-import { quoted, SheetError } from './problem';
-import type { Source } from './source';
+import { waysToSplit } from './delimited';
+import {
+  assumeHeader,
+  findHeader,
+  inferHeader,
+  knownIn,
+  type ColumnChoices,
+  type Header,
+  type Layout,
+} from './header';
+import { describePlace, quoted, SheetError } from './problem';
+import type { Line, Sheet, Source } from './source';
 
-export interface Line {
-  line: number;
-  cells: string[];
-}
-
-/** How one kind of file names its columns. */
-export interface Layout<K extends string> {
-  keyOf(heading: string): K | undefined;
-  /** Whether a row with these columns is this kind's header. */
-  accepts(keys: K[]): boolean;
+export interface Column<K> {
+  index: number;
+  heading: string;
+  /** What messages and choices call it. No two columns of a table share one. */
+  name: string;
+  /** What it is read as. */
+  key: K | null;
+  /** Its first value. */
+  example: string;
+  /** Why it must not be passed over: someone has to say what it holds, or that it does not matter. */
+  doubt: string | null;
+  /** It is not read, and that needs no mention. */
+  quiet: boolean;
 }
 
 export interface Table<K extends string> {
-  columns: Partial<Record<K, { index: number; heading: string }>>;
-  /** Headings that mean nothing here. */
-  ignored: string[];
-  width: number;
+  sheet: Sheet;
+  columns: Column<K>[];
+  byKey: Map<K, Column<K>[]>;
   /** The rows under the header, without the empty ones. */
-  rows: Line[];
+  lines(): Iterable<Line>;
 }
 
-const SEPARATORS = [',', ';', '\t', '|'];
-/** How far down a header is looked for. */
-const HEADER_WITHIN = 30;
+/** What someone said of a file, where the reader's own guess was wrong. */
+export interface Choices<K> {
+  columns?: ColumnChoices<K>;
+  /** Whether to read a sheet, by name. */
+  sheets?: ReadonlyMap<string, boolean>;
+}
 
-/** Nothing, or the fence round a table that was copied from a chat. */
-const isEmpty = (cells: string[]): boolean => cells.every((cell) => /^\s*(```\w*\s*)?$/.test(cell));
+/** How a file was understood. */
+export interface Reading<K extends string> {
+  tables: Table<K>[];
+  /** Those of every table, each name once. */
+  columns: Column<K>[];
+  /** A workbook's sheets that have something in them. Only a `usable` one can be read. */
+  sheets: { name: string; read: boolean; usable: boolean; hidden: boolean }[];
+  /** False where no header was found. The tables then only serve to ask what the columns hold. */
+  understood: boolean;
+}
 
-/** A second header row, which gives the units. */
-const isUnits = (cells: string[]): boolean =>
-  cells.every((cell) => /^\s*(\(.*\)|\[.*\]|-+|in|inches|reps|years|mm:ss)?\s*$/i.test(cell));
-
-/** Visits each row that is not empty until `visit` returns false. */
-type Scan = (visit: (row: Line, badQuote: boolean) => boolean) => void;
-
-function scansOf(source: Source): Scan[] {
-  if (typeof source !== 'string') {
-    return source.map(
-      (sheet) => (visit) =>
-        void sheet.every((cells, index) => isEmpty(cells) || visit({ line: index + 1, cells }, false)),
-    );
+function* bodyOf<K extends string>(
+  { sheet, lines: [first, last], headings }: Header<K>,
+  layout: Layout<K>,
+): Generator<Line> {
+  const header: string[][] = [];
+  const words = new Set(headings.filter(Boolean));
+  for (const row of sheet.lines()) {
+    const { line, cells, spans } = row;
+    if (line < first) continue;
+    const place = (): string => describePlace({ line, sheet: sheet.name });
+    if (row.broken)
+      throw new SheetError(
+        `${place()}: a quotation mark is not closed, so the rows after it cannot be told apart.`,
+      );
+    if (line <= last) {
+      header.push(cells);
+      continue;
+    }
+    // Lists that were joined, or printed, repeat their header.
+    if (header.some((own) => cells.every((cell, index) => cell === (own[index] ?? '')))) continue;
+    if (
+      words.has(cells[0] ?? '') &&
+      cells.filter((cell) => words.has(cell)).length > Math.max(1, words.size / 2)
+    )
+      throw new SheetError(
+        `${place()} is a second header, with other columns. Give each list its own sheet or file.`,
+      );
+    for (const [from, to] of spans ?? []) {
+      const text = cells[from] ?? '';
+      if (layout.spreads?.(text)) for (let index = from; index <= to; index += 1) cells[index] = text;
+    }
+    yield row;
   }
-  const text = source.replace(/\r\n?/g, '\n');
-  const hasQuotes = text.includes('"');
-  return SEPARATORS.map((delimiter) => (visit) => {
-    let line = 1;
-    Papa.parse<string[]>(text, {
-      delimiter,
-      newline: '\n',
-      fastMode: false,
-      step({ data: cells, errors }, parser) {
-        if (!isEmpty(cells) && !visit({ line, cells }, errors.length > 0)) parser.abort();
-        line += 1;
-        if (hasQuotes) for (const cell of cells) if (cell.includes('\n')) line += cell.split('\n').length - 1;
-      },
-    });
-  });
 }
 
-/** Finds the header, under any title and with any separator. Null when the file has none of this layout. */
-export function readTable<K extends string>(
+/** A column with nothing in it can change nothing. */
+function firstValues(lines: Iterable<Line>, indexes: number[]): Map<number, string> {
+  const found = new Map<number, string>();
+  if (indexes.length === 0) return found;
+  for (const { cells } of lines) {
+    for (const index of indexes)
+      if (!found.has(index) && cells[index]?.trim()) found.set(index, cells[index]);
+    if (found.size === indexes.length) break;
+  }
+  return found;
+}
+
+function tableOf<K extends string>(
+  header: Header<K>,
+  layout: Layout<K>,
+  choices: ColumnChoices<K>,
+): Table<K> {
+  const { sheet, headings, names, keys, sample } = header;
+  const lines = (): Iterable<Line> => bodyOf(header, layout);
+  const known = new Set(knownIn(header));
+  const byKey = new Map<K, Column<K>[]>();
+  const columns = headings.map((heading, index): Column<K> => {
+    const [name, key] = [names[index] ?? heading, keys[index] ?? null];
+    const column = {
+      index,
+      heading,
+      name,
+      key,
+      example: sample(index)[0] ?? '',
+      doubt: null,
+      quiet: choices.has(name),
+    };
+    if (key === null) {
+      if (column.quiet) return column;
+      const quiet =
+        (heading === '' && column.example === '') || (layout.expected?.(heading, headings) ?? false);
+      return { ...column, quiet, doubt: layout.doubt?.(heading, sample(index), known) ?? null };
+    }
+    const [twin] = byKey.get(key) ?? [];
+    if (twin && !layout.repeats?.(key))
+      return { ...column, doubt: `it and ${quoted(twin.name)} mean the same` };
+    byKey.set(key, [...(byKey.get(key) ?? []), column]);
+    return column;
+  });
+
+  const unseen = columns.filter(
+    ({ key, doubt, example }) => key === null && doubt !== null && example === '',
+  );
+  const values = firstValues(
+    lines(),
+    unseen.map(({ index }) => index),
+  );
+  for (const column of unseen) {
+    column.example = values.get(column.index)?.slice(0, 80) ?? '';
+    if (column.example === '') column.doubt = null;
+  }
+  return { sheet, columns, byKey, lines };
+}
+
+const bestOf = <K extends string>(
+  headers: (Header<K> | undefined)[],
+  worth: (header: Header<K>) => number,
+): Header<K>[] =>
+  headers
+    .filter((header) => header !== undefined)
+    .sort((a, b) => worth(b) - worth(a))
+    .slice(0, 1);
+
+/** Finds each sheet's header, under any title and with any separator, and tells what its columns hold. */
+export function readTables<K extends string>(
   source: Source,
   layout: Layout<K>,
-  limit: { rows: number; of: string },
-): Table<K> | null {
-  let best: { scan: Scan; header: Line; known: number } | undefined;
-  for (const scan of scansOf(source)) {
-    let seen = 0;
-    scan((header) => {
-      const keys = header.cells.flatMap((cell) => (cell.length < 80 && layout.keyOf(cell)) || []);
-      if (keys.length > (best?.known ?? 0) && layout.accepts(keys))
-        best = { scan, header, known: keys.length };
-      return (seen += 1) < HEADER_WITHIN;
-    });
-  }
-  if (!best) return null;
+  choices: Choices<K> = {},
+): Reading<K> {
+  const chosen = choices.columns ?? new Map<string, K | null>();
+  const isBook = Array.isArray(source);
+  const sheets = isBook ? source : waysToSplit(source);
+  const known = (header: Header<K>): number => knownIn(header).length;
+  const each = (find: typeof findHeader): Header<K>[] =>
+    sheets.flatMap((sheet) => find(sheet, layout, chosen) ?? []);
 
-  const { scan, header } = best;
-  const table: Table<K> = { columns: {}, ignored: [], width: header.cells.length, rows: [] };
-  header.cells.forEach((cell, index) => {
-    const heading = cell.trim();
-    const key = layout.keyOf(cell);
-    if (key === undefined) return void (heading && table.ignored.push(heading));
-    const twin = table.columns[key];
-    if (twin)
-      throw new SheetError(
-        `Line ${header.line}: the columns ${quoted(twin.heading)} and ${quoted(heading)} mean the same. Remove or rename one.`,
-      );
-    table.columns[key] = { index, heading };
-  });
+  let found = each(findHeader);
+  if (found.length === 0) found = each(inferHeader).slice(0, isBook ? undefined : 1);
+  const understood = found.length > 0;
+  if (!understood) found = bestOf(each(assumeHeader), ({ headings }) => headings.length);
 
-  scan((row, badQuote) => {
-    if (row.line <= header.line || (row.line === header.line + 1 && isUnits(row.cells))) return true;
-    if (badQuote)
-      throw new SheetError(
-        `Line ${row.line}: a quotation mark is not closed, so the rows after it cannot be told apart.`,
-      );
-    // Lists that were joined, or printed, repeat their header.
-    if (row.cells.some((cell, index) => cell !== header.cells[index])) table.rows.push(row);
-    if (table.rows.length > limit.rows)
-      throw new SheetError(
-        `There are more than ${formatCount(limit.rows)} ${limit.of}, which is the limit. Split the file.`,
-      );
-    return true;
-  });
-  return table;
+  // A sheet of charts or totals has some of the same headings. One more list has the best one's first column too.
+  const [best] = bestOf(found, known);
+  const [lead] = knownIn(best);
+  const isList = (header: Header<K>): boolean => header === best || (isBook && header.keys.includes(lead));
+  const read = found.filter((header) => choices.sheets?.get(header.sheet.name ?? '') ?? isList(header));
+  const tables = read.map((header) => tableOf(header, layout, chosen));
+
+  const columns = new Map<string, Column<K>>();
+  for (const column of tables.flatMap((table) => table.columns))
+    if (!columns.has(column.name) || column.doubt) columns.set(column.name, column);
+  const hasLines = (sheet: Sheet): boolean => !sheet.lines()[Symbol.iterator]().next().done;
+  return {
+    tables,
+    understood,
+    columns: [...columns.values()],
+    sheets: (isBook ? sheets.filter((sheet) => sheet.hidden || hasLines(sheet)) : []).map((sheet) => ({
+      name: sheet.name ?? '',
+      hidden: sheet.hidden ?? false,
+      usable: found.some((header) => header.sheet === sheet),
+      read: read.some((header) => header.sheet === sheet),
+    })),
+  };
 }
+
+/** Reads every table's rows. `readerFor` is called once a table, and its null skips a row. It throws on passing the limit. */
+export function* mapRows<K extends string, T>(
+  tables: Table<K>[],
+  limit: { rows: number; of: string },
+  readerFor: (table: Table<K>) => (line: Line) => T | null,
+): Generator<T> {
+  let count = 0;
+  for (const table of tables) {
+    const read = readerFor(table);
+    for (const line of table.lines()) {
+      if ((count += 1) > limit.rows)
+        throw new SheetError(
+          `There are more than ${formatCount(limit.rows)} ${limit.of}, which is the limit. Split the file.`,
+        );
+      const row = read(line);
+      if (row !== null) yield row;
+    }
+  }
+}
+
+/** Whether rows may be read: there is a header, and no column is in doubt. */
+export const isSettled = ({ understood, columns }: Reading<string>): boolean =>
+  understood && columns.every(({ doubt }) => doubt === null);

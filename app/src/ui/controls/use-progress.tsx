@@ -1,17 +1,23 @@
 import type { OnProgress } from '@pfra/core/slices';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { PointsBar } from '../../ui/controls/points-bar';
+import { PointsBar } from './points-bar';
 
 /** A bar, and the function that runs work which reports to it. */
 export function useProgress(
   label: string,
 ): [ReactElement | null, <T>(work: (onProgress: OnProgress) => Promise<T>) => Promise<T>] {
   const [share, setShare] = useState<number | null>(null);
-  const onProgress: OnProgress = (done) => {
-    setShare(done);
-    return new Promise((resume) => setTimeout(resume));
-  };
+  const track = useCallback(
+    <T,>(work: (onProgress: OnProgress) => Promise<T>): Promise<T> =>
+      work((done) => {
+        // A job of one slice is over before a bar could be seen.
+        if (done === 0) return undefined;
+        setShare(done);
+        return new Promise((resume) => setTimeout(resume));
+      }).finally(() => setShare(null)),
+    [],
+  );
   const bar =
     share === null ? null : (
       <View
@@ -24,5 +30,5 @@ export function useProgress(
         <PointsBar share={share} />
       </View>
     );
-  return [bar, (work) => work(onProgress).finally(() => setShare(null))];
+  return [bar, track];
 }

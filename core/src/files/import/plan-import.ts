@@ -1,0 +1,150 @@
+import { formatDate } from '../../dates';
+import { DRAFT } from '../../entry/draft';
+import { GROUP } from '../../groups/kinds';
+import { patched, restored } from '../../records/changes';
+import { isLive, keyOf, valuesOf, type Envelope, type Live } from '../../records/envelope';
+import { flatten, newestFirst } from '../../records/flat-test';
+import { isValid, readValues } from '../../records/kind';
+import { PROFILE, type Profile } from '../../records/profile';
+import { TEST } from '../../records/schema';
+import type { SavedTest } from '../../records/types';
+import { pairUp } from '../pair-up';
+import { acceptedOf, differences, type Answers, type Described, type Update } from '../updates';
+import { describeProfile, describeTest } from './describe';
+import { idFrom } from './legacy-record';
+import { recordsIn, type Import } from './read-import';
+import { updateTest } from './update-test';
+
+export interface ImportPlan {
+  /** What is new here, with groups and records of other kinds that the file brings up to date. */
+  added: Live[];
+  updates: Update<Live>[];
+  /** What is here already, as far as anyone would see. */
+  known: Live[];
+}
+
+const dateAndScore = ({ date, composite }: SavedTest): string => `${date} ${composite}`;
+const withLabels = (test: SavedTest): string => `${dateAndScore(test)} ${test.tag} ${test.note}`;
+const byId = ({ id }: SavedTest): string => id;
+
+/** The surest first, so that of two tests with one date and score, each row finds its own. */
+const SIGNS = [
+  (test: SavedTest): string =>
+    `${withLabels(test)} ${test.strengthValue} ${test.coreValue} ${test.cardioValue}`,
+  withLabels,
+  byId,
+  dateAndScore,
+];
+
+function planTests(
+  plan: ImportPlan,
+  copies: Live[],
+  held: Map<string, Envelope>,
+  own: boolean,
+  nowMs: number,
+): void {
+  const records = new Map<SavedTest, Live>();
+  const flat = (list: Live[]): SavedTest[] =>
+    list.map((record) => {
+      const test = flatten(record);
+      records.set(test, record);
+      return test;
+    });
+  const rows = flat(copies);
+  const mine = flat(
+    [...held.values()].filter(isLive).filter((record) => record.kind === TEST.name && isValid(TEST, record)),
+  );
+  const pairs = pairUp(rows, mine.sort(newestFirst), own ? [byId] : SIGNS);
+
+  for (const row of rows) {
+    const match = pairs.get(row);
+    let copy = records.get(row) as Live;
+    const record = match && records.get(match);
+    if (!match || !record) {
+      while (!own && isLive(held.get(keyOf(copy)))) copy = { ...copy, id: idFrom(copy.id) };
+      plan.added.push(copy);
+      continue;
+    }
+    const update = updateTest(record, copy, own, nowMs);
+    const changes = differences(describeTest(match), describeTest(flatten(update.record)));
+    if (changes.length === 0) plan.known.push(own ? update.record : record);
+    else
+      plan.updates.push({
+        key: keyOf(record),
+        title: [formatDate(match.date, 'long'), match.composite?.toFixed(1)].filter(Boolean).join(' · '),
+        differences: changes,
+        suggested: !update.undoesEdit,
+        change: update.record,
+      });
+  }
+}
+
+/** A blank is filled unless that is turned down. A value is replaced only when asked for, since the file may be someone else's. */
+function planProfile(plan: ImportPlan, copy: Live, stored: Envelope | undefined, nowMs: number): void {
+  const held = isLive(stored) ? stored : undefined;
+  const [mine, given] = [held ? valuesOf(held) : {}, Object.entries(valuesOf(copy))];
+  const described = (values: Record<string, unknown>): Described =>
+    describeProfile(readValues<Profile>(PROFILE, values) ?? {});
+  const changeOf = (replace: boolean): Pick<Update<Live>, 'change' | 'differences'> => {
+    const values = Object.fromEntries(given.filter(([name]) => name in mine === replace));
+    const fields = Object.fromEntries(Object.entries(copy.fields).filter(([name]) => name in values));
+    return {
+      differences: differences(described(mine), described({ ...mine, ...values })),
+      change: (replace && patched(copy, held, values, nowMs)) || { ...copy, fields },
+    };
+  };
+  const [fill, replace] = [changeOf(false), changeOf(true)];
+  const someoneElse = replace.differences.some(({ label }) => label === 'Sex' || label === 'Birth date');
+  if (fill.differences.length === 0) plan.known.push(fill.change);
+  else
+    plan.updates.push({
+      ...fill,
+      key: 'fill profile',
+      title: 'Add to your profile',
+      suggested: !someoneElse,
+    });
+  if (replace.differences.length > 0)
+    plan.updates.push({ ...replace, key: 'replace profile', title: 'Change your profile', suggested: false });
+}
+
+/** Sorts what a file holds into what is new, what would change something here, and what is here already. */
+export function planImport(
+  found: Pick<Import, 'own' | 'tests' | 'others'>,
+  stored: Envelope[],
+  nowMs: number,
+): ImportPlan {
+  const plan: ImportPlan = { added: [], updates: [], known: [] };
+  const held = new Map(stored.map((record) => [keyOf(record), record]));
+  const copies = new Map(recordsIn(found).map((copy) => [keyOf(copy), copy]));
+  const tests: Live[] = [];
+  for (const [key, copy] of copies) {
+    if (copy.kind === TEST.name) tests.push(copy);
+    else if (copy.kind === PROFILE.name) planProfile(plan, copy, held.get(key), nowMs);
+    else if (copy.kind !== DRAFT.name)
+      (restored(held.get(key), copy, nowMs) === held.get(key) ? plan.known : plan.added).push(copy);
+  }
+  planTests(plan, tests, held, found.own, nowMs);
+  return plan;
+}
+
+export interface Imported {
+  tests: number;
+  /** Added, or brought up to date. */
+  groups: number;
+  /** Tests that were changed. */
+  updates: number;
+  profile: boolean;
+}
+
+export function importedBy({ added, updates }: ImportPlan, answers: Answers): Imported {
+  const groupIds = added.flatMap(({ kind, id, fields }) =>
+    kind === GROUP.name ? id : (fields.groupId?.value ?? []),
+  );
+  const changed = acceptedOf(updates, answers).map(({ change }) => change.kind);
+  return {
+    tests: added.filter(({ kind }) => kind === TEST.name).length,
+    groups: new Set(groupIds).size,
+    updates: changed.filter((kind) => kind === TEST.name).length,
+    profile: changed.includes(PROFILE.name),
+  };
+}

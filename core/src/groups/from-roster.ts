@@ -1,0 +1,47 @@
+import { EMPTY_FORM, formFromInput, type TestForm } from '../entry/test-form';
+import type { RosterRow } from '../files/roster/read-roster';
+import { sameContent } from '../records/merge';
+import { EVENT_COMPONENTS } from '../terms';
+import { NOBODY, scoreMember, withChanges, type Group, type GroupMember, type MemberChanges } from './group';
+
+export type GroupTerms = Pick<Group, 'date' | 'altitudeGroup' | 'standardsVersion'>;
+
+/** What a row gives that a member does not have. A blank never erases. */
+export function changesFrom(group: GroupTerms, member: GroupMember, row: RosterRow): MemberChanges {
+  const { form: held } = scoreMember(group, member);
+  const read = formFromInput(row.input, row.date);
+  const given: Partial<TestForm> = { exempt: { ...held.exempt }, didNotFinish: { ...held.didNotFinish } };
+  const take = (...fields: (keyof TestForm)[]): void =>
+    fields.forEach((field) => Object.assign(given, { [field]: read[field] }));
+  const { exempt = read.exempt, didNotFinish = read.didNotFinish } = given;
+
+  take(...(['sex', 'age', 'height', 'waist', 'bodyFat'] as const).filter((field) => read[field]));
+  take(...(['chart', 'altitudeGroup'] as const).filter(row.gives));
+  if (read.waist || read.exempt.bodyComp) exempt.bodyComp = read.exempt.bodyComp;
+  for (const component of EVENT_COMPONENTS) {
+    const hasResult = row.input[`${component}Value`] !== null;
+    if (hasResult || read.exempt[component])
+      [exempt[component], didNotFinish[component]] = [read.exempt[component], read.didNotFinish[component]];
+    // A date without results is of some other test, and the group's own decides the age.
+    if (hasResult)
+      take(`${component}Event`, `${component}Value`, ...(row.gives('date') ? (['date'] as const) : []));
+    if (hasResult && component === 'cardio') take('hamrByLevel');
+    const untested =
+      held[`${component}Value`] === '' && (component !== 'cardio' || held.hamrLevel === EMPTY_FORM.hamrLevel);
+    if (untested && row.gives(`${component}Event`)) take(`${component}Event`);
+  }
+
+  const { rank, flight, birthDate } = row;
+  const form = Object.entries(given).filter(
+    ([field, value]) => !sameContent(value, held[field as keyof TestForm]),
+  );
+  return {
+    ...(rank && { rank }),
+    ...(flight && { flight }),
+    ...(birthDate && { birthDate }),
+    form: Object.fromEntries(form),
+  };
+}
+
+export const memberFromRoster = (group: GroupTerms, row: RosterRow): GroupMember =>
+  withChanges({ ...NOBODY, name: row.name || `Line ${row.line}` }, changesFrom(group, NOBODY, row));
