@@ -31,6 +31,7 @@ export function choicesFrom(
     const found =
       columns.find(({ name }) => name === text) ??
       columns.find(({ name }) => squash(name) === squash(text)) ??
+      columns.find(({ heading }) => squash(heading) === squash(text)) ??
       columns.find(({ index }) => columnLetters(index) === text);
     if (!found)
       throw new UsageError(

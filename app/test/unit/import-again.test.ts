@@ -117,3 +117,11 @@ test('our own export of 10,001 tests imports', { timeout: 60_000 }, async () => 
   expect((await bring(await fresh(), await exportCsv(records))).tests).toBe(10_001);
   expect((await read(await exportJson(records))).tests).toHaveLength(10_001);
 });
+
+test('"Practice" and "Pass" are answers, a dash is a blank, and two notes are both kept', async () => {
+  const app = await imported();
+  await bring(app, `${HEADER}7/14/2026,72,Practice,-,,Pass,`);
+  expect(await held(app)).toMatchObject([{ tag: null, category: null, note: 'sick' }]);
+  await bring(app, 'Date,Score,Notes,Comments\n7/14/2026,72,sick,knee hurt');
+  expect(await held(app)).toMatchObject([{ note: 'sick; knee hurt' }]);
+});

@@ -1,4 +1,5 @@
 // What a file would change in something that is already here. It is shown first, and can be turned down.
+import { nextStamp, type Stamp } from '../records/stamp';
 
 export interface Difference {
   label: string;
@@ -41,3 +42,10 @@ export const detailsOf = (described: Described): string[] =>
     if (to === 'Exempt' || to === 'Did not finish') return `${label}: ${to.toLowerCase()}`;
     return /^\d/.test(to) || label === 'Flight' ? `${label} ${to}` : to;
   });
+
+/** A change that comes from a file is stamped a millisecond on, so that it can be told from what a person typed. */
+export const stampFromFile = (previous: Stamp): Stamp => nextStamp(0, previous);
+
+/** Whether a field was typed here, given the stamp that it would have had from the file. */
+export const isTyped = (stamp: Stamp, fromFile: Stamp): boolean =>
+  Math.abs(Date.parse(stamp) - Date.parse(fromFile)) >= 1000;

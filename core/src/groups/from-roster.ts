@@ -1,7 +1,7 @@
 import { EMPTY_FORM, formFromInput, type TestForm } from '../entry/test-form';
 import type { RosterRow } from '../files/roster/read-roster';
 import { sameContent } from '../records/merge';
-import { EVENT_COMPONENTS } from '../terms';
+import { COMPONENTS, EVENT_COMPONENTS } from '../terms';
 import { NOBODY, scoreMember, withChanges, type Group, type GroupMember, type MemberChanges } from './group';
 
 export type GroupTerms = Pick<Group, 'date' | 'altitudeGroup' | 'standardsVersion'>;
@@ -18,10 +18,15 @@ export function changesFrom(group: GroupTerms, member: GroupMember, row: RosterR
   take(...(['sex', 'age', 'height', 'waist', 'bodyFat'] as const).filter((field) => read[field]));
   take(...(['chart', 'altitudeGroup'] as const).filter(row.gives));
   if (read.waist || read.exempt.bodyComp) exempt.bodyComp = read.exempt.bodyComp;
+  // "No" is not a blank.
+  for (const component of COMPONENTS)
+    if (row.gives('exempt') || row.gives(`${component}Exempt`)) exempt[component] = read.exempt[component];
   for (const component of EVENT_COMPONENTS) {
     const hasResult = row.input[`${component}Value`] !== null;
     if (hasResult || read.exempt[component])
       [exempt[component], didNotFinish[component]] = [read.exempt[component], read.didNotFinish[component]];
+    if (row.gives('didNotFinish') || row.gives(`${component}Dnf`))
+      didNotFinish[component] = read.didNotFinish[component];
     // A date without results is of some other test, and the group's own decides the age.
     if (hasResult)
       take(`${component}Event`, `${component}Value`, ...(row.gives('date') ? (['date'] as const) : []));

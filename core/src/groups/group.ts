@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../dates';
 import { EMPTY_FORM, readForm, type FormReading, type TestForm } from '../entry/test-form';
+import type { Patch } from '../records/kind';
 import { scoreTest } from '../scoring/score';
 import type { Score } from '../scoring/types';
 import { editionFor } from '../standards/editions';
@@ -49,6 +50,8 @@ export function memberOf({
   const form = Object.entries(fields).filter(([field]) => field !== 'groupId' && field !== 'position');
   return { name, rank, flight, birthDate: birthDate ?? null, form: Object.fromEntries(form) };
 }
+
+export const fieldsOf = ({ form, ...person }: MemberChanges): Patch<MemberFields> => ({ ...form, ...person });
 
 export function withChanges<T extends MemberChanges>(member: T, changes: MemberChanges | null): T {
   return changes ? { ...member, ...changes, form: { ...member.form, ...changes.form } } : member;

@@ -1,21 +1,29 @@
 import { formatDate } from '../dates';
 import { describeResult } from '../files/import/describe';
-import { pairUp } from '../files/pair-up';
 import type { RosterRow } from '../files/roster/read-roster';
 import { describeProblem } from '../files/tables/problem';
-import { differences, isAccepted, type Answers, type Described, type Update } from '../files/updates';
-import { valuesOf, type Live } from '../records/envelope';
+import {
+  differences,
+  isAccepted,
+  isTyped,
+  stampFromFile,
+  type Answers,
+  type Described,
+  type Update,
+} from '../files/updates';
+import { liveWith, valuesOf, type Live } from '../records/envelope';
 import { factsOf } from '../records/facts';
 import { readValues } from '../records/kind';
 import { CHART_NAMES, COMPONENT_NAMES, EVENT_COMPONENTS, EVENT_INFO, SEX_NAMES } from '../terms';
 import { changesFrom, memberFromRoster, type GroupTerms } from './from-roster';
-import { memberOf, scoreMember, withChanges, type GroupMember, type MemberChanges } from './group';
+import { fieldsOf, memberOf, scoreMember, withChanges, type GroupMember, type MemberChanges } from './group';
 import { MEMBER } from './kinds';
+import { matchMembers } from './match-members';
 
 export interface RosterPlan {
   added: GroupMember[];
   /** Each key is a member's id. With `namesake`, the row may be another person, who is added if it is turned down. */
-  updates: (Update<MemberChanges> & { namesake?: GroupMember })[];
+  updates: (Update<Live> & { namesake?: GroupMember })[];
   /** How many are here already, with nothing new. */
   known: number;
   leftOut: string[];
@@ -50,21 +58,23 @@ export function describeMember(group: GroupTerms, member: GroupMember): Describe
   };
 }
 
-/** "Adams, John" and "john adams" are one name. */
-function nameOf({ name }: GroupMember): string {
-  const [last = '', ...others] = name.split(',');
-  return (
-    [...others, last]
-      .join('')
-      .normalize('NFD')
-      .toLowerCase()
-      .replace(/[^\p{L}\d]/gu, '') || name
-  );
-}
-
 /** A blank in most cells shows as something still to enter. In these it would pass for an answer. */
 const DECIDES = /^(date|altitudeGroup|chart|exempt|didNotFinish|bodyFatPct|\w+(Exempt|Dnf))$/;
-const WHO = ['Sex', 'Born', 'Flight'];
+const WHO = ['Sex', 'Born', 'Flight', 'Rank'];
+
+/** What came with the member has the stamp of their place in the roster. */
+function withChange(record: Live, change: MemberChanges): { changed: Live; replacesTyped: boolean } {
+  const added = record.fields.position?.updatedAt ?? record.updatedAt;
+  const stampOf = (field: string): string => record.fields[field]?.updatedAt ?? added;
+  const fields = Object.entries(fieldsOf(change)).map(([field, value]) => [
+    field,
+    { value, updatedAt: stampFromFile(stampOf(field)) },
+  ]);
+  return {
+    changed: liveWith(record, { ...record.fields, ...Object.fromEntries(fields) }),
+    replacesTyped: Object.keys(change.form ?? {}).some((field) => isTyped(stampOf(field), added)),
+  };
+}
 
 /** Sorts a roster's rows into new members, changes to those who are here, and rows that cannot be trusted. */
 export function planRoster(group: GroupTerms, rows: RosterRow[], stored: Live[]): RosterPlan {
@@ -81,24 +91,10 @@ export function planRoster(group: GroupTerms, rows: RosterRow[], stored: Live[])
       .sort((a, b) => positionOf(a) - positionOf(b))
       .map((record) => [memberOf(readValues(MEMBER, valuesOf(record)) ?? {}), record]),
   );
-  const pairs = pairUp(
-    [...read.keys()],
-    [...records.keys()],
-    [
-      (member): string =>
-        JSON.stringify([
-          nameOf(member),
-          member.form.sex,
-          member.birthDate ?? member.form.age,
-          member.form.height,
-        ]),
-      (member): string => JSON.stringify([nameOf(member), member.form.sex, member.flight]),
-      nameOf,
-    ],
-  );
+  const matches = matchMembers([...read.keys()], [...records.keys()]);
 
   for (const [member, row] of read) {
-    const match = pairs.get(member);
+    const { member: match, sure } = matches.get(member) ?? {};
     const record = match && records.get(match);
     if (!match || !record) {
       plan.added.push(member);
@@ -120,16 +116,18 @@ export function planRoster(group: GroupTerms, rows: RosterRow[], stored: Live[])
         ({ label, from, to }) =>
           WHO.includes(label) || (label === 'Age' && Math.abs(Number(from) - Number(to)) > 1),
       );
-    // What came with the member has the stamp of their place in the roster.
-    const typedHere = Object.keys(change.form ?? {}).some(
-      (field) => (record.fields[field]?.updatedAt ?? '') > (record.fields.position?.updatedAt ?? ''),
-    );
+    const { changed, replacesTyped } = withChange(record, change);
+    const doubt = another
+      ? ' is the same person (if not, another is added)'
+      : sure
+        ? ''
+        : `, number ${positionOf(record) + 1} in the roster (there are several)`;
     plan.updates.push({
       key: record.id,
-      title: another ? `${match.name} is the same person (if not, another is added)` : match.name,
+      title: match.name + doubt,
       differences: changes,
-      suggested: !another && !(typedHere && replaced.length > 0),
-      change,
+      suggested: doubt === '' && !(replacesTyped && replaced.length > 0),
+      change: changed,
       ...(another && { namesake: member }),
     });
   }

@@ -18,7 +18,7 @@ test.each(
     date: ['PFRA Date:', 'Assessment Date'],
     bodyFatPct: ['Body Fat Assessment Results (%):', 'BF%'],
     didNotFinish: ['Did Not Finish (DNF)', 'DNF?'],
-    altitudeGroup: ['Altitude (ft)', 'Elevation'],
+    altitudeGroup: ['Altitude (ft)', 'Elevation', 'Altitude (if required)'],
     rank: ['Rank', 'Grade'],
     flight: ['Flight', 'Flt'],
   }).flatMap(([key, headings]) => headings.map((heading) => [heading, key])),
@@ -33,6 +33,8 @@ test.each([
   ['Adams, John\tM\t22\t70', 'Adams, John'],
   ['Adams, John\nBaker, Ann', 'Adams, John'],
   ['Name\nAdams', 'Adams'],
+  ['A1C Adams\n2Lt Cole', 'A1C Adams'],
+  ['Adams\tM\t22\t70\tPush-ups\tRun\nBaker\tF\t30\t64', 'Adams'],
 ])('%j is a roster', (text, name) => {
   const { understood, doubts, rows } = read(text);
   expect([understood, doubts, rows[0].name]).toEqual([true, [], name]);
@@ -74,6 +76,8 @@ test.each([
   ['Run\tDNF', '15:30\tNo', { cardioValue: 930 }],
   ['Run\tDNF', '15:30\tPush-ups', { strengthValue: 'DNF', cardioValue: 930 }],
   ['Run\tRun DNF', '\tx', { cardioValue: 'DNF' }],
+  ['HAMR\tExempt', '10\tRun', { cardioValue: 10, exempt: { cardio: false } }],
+  ['HAMR\tExempt', '\tRun', { exempt: { cardio: true } }],
   ['Cardio Exempt', 'yes', { exempt: { cardio: true, core: false } }],
   ['Push-ups\tExempt\tRun\tExempt', '\tX\t15:30\t', { exempt: { strength: true, cardio: false } }],
 ])('%j with %j', (heading, text, input) => {
@@ -90,6 +94,10 @@ describe('a column that is not understood', () => {
     ['Waist (cm)', '68'],
     ['1.5 Mile Run', '11:00'],
     ['Gender', 'F'],
+    ['BFA Score', '20'],
+    ['Max altitude', '6700'],
+    ['Run score', '15:30'],
+    ['Sec', '59'],
   ])('"%s" is in doubt, until someone says what it is', (heading, value) => {
     const text = `Name,Sex,DOB,${heading}\nA,M,2001-11-15,${value}`;
     expect(read(text).doubts).toEqual([heading]);
@@ -105,14 +113,49 @@ describe('a column that is not understood', () => {
   });
 
   test('is only noted when it is harmless, or empty', () => {
-    expect(read('Name,Sex,Duty Phone,Push-ups (points),Exemption reason\nA,M,555-0100,14,')).toMatchObject({
+    expect(
+      read('Name,Push-ups,Duty Phone,Push-ups (points),Exemption reason\nA,50,555-0100,14,'),
+    ).toMatchObject({
       doubts: [],
       ignored: ['Duty Phone', 'Push-ups (points)', 'Exemption reason'],
     });
   });
+
+  test.each(['exempt from cardio too', 'didn’t finish the run', 'D.N.F.', 'cardio waived'])(
+    'stops the row that says "%s", however far down and with no heading',
+    (remark) => {
+      const { rows } = read(`Name,Push-ups,Run,\n${'A,50,15:30,\n'.repeat(70)}B,Exempt,25:30,${remark}`);
+      expect(rows.flatMap(({ problems }) => problems.map(({ line }) => line))).toEqual([72]);
+    },
+  );
 
   test('stops the row in which it says DNF', () => {
     const { rows } = read('Name,Run,Remarks\nA,15:30,windy\nB,15:30,DNF - cramp');
     expect(rows.map(({ problems }) => problems.length)).toEqual([0, 1]);
   });
 });
+
+test.each([
+  'Altitude: 6,700 ft',
+  'Altitude (ft),6700',
+  'Alpha Flight,,Elevation: 6700',
+  'Altitude: 6700 ft,Weather: cold',
+])('"%s" above the header holds for every row', (title) => {
+  expect(read(`${title}\nName,Age\nA,25`)).toMatchObject({
+    doubts: [],
+    rows: [{ input: { altitudeGroup: 4 }, problems: [] }],
+  });
+});
+
+test.each(['10/5/2027', '5 Oct 2027', 'Oct 5, 2027'])(
+  'a date of %s above birth dates is asked about',
+  (date) => {
+    const text = `Test date: ${date}\nName,DOB\nA,2001-11-15`;
+    const { doubts } = read(text);
+    expect(doubts).toEqual(['Test date (above the header)']);
+    expect(read(text, { choices: { columns: new Map([[doubts[0], 'date']]) } }).rows[0].date).toBe(
+      '2027-10-05',
+    );
+    expect(read(`Test date: ${date}\nName,Age\nA,25`).doubts).toEqual([]);
+  },
+);

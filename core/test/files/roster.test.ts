@@ -73,6 +73,9 @@ describe('a cell', () => {
 
   test.each([
     ['Run', '930', /could be 9:30 or 15:30/],
+    ['Plank', '12:05:00 AM', /could be 0:05 or 5:00/],
+    ['Plank', '0.003472222', /could be 0:05 or 5:00/],
+    ['Run\tExempt', '25:30\tRun', /marked exempt, but has a result/],
     ['Run', '15.5', /decimal minutes/],
     ['Run', '15:30.6', /whole seconds/],
     ['Run', '7:59', /8:00 to 40:00/],

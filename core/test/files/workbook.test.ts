@@ -41,6 +41,11 @@ test('a formula gives its saved value, and without one is an error that names th
   ]);
 });
 
+test('a text formula with no saved value is an error too', async () => {
+  expect((await cell('Exempt', { ...formula(), attributes: 't="str"' })).problems).toHaveLength(1);
+  expect((await cell('Exempt', { ...formula(''), attributes: 't="str"' })).problems).toEqual([]);
+});
+
 test('a word merged across events speaks for each', async () => {
   const rows = [
     ['Name', 'Push-ups', 'Sit-ups', 'Run'],
@@ -61,8 +66,8 @@ test('every roster sheet is read, in its own order of columns, unless some are c
       ['A', 22],
     ],
     Bravo: [
-      ['Age', 'Name'],
-      [33, 'B'],
+      ['Rank', 'Age', 'Last name'],
+      ['A1C', 33, 'B'],
     ],
   });
   const ages = ({ rows }) => rows.map(({ name, input }) => `${name} ${input.age}`);

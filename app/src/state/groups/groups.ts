@@ -1,5 +1,6 @@
 import { formatCount } from '@pfra/core/format';
 import {
+  fieldsOf,
   forNewTest,
   MAX_MEMBERS,
   memberOf,
@@ -20,8 +21,6 @@ import { protect } from '../tests/safe-copy';
 
 /** An index with a slice for each group: its members' ids, in roster order. */
 export const ROSTERS = 'rosters';
-
-export const fieldsOf = ({ form, ...person }: MemberChanges): Patch<MemberFields> => ({ ...form, ...person });
 
 export async function storedMembers(space: Space, groupId: string): Promise<Live[]> {
   return (await space.all(MEMBER.name))

@@ -4,7 +4,7 @@ import type { Group } from '@pfra/core/groups/group';
 import { MEMBER } from '@pfra/core/groups/kinds';
 import { addedBy, planRoster, type RosterPlan } from '@pfra/core/groups/plan-roster';
 import type { App } from '../app';
-import { append, fieldsOf, storedMembers } from './groups';
+import { append, storedMembers } from './groups';
 
 export const previewRoster = ({ database }: App, group: Group, rows: RosterRow[]): Promise<RosterPlan> =>
   database.read(async (space) => planRoster(group, rows, await storedMembers(space, group.id)));
@@ -20,7 +20,7 @@ export function addRoster(
     const plan = planRoster(group, rows, await storedMembers(space, group.id));
     const [added, updates] = [addedBy(plan, answers), acceptedOf(plan.updates, answers)];
     await append(space, group.id, added);
-    await Promise.all(updates.map(({ key, change }) => space.patch(MEMBER, key, fieldsOf(change))));
+    await Promise.all(updates.map(({ change }) => space.put(change, undefined, MEMBER.synced)));
     return { added: added.length, updated: updates.length };
   });
 }

@@ -1,7 +1,12 @@
 import { DRAFT } from '@pfra/core/entry/draft';
 import { exportCsv, exportJson } from '@pfra/core/files/export/own-format';
-import { importedBy, planImport, type Imported, type ImportPlan } from '@pfra/core/files/import/plan-import';
-import type { Import } from '@pfra/core/files/import/read-import';
+import {
+  importedBy,
+  planImport,
+  type Found,
+  type Imported,
+  type ImportPlan,
+} from '@pfra/core/files/import/plan-import';
 import { acceptedOf, type Answers } from '@pfra/core/files/updates';
 import { GROUP } from '@pfra/core/groups/kinds';
 import { isLive, type Live } from '@pfra/core/records/envelope';
@@ -62,8 +67,6 @@ export async function exportAll(app: App, options: ExportOptions): Promise<void>
     .update((space) => space.setNote('copy', { atMs, ...held }), owner)
     .catch(() => undefined);
 }
-
-type Found = Pick<Import, 'own' | 'tests' | 'others'>;
 
 export const previewImport = ({ database }: App, found: Found): Promise<ImportPlan> =>
   database.read(async (space) => planImport(found, await space.all(), space.nowMs));

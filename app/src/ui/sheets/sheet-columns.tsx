@@ -1,6 +1,7 @@
 import { MEANINGS, type Key } from '@pfra/core/files/columns/meanings';
 import { quoted } from '@pfra/core/files/tables/problem';
-import type { Column, Reading } from '@pfra/core/files/tables/table';
+import type { Column } from '@pfra/core/files/tables/columns';
+import type { Reading } from '@pfra/core/files/tables/table';
 import type { ReactElement } from 'react';
 import { Checkbox } from '../controls/choices';
 import { LAYOUT, Panel, Row } from '../controls/layout';

@@ -1,4 +1,4 @@
-import { limitError, type Limit } from '../../scoring/limits';
+import { limitError, LIMITS, type Limit } from '../../scoring/limits';
 import { quoted, SheetError } from '../tables/problem';
 import { toShownDigits } from '../tables/workbook/shown';
 
@@ -36,6 +36,8 @@ export const numberReader =
   (limit: Limit) =>
   (text: string): number =>
     within(limit, readNumber(text), text);
+
+export const readAge = numberReader(LIMITS.age);
 
 /** Inches, or feet and inches: 5'10", 5 ft 10 in. */
 export function heightReader(limit: Limit): (text: string) => number {

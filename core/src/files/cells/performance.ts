@@ -11,7 +11,8 @@ import {
   type EventId,
 } from '../../terms';
 import { ideasIn } from '../columns/ideas';
-import { WAIST_READINGS, type Key } from '../columns/meanings';
+import { componentOf, namesOfEvent, WAIST_READINGS, type Key } from '../columns/meanings';
+import { SheetError } from '../tables/problem';
 import type { RowReader } from '../tables/row-reader';
 import type { Table } from '../tables/table';
 import { heightReader } from './numbers';
@@ -46,26 +47,35 @@ const heightOrExempt = (text: string): number | null => (isExempt(text) ? null :
 const isExemptTick = (text: string): boolean => isExempt(text) || readTick(text);
 const isDnfTick = (text: string): boolean => isDnf(text) || readTick(text);
 
-/** A tick under "Run exempt" leaves the member another event. One under "Cardio exempt" leaves only the walk. */
-function markExempt(row: RowReader<Key>, test: Performance, component: Component): void {
-  const key = `${component}Exempt` as const;
-  const ticks = row.readAll(key, isExemptTick);
-  if (!ticks.includes(true) || ticks.includes(false)) return;
-  const result = component === 'bodyComp' ? { value: test.waistIn, event: null } : test[component];
-  if (result.value === null || component === 'bodyComp') test.exempt[component] = true;
-  else if (result.event !== 'walk2km' && ideasIn(row.heading(key)).ideas.has(component))
+/** Exempt from an event, a member may do another. Exempt from cardio, only the walk. `words` name the one or the other. */
+function markExempt(
+  row: RowReader<Key>,
+  key: Key,
+  words: string,
+  test: Performance,
+  component: Component,
+): void {
+  const { ideas } = ideasIn(words);
+  const { event = null, value = null } = component === 'bodyComp' ? {} : test[component];
+  // A list of components outranks their results, as the switch in the app does.
+  if (value === null || (key === 'exempt' && ideas.has(component))) test.exempt[component] = true;
+  else if (
+    ideas.has(component) ? event !== 'walk2km' : event && namesOfEvent(event).some((idea) => ideas.has(idea))
+  )
     row.report(key, `${COMPONENT_NAMES[component]} is marked exempt, but has a result`);
 }
 
-/** Where the cell does not say which event was not finished, it is the first without a result, or else the last. */
-function readStopped(text: string, test: Performance): EventComponent[] {
+/** Where the cell does not say which event was not finished, it is the first of the file's that has no result, or else its last. */
+function readStopped(text: string, test: Performance, inFile: EventComponent[]): EventComponent[] {
   if ((text.length > 5 && !isDnf(text)) || /^(run|walk|core|hamr|plank|hrpu|clrc)$/i.test(text)) {
     const named = readComponents(text);
     return EVENT_COMPONENTS.filter((component) => named[component]);
   }
   if (!isDnfTick(text) || EVENT_COMPONENTS.some((component) => test[component].value === 'DNF')) return [];
-  const tested = EVENT_COMPONENTS.filter((component) => !test.exempt[component]);
-  return [tested.find((component) => test[component].value === null) ?? tested.at(-1) ?? 'cardio'];
+  const tested = inFile.filter((component) => !test.exempt[component]);
+  const stopped = tested.find((component) => test[component].value === null) ?? tested.at(-1);
+  if (!stopped) throw new SheetError('name the event that was not finished');
+  return [stopped];
 }
 
 export function performanceReader(
@@ -80,9 +90,12 @@ export function performanceReader(
   ];
   const exemptTicks = COMPONENTS.filter((component) => table.byKey.has(`${component}Exempt`));
   const dnfTicks = EVENT_COMPONENTS.filter((component) => table.byKey.has(`${component}Dnf`));
+  const inFile = EVENT_COMPONENTS.filter((component) =>
+    [...table.byKey.keys()].some((key) => componentOf(key) === component),
+  );
 
   return (row, edition) => {
-    const exempt = row.read('exempt', readComponents) ?? noExemptions();
+    const exempt = noExemptions();
     function given<T extends { value: unknown }>(component: Component, cells: T): T & { value: never } {
       if (cells.value === 'exempt') [exempt[component], cells.value] = [true, null];
       return cells as T & { value: never };
@@ -95,7 +108,15 @@ export function performanceReader(
       cardio: given('cardio', cardio(row, edition)),
       exempt,
     };
-    for (const component of exemptTicks) markExempt(row, test, component);
+    const listed = row.read('exempt', readComponents);
+    for (const component of listed ? COMPONENTS : [])
+      if (listed?.[component]) markExempt(row, 'exempt', row.text('exempt'), test, component);
+    for (const component of exemptTicks) {
+      const key = `${component}Exempt` as const;
+      const ticks = row.readAll(key, isExemptTick);
+      if (ticks.includes(true) && !ticks.includes(false))
+        markExempt(row, key, row.heading(key), test, component);
+    }
 
     const stop = (key: Key, component: EventComponent): void =>
       void (exempt[component]
@@ -103,7 +124,7 @@ export function performanceReader(
         : (test[component].value = 'DNF'));
     for (const component of dnfTicks)
       if (row.readAll(`${component}Dnf`, isDnfTick).includes(true)) stop(`${component}Dnf`, component);
-    for (const component of row.read('didNotFinish', (text) => readStopped(text, test)) ?? [])
+    for (const component of row.read('didNotFinish', (text) => readStopped(text, test, inFile)) ?? [])
       stop('didNotFinish', component);
     return test;
   };

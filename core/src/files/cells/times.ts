@@ -17,18 +17,26 @@ function fromClock(limit: Limit, hours: number, minutes: number, seconds: number
   return seconds === 0 && literal > limit.max ? hours * 60 + minutes : literal;
 }
 
-/** 930 may be 9:30 or 930 seconds. It is read only when one reading alone is possible. */
-function fromDigits(limit: Limit, digits: number, text: string): number {
-  const asClock = digits >= 100 && digits % 100 < 60 ? [Math.floor(digits / 100) * 60 + (digits % 100)] : [];
-  const [only, other] = [...new Set([...asClock, digits, digits * 60])].filter(
-    (seconds) => limitError(limit, seconds) === null,
-  );
-  if (only !== undefined && other !== undefined) {
+/** The one reading that the event allows. */
+function onlyReading(limit: Limit, readings: number[], text: string): number | undefined {
+  const [only, other] = [...new Set(readings)].filter((seconds) => limitError(limit, seconds) === null);
+  if (only !== undefined && other !== undefined)
     throw new SheetError(
       `${quoted(text)} could be ${formatTime(only)} or ${formatTime(other)}. Write it with a colon`,
     );
-  }
-  return only ?? digits;
+  return only;
+}
+
+/** 930 may be 9:30 or 930 seconds. */
+function fromDigits(limit: Limit, digits: number, text: string): number {
+  const asClock = digits >= 100 && digits % 100 < 60 ? [Math.floor(digits / 100) * 60 + (digits % 100)] : [];
+  return onlyReading(limit, [...asClock, digits, digits * 60], text) ?? digits;
+}
+
+/** A time of day, which no person typed as such. Five past midnight may have been 0:05 or 0:05:00. */
+function fromTimeOfDay(limit: Limit, hours: number, minutes: number, seconds: number, text: string): number {
+  const either = hours + seconds === 0 ? onlyReading(limit, [minutes, minutes * 60], text) : undefined;
+  return either ?? fromClock(limit, hours, minutes, seconds);
 }
 
 function secondsIn(limit: Limit, text: string, heading: string): number {
@@ -40,11 +48,17 @@ function secondsIn(limit: Limit, text: string, heading: string): number {
     const [, secondDay, first, minutes, seconds, half] = clock;
     if (seconds === undefined && !half && !secondDay) return Number(first) * 60 + Number(minutes);
     const hours = half ? (Number(first) % 12) + (/p/i.test(half) ? 12 : 0) : Number(first);
-    return fromClock(limit, hours + (secondDay ? 24 : 0), Number(minutes), Number(seconds ?? 0));
+    return (half ? fromTimeOfDay : fromClock)(
+      limit,
+      hours + (secondDay ? 24 : 0),
+      Number(minutes),
+      Number(seconds ?? 0),
+      text,
+    );
   }
   if (/^[01][.,]\d+$/.test(text) && (text.length > 5 || limit.min >= 120)) {
     const total = Math.round(Number(text.replace(',', '.')) * 86_400);
-    return fromClock(limit, Math.floor(total / 3600), Math.floor(total / 60) % 60, total % 60);
+    return fromTimeOfDay(limit, Math.floor(total / 3600), Math.floor(total / 60) % 60, total % 60, text);
   }
   if (/^\d+$/.test(text)) {
     const inSeconds = /\b(s|secs?|seconds)\b/i.test(heading) && !/min|mm/i.test(heading);

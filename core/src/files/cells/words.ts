@@ -43,6 +43,9 @@ export const readPassed = yesOrNo({ yes: 'pass passed', no: 'fail failed' });
 export const isExempt = (text: string): boolean => /^(ex|exempt(ed)?|waived)$/i.test(text);
 export const isDnf = (text: string): boolean => /^(dnf|did not finish)$/i.test(text);
 
+/** In a cell that is merged across events. */
+export const speaksForAll = (text: string): boolean => isExempt(text) || isDnf(text);
+
 /** "cardio core" or "Run, Body composition", as a flag for each component. */
 export function readComponents(text: string): Record<Component, boolean> {
   const flags = noExemptions();

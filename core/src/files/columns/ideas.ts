@@ -3,7 +3,8 @@ import { ideaFinder } from '../tables/ideas';
 /** What the words of a heading can mean, in the order in which they are looked for. */
 const PATTERNS = {
   /** How a value is written. */
-  format: 'm f|y n|yes no|(h )?m?m ss|min sec|0 (to )?4|((yy|yyyy|mmm?|mon|dd) ?){2,3}|max reps|ft in',
+  format:
+    '(if|as|when) (required|needed|applicable|any)|optional|m f|y n|yes no|(h )?m?m ss|min sec|0 (to )?4|((yy|yyyy|mmm?|mon|dd) ?){2,3}|max reps|ft in',
   /** Not a result of this test. */
   aside:
     'expect(ed)?|goal|target|needed|required|prev(ious)?|prior|(min(imums?)? )?(value )?met|minimums?|max(imum)?|due|next|expir\\w*|fsq|eligible|prorated|risk|tier 2 flag',

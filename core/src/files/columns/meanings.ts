@@ -130,6 +130,8 @@ export function meaningOf(text: string): Key | undefined {
   )?.[0];
 }
 
+export const namesOfEvent = (event: EventId): Idea[] => EVENTS[event][1];
+
 export const isEvent = (key: string | undefined): key is EventId =>
   key !== undefined && Object.hasOwn(EVENTS, key);
 

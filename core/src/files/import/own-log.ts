@@ -1,14 +1,14 @@
 import type { CalendarDate } from '../../dates';
 import { legacyFacts, predatesStandards } from '../../records/facts';
 import { MAX_NOTE_LENGTH, type TestFacts, type TestRecord } from '../../records/types';
-import { LIMITS, SCORE_LIMIT } from '../../scoring/limits';
+import { SCORE_LIMIT } from '../../scoring/limits';
 import { ageBandFor } from '../../standards/bands';
 import { editionOn } from '../../standards/editions';
 import { COMPONENTS, EVENT_COMPONENTS } from '../../terms';
-import { numberReader, readNumber, within } from '../cells/numbers';
+import { numberReader, readAge, readNumber, within } from '../cells/numbers';
 import { PERFORMANCE_KEYS, performanceReader } from '../cells/performance';
 import { readTime } from '../cells/times';
-import { isDnf, isExempt, readSex } from '../cells/words';
+import { isExempt, readSex, speaksForAll } from '../cells/words';
 import { keysAmong, repeats } from '../columns/keys';
 import type { Key } from '../columns/meanings';
 import { dateReader } from '../tables/dates';
@@ -16,7 +16,6 @@ import type { Layout } from '../tables/header';
 import type { RowReader } from '../tables/row-reader';
 import type { Table } from '../tables/table';
 import { wordReader } from '../tables/words';
-import { unescapeText } from '../tables/write-csv';
 import { legacyLimit, legacyRecord, pastDate } from './legacy-record';
 
 export const LOG_KEYS: Key[] = [
@@ -36,7 +35,7 @@ export const LOG_LAYOUT: Layout<Key> = {
   keysOf: keysAmong(LOG_KEYS),
   accepts: (keys) => keys.includes('date') && keys.includes('composite'),
   repeats,
-  spreads: (text) => isExempt(text) || isDnf(text),
+  spreads: speaksForAll,
 };
 
 const readTag = wordReader(
@@ -48,11 +47,16 @@ const readCategory = wordReader(
   { Excellent: '', Satisfactory: 'sat', Unsatisfactory: 'unsat fail failed', Pass: 'passed' },
   'a category',
 );
-const readAge = numberReader(LIMITS.age);
 const readScore = numberReader(SCORE_LIMIT);
 
+/** What a row says is not so, where the test itself has only a blank: "Practice" denies a tag, and "Pass" a failure. */
+export interface Denial {
+  tag: boolean;
+  failure: boolean;
+}
+
 function readNote(row: RowReader<Key>): string {
-  const note = unescapeText(row.words('note').trim());
+  const note = row.label('note');
   if (note.length > MAX_NOTE_LENGTH)
     row.report(
       'note',
@@ -65,6 +69,7 @@ function readNote(row: RowReader<Key>): string {
 export function logRowReader(
   table: Table<Key>,
   today: CalendarDate,
+  denials: Map<string, Denial>,
 ): (row: RowReader<Key>) => TestRecord | null {
   const readDate = pastDate(dateReader(table, 'date', today), today);
   const readPerformance = performanceReader(table, legacyLimit);
@@ -125,6 +130,13 @@ export function logRowReader(
     const seen = labelsSeen.get(identity) ?? new Map<string, number>();
     const number = seen.get(`${tag} ${note}`) ?? seen.size;
     labelsSeen.set(identity, seen.set(`${tag} ${note}`, number));
-    return legacyRecord(`log ${identity} ${number}`, { ...facts, tag: tag === 'none' ? null : tag, note });
+    const test = legacyRecord(`log ${identity} ${number}`, {
+      ...facts,
+      tag: tag === 'none' ? null : tag,
+      note,
+    });
+    if (tag === 'none' || category === 'Pass')
+      denials.set(test.id, { tag: tag === 'none', failure: category === 'Pass' });
+    return test;
   };
 }

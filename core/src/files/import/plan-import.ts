@@ -8,12 +8,14 @@ import { isValid, readValues } from '../../records/kind';
 import { PROFILE, type Profile } from '../../records/profile';
 import { TEST } from '../../records/schema';
 import type { SavedTest } from '../../records/types';
-import { pairUp } from '../pair-up';
+import { pairUp } from './pair-up';
 import { acceptedOf, differences, type Answers, type Described, type Update } from '../updates';
 import { describeProfile, describeTest } from './describe';
 import { idFrom } from './legacy-record';
 import { recordsIn, type Import } from './read-import';
 import { updateTest } from './update-test';
+
+export type Found = Pick<Import, 'own' | 'tests' | 'others' | 'denials'>;
 
 export interface ImportPlan {
   /** What is new here, with groups and records of other kinds that the file brings up to date. */
@@ -40,7 +42,7 @@ function planTests(
   plan: ImportPlan,
   copies: Live[],
   held: Map<string, Envelope>,
-  own: boolean,
+  { own, denials }: Found,
   nowMs: number,
 ): void {
   const records = new Map<SavedTest, Live>();
@@ -65,7 +67,7 @@ function planTests(
       plan.added.push(copy);
       continue;
     }
-    const update = updateTest(record, copy, own, nowMs);
+    const update = updateTest(record, copy, own, nowMs, denials?.get(row.id));
     const changes = differences(describeTest(match), describeTest(flatten(update.record)));
     if (changes.length === 0) plan.known.push(own ? update.record : record);
     else
@@ -108,11 +110,7 @@ function planProfile(plan: ImportPlan, copy: Live, stored: Envelope | undefined,
 }
 
 /** Sorts what a file holds into what is new, what would change something here, and what is here already. */
-export function planImport(
-  found: Pick<Import, 'own' | 'tests' | 'others'>,
-  stored: Envelope[],
-  nowMs: number,
-): ImportPlan {
+export function planImport(found: Found, stored: Envelope[], nowMs: number): ImportPlan {
   const plan: ImportPlan = { added: [], updates: [], known: [] };
   const held = new Map(stored.map((record) => [keyOf(record), record]));
   const copies = new Map(recordsIn(found).map((copy) => [keyOf(copy), copy]));
@@ -123,7 +121,7 @@ export function planImport(
     else if (copy.kind !== DRAFT.name)
       (restored(held.get(key), copy, nowMs) === held.get(key) ? plan.known : plan.added).push(copy);
   }
-  planTests(plan, tests, held, found.own, nowMs);
+  planTests(plan, tests, held, found, nowMs);
   return plan;
 }
 

@@ -15,7 +15,7 @@ import { piecesOf, type Limits, type Source } from '../tables/source';
 import { isSettled, mapRows, readTables, type Choices, type Reading, type Table } from '../tables/table';
 import { EARLIER_FIELDS, EARLIER_LAYOUT, earlierRowReader } from './earlier-app';
 import { checkFormat, OWN_LAYOUT, ownRowReader } from './own-csv';
-import { LOG_LAYOUT, logRowReader } from './own-log';
+import { LOG_LAYOUT, logRowReader, type Denial } from './own-log';
 
 /** Ten times the largest account, so that our own export always imports. Other files stop at MAX_TESTS. */
 export const IMPORT_LIMITS: Limits = { megabytes: 150, rows: 10 * MAX_TESTS };
@@ -35,6 +35,8 @@ export interface Import {
   problems: string[];
   /** How a member's own spreadsheet was understood. It gives no tests until that `isSettled`. */
   reading?: Reading<Key>;
+  /** By a test's id. */
+  denials?: Map<string, Denial>;
 }
 
 export interface ImportOptions {
@@ -140,8 +142,9 @@ export async function readImport(source: Source, options: ImportOptions): Promis
   if (earlier.understood) return readRows(earlier, earlierRowReader, 'earlier', options);
   const reading = readTables(source, LOG_LAYOUT, options.choices);
   if (reading.columns.length < 2) throw new SheetError(NO_LOG_HEADER);
-  return {
-    ...(isSettled(reading) ? await readRows(reading, logRowReader, 'log', options) : nothing(false)),
-    reading,
-  };
+  const denials = new Map<string, Denial>();
+  const found = isSettled(reading)
+    ? await readRows(reading, (table, today) => logRowReader(table, today, denials), 'log', options)
+    : nothing(false);
+  return { ...found, reading, denials };
 }

@@ -4,14 +4,12 @@ import { mergeFields, sameContent } from '../../records/merge';
 import { nextStamp } from '../../records/stamp';
 import type { TestResult } from '../../records/types';
 import { EVENT_COMPONENTS } from '../../terms';
-import { differences } from '../updates';
+import { differences, isTyped, stampFromFile } from '../updates';
 import { describeTest } from './describe';
-
-/** A change that comes from a file is stamped a millisecond on. So a stamp this near the file's is not a person's edit. */
-const UNTOUCHED_MS = 1000;
+import type { Denial } from './own-log';
 
 /** What the file gives, over what is held. A blank never erases, and a test that was scored here keeps its results. */
-function resultWith(held: TestResult, given: TestResult): TestResult {
+function resultWith(held: TestResult, given: TestResult, denial?: Denial): TestResult {
   if (held.source === 'app') return held;
   const filled = Object.entries(given).filter(([, value]) => value !== null);
   const result: TestResult = {
@@ -35,6 +33,7 @@ function resultWith(held: TestResult, given: TestResult): TestResult {
     result.exempt[component] = from.exempt[component];
     result.didNotFinish[component] = from.didNotFinish[component];
   }
+  if (denial?.failure && result.category === 'Unsatisfactory') result.category = null;
   return result;
 }
 
@@ -46,7 +45,7 @@ export interface TestUpdate {
 }
 
 /** `own` says that the copy is from our own export, whose later changes stand as they would in a sync. */
-export function updateTest(held: Live, copy: Live, own: boolean, nowMs: number): TestUpdate {
+export function updateTest(held: Live, copy: Live, own: boolean, nowMs: number, denial?: Denial): TestUpdate {
   const isLater = (name: string): boolean =>
     own && (copy.fields[name]?.updatedAt ?? '') > (held.fields[name]?.updatedAt ?? '');
   const later = Object.entries(copy.fields).filter(([name]) => isLater(name));
@@ -56,15 +55,17 @@ export function updateTest(held: Live, copy: Live, own: boolean, nowMs: number):
 
   for (const name of ['result', 'tag', 'note']) {
     const [mine, given] = [held.fields[name], copy.fields[name]];
-    if (isLater(name) || !given?.value) continue;
+    const denied = name === 'tag' && denial?.tag;
+    if (isLater(name) || !given || !(given.value || denied)) continue;
     const value =
-      name === 'result' ? resultWith(mine?.value as TestResult, given.value as TestResult) : given.value;
+      name === 'result'
+        ? resultWith(mine?.value as TestResult, given.value as TestResult, denial)
+        : given.value;
     if (sameContent(value, mine?.value ?? null)) continue;
-    const edited =
-      !mine || Math.abs(Date.parse(mine.updatedAt) - Date.parse(given.updatedAt)) >= UNTOUCHED_MS;
+    const edited = !mine || isTyped(mine.updatedAt, given.updatedAt);
     const field = {
       value,
-      updatedAt: edited ? nextStamp(nowMs, held.updatedAt) : nextStamp(0, mine.updatedAt),
+      updatedAt: edited ? nextStamp(nowMs, held.updatedAt) : stampFromFile(mine.updatedAt),
     };
     fields[name] = field;
     // Our own export is older than a blank that it would fill, so someone emptied that on purpose.

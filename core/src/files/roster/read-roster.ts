@@ -5,8 +5,8 @@ import type { TestInput } from '../../scoring/types';
 import { ageBandFor } from '../../standards/bands';
 import { editionFor, type Saved } from '../../standards/editions';
 import type { Standards } from '../../standards/types';
-import { ALTITUDE_GROUPS, EVENT_COMPONENTS, EVENTS, type AltitudeGroup, type Chart } from '../../terms';
-import { numberReader, readNumber, within } from '../cells/numbers';
+import { ALTITUDE_GROUPS, EVENTS, type AltitudeGroup, type Chart } from '../../terms';
+import { numberReader, readAge, readNumber, within } from '../cells/numbers';
 import { performanceReader } from '../cells/performance';
 import { readSex, readTick } from '../cells/words';
 import type { Key } from '../columns/meanings';
@@ -18,6 +18,7 @@ import { mapRows, readTables, type Choices, type Reading, type Table } from '../
 import { wordReader } from '../tables/words';
 import { unescapeText } from '../tables/write-csv';
 import { ROSTER_LAYOUT } from './layout';
+import { unheeded } from './remarks';
 
 export interface RosterRow {
   line: number;
@@ -55,7 +56,6 @@ const readChartName = wordReader({
   standard: 'regular',
   'specwar-eod': 'afspecwar afspecwareod specwar eod',
 });
-const readAge = numberReader(LIMITS.age);
 const readBodyFat = numberReader(LIMITS.bodyFat);
 
 /** A chart's name, or a tick under a heading that names the special one. */
@@ -127,7 +127,10 @@ function readName(row: RowReader<Key>): string {
 function isNobody(row: RowReader<Key>): boolean {
   const name = row.text('name');
   if (name !== '') return /^(totals?|sum|average|avg|mean):?$/i.test(name) && !row.has('sex');
-  return row.problems.length === 0 && ![...row.table.byKey.keys()].some((key) => row.has(key));
+  return (
+    row.problems.length === 0 &&
+    !row.table.columns.some(({ key, fixed }) => key !== null && !fixed && row.has(key))
+  );
 }
 
 function memberReader(table: Table<Key>, options: RosterOptions): (line: Line) => RosterRow | null {
@@ -148,11 +151,8 @@ function memberReader(table: Table<Key>, options: RosterOptions): (line: Line) =
   /** A column of remarks or statuses is harmless, until one of them says what would change the verdict. */
   function checkUnread(row: RowReader<Key>, input: TestInput): void {
     for (const column of unread) {
-      const [said] = /\b(dnf|did not finish|exempt(ed)?)\b/i.exec(row.row.cells[column.index] ?? '') ?? [];
-      const heeded = /^e/i.test(said ?? '')
-        ? Object.values(input.exempt).includes(true)
-        : EVENT_COMPONENTS.some((component) => input[`${component}Value`] === 'DNF');
-      if (said && !heeded)
+      const said = unheeded(row.row.cells[column.index] ?? '', input);
+      if (said)
         row.report(
           null,
           `it says ${quoted(said)}, and this column is not read. Say what it holds, or to ignore it`,
@@ -191,8 +191,8 @@ function memberReader(table: Table<Key>, options: RosterOptions): (line: Line) =
     return {
       line: line.line,
       name: readName(row),
-      rank: unescapeText(row.words('rank').trim()),
-      flight: unescapeText(row.words('flight').trim()),
+      rank: row.label('rank'),
+      flight: row.label('flight'),
       input,
       date,
       birthDate,

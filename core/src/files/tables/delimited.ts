@@ -41,4 +41,4 @@ function* linesOf(pieces: Iterable<string>, delimiter: string): Generator<Line> 
 
 /** The text as a sheet, once for each separator that it might have. */
 export const waysToSplit = (text: Exclude<Source, Sheet[]>): Sheet[] =>
-  SEPARATORS.map((separator) => ({ lines: () => linesOf(piecesOf(text), separator) }));
+  SEPARATORS.map((separator) => ({ separator, lines: () => linesOf(piecesOf(text), separator) }));

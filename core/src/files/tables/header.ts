@@ -1,5 +1,5 @@
 import { columnLetters } from './problem';
-import type { Line, Sheet } from './source';
+import { MAX_COLUMNS, type Line, type Sheet } from './source';
 
 /** The first cells under a heading that are not blank. */
 export type Sample = (index: number) => string[];
@@ -12,6 +12,10 @@ export interface Layout<K extends string> {
   accepts(keys: K[], headings: string[]): boolean;
   /** What each column holds, for rows that come without a header. Null unless they are plainly this kind's. */
   headerless?(rows: string[][]): (K | undefined)[] | null;
+  /** Whether a workbook's sheet with these columns is one more list beside the best one, and not a chart or a summary. */
+  isList?(keys: K[], best: K[]): boolean;
+  /** What a label above the header gives for every row. Null where it might matter, and undefined where it cannot. */
+  fromTitle?(label: string, keys: ReadonlySet<K>): K | null | undefined;
   /** Whether several columns may hold this. The first that is filled in counts. */
   repeats?(key: K): boolean;
   /** Why a column that is not read could matter, so that someone must say what it is. */
@@ -29,6 +33,8 @@ export interface Header<K extends string> {
   sheet: Sheet;
   /** Its first and last line. Both are 0 where there is no header. */
   lines: [number, number];
+  /** The lines above it. */
+  title: string[];
   headings: string[];
   names: string[];
   keys: (K | undefined)[];
@@ -39,7 +45,6 @@ export interface Header<K extends string> {
 const HEADER_WITHIN = 30;
 const ROWS_SEEN = 60;
 const MAX_HEADING = 160;
-const MAX_COLUMNS = 256;
 
 /** A heading, or the column's letter where the heading does not tell it from the others. */
 function namesOf(headings: string[]): string[] {
@@ -64,7 +69,7 @@ function joined(top: string[], under: string[], spanning: boolean): string[] {
   });
 }
 
-export function topOf(sheet: Sheet): Line[] {
+function topOf(sheet: Sheet): Line[] {
   const top: Line[] = [];
   for (const { line, cells } of sheet.lines()) {
     const cut = cells
@@ -87,18 +92,14 @@ function headerOf<K extends string>(
   choices: ColumnChoices<K>,
 ): Header<K> {
   const sample: Sample = (index) => rows.flatMap(({ cells }) => cells[index] || []);
-  // A workbook's rows end at their last value, so a column may have values and no heading.
-  const width =
-    sheet.name === undefined
-      ? given.length
-      : Math.max(given.length, ...rows.map(({ cells }) => cells.length));
+  const width = Math.max(given.length, sheet.width ?? 0);
   const headings = Array.from({ length: width }, (_, index) => given[index] ?? '');
   const names = namesOf(headings);
   const guessed = guess(headings, sample);
   const keys = names.map((name, index) =>
     choices.has(name) ? (choices.get(name) ?? undefined) : guessed[index],
   );
-  return { sheet, lines, headings, names, keys, sample };
+  return { sheet, lines, title: [], headings, names, keys, sample };
 }
 
 /** The best header near the top of a sheet: one row, or one with units or more headings under it. */
@@ -125,7 +126,20 @@ export function findHeader<K extends string>(
     if (under && !units && headsColumns && under.cells.every((cell) => /^[1-4]?$|\p{L}/u.test(cell)))
       consider([line, under.line], joined(cells, under.cells, true), index + 2);
   }
-  return best;
+  const first = best?.lines[0] ?? 0;
+  return (
+    best && {
+      ...best,
+      title: top
+        .filter(({ line }) => line < first)
+        .map(({ cells }) =>
+          cells
+            .join(sheet.separator ?? ' ')
+            .replace(/[,;\t](?!\d{3}\b| )/g, '|')
+            .replace(/ +/g, ' '),
+        ),
+    }
+  );
 }
 
 /** For rows that have no header. */

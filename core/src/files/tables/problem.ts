@@ -25,6 +25,9 @@ export const describePlace = ({ line, sheet }: Place): string =>
 
 export function describeProblem({ column, cause, ...place }: Problem): string {
   if (column === null) return `${describePlace(place)}: ${cause}`;
-  const cell = place.sheet === undefined ? '' : ` (cell ${columnLetters(column.index)}${place.line})`;
+  const cell =
+    place.sheet === undefined || column.index < 0
+      ? ''
+      : ` (cell ${columnLetters(column.index)}${place.line})`;
   return `${describePlace(place)}, column ${quoted(column.name)}${cell}: ${cause}`;
 }

@@ -1,6 +1,8 @@
 import { quoted, SheetError, type Problem } from './problem';
 import type { Line } from './source';
-import type { Column, Table } from './table';
+import type { Column } from './columns';
+import type { Table } from './table';
+import { unescapeText } from './write-csv';
 
 /** What a workbook's cell holds when it is a formula that was never worked out. */
 export const NO_SAVED_VALUE = '#UNSAVED!';
@@ -12,8 +14,8 @@ const ERROR = /^(#[A-Z][A-Z/_0]+[!?]|#N\/A|#{3,}|Err:\d+)$/;
 /** No value is longer. Refusing the rest unread keeps every cell quick. */
 const MAX_VALUE = 100;
 
-const textIn = ({ cells }: Line, { index }: Column<unknown>): string => {
-  const text = cells[index]?.trim() ?? '';
+const textIn = ({ cells }: Line, { index, fixed }: Column<unknown>): string => {
+  const text = fixed ?? cells[index]?.trim() ?? '';
   // No such word starts with a digit, and most values do.
   const first = text.charCodeAt(0);
   return (first < 48 || first > 57) && NOTHING.test(text) ? '' : text;
@@ -27,7 +29,7 @@ export class RowReader<K extends string> {
     readonly table: Table<K>,
     readonly row: Line,
   ) {
-    const width = table.columns.length;
+    const { width } = table;
     if (
       table.sheet.name === undefined &&
       row.cells.length > width &&
@@ -71,11 +73,19 @@ export class RowReader<K extends string> {
   }
 
   /** A person's own words, exactly as the file has them. Empty where the cell holds an error. */
-  words(key: K): string {
-    const column = this.columnOf(key);
+  words(key: K, column: Column<K> | undefined = this.columnOf(key)): string {
     const text = (column && this.row.cells[column.index]) ?? '';
     const error = this.errorIn(text);
-    return error === null ? text : (this.report(key, error) ?? '');
+    return error === null ? text : (this.report(key, error, column) ?? '');
+  }
+
+  /** The same without spaces around them or words for "nothing", and joined where several columns hold them. */
+  label(key: K): string {
+    const filled = this.table.byKey.get(key)?.filter((column) => textIn(this.row, column) !== '') ?? [];
+    return filled
+      .map((column) => unescapeText(this.words(key, column).trim()))
+      .filter(Boolean)
+      .join('; ');
   }
 
   private parsed<T>(key: K, column: Column<K> | undefined, parse: (text: string) => T): T | null {

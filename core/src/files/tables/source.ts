@@ -20,6 +20,10 @@ export interface Sheet {
   /** Text has none. */
   name?: string;
   hidden?: boolean;
+  /** Of text. */
+  separator?: string;
+  /** Of a workbook's widest row. Its rows end at their last value, so a column may have values and no heading. */
+  width?: number;
   /** The day that a workbook's dates count from. */
   dayZero?: CalendarDate;
   /** It may be called again, and starts from the top. */
@@ -34,6 +38,8 @@ export interface Limits {
   rows: number;
 }
 
+/** Past this a column is a stray cell, and each row that had one would take kilobytes. */
+export const MAX_COLUMNS = 256;
 export const MEGABYTE = 1_000_000;
 const PIECE = 65_536;
 

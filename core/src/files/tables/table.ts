@@ -1,4 +1,5 @@
 import { formatCount } from '../../format';
+import { columnsOf, type Column } from './columns';
 import { waysToSplit } from './delimited';
 import {
   assumeHeader,
@@ -9,26 +10,13 @@ import {
   type Header,
   type Layout,
 } from './header';
-import { describePlace, quoted, SheetError } from './problem';
+import { describePlace, SheetError } from './problem';
 import type { Line, Sheet, Source } from './source';
-
-export interface Column<K> {
-  index: number;
-  heading: string;
-  /** What messages and choices call it. No two columns of a table share one. */
-  name: string;
-  /** What it is read as. */
-  key: K | null;
-  /** Its first value. */
-  example: string;
-  /** Why it must not be passed over: someone has to say what it holds, or that it does not matter. */
-  doubt: string | null;
-  /** It is not read, and that needs no mention. */
-  quiet: boolean;
-}
 
 export interface Table<K extends string> {
   sheet: Sheet;
+  /** How many cells the header has. */
+  width: number;
   columns: Column<K>[];
   byKey: Map<K, Column<K>[]>;
   /** The rows under the header, without the empty ones. */
@@ -88,63 +76,18 @@ function* bodyOf<K extends string>(
   }
 }
 
-/** A column with nothing in it can change nothing. */
-function firstValues(lines: Iterable<Line>, indexes: number[]): Map<number, string> {
-  const found = new Map<number, string>();
-  if (indexes.length === 0) return found;
-  for (const { cells } of lines) {
-    for (const index of indexes)
-      if (!found.has(index) && cells[index]?.trim()) found.set(index, cells[index]);
-    if (found.size === indexes.length) break;
-  }
-  return found;
-}
-
 function tableOf<K extends string>(
   header: Header<K>,
   layout: Layout<K>,
   choices: ColumnChoices<K>,
 ): Table<K> {
-  const { sheet, headings, names, keys, sample } = header;
   const lines = (): Iterable<Line> => bodyOf(header, layout);
-  const known = new Set(knownIn(header));
+  const columns = columnsOf(header, layout, choices, lines);
   const byKey = new Map<K, Column<K>[]>();
-  const columns = headings.map((heading, index): Column<K> => {
-    const [name, key] = [names[index] ?? heading, keys[index] ?? null];
-    const column = {
-      index,
-      heading,
-      name,
-      key,
-      example: sample(index)[0] ?? '',
-      doubt: null,
-      quiet: choices.has(name),
-    };
-    if (key === null) {
-      if (column.quiet) return column;
-      const quiet =
-        (heading === '' && column.example === '') || (layout.expected?.(heading, headings) ?? false);
-      return { ...column, quiet, doubt: layout.doubt?.(heading, sample(index), known) ?? null };
-    }
-    const [twin] = byKey.get(key) ?? [];
-    if (twin && !layout.repeats?.(key))
-      return { ...column, doubt: `it and ${quoted(twin.name)} mean the same` };
-    byKey.set(key, [...(byKey.get(key) ?? []), column]);
-    return column;
-  });
-
-  const unseen = columns.filter(
-    ({ key, doubt, example }) => key === null && doubt !== null && example === '',
-  );
-  const values = firstValues(
-    lines(),
-    unseen.map(({ index }) => index),
-  );
-  for (const column of unseen) {
-    column.example = values.get(column.index)?.slice(0, 80) ?? '';
-    if (column.example === '') column.doubt = null;
-  }
-  return { sheet, columns, byKey, lines };
+  for (const column of columns)
+    if (column.key !== null && column.doubt === null)
+      byKey.set(column.key, [...(byKey.get(column.key) ?? []), column]);
+  return { sheet: header.sheet, width: header.headings.length, columns, byKey, lines };
 }
 
 const bestOf = <K extends string>(
@@ -174,10 +117,9 @@ export function readTables<K extends string>(
   const understood = found.length > 0;
   if (!understood) found = bestOf(each(assumeHeader), ({ headings }) => headings.length);
 
-  // A sheet of charts or totals has some of the same headings. One more list has the best one's first column too.
   const [best] = bestOf(found, known);
-  const [lead] = knownIn(best);
-  const isList = (header: Header<K>): boolean => header === best || (isBook && header.keys.includes(lead));
+  const isList = (header: Header<K>): boolean =>
+    header === best || (isBook && (layout.isList?.(knownIn(header), knownIn(best)) ?? true));
   const read = found.filter((header) => choices.sheets?.get(header.sheet.name ?? '') ?? isList(header));
   const tables = read.map((header) => tableOf(header, layout, chosen));
 

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../../../dates';
 import { NO_SAVED_VALUE } from '../row-reader';
-import type { Line } from '../source';
+import { MAX_COLUMNS, type Line } from '../source';
 import { shownAs, type Shape } from './shown';
 import { createRichText, xmlParser } from './xml';
 
@@ -16,8 +16,6 @@ export interface Book {
   count(characters: number): void;
 }
 
-/** Past this a column is a stray cell, and each row that had one would take kilobytes. */
-const MAX_COLUMNS = 256;
 /** Cells that only have a style, and rows of nothing else, can fill a sheet to its last row. */
 const EMPTY_CELL = /<c r="[^<>]*\/>/g;
 const EMPTY_ROW = /<row r="[^<>]*(?:\/>|><\/row>)/g;
@@ -63,13 +61,13 @@ export function createSheetReader(book: Book, maxLines: number): SheetReader {
   const merged: string[] = [];
   const inline = createRichText();
   let row: Line = { line: 0, cells: [] };
-  let cell = { column: -1, type: 'n', style: 0, formula: false, value: '' };
+  let cell = { column: -1, type: 'n', style: 0, formula: false, saved: false, value: '' };
   let inValue = false;
 
   function textOfCell(): string {
-    const { type, style, formula, value } = cell;
+    const { type, style, formula, saved, value } = cell;
     if (type === 'inlineStr') return inline.take();
-    if (formula && ((value === '' && type !== 'str') || (value === '0' && book.uncalculated)))
+    if (formula && ((value === '' && !(saved && type === 'str')) || (value === '0' && book.uncalculated)))
       return NO_SAVED_VALUE;
     if (value === '') return '';
     if (type === 's') return book.strings[Number(value)] ?? '';
@@ -87,9 +85,10 @@ export function createSheetReader(book: Book, maxLines: number): SheetReader {
           type: attribute('t') ?? 'n',
           style: Number(attribute('s') ?? 0),
           formula: false,
+          saved: false,
           value: '',
         };
-      } else if (name === 'v') inValue = true;
+      } else if (name === 'v') inValue = cell.saved = true;
       else if (name === 'f') cell.formula = true;
       else if (name === 'row') {
         row = { line: Number(attribute('r') ?? row.line + 1), cells: [] };

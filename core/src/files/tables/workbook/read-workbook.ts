@@ -156,6 +156,7 @@ export async function readWorkbook(
       name,
       hidden,
       dayZero: book.dayZero,
+      width: lines.get(path)?.reduce((most, { cells }) => Math.max(most, cells.length), 0),
       lines: () => lines.get(path) ?? [],
     }));
   } catch (error) {
