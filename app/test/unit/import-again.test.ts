@@ -125,3 +125,23 @@ test('"Practice" and "Pass" are answers, a dash is a blank, and two notes are bo
   await bring(app, 'Date,Score,Notes,Comments\n7/14/2026,72,sick,knee hurt');
   expect(await held(app)).toMatchObject([{ note: 'sick; knee hurt' }]);
 });
+
+test('what is not taken from our own edited CSV is said, and a copied row costs no test', async () => {
+  const app = await fresh();
+  const own = recordWith({ cardioValue: 930 });
+  await addTests(app, [own]);
+  const { content } = await exportFile(app, { format: 'csv' });
+  expect((await previewImport(app, await read(content.replace(',930,', ',1200,')))).remarks).toEqual([
+    expect.stringMatching(/keeps its results.*Cardio/),
+  ]);
+  expect(await read(content + content.split('\n')[1].replace('2026-07-14,', '2026-08-01,'))).toMatchObject({
+    tests: [{ date: '2026-07-14' }],
+    leftOut: [expect.stringMatching(/^Line 3: it has the id of another test/)],
+  });
+});
+
+test('another score on the same day is pointed out', async () => {
+  expect((await previewImport(await imported(), await read('Date,Score\n7/14/2026,78'))).remarks).toEqual([
+    expect.stringMatching(/beside the 72.0/),
+  ]);
+});

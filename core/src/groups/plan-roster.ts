@@ -3,6 +3,7 @@ import { describeResult } from '../files/import/describe';
 import type { RosterRow } from '../files/roster/read-roster';
 import { describeProblem } from '../files/tables/problem';
 import {
+  detailsOf,
   differences,
   isAccepted,
   isTyped,
@@ -102,7 +103,11 @@ export function planRoster(group: GroupTerms, rows: RosterRow[], stored: Live[])
     }
     const change = changesFrom(group, match, row);
     const changes = differences(
-      describeMember(group, match),
+      // A date from the file is set beside the one that holds now.
+      describeMember(
+        group,
+        change.form?.date ? withChanges(match, { form: { date: match.form.date ?? group.date } }) : match,
+      ),
       describeMember(group, withChanges(match, change)),
     );
     if (changes.length === 0) {
@@ -121,12 +126,12 @@ export function planRoster(group: GroupTerms, rows: RosterRow[], stored: Live[])
       ? ' is the same person (if not, another is added)'
       : sure
         ? ''
-        : `, number ${positionOf(record) + 1} in the roster (there are several)`;
+        : ` (one of several): ${detailsOf(describeMember(group, match)).slice(0, 4).join(', ')}`;
     plan.updates.push({
       key: record.id,
       title: match.name + doubt,
       differences: changes,
-      suggested: doubt === '' && !(replacesTyped && replaced.length > 0),
+      suggested: doubt === '' && !change.form?.date && !(replacesTyped && replaced.length > 0),
       change: changed,
       ...(another && { namesake: member }),
     });

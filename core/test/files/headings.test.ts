@@ -121,7 +121,7 @@ describe('a column that is not understood', () => {
     });
   });
 
-  test.each(['exempt from cardio too', 'didn’t finish the run', 'D.N.F.', 'cardio waived'])(
+  test.each(['exempt from cardio too', 'didn’t finish the run', 'D.N.F.', 'cardio waived', 'DQ', 'Walk'])(
     'stops the row that says "%s", however far down and with no heading',
     (remark) => {
       const { rows } = read(`Name,Push-ups,Run,\n${'A,50,15:30,\n'.repeat(70)}B,Exempt,25:30,${remark}`);
@@ -130,8 +130,8 @@ describe('a column that is not understood', () => {
   );
 
   test('stops the row in which it says DNF', () => {
-    const { rows } = read('Name,Run,Remarks\nA,15:30,windy\nB,15:30,DNF - cramp');
-    expect(rows.map(({ problems }) => problems.length)).toEqual([0, 1]);
+    const { rows } = read('Name,Run,Remarks\nA,15:30,windy\nB,15:30,DNF - cramp\nC,15:30,not exempt');
+    expect(rows.map(({ problems }) => problems.length)).toEqual([0, 1, 0]);
   });
 });
 

@@ -100,7 +100,10 @@ describe('our own files', async () => {
     const { tests: good, leftOut } = await read(
       (await exportJson([tests[0], tests[1]])).replace('"composite":100', '"composite":"x"'),
     );
-    expect([good, leftOut]).toEqual([[tests[1]], [expect.stringMatching(/^Test 1: composite is not valid/)]]);
+    expect([good, leftOut]).toEqual([
+      [tests[1]],
+      [expect.stringMatching(/^Test 1: its composite is missing or not valid/)],
+    ]);
   });
 });
 
@@ -176,6 +179,16 @@ describe("a member's own log", () => {
       tests: [{ composite: 80, tag: null, exempt: { bodyComp: true } }],
       problems: [expect.stringMatching(/^Line 2, column "Type": "Annual"/)],
       leftOut: [],
+    });
+  });
+
+  test('reads a tick under Diagnostic, and a Status, and asks about a roster', async () => {
+    expect((await read('Date,Score,Diagnostic?,Status\n7/14/2026,70,Yes,Unsat')).tests).toMatchObject([
+      { tag: 'diagnostic', category: 'Unsatisfactory' },
+    ]);
+    expect(await read('Name,Date,Score\nA,7/14/2026,70\nB,7/14/2026,80')).toMatchObject({
+      tests: [],
+      reading: { columns: [{ doubt: expect.stringMatching(/several people/) }, {}, {}] },
     });
   });
 

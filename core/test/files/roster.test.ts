@@ -119,6 +119,7 @@ test('name, sex, age and height may come without a header', () => {
 test.each([
   ['Name,Age\n"A,27\nB,30', /Line 2: a quotation mark/],
   ['Name,Sex,Age\nA,M,27\nName,Age,Sex\nB,30,F', /Line 3 is a second header/],
+  ['Name,Run\nWalker,15:30\nWalkers,\nB,17:30', /Line 3 heads a list of walkers/],
   [`Name,Age\n${'A,27\n'.repeat(101)}`, /more than 100 members/],
 ])('a file that cannot be read says why: %#', (text, message) => {
   expect(() => read(text)).toThrow(message);

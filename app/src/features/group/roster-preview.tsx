@@ -1,4 +1,4 @@
-import { ROSTER_KEYS } from '@pfra/core/files/roster/layout';
+import { isGroupExport, ROSTER_KEYS } from '@pfra/core/files/roster/layout';
 import type { Roster, RosterRow } from '@pfra/core/files/roster/read-roster';
 import { isSettled } from '@pfra/core/files/tables/table';
 import { detailsOf } from '@pfra/core/files/updates';
@@ -49,7 +49,7 @@ export function RosterPreview({
         items={plan.added}
         rowOf={(member) => ({ title: member.name, details: detailsOf(describeMember(group, member)) })}
       />
-      <SheetColumns {...columns} />
+      {!isGroupExport(reading.columns.map(({ heading }) => heading)) && <SheetColumns {...columns} />}
     </>
   );
 }

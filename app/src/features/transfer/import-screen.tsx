@@ -64,6 +64,7 @@ function Preview({ sheet, found }: { sheet: SheetState; found: Found }): ReactEl
           text={`You already have ${known === tests.length ? (known === 1 ? 'this test' : 'these tests') : `${known} of these tests`}.`}
         />
       )}
+      <SheetProblems title="Check these" problems={plan.remarks} />
       <SheetUpdates sheet={sheet} updates={plan.updates} />
       <SheetRows title={plural(added.length, 'new test')} items={added} rowOf={rowOf} />
       {columns && <SheetColumns {...columns} />}

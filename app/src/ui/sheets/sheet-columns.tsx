@@ -55,7 +55,7 @@ export function SheetDoubts({ reading, ...props }: ColumnsProps): ReactElement {
               kind="warning"
               testID="doubt"
               title={`What does ${quoted(column.name)} hold?`}
-              text={`We cannot pass it over, because ${column.doubt}.${column.example && ` Its first value is ${quoted(column.example)}.`} If it does not matter, choose “Not read”.`}
+              text={`We cannot pass it over, because ${column.doubt}.${column.example && ` Its first value is ${quoted(column.example)}.`} If it does not matter, choose "Not read".`}
             >
               <Row>
                 <ColumnChoice {...props} column={column} />

@@ -9,6 +9,7 @@ import { LAYOUT, Panel } from '../controls/layout';
 import { useRowStyles } from '../controls/list-row';
 import { Notice } from '../controls/notice';
 import { Text } from '../controls/text';
+import { SPACE } from '../controls/tokens';
 import type { SheetState } from './use-sheet';
 
 const PAGE = 5;
@@ -56,6 +57,7 @@ export function SheetUpdates({
   sheet: SheetState;
   updates: Update[];
 }): ReactElement | null {
+  const styles = useRowStyles();
   const [shown, more] = usePage(updates);
   if (updates.length === 0) return null;
   const all = updates.length > PAGE && (
@@ -78,7 +80,7 @@ export function SheetUpdates({
         </Text>
       )}
       {shown.map((update) => (
-        <View key={update.key}>
+        <View key={update.key} style={[styles.ruled, { paddingBottom: SPACE.xs }]}>
           <Checkbox
             label={update.title}
             checked={isAccepted(update, sheet.answers)}

@@ -57,7 +57,7 @@ const PLAIN = {
   didNotFinish: meaning('Did not finish', ['dnf']),
   composite: meaning('Score', ['points', 'total'], ['points', 'total']),
   category: meaning('Category', ['category', 'result'], ['total', 'result']),
-  tag: meaning('Official or diagnostic', ['event']),
+  tag: meaning('Tag', ['event', 'occasion'], ['event', 'occasion']),
   note: meaning('Note', ['note']),
 };
 

@@ -8,9 +8,9 @@ import { COMPONENTS, EVENT_COMPONENTS } from '../../terms';
 import { numberReader, readAge, readNumber, within } from '../cells/numbers';
 import { PERFORMANCE_KEYS, performanceReader } from '../cells/performance';
 import { readTime } from '../cells/times';
-import { isExempt, readSex, speaksForAll } from '../cells/words';
+import { isExempt, readSex, readTick, speaksForAll } from '../cells/words';
 import { keysAmong, repeats } from '../columns/keys';
-import type { Key } from '../columns/meanings';
+import { meaningOf, type Key } from '../columns/meanings';
 import { dateReader } from '../tables/dates';
 import type { Layout } from '../tables/header';
 import type { RowReader } from '../tables/row-reader';
@@ -35,6 +35,10 @@ export const LOG_LAYOUT: Layout<Key> = {
   keysOf: keysAmong(LOG_KEYS),
   accepts: (keys) => keys.includes('date') && keys.includes('composite'),
   repeats,
+  doubt: (heading, sample) =>
+    /name$/i.test(meaningOf(heading) ?? '') && new Set(sample).size > 1
+      ? 'it names several people, and History is for one. A roster goes in a group'
+      : null,
   spreads: speaksForAll,
 };
 
@@ -42,6 +46,12 @@ const readTag = wordReader(
   { official: 'pfra record', diagnostic: 'diag dpfra', none: 'mock practice unofficial' },
   'official, diagnostic or practice',
 );
+/** A word, or a tick under a heading such as "Diagnostic?". */
+function readTagUnder(heading: string, text: string): ReturnType<typeof readTag> | null {
+  const [word, other] = heading.match(/official|diagnostic|mock|practice/gi) ?? [];
+  if (word === undefined || other !== undefined || text.length > 'false'.length) return readTag(text);
+  return readTick(text) ? readTag(word) : null;
+}
 // "Pass" does not say which passing category it was.
 const readCategory = wordReader(
   { Excellent: '', Satisfactory: 'sat', Unsatisfactory: 'unsat fail failed', Pass: 'passed' },
@@ -117,7 +127,7 @@ export function logRowReader(
       readTime(legacyLimit('run2mi'), text, row.heading('shortRun')),
     );
 
-    const tag = row.read('tag', readTag);
+    const tag = row.read('tag', (text) => readTagUnder(row.heading('tag'), text));
     const note = readNote(row);
     // Two devices that import the same row give it the same id. Rows that differ only in their labels are numbered.
     const identity = JSON.stringify([

@@ -23,10 +23,14 @@ export interface ImportPlan {
   updates: Update<Live>[];
   /** What is here already, as far as anyone would see. */
   known: Live[];
+  /** What someone might expect to be changed, and is not. */
+  remarks: string[];
 }
 
 const dateAndScore = ({ date, composite }: SavedTest): string => `${date} ${composite}`;
 const withLabels = (test: SavedTest): string => `${dateAndScore(test)} ${test.tag} ${test.note}`;
+const titleOf = ({ date, composite }: SavedTest): string =>
+  [formatDate(date, 'long'), composite?.toFixed(1)].filter(Boolean).join(' · ');
 const byId = ({ id }: SavedTest): string => id;
 
 /** The surest first, so that of two tests with one date and score, each row finds its own. */
@@ -57,6 +61,10 @@ function planTests(
     [...held.values()].filter(isLive).filter((record) => record.kind === TEST.name && isValid(TEST, record)),
   );
   const pairs = pairUp(rows, mine.sort(newestFirst), own ? [byId] : SIGNS);
+  const matched = new Set(pairs.values());
+  const unmatched = new Map(
+    own ? [] : mine.filter((test) => !matched.has(test)).map((test) => [test.date, test]),
+  );
 
   for (const row of rows) {
     const match = pairs.get(row);
@@ -65,15 +73,30 @@ function planTests(
     if (!match || !record) {
       while (!own && isLive(held.get(keyOf(copy)))) copy = { ...copy, id: idFrom(copy.id) };
       plan.added.push(copy);
+      const sameDay = unmatched.get(row.date);
+      if (sameDay)
+        plan.remarks.push(
+          `${titleOf(row)} is added beside the ${sameDay.composite?.toFixed(1) ?? 'test'} that you have on that day.`,
+        );
       continue;
     }
     const update = updateTest(record, copy, own, nowMs, denials?.get(row.id));
     const changes = differences(describeTest(match), describeTest(flatten(update.record)));
+    const untaken =
+      match.source === 'app'
+        ? differences(describeTest(flatten(update.record)), describeTest(row)).filter(
+            ({ label, to }) => to !== '' && label !== 'Tag' && label !== 'Note',
+          )
+        : [];
+    if (untaken.length > 0)
+      plan.remarks.push(
+        `${titleOf(match)} was scored here, and keeps its results. The file differs in: ${untaken.map(({ label }) => label).join(', ')}. To change it, open it in History.`,
+      );
     if (changes.length === 0) plan.known.push(own ? update.record : record);
     else
       plan.updates.push({
         key: keyOf(record),
-        title: [formatDate(match.date, 'long'), match.composite?.toFixed(1)].filter(Boolean).join(' · '),
+        title: titleOf(match),
         differences: changes,
         suggested: !update.undoesEdit,
         change: update.record,
@@ -111,7 +134,7 @@ function planProfile(plan: ImportPlan, copy: Live, stored: Envelope | undefined,
 
 /** Sorts what a file holds into what is new, what would change something here, and what is here already. */
 export function planImport(found: Found, stored: Envelope[], nowMs: number): ImportPlan {
-  const plan: ImportPlan = { added: [], updates: [], known: [] };
+  const plan: ImportPlan = { added: [], updates: [], known: [], remarks: [] };
   const held = new Map(stored.map((record) => [keyOf(record), record]));
   const copies = new Map(recordsIn(found).map((copy) => [keyOf(copy), copy]));
   const tests: Live[] = [];

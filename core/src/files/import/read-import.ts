@@ -2,6 +2,7 @@ import type { CalendarDate } from '../../dates';
 import { fieldsSchema, isLive, keyOf, liveWith, type Live } from '../../records/envelope';
 import { singleOf } from '../../records/kind';
 import { checkedEnvelope } from '../../records/kinds';
+import { sameContent } from '../../records/merge';
 import { PROFILE } from '../../records/profile';
 import { parseStamp } from '../../records/stamp';
 import { MAX_TESTS } from '../../records/types';
@@ -47,12 +48,27 @@ export interface ImportOptions {
 
 const nothing = (own: boolean): Import => ({ own, tests: [], others: [], leftOut: [], problems: [] });
 
-function addChecked(found: Import, candidate: unknown, place: string): void {
-  const { data, error } = filedTestSchema.safeParse(candidate);
-  const [issue] = error?.issues ?? [];
-  if (data) found.tests.push(data);
-  else
-    found.leftOut.push(`${place}: ${issue?.path.join('.') || 'the test'} is not valid (${issue?.message})`);
+/** Returns the function that adds a test to what was found, or says why not. */
+function adderTo(found: Import): (candidate: unknown, place: string) => void {
+  const byId = new Map<string, FiledTest>();
+  return (candidate, place) => {
+    const { data, error } = filedTestSchema.safeParse(candidate);
+    const field = error?.issues[0]?.path.join('.') || 'content';
+    const first = data && byId.get(data.id);
+    const byHand = 'To add a test by hand, use Past test, or a sheet with only your own columns';
+    if (!data)
+      found.leftOut.push(
+        field === 'id'
+          ? `${place}: it has no valid id. ${byHand}`
+          : `${place}: its ${field} is missing or not valid`,
+      );
+    else if (first && found.own && !sameContent(first, data))
+      found.leftOut.push(`${place}: it has the id of another test. ${byHand}`);
+    else {
+      found.tests.push(data);
+      byId.set(data.id, data);
+    }
+  };
 }
 
 /** In an app's export, a bad cell is damage, and costs its row. In a person's spreadsheet it costs only itself. */
@@ -63,6 +79,7 @@ async function readRows<K extends string>(
   { today, onProgress }: ImportOptions,
 ): Promise<Import> {
   const found = nothing(kind === 'own');
+  const add = adderTo(found);
   const rows = mapRows(tables, { rows: found.own ? IMPORT_LIMITS.rows : MAX_TESTS, of: 'tests' }, (table) => {
     const read = readerFor(table, today);
     return (line) => (): void => {
@@ -72,7 +89,7 @@ async function readRows<K extends string>(
       if (candidate === null || (kind !== 'log' && problems.length > 0))
         return void found.leftOut.push(...problems);
       found.problems.push(...problems);
-      addChecked(found, candidate, describePlace({ line: line.line, sheet: table.sheet.name }));
+      add(candidate, describePlace({ line: line.line, sheet: table.sheet.name }));
     };
   });
   await mapSlices([...rows], (slice) => slice.forEach((read) => read()), onProgress);
@@ -107,9 +124,10 @@ async function readJson(text: string, options: ImportOptions): Promise<Import> {
   checkFormat(format);
   if (!Array.isArray(tests) || !Array.isArray(records)) throw new SheetError(NOT_OURS);
   const found = nothing(true);
+  const add = adderTo(found);
   await mapSlices(
     tests,
-    (slice, from) => slice.forEach((test, index) => addChecked(found, test, `Test ${from + index + 1}`)),
+    (slice, from) => slice.forEach((test, index) => add(test, `Test ${from + index + 1}`)),
     options.onProgress,
   );
   const keep = (candidate: unknown, name: string): void => {

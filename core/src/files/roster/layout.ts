@@ -122,6 +122,8 @@ function headerless(rows: string[][]): (Key | undefined)[] | null {
 
 const hasNames = (keys: Key[]): boolean => keys.some((key) => /name$/i.test(key));
 
+export const isGroupExport = (headings: string[]): boolean => headings.includes('tier2Flag');
+
 /** What our own exports have beside their inputs. */
 const OURS = /^(whtr|\w+Pts|composite|prorated|minimumsMet|category|tier2Flag|remarks|status|error)$/;
 
@@ -134,7 +136,7 @@ export const ROSTER_LAYOUT: Layout<Key> = {
   headerless,
   repeats,
   doubt,
-  expected: (heading, headings) => headings.includes('tier2Flag') && OURS.test(heading),
+  expected: (heading, headings) => isGroupExport(headings) && OURS.test(heading),
   spreads: speaksForAll,
   fromTitle,
   isList: (keys, best) => hasNames(keys) || !hasNames(best),

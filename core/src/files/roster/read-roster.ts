@@ -164,6 +164,10 @@ function memberReader(table: Table<Key>, options: RosterOptions): (line: Line) =
   return (line) => {
     const row = new RowReader(table, line);
     if (isNobody(row)) return null;
+    if (table.byKey.has('run2mi') && /^walk(ers)?:?$/i.test(row.text('name')) && !row.has('sex'))
+      throw new SheetError(
+        `Line ${line.line} heads a list of walkers. Give their times a Walk column, so that none is scored as a run.`,
+      );
     const date = row.read('date', readDate) ?? options.date;
     const edition = date === options.date ? usual : editionFor(date, options.saved);
     const { age, birthDate } = readAges(row, births, date, edition);

@@ -33,12 +33,9 @@ function firstValues(lines: () => Iterable<Line>, indexes: number[]): Map<number
 /** Each label that is followed by a figure in the lines above the header. */
 function statedIn(title: string[]): [label: string, value: string][] {
   const figure =
-    /((?:\p{L}+ ){0,2}\p{L}+(?: \(\p{L}+\))?)[\s:=|-]+((?:\p{L}{3,9} )?\d[\d,./-]*(?: \d+| ?\p{L}+\b(?! ?:)){0,2})/gu;
+    /((?:\p{L}+ ){0,2}\p{L}+(?: \(\p{L}+\))?)[\s:=|,;-]+((?:\p{L}{3,9} )?\d(?:[\d,./-]*\d)?(?:,? \d+| ?\p{L}+\b(?! ?:)){0,2})/gu;
   return title.flatMap((line) =>
-    [...line.matchAll(figure)].map(([, label = '', value = '']): [string, string] => [
-      label,
-      value.replace(/[,.]$/, ''),
-    ]),
+    [...line.matchAll(figure)].map(([, label = '', value = '']): [string, string] => [label, value]),
   );
 }
 

@@ -135,7 +135,7 @@ export function findHeader<K extends string>(
         .map(({ cells }) =>
           cells
             .join(sheet.separator ?? ' ')
-            .replace(/[,;\t](?!\d{3}\b| )/g, '|')
+            .replace(/[,;\t](?!\d)/g, '|')
             .replace(/ +/g, ' '),
         ),
     }

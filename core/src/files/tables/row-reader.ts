@@ -81,6 +81,7 @@ export class RowReader<K extends string> {
 
   /** The same without spaces around them or words for "nothing", and joined where several columns hold them. */
   label(key: K): string {
+    if (!this.has(key)) return '';
     const filled = this.table.byKey.get(key)?.filter((column) => textIn(this.row, column) !== '') ?? [];
     return filled
       .map((column) => unescapeText(this.words(key, column).trim()))

@@ -8,8 +8,15 @@ const NEEDS_APOSTROPHE = /^(['\t\r\n]|\s*[=+\-@])/;
 /** Some regions' spreadsheets split at these, which would start a new cell inside a user's text. */
 const hasSeparator = (cell: Cell): boolean => typeof cell === 'string' && /[;\t]/.test(cell);
 
+/** Most rows need no quoting, and asking papaparse about each cell takes a sixth of the command's time. */
+const isPlain = (cell: Cell): boolean => typeof cell !== 'string' || /^(\w([\w .:-]*\w)?)?$/.test(cell);
+
 export function writeCsv(rows: Cell[][], newline: string = '\n'): string {
-  return Papa.unparse(rows, { newline, quotes: hasSeparator, escapeFormulae: NEEDS_APOSTROPHE }) + newline;
+  const lineOf = (cells: Cell[]): string =>
+    cells.every(isPlain)
+      ? cells.join(',')
+      : Papa.unparse([cells], { quotes: hasSeparator, escapeFormulae: NEEDS_APOSTROPHE });
+  return rows.map(lineOf).join(newline) + newline;
 }
 
 /** With the byte order mark that makes Excel read it as UTF-8. */
