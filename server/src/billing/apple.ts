@@ -1,4 +1,6 @@
+import type { KeyObject } from 'node:crypto';
 import {
+  APIError,
   APIException,
   AppStoreServerAPIClient,
   AutoRenewStatus,
@@ -11,7 +13,16 @@ import {
 import { ApiError } from '@pfra/core/api/contract';
 import { APPLE_PRODUCTS } from '@pfra/core/api/entitlement';
 import { z } from 'zod';
-import { askStore, PATIENCE, type Patience, type Store, type StoreKey } from './store';
+import {
+  askStore,
+  failureOfStatus,
+  PATIENCE,
+  within,
+  type Failure,
+  type Patience,
+  type Receipt,
+  type Store,
+} from './store';
 
 export interface AppleSettings {
   bundleId: string;
@@ -32,6 +43,39 @@ export const APPLE_URLS: AppleSettings['urls'] = {
 };
 
 const notification = z.object({ signedPayload: z.string() });
+
+/** Any other code is about our request or our app, and says nothing of the purchase. */
+const FAILURES: Partial<Record<number, Failure>> = {
+  [APIError.INVALID_TRANSACTION_ID]: 'no such purchase',
+  [APIError.INVALID_ORIGINAL_TRANSACTION_ID]: 'no such purchase',
+  [APIError.ACCOUNT_NOT_FOUND]: 'no such purchase',
+  [APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND]: 'no such purchase',
+  [APIError.TRANSACTION_ID_NOT_FOUND]: 'no such purchase',
+  [APIError.ACCOUNT_NOT_FOUND_RETRYABLE]: 'passing',
+  [APIError.APP_NOT_FOUND_RETRYABLE]: 'passing',
+  [APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND_RETRYABLE]: 'passing',
+};
+
+const failureOf = (error: unknown): Failure =>
+  error instanceof APIException
+    ? (FAILURES[error.apiError ?? 0] ?? failureOfStatus(error.httpStatusCode))
+    : 'passing';
+
+/**
+ * Only a chain that is not Apple's shows a forgery. The library also refuses for good when a certificate of
+ * Apple's has expired, or when the revocation service's reply is unreadable or out of date.
+ */
+class Verifier extends SignedDataVerifier {
+  protected override verifyCertificateChain(
+    ...chain: Parameters<SignedDataVerifier['verifyCertificateChain']>
+  ): Promise<KeyObject> {
+    return super.verifyCertificateChain(...chain).catch((error: unknown) => {
+      if (error instanceof VerificationException && error.status === VerificationStatus.VERIFICATION_FAILURE)
+        throw error;
+      throw new VerificationException(VerificationStatus.RETRYABLE_VERIFICATION_FAILURE);
+    });
+  }
+}
 
 export function createAppleStore(settings: AppleSettings): Store {
   const { bundleId, patience = PATIENCE } = settings;
@@ -56,7 +100,7 @@ export function createAppleStore(settings: AppleSettings): Store {
     }
     return {
       name,
-      verifier: new SignedDataVerifier(
+      verifier: new Verifier(
         settings.rootCertificates,
         settings.onlineChecks,
         name,
@@ -68,13 +112,18 @@ export function createAppleStore(settings: AppleSettings): Store {
   });
 
   /** App Review buys in the sandbox against the production server, so the signed data picks the environment. */
-  async function verified(
-    read: (verifier: SignedDataVerifier) => Promise<string | undefined>,
-  ): Promise<StoreKey | null> {
+  async function firstVerified(
+    read: (verifier: Verifier) => Promise<string | undefined>,
+  ): Promise<Receipt | null> {
     for (const { name, verifier } of environments) {
       try {
-        const reference = await read(verifier);
-        return reference === undefined ? null : { environment: name, reference };
+        const transaction = await read(verifier);
+        if (transaction === undefined) return null;
+        const { originalTransactionId: reference, purchaseDate } =
+          await verifier.verifyAndDecodeTransaction(transaction);
+        return reference === undefined
+          ? null
+          : { environment: name, reference, signed: true, boughtAt: purchaseDate };
       } catch (error) {
         if (!(error instanceof VerificationException)) throw error;
         if (error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE)
@@ -83,50 +132,45 @@ export function createAppleStore(settings: AppleSettings): Store {
     }
     throw new ApiError('invalid_receipt');
   }
-  const referenceIn = async (
-    verifier: SignedDataVerifier,
-    signed: string | undefined,
-  ): Promise<string | undefined> =>
-    signed === undefined
-      ? undefined
-      : (await verifier.verifyAndDecodeTransaction(signed)).originalTransactionId;
+  // By itself, the library waits 30 seconds for the revocation service.
+  const verified: typeof firstVerified = (read) => within(patience.timeoutMs, firstVerified(read));
 
   return {
-    async keyOfReceipt(token) {
-      const key = await verified((verifier) => referenceIn(verifier, token));
-      if (!key) throw new ApiError('invalid_receipt');
-      return key;
+    async readReceipt(token) {
+      const receipt = await verified(async () => token);
+      if (!receipt) throw new ApiError('invalid_receipt');
+      return receipt;
     },
     async keyOfNotification(body) {
       const signed = notification.safeParse(body).data?.signedPayload;
       if (signed === undefined) throw new ApiError('bad_request');
-      return verified(async (verifier) =>
-        referenceIn(
-          verifier,
-          (await verifier.verifyAndDecodeNotification(signed)).data?.signedTransactionInfo,
-        ),
+      return verified(
+        async (verifier) => (await verifier.verifyAndDecodeNotification(signed)).data?.signedTransactionInfo,
       );
     },
     async status({ environment, reference }) {
       const found = environments.find(({ name }) => name === environment);
       if (!found) throw new ApiError('invalid_receipt');
       const { client, verifier } = found;
-      const statusOf = (error: unknown): number | undefined =>
-        error instanceof APIException ? error.httpStatusCode : undefined;
-      const { data = [] } = await askStore(
+      const { data } = await askStore(
         () => client.getAllSubscriptionStatuses(reference),
-        statusOf,
-        patience.retryAfterMs,
+        failureOf,
+        patience,
       );
+      if (!data) throw new ApiError('store_unavailable');
       const last = data
         .flatMap((group) => group.lastTransactions ?? [])
         .find((item) => item.originalTransactionId === reference);
-      if (!last?.signedTransactionInfo || !last.signedRenewalInfo) throw new ApiError('invalid_receipt');
+      if (!last) throw new ApiError('invalid_receipt');
+      if (!last.signedTransactionInfo || !last.signedRenewalInfo) throw new ApiError('store_unavailable');
 
-      const [transaction, renewal] = await Promise.all([
-        verifier.verifyAndDecodeTransaction(last.signedTransactionInfo),
-        verifier.verifyAndDecodeRenewalInfo(last.signedRenewalInfo),
-      ]).catch(() => Promise.reject(new ApiError('store_unavailable')));
+      const [transaction, renewal] = await within(
+        patience.timeoutMs,
+        Promise.all([
+          verifier.verifyAndDecodeTransaction(last.signedTransactionInfo),
+          verifier.verifyAndDecodeRenewalInfo(last.signedRenewalInfo),
+        ]),
+      ).catch(() => Promise.reject(new ApiError('store_unavailable')));
       const productId = Object.values(APPLE_PRODUCTS).find((product) => product === transaction.productId);
       if (!productId) throw new ApiError('invalid_receipt');
 

@@ -2,7 +2,15 @@ import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import { ApiError } from '@pfra/core/api/contract';
 import { PLAY_PRODUCT } from '@pfra/core/api/entitlement';
 import { z } from 'zod';
-import { askStore, PATIENCE, type Patience, type Store } from './store';
+import {
+  askStore,
+  failureOfStatus,
+  PATIENCE,
+  within,
+  type Failure,
+  type Patience,
+  type Store,
+} from './store';
 
 type AuthClient = InstanceType<typeof auth.OAuth2>;
 
@@ -42,6 +50,23 @@ function noticeIn(body: unknown): z.infer<typeof notice> {
   }
 }
 
+const refusal = z.object({
+  error: z.object({ errors: z.array(z.object({ reason: z.string() })).default([]) }),
+});
+
+/** The reasons that blame the token. A 400 or 404 may also be about our app, as `applicationNotFound` is. */
+const BAD_TOKEN = /^(invalid|invalidValue|notFound|purchaseToken\w+|subscriptionInvalidArgument)$/;
+
+function failureOf(error: unknown): Failure {
+  const { status, data } = (error as { response?: { status: number; data: unknown } }).response ?? {};
+  const errors = refusal.safeParse(data).data?.error.errors;
+  const badToken = (status === 400 || status === 404) && errors?.some(({ reason }) => BAD_TOKEN.test(reason));
+  // 409 is a purchase that is being updated at this moment.
+  if (status === 409) return 'passing';
+  // 410 is a subscription that ended too long ago for Play to keep.
+  return badToken || (errors && status === 410) ? 'no such purchase' : failureOfStatus(status);
+}
+
 export function createGoogleStore({
   packageName,
   credentials,
@@ -56,26 +81,36 @@ export function createGoogleStore({
     timeout: patience.timeoutMs,
     retry: false,
   });
-  const ask = <T>(call: () => Promise<T>): Promise<T> =>
+  const ask = <T>(call: () => Promise<T>, retryAfterMs: number[] = patience.retryAfterMs): Promise<T> =>
     askStore(
       async () => {
         // A refused service-account key is a 400 too, and must not read as a refused receipt.
         await credentials.getAccessToken().catch(() => Promise.reject(new Error('No access token')));
         return call();
       },
-      (error) => (error as { response?: { status?: number } }).response?.status,
-      patience.retryAfterMs,
+      failureOf,
+      { ...patience, retryAfterMs },
     );
 
+  /** The library's `verifyIdToken` in its two steps, since it fails alike for a bad token and an outage. */
+  async function isOurPush(authorization: string): Promise<boolean> {
+    const { verifier, audience, account } = push;
+    const idToken = /^Bearer (.+)$/.exec(authorization)?.[1];
+    if (!idToken) return false;
+    const { certs } = await within(patience.timeoutMs, verifier.getFederatedSignonCertsAsync()).catch(() =>
+      Promise.reject(new ApiError('store_unavailable')),
+    );
+    const ticket = await verifier
+      .verifySignedJwtWithCertsAsync(idToken, certs, audience, verifier.issuers)
+      .catch(() => undefined);
+    const claims = ticket?.getPayload();
+    return claims?.email === account && claims.email_verified === true;
+  }
+
   return {
-    keyOfReceipt: async (token) => ({ environment, reference: token }),
+    readReceipt: async (token) => ({ environment, reference: token, signed: false }),
     async keyOfNotification(body, authorization = '') {
-      const idToken = /^Bearer (.+)$/.exec(authorization)?.[1];
-      const ticket =
-        idToken &&
-        (await push.verifier.verifyIdToken({ idToken, audience: push.audience }).catch(() => undefined));
-      const claims = ticket ? ticket.getPayload() : undefined;
-      if (claims?.email !== push.account || !claims.email_verified)
+      if (!(await isOurPush(authorization)))
         throw new ApiError('unauthenticated', 'The push token is not valid.');
       const sent = noticeIn(body);
       const reference = (sent.subscriptionNotification ?? sent.voidedPurchaseNotification)?.purchaseToken;
@@ -83,7 +118,8 @@ export function createGoogleStore({
     },
     async status({ reference: token }) {
       const { data } = await ask(() => purchases.subscriptionsv2.get({ packageName, token }));
-      const [item] = (data.lineItems ?? [])
+      if (!data.lineItems) throw new ApiError('store_unavailable');
+      const [item] = data.lineItems
         .filter(({ productId }) => productId === PLAY_PRODUCT)
         .sort((a, b) => (b.expiryTime ?? '').localeCompare(a.expiryTime ?? ''));
       if (!item) throw new ApiError('invalid_receipt');
@@ -98,14 +134,17 @@ export function createGoogleStore({
         replaces: (!data.subscriptionState?.includes('PENDING') && data.linkedPurchaseToken) || undefined,
       };
     },
+    // One try, since the buyer is waiting and a failure is tried again later.
     acknowledge: async ({ reference: token }) =>
-      void (await ask(() =>
-        purchases.subscriptions.acknowledge({
-          packageName,
-          subscriptionId: PLAY_PRODUCT,
-          token,
-          requestBody: {},
-        }),
+      void (await ask(
+        () =>
+          purchases.subscriptions.acknowledge({
+            packageName,
+            subscriptionId: PLAY_PRODUCT,
+            token,
+            requestBody: {},
+          }),
+        [],
       )),
   };
 }

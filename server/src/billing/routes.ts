@@ -19,7 +19,7 @@ export function billingRoutes(
     async (request) => {
       const { store, token, move = false } = request.body;
       const caller = request.headers.authorization ? await sessions.callerOf(request) : null;
-      return subscriptions.verify(store, token, caller && caller.id, move);
+      return subscriptions.verify(store, token, { userId: caller && caller.id, address: request.ip }, move);
     },
   );
 

@@ -4,12 +4,15 @@ import { DAY_MS } from '@pfra/core/dates';
 import { and, eq, isNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { subscriptions } from '../db/schema';
-import type { Store, StoreKey, Stores, StoreStatus } from './store';
+import { createRation, type Asker } from './ration';
+import { within, type Store, type StoreKey, type Stores, type StoreStatus } from './store';
 
 type Row = typeof subscriptions.$inferSelect;
 type Key = StoreKey & Pick<Row, 'store'>;
 
 const FRESH_MS = DAY_MS / 4;
+/** With 4 seconds to check a signature first, a request is answered within 15. */
+const REFRESH_WAIT_MS = 10_000;
 const SANDBOX_DAYS: Record<Plan, number> = { monthly: 30, yearly: 365 };
 const GONE: StoreStatus = {
   productId: null,
@@ -42,8 +45,8 @@ const entitlementOf = ({
 });
 
 export interface Subscriptions {
-  /** Asks the store about a receipt. With a user, it also claims the subscription for them. */
-  verify(store: keyof Stores, token: string, userId: string | null, move: boolean): Promise<Entitlement>;
+  /** Answers for a receipt. With a user, it also claims the subscription for them. */
+  verify(store: keyof Stores, token: string, asker: Asker, move: boolean): Promise<Entitlement>;
   notified(store: keyof Stores, body: unknown, authorization: string | undefined): Promise<void>;
   /** Throws `store_unavailable` when an outage leaves the answer open. */
   entitlement(userId: string): Promise<Entitlement>;
@@ -60,6 +63,8 @@ export function createSubscriptions(
   stores: Stores,
   sandbox: boolean,
 ): Subscriptions {
+  const ration = createRation(clock);
+
   function storeFor(name: Row['store']): Store {
     const store = name === 'sandbox' ? undefined : stores[name];
     if (!store) throw new ApiError('store_not_configured');
@@ -117,6 +122,29 @@ export function createSubscriptions(
     return (await find(key)) as Row;
   }
 
+  /** An answer that comes too late for the request is still saved. */
+  const refreshInTime = (key: Key): Promise<Row> => within(REFRESH_WAIT_MS, refresh(key));
+
+  const isStale = (row: Row): boolean =>
+    clock() - row.checkedAt.getTime() > FRESH_MS ||
+    (entitlementOf(row).pro && Number(row.expiresAt) <= clock());
+
+  async function rowOfReceipt(store: keyof Stores, token: string, asker: Asker): Promise<Row> {
+    const { signed, boughtAt = 0, ...named } = await storeFor(store).readReceipt(token);
+    const key = { store, ...named };
+    const row = await find(key);
+    // A row that denies is never enough: the receipt may be for a payment that was made a moment ago.
+    const fresh = row && entitlementOf(row).pro && !isStale(row) && boughtAt <= row.checkedAt.getTime();
+    if (fresh && asker.userId === null) return row;
+    const ask = (): Promise<Row> => refreshInTime(key);
+    try {
+      return await (row || signed ? ration.real(JSON.stringify(key), ask) : ration.unproven(asker, ask));
+    } catch (error) {
+      if (fresh && error instanceof ApiError) return row;
+      throw error;
+    }
+  }
+
   /** The user's subscriptions: those known now, and the last word on those that the store would not confirm. */
   async function survey(userId: string): Promise<{ known: Entitlement[]; unconfirmed: Entitlement[] }> {
     const rows = await db
@@ -130,16 +158,14 @@ export function createSubscriptions(
         ),
       );
     const result = { known: [] as Entitlement[], unconfirmed: [] as Entitlement[] };
-    for (const row of rows) {
+    async function sort(row: Row): Promise<void> {
       const last = entitlementOf(row);
-      const stale =
-        clock() - row.checkedAt.getTime() > FRESH_MS || (last.pro && Number(row.expiresAt) <= clock());
       try {
         result.known.push(
           row.store === 'sandbox'
             ? entitlementOf({ ...row, checkedAt: new Date(clock()) })
-            : stale
-              ? entitlementOf(await refresh(row))
+            : isStale(row)
+              ? entitlementOf(await refreshInTime(row))
               : last,
         );
       } catch (error) {
@@ -147,12 +173,14 @@ export function createSubscriptions(
         result.unconfirmed.push(last);
       }
     }
+    await Promise.all(rows.map(sort));
     return result;
   }
 
   return {
-    async verify(store, token, userId, move) {
-      const row = await refresh({ store, ...(await storeFor(store).keyOfReceipt(token)) });
+    async verify(store, token, asker, move) {
+      const { userId } = asker;
+      const row = await rowOfReceipt(store, token, asker);
       if (userId !== null) {
         const free = or(isNull(subscriptions.userId), eq(subscriptions.userId, userId));
         const claimed = await db
@@ -168,7 +196,7 @@ export function createSubscriptions(
       const key = await storeFor(store).keyOfNotification(body, authorization);
       if (!key) return;
       // A subscription that is not ours needs no second delivery.
-      await refresh({ store, ...key }).catch(
+      await refreshInTime({ store, ...key }).catch(
         (error: unknown) => hasCode(error, 'invalid_receipt') || Promise.reject(error),
       );
     },

@@ -10,7 +10,7 @@ import { jwt, QUICK, standIn } from './stand-in';
 const BUNDLE = 'app.pfracalculator';
 
 /** Root, intermediate and leaf, with the extensions that Apple's verifier looks for. */
-function makeChain() {
+function makeChain(responder) {
   const cwd = mkdtempSync(join(tmpdir(), 'pfra-chain-'));
   const openssl = (args) => execSync(`openssl ${args}`, { cwd, stdio: 'pipe' });
   const authority = 'basicConstraints=critical,CA:TRUE\n';
@@ -20,7 +20,10 @@ function makeChain() {
     ['middle', `${authority}1.2.840.113635.100.6.2.1=ASN1:NULL`],
     ['leaf', '1.2.840.113635.100.6.11.1=ASN1:NULL'],
   ]) {
-    writeFileSync(join(cwd, 'ext'), extensions);
+    writeFileSync(
+      join(cwd, 'ext'),
+      `${extensions}\n${responder ? `authorityInfoAccess=OCSP;URI:${responder}` : ''}`,
+    );
     openssl(
       `req -new -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -keyout ${name}.key -subj /CN=${name} -out request`,
     );
@@ -42,17 +45,20 @@ function makeChain() {
   };
 }
 
-const [TRUSTED, STRANGER] = [makeChain(), makeChain()];
+const [OFFLINE, STRANGER] = [makeChain(), makeChain()];
 const STATUSES = { active: 1, cancelled: 1, expired: 2, retry: 3, grace: 4, refunded: 5 };
 
-export async function appleStandIn() {
+/** With `responder`, the address of another stand-in, certificates are checked for revocation there. */
+export async function appleStandIn({ responder, patience = QUICK } = {}) {
+  const trusted = responder ? makeChain(responder) : OFFLINE;
   const subscriptions = new Map();
-  const transactionOf = (item, chain = TRUSTED) =>
+  const transactionOf = (item, chain = trusted) =>
     chain.sign({
       originalTransactionId: item.reference,
       bundleId: item.otherApp ? 'app.other' : BUNDLE,
       environment: item.environment,
       productId: item.otherProduct ? 'other.product' : `pfra.pro.${item.plan}`,
+      purchaseDate: item.boughtAt,
       // In the grace period the paid time has already run out.
       expiresDate: item.state === 'grace' ? 1 : item.until,
     });
@@ -60,7 +66,7 @@ export async function appleStandIn() {
     const [, environment, reference] = /^\/(\w+)\/inApps\/v1\/subscriptions\/([\w-]+)/.exec(path);
     const item = subscriptions.get(reference);
     if (item?.environment !== environment) return [404, { errorCode: 4_040_010 }];
-    const signedRenewalInfo = TRUSTED.sign({
+    const signedRenewalInfo = trusted.sign({
       environment,
       autoRenewStatus: item.state === 'cancelled' ? 0 : 1,
       gracePeriodExpiresDate: item.until,
@@ -95,9 +101,9 @@ export async function appleStandIn() {
         type: 'pkcs8',
         format: 'pem',
       }),
-      rootCertificates: [TRUSTED.root],
-      onlineChecks: false,
-      patience: QUICK,
+      rootCertificates: [trusted.root],
+      onlineChecks: Boolean(responder),
+      patience,
       urls: { Production: `${host.url}/Production`, Sandbox: `${host.url}/Sandbox` },
     }),
     buy(details) {
@@ -109,8 +115,9 @@ export async function appleStandIn() {
         ...details,
       };
       subscriptions.set(item.reference, item);
-      return Object.assign(item, { token: transactionOf(item, item.forged ? STRANGER : TRUSTED) });
+      return Object.assign(item, { token: transactionOf(item, item.forged ? STRANGER : trusted) });
     },
+    receiptOf: (item) => ({ token: transactionOf(item) }),
     changePlan: (item, plan) => Object.assign(item, { plan }),
     notification(item, { forged = false } = {}) {
       const data = {
@@ -121,7 +128,7 @@ export async function appleStandIn() {
       };
       return {
         payload: {
-          signedPayload: (forged ? STRANGER : TRUSTED).sign({ notificationType: 'DID_RENEW', data }),
+          signedPayload: (forged ? STRANGER : trusted).sign({ notificationType: 'DID_RENEW', data }),
         },
       };
     },

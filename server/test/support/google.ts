@@ -17,14 +17,15 @@ const STATES = {
   pending: 'PENDING',
 };
 
-export async function googleStandIn() {
+export const playError = (code, reason) => [code, { error: { code, message: reason, errors: [{ reason }] } }];
+
+export async function googleStandIn({ patience = QUICK } = {}) {
   const subscriptions = new Map();
   const host = await standIn((path) => {
     if (path === '/certs') return [200, { key: TRUSTED.publicKey.export({ type: 'spki', format: 'pem' }) }];
     const [, token, acknowledge] = /\/tokens\/([\w-]+)(:acknowledge)?/.exec(path);
     const item = subscriptions.get(token);
-    if (!item || item.otherApp || item.forged || !path.includes(PACKAGE))
-      return [400, { error: { code: 400, message: 'Invalid Value' } }];
+    if (!item || item.otherApp || item.forged || !path.includes(PACKAGE)) return playError(400, 'invalid');
     if (acknowledge) {
       item.acknowledged = !item.refusesAcknowledgement;
       return [item.acknowledged ? 200 : 503, {}];
@@ -60,12 +61,13 @@ export async function googleStandIn() {
   return {
     host,
     buy,
+    credentials,
     store: createGoogleStore({
       packageName: PACKAGE,
       credentials,
       push: { ...PUSH, verifier },
       rootUrl: host.url,
-      patience: QUICK,
+      patience,
     }),
     changePlan: (item, plan) => buy({ plan, until: item.until, replaces: item.token }),
     notification(item, { forged = false, claims = {}, packageName = PACKAGE } = {}) {

@@ -11,13 +11,17 @@ export function jwt(header, payload, sign) {
   return `${data}.${sign(Buffer.from(data)).toString('base64url')}`;
 }
 
-/** A JSON server on loopback. `faults` are used up one a request, then `outage` holds: a status, or 'hang'. */
+/**
+ * A JSON server on loopback. `faults` are used up one a request, then `outage` holds: a status, a status and a
+ * body, or 'hang'. Past its `quota` of calls it answers 429.
+ */
 export async function standIn(answer) {
-  const host = { faults: [], outage: null };
+  const host = { faults: [], outage: null, calls: 0, quota: Infinity };
   const server = createServer((request, response) => {
-    const fault = host.faults.shift() ?? host.outage;
+    host.calls += 1;
+    const fault = host.faults.shift() ?? host.outage ?? (host.calls > host.quota && 429);
     if (fault === 'hang') return;
-    const [status, body] = fault ? [fault, {}] : answer(request.url);
+    const [status, body = {}] = fault ? [fault].flat() : answer(request.url);
     response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
