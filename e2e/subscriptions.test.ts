@@ -27,19 +27,20 @@ async function setUp(store, options) {
   /** The purchases of one store account, which every phone signed in to it sees. */
   const owned = [];
   async function newPhone() {
-    const phone = { outcome: 'purchased', skew: 0, send: fetch, requests: [] };
+    const phone = { outcome: 'purchased', restoring: 'restored', skew: 0, send: fetch, requests: [] };
     const api = createApi(url, (address, init) => {
       phone.requests.push(`${init.method} ${new URL(address).pathname}`);
       return phone.send(address, init);
     });
     const storefront = {
       buy: async (plan) => (phone.outcome === 'purchased' && owned.push(world.buy({ plan })), phone.outcome),
-      restore: async () => undefined,
+      restore: async () => phone.restoring,
       receipts: async () =>
         owned.map((item) => ({
           id: item.token,
           store,
           token: item.token,
+          lapsed: item.lapsed,
           finish: async () => void (item.finished = true),
         })),
     };
@@ -176,6 +177,50 @@ describe.each(['apple', 'google'])('buying from %s', (store) => {
     const { phone } = await setUp(store, { stores: {} });
     await expect(phone.billing.purchase('monthly')).rejects.toThrow(/not set up for that store/);
     expect(isPro(phone.app)).toBe(false);
+  });
+});
+
+describe('on an iPhone', () => {
+  test('a purchase that Apple cannot find yet stays unfinished until it can', async () => {
+    const { phone, owned, shop } = await setUp('apple');
+    shop.host.outage = [404, { errorCode: 4_040_006 }];
+    await phone.billing.purchase('monthly');
+    expect([isPro(phone.app), owned[0].finished]).toEqual([true, undefined]);
+    shop.host.outage = null;
+    expect([await phone.proAfterRefresh(), owned[0].finished]).toEqual([true, true]);
+  });
+
+  test('billing grace keeps Pro signed out, also offline, until Apple ends it', async () => {
+    const { phone, owned, buy, time } = await setUp('apple');
+    owned.push(buy({ state: 'grace', lapsed: true, until: time.now + DAY }));
+    expect(await phone.proAfterRefresh()).toBe(true);
+    phone.send = offline;
+    expect(await phone.proAfterRefresh()).toBe(true);
+    phone.send = fetch;
+    owned[0].state = 'retry';
+    time.now += DAY;
+    expect(await phone.proAfterRefresh()).toBe(false);
+  });
+
+  test('a purchase that has ended earns nothing offline, and is not offered for moving', async () => {
+    const { phone, owned, buy, verify, newUser } = await setUp('apple');
+    owned.push(buy({ state: 'expired', lapsed: true }));
+    phone.send = offline;
+    expect(await phone.proAfterRefresh()).toBe(false);
+    phone.send = fetch;
+    await verify(owned[0], await newUser());
+    expect((await phone.signIn(await newUser())).ownedElsewhere).toBe(false);
+  });
+
+  test('a cancelled restore says nothing, and a failed one matters only if the phone holds no purchase', async () => {
+    const { phone, owned, buy } = await setUp('apple');
+    phone.restoring = 'cancelled';
+    await phone.billing.restore();
+    phone.restoring = 'failed';
+    await expect(phone.billing.restore()).rejects.toThrow(/did not finish/);
+    owned.push(buy());
+    await phone.billing.restore();
+    expect(isPro(phone.app)).toBe(true);
   });
 });
 

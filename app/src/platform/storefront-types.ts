@@ -8,10 +8,14 @@ export interface Package {
 
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
 
+export type RestoreOutcome = 'restored' | 'cancelled' | 'failed';
+
 export interface Receipt {
   id: string;
   store: 'apple' | 'google';
   token: string;
+  /** Its paid time has run out. Only the server can tell whether billing grace follows. */
+  lapsed: boolean;
   finish(): Promise<void>;
 }
 
@@ -19,8 +23,8 @@ export interface Receipt {
 export interface Storefront {
   packages(): Promise<Package[]>;
   buy(plan: Plan): Promise<PurchaseOutcome>;
-  restore(): Promise<void>;
-  /** Every purchase that is paid for and current, or paid for and not finished. */
+  restore(): Promise<RestoreOutcome>;
+  /** Every purchase that is paid for and current, or paid for and not finished. Failing those, one that lapsed lately. */
   receipts(): Promise<Receipt[]>;
   /** A purchase may arrive at any time: a renewal, or a pending one that was paid. */
   onReceipt(listener: () => void): void;

@@ -1,7 +1,7 @@
 import { hasCode, PATHS } from '@pfra/core/api/contract';
 import { entitlementReply } from '@pfra/core/api/schemas';
 import type { Entitlement, Plan } from '@pfra/core/api/entitlement';
-import type { Package, PurchaseOutcome } from '../platform/storefront-types';
+import type { Package, PurchaseOutcome, RestoreOutcome } from '../platform/storefront-types';
 import type { Api } from './api';
 
 /** What asking about the subscription found. */
@@ -31,7 +31,7 @@ export interface BillingService {
   kind: 'store' | 'web' | 'sandbox';
   getOfferings(): Promise<Package[]>;
   purchasePackage(plan: Plan): Promise<PurchaseOutcome>;
-  restorePurchases(): Promise<void>;
+  restorePurchases(): Promise<RestoreOutcome>;
   /** With a session it also claims this device's purchases, and with `move` takes them from another account. */
   check(token: string | null, move: boolean): Promise<Findings>;
   onPurchase?(listener: () => void): void;
@@ -63,7 +63,7 @@ export function createWebBilling(api: Api | null): BillingService {
     kind: 'web',
     getOfferings: async () => [],
     purchasePackage: async () => 'cancelled',
-    restorePurchases: async () => undefined,
+    restorePurchases: async () => 'restored',
     check: (token) => askAccount(api, token, noFindings()),
   };
 }

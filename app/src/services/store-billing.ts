@@ -11,7 +11,7 @@ export function createStoreBilling(storefront: Storefront, api: Api): BillingSer
     move: boolean,
     findings: Findings,
   ): Promise<void> {
-    const { id, store, token: proof } = receipt;
+    const { id, store, token: proof, lapsed } = receipt;
     try {
       findings.answers.push(
         await api('POST', PATHS.verify, entitlementReply, token, { store, token: proof, move }),
@@ -19,14 +19,15 @@ export function createStoreBilling(storefront: Storefront, api: Api): BillingSer
     } catch (error) {
       if (hasCode(error, 'owned_elsewhere')) {
         // Whoever holds the purchase still gets its features on this phone.
-        findings.ownedElsewhere = true;
-        return verify(receipt, null, false, findings);
+        await verify(receipt, null, false, findings);
+        if (!lapsed || findings.answers.some(({ pro }) => pro)) findings.ownedElsewhere = true;
+        return;
       }
       // A store that the server lacks is a refusal, never a grant, but the purchase stays unfinished for later.
       if (hasCode(error, 'store_not_configured'))
         return void (findings.problem = (error as ApiError).message);
       if (!(error instanceof ApiError && ['invalid_receipt', 'bad_request'].includes(error.code))) {
-        findings.purchases.push({ id, answered: false });
+        if (!lapsed) findings.purchases.push({ id, answered: false });
         return leaveOpen(findings, error);
       }
       findings.problem = error.message;

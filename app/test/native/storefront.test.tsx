@@ -20,13 +20,26 @@ jest.mock('expo-iap', () => {
   return {
     initConnection: async () => true,
     fetchProducts: async ({ skus }) => products.filter(({ id }) => skus.includes(id)),
-    getAvailablePurchases: async () => [],
+    getAvailablePurchases: jest.fn(),
+    restorePurchases: jest.fn(),
+    deepLinkToSubscriptions: jest.fn(),
     purchaseUpdatedListener: jest.fn(),
     purchaseErrorListener: jest.fn(),
     requestPurchase: jest.fn(),
     finishTransaction: jest.fn(),
   };
 });
+
+const DAY = 86_400_000;
+/** On iOS the library leaves out whatever has expired, in billing grace or not, unless it is asked for all. */
+const holds = (...history) =>
+  iap.getAvailablePurchases.mockImplementation(async ({ onlyIncludeActiveItemsIOS = true } = {}) =>
+    history.filter(
+      ({ expirationDateIOS }) =>
+        expirationDateIOS > Date.now() || (Platform.OS === 'ios' && !onlyIncludeActiveItemsIOS),
+    ),
+  );
+beforeEach(() => void holds());
 
 /** Buys, with the store answering through one of its listeners, twice. */
 async function buy(listener, event) {
@@ -76,4 +89,47 @@ test('any other error reaches the member', async () => {
   await expect(
     buy(iap.purchaseErrorListener, { code: 'network-error', message: 'No network' }),
   ).rejects.toThrow('No network');
+});
+
+const ended = (daysAgo, details) => ({
+  ...purchase('purchased'),
+  id: `${daysAgo}`,
+  expirationDateIOS: Date.now() - daysAgo * DAY,
+  ...details,
+});
+
+test('an iPhone lists the last purchase for as long as billing grace may follow it', async () => {
+  holds(ended(57), ended(27), ended(87));
+  const receipts = await createStorefront('app').receipts();
+  expect(receipts).toMatchObject(Platform.OS === 'ios' ? [{ id: '27', lapsed: true }] : []);
+  await receipts[0]?.finish();
+  expect(iap.finishTransaction).not.toHaveBeenCalled();
+});
+
+test('it lists none that is older, refunded or renewed', async () => {
+  holds(ended(40), ended(2, { revocationDateIOS: 1 }));
+  expect(await createStorefront('app').receipts()).toEqual([]);
+  holds(ended(2), ended(-28));
+  expect(await createStorefront('app').receipts()).toMatchObject([{ id: '-28', lapsed: false }]);
+});
+
+/** How Expo passes on a Swift error that the module did not wrap. Its words are in the phone's language. */
+const unexpected = (words) =>
+  Object.assign(
+    new Error(`UnexpectedException: ${words} (at ExpoModulesCore/ConcurrentFunctionDefinition.swift:90)`),
+    { code: 'ERR_UNEXPECTED' },
+  );
+
+test.each([
+  ['cancelled', unexpected('Request Canceled')],
+  ['cancelled', { code: 'user-cancelled', message: 'Abgebrochen' }],
+  ['failed', unexpected('Unable to Complete Request')],
+])('a restore is %s after %s', async (outcome, error) => {
+  iap.restorePurchases.mockRejectedValue(error);
+  expect(await createStorefront('app').restore()).toBe(outcome);
+});
+
+test('a store page that does not open is told in plain words', async () => {
+  iap.deepLinkToSubscriptions.mockRejectedValue(unexpected('No scene'));
+  await expect(createStorefront('app').manage()).rejects.toThrow(/^The store cannot be reached/);
 });

@@ -103,8 +103,14 @@ export const billingFor = perApp((app) => {
       return outcome;
     },
     async restore(): Promise<void> {
-      await (await app.services()).billing.restorePurchases();
-      await confirm('No subscription was found to restore.');
+      const outcome = await (await app.services()).billing.restorePurchases();
+      if (outcome === 'cancelled') return;
+      // The phone may hold the purchase even though its store could not bring the list up to date.
+      await confirm(
+        outcome === 'failed'
+          ? 'The restore did not finish. Try again, and sign in to the store if it asks.'
+          : 'No subscription was found to restore.',
+      );
     },
     async manage(): Promise<void> {
       await (await app.services()).billing.manage?.();
