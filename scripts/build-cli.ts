@@ -12,8 +12,8 @@ export async function buildCli(): Promise<void> {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    // PGlite loads its WebAssembly from its own folder.
-    external: ['@electric-sql/pglite', 'pg-native'],
+    // PGlite loads its WebAssembly from its own folder, and fs-native-extensions its native code.
+    external: ['@electric-sql/pglite', 'fs-native-extensions', 'pg-native'],
     // Bundled CommonJS packages require Node's own modules.
     banner: {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",

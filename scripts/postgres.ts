@@ -8,7 +8,7 @@ import { findPostgres } from './tools';
 const NOBODY = 65_534;
 
 /** Starts an empty PostgreSQL for a test or a benchmark. It listens on a socket in its own folder, not on a port. */
-export async function startPostgres(): Promise<{ url: string; stop(): Promise<void> }> {
+export async function startPostgres(): Promise<{ url: string; pid: number; stop(): Promise<void> }> {
   const programs = findPostgres();
   if (!programs) throw new Error('PostgreSQL is not installed. `npm test` installs it.');
   const folder = mkdtempSync(join(tmpdir(), 'pfra-pg-'));
@@ -34,6 +34,7 @@ export async function startPostgres(): Promise<{ url: string; stop(): Promise<vo
   });
   return {
     url: `postgres://pfra@localhost/postgres?host=${folder}`,
+    pid: server.pid ?? 0,
     async stop() {
       server.kill('SIGINT');
       await ended;

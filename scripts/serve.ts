@@ -9,7 +9,8 @@ export interface Served {
   pid: number;
   /** All that it has printed. */
   output(): string;
-  /** Resolves to the exit status. */
+  /** The exit status, once it has ended. */
+  exited: Promise<number | null>;
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
@@ -19,20 +20,20 @@ export function serve(
   { bin = BIN, env = {} }: { bin?: string; env?: NodeJS.ProcessEnv } = {},
 ): Promise<Served> {
   const child = spawn(process.execPath, [bin, 'serve', '--port', '0', ...args], { env });
-  const ended = once(child, 'close');
+  const exited = once(child, 'close').then(([status]) => status as number | null);
   let output = '';
   return new Promise((resolve, reject) => {
-    const stop: Served['stop'] = async (signal) => {
+    const stop: Served['stop'] = (signal) => {
       child.kill(signal);
-      return (await ended)[0];
+      return exited;
     };
     const heard = (chunk: Buffer): void => {
       output += chunk;
       const url = /is at (\S+)\n/.exec(output)?.[1];
-      if (url) resolve({ url, pid: child.pid ?? 0, output: () => output, stop });
+      if (url) resolve({ url, pid: child.pid ?? 0, output: () => output, exited, stop });
     };
     child.stdout.on('data', heard);
     child.stderr.on('data', heard);
-    void ended.then(() => reject(new Error(output)));
+    void exited.then(() => reject(new Error(output)));
   });
 }

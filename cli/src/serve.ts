@@ -15,6 +15,9 @@ Serves the app and its backend.
 
 The other settings are environment variables: see docs/server.md.`;
 
+/** By then every request has been answered or cut, and only background work can be left. */
+const STOP_MS = 20_000;
+
 export async function run(args: string[]): Promise<number> {
   const { values } = parseArgs({
     args,
@@ -41,6 +44,10 @@ export async function run(args: string[]): Promise<number> {
   const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   console.log(`PFRA Calculator${values.sandbox ? ' (sandbox)' : ''} is at ${url}`);
   await stopped;
+  setTimeout(() => {
+    console.error('pfra: Stopped with background work unfinished.');
+    process.exit(2);
+  }, STOP_MS).unref();
   await stop();
   return 0;
 }

@@ -2,6 +2,7 @@ import { createApp } from './app';
 import { configuredStores } from './billing/configured-stores';
 import { readConfig } from './config';
 import { openEmbedded, openPostgres } from './db/database';
+import { answerInTime, closeInTime } from './http/deadlines';
 import { printingMailer, smtpMailer } from './auth/mailer';
 
 export interface StartOptions {
@@ -45,6 +46,8 @@ export async function startServer({
     trustedProxies: config.TRUSTED_PROXIES,
     log: { level: config.LOG_LEVEL },
   });
+  answerInTime(server);
+  closeInTime(server);
   const stop = (): Promise<void> => server.close().then(database.close);
   try {
     return { url: await server.listen({ host, port }), stop };

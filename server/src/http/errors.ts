@@ -1,5 +1,6 @@
 import { ApiError, ERRORS, type ErrorCode } from '@pfra/core/api/contract';
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isOutage } from '../db/outage';
 
 const BY_STATUS: Record<number, ErrorCode> = { 404: 'not_found', 413: 'too_large', 415: 'unsupported_type' };
 
@@ -24,7 +25,7 @@ export function asApiError(error: FastifyError | ApiError, request: FastifyReque
   const status = error.statusCode ?? 500;
   if (status < 500) return new ApiError(BY_STATUS[status] ?? 'bad_request');
   logFailure(request.log, error, `${request.method} ${request.routeOptions.url} failed`);
-  return new ApiError('internal');
+  return new ApiError(isOutage(error) ? 'unavailable' : 'internal');
 }
 
 export function sendError(

@@ -19,10 +19,11 @@ import { nextStamp, type Stamp } from '@pfra/core/records/stamp';
 import type { TestRow } from '@pfra/core/records/types';
 import { z } from 'zod';
 import type { Db } from '../db/database';
+import { sendJsonList } from '../http/json-list';
 import { SIGNED_IN as security, type Server } from '../http/server';
 import type { BackupAccess } from './access';
 import { PROFILE_ADDRESS, push, type LockedBackup } from './backup';
-import { recordsAt, snapshotOf, withBackup } from './stored-backups';
+import { pageOf, recordsAt, withBackup } from './stored-backups';
 
 const { id, tag, note, updatedAt, deleted } = testRecordSchema.shape;
 const flatTest = z.strictObject({ id, ...FORMAT_1_RESULT, tag, note, updatedAt, deleted });
@@ -145,13 +146,10 @@ export function flatRoutes(server: Server, db: Db, access: BackupAccess): void {
     async (request, reply) => {
       const { userId, changeToken } = await access.ownerOf(request);
       if (request.query.since === changeToken) return { unchanged: true as const };
-      const { token, json } = await snapshotOf(db, userId, TEST.name);
-      const tests = (JSON.parse(json) as Envelope[]).map(flatRowOf);
       // The rows were checked when they were written, so the reply's schema only describes them.
-      return reply
-        .type('application/json; charset=utf-8')
-        .serializer(JSON.stringify)
-        .send({ unchanged: false, digest: token, tests: tests as TestRow[] });
+      const convert = (json: string): string => JSON.stringify(flatRowOf(JSON.parse(json)));
+      const tests = await pageOf(db, { userId, kind: TEST.name, convert });
+      return sendJsonList(reply, { unchanged: false, digest: changeToken }, 'tests', tests);
     },
   );
 

@@ -1,10 +1,11 @@
 import { PATHS } from '@pfra/core/api/contract';
 import { doneReply, eraseBody, pullQuery, pullReply, pushBody, pushReply } from '@pfra/core/api/schemas';
 import type { Db } from '../db/database';
+import { sendJsonList } from '../http/json-list';
 import { DONE, SIGNED_IN as security, type Server } from '../http/server';
 import type { BackupAccess } from './access';
 import { erase, push } from './backup';
-import { snapshotOf, withBackup } from './stored-backups';
+import { pageOf, withBackup } from './stored-backups';
 
 export function syncRoutes(server: Server, db: Db, access: BackupAccess, clock: () => number): void {
   server.get(
@@ -12,12 +13,13 @@ export function syncRoutes(server: Server, db: Db, access: BackupAccess, clock: 
     { schema: { security, querystring: pullQuery, response: { 200: pullReply } } },
     async (request, reply) => {
       const { userId, changeToken } = await access.ownerOf(request);
-      // The reply is written as text, so that the records go out as they are stored, unparsed.
-      const send = (json: string): typeof reply =>
-        reply.type('application/json; charset=utf-8').send(json as never);
-      if (request.query.since === changeToken) return send('{"unchanged":true}');
-      const { token, json } = await snapshotOf(db, userId);
-      return send(`{"unchanged":false,"token":"${token}","records":${json}}`);
+      if (request.query.since === changeToken) return { unchanged: true as const };
+      return sendJsonList(
+        reply,
+        { unchanged: false, token: changeToken },
+        'records',
+        await pageOf(db, { userId }),
+      );
     },
   );
 

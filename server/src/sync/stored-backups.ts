@@ -6,7 +6,9 @@ import { TEST } from '@pfra/core/records/schema';
 import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { backups, records } from '../db/schema';
+import type { Page } from '../http/json-list';
 import type { BackupSize, LockedBackup } from './backup';
+import { createTurns } from './turns';
 
 /** The change token of a user who has written nothing yet. */
 export const FIRST_TOKEN = 'empty';
@@ -60,44 +62,59 @@ async function putRecords(tx: Db, userId: string, changed: Envelope[]): Promise<
   return changeToken;
 }
 
+/** One user's writes wait here, so that a held lock ties up one connection and not the pool. */
+const inTurn = createTurns();
+
 /** Runs `work` in one transaction, under the lock of the user's row. */
 export function withBackup<T>(
   db: Db,
   userId: string,
   work: (backup: LockedBackup) => Promise<T>,
 ): Promise<T> {
-  return db.transaction(async (tx) => {
-    const [locked] = await tx
-      .insert(backups)
-      .values({ userId, changeToken: FIRST_TOKEN })
-      .onConflictDoUpdate({ target: backups.userId, set: { userId } })
-      .returning();
-    return work({
-      token: locked?.changeToken ?? FIRST_TOKEN,
-      get: (addresses) => recordsAt(tx, userId, addresses),
-      live: () => recordsWhere(tx, userId, eq(records.deleted, false)),
-      size: () => sizeOf(tx, userId),
-      put: (changed) => putRecords(tx, userId, changed),
-    });
-  });
+  return inTurn(userId, () =>
+    db.transaction(async (tx) => {
+      const [locked] = await tx
+        .insert(backups)
+        .values({ userId, changeToken: FIRST_TOKEN })
+        .onConflictDoUpdate({ target: backups.userId, set: { userId } })
+        .returning();
+      return work({
+        token: locked?.changeToken ?? FIRST_TOKEN,
+        get: (addresses) => recordsAt(tx, userId, addresses),
+        live: () => recordsWhere(tx, userId, eq(records.deleted, false)),
+        size: () => sizeOf(tx, userId),
+        put: (changed) => putRecords(tx, userId, changed),
+      });
+    }),
+  );
+}
+
+const PAGE_ROWS = 250;
+
+interface Selection {
+  userId: string;
+  /** Every kind by default. */
+  kind?: string;
+  /** Turns a record's stored text into the text to send. */
+  convert?(json: string): string;
 }
 
 /**
- * All of a user's records, or those of one kind, as a JSON array made of the stored text. One statement reads
- * them and the token, so the two belong together.
+ * A user's records, a page at a time, holding no connection in between. A later page may show a later write, so
+ * the change token that goes with them must be read first: the device then finds it out of date and pulls again.
  */
-export async function snapshotOf(
-  db: Db,
-  userId: string,
-  kind?: string,
-): Promise<{ token: string; json: string }> {
-  const joined = db
-    .select({ json: sql`string_agg(${records.json}, ',')` })
-    .from(records)
-    .where(and(eq(records.userId, userId), kind === undefined ? undefined : eq(records.kind, kind)));
-  const [backup] = await db
-    .select({ token: backups.changeToken, joined: sql<string | null>`${joined}` })
-    .from(backups)
-    .where(eq(backups.userId, userId));
-  return { token: backup?.token ?? FIRST_TOKEN, json: `[${backup?.joined ?? ''}]` };
+export async function pageOf(db: Db, selection: Selection, after?: Address): Promise<Page> {
+  const { userId, kind, convert = (json) => json } = selection;
+  const wanted = and(
+    eq(records.userId, userId),
+    kind === undefined ? undefined : eq(records.kind, kind),
+    after && sql`(kind, id) > (${after.kind}, ${after.id})`,
+  );
+  // The planner expects an average account, which it might sort whole for each page. A limit that it cannot see
+  // makes it follow the key.
+  const { rows } = (await db.execute(
+    sql`SELECT kind, id, json FROM ${records} WHERE ${wanted} ORDER BY kind, id LIMIT (SELECT ${PAGE_ROWS}::integer)`,
+  )) as { rows: (Address & { json: string })[] };
+  const last = rows[PAGE_ROWS - 1];
+  return { items: rows.map(({ json }) => convert(json)), next: last && (() => pageOf(db, selection, last)) };
 }
