@@ -2,9 +2,10 @@ import { Readable } from 'node:stream';
 import type { FastifyError, FastifyReply } from 'fastify';
 import { asApiError } from './errors';
 
-/** Part of a list, as the JSON text of each item. Only the last page has no `next`, and only it may be empty. */
+/** Part of a list. Only the last page has no `next`, and only it may be empty. */
 export interface Page {
-  items: string[];
+  /** The items' JSON, with commas. Bytes, because strings that wait for a client make V8 grow its heap severalfold. */
+  items: Buffer;
   next?(): Promise<Page>;
 }
 
@@ -14,19 +15,19 @@ export interface Page {
  */
 export function sendJsonList(reply: FastifyReply, fields: object, name: string, first: Page): FastifyReply {
   const closing = ']}';
-  const opening = JSON.stringify({ ...fields, [name]: [] }).slice(0, -closing.length) + first.items.join();
+  const opening = JSON.stringify({ ...fields, [name]: [] }).slice(0, -closing.length);
 
-  async function* chunks(): AsyncGenerator<string> {
-    yield opening;
-    for (let page = first; page.next;) {
+  async function* chunks(page: Page): AsyncGenerator<string | Buffer> {
+    yield* [opening, page.items];
+    while (page.next) {
       page = await page
         .next()
         .catch((error: FastifyError) => Promise.reject(asApiError(error, reply.request)));
-      if (page.items.length > 0) yield `,${page.items.join()}`;
+      if (page.items.length > 0) yield* [',', page.items];
     }
     yield closing;
   }
   return reply
     .type('application/json; charset=utf-8')
-    .send(first.next ? Readable.from(chunks(), { objectMode: false }) : opening + closing);
+    .send(first.next ? Readable.from(chunks(first), { objectMode: false }) : opening + first.items + closing);
 }

@@ -116,5 +116,8 @@ export async function pageOf(db: Db, selection: Selection, after?: Address): Pro
     sql`SELECT kind, id, json FROM ${records} WHERE ${wanted} ORDER BY kind, id LIMIT (SELECT ${PAGE_ROWS}::integer)`,
   )) as { rows: (Address & { json: string })[] };
   const last = rows[PAGE_ROWS - 1];
-  return { items: rows.map(({ json }) => convert(json)), next: last && (() => pageOf(db, selection, last)) };
+  return {
+    items: Buffer.from(rows.map(({ json }) => convert(json)).join()),
+    next: last && (() => pageOf(db, selection, last)),
+  };
 }
