@@ -13,7 +13,9 @@ export function syncRoutes(server: Server, db: Db, access: BackupAccess, clock: 
     { schema: { security, querystring: pullQuery, response: { 200: pullReply } } },
     async (request, reply) => {
       const { userId, changeToken } = await access.ownerOf(request);
-      if (request.query.since === changeToken) return { unchanged: true as const };
+      // Both replies are written as text: this one is the most frequent, and records go out as they are stored.
+      if (request.query.since === changeToken)
+        return reply.type('application/json; charset=utf-8').send('{"unchanged":true}' as never);
       return sendJsonList(
         reply,
         { unchanged: false, token: changeToken },
