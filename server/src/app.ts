@@ -12,8 +12,11 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import { createAccounts } from './auth/accounts';
-import { accountPages, RESET_PAGE } from './auth/pages';
+import type { AuthContext } from './auth/context';
+import { forgetExpiredSecrets } from './auth/mailed-secrets';
+import { createOutbox } from './auth/outbox';
+import { accountPages } from './auth/pages';
+import { createPasswordQueue, type QueueLimits } from './auth/password-queue';
 import { authRoutes } from './auth/routes';
 import { createSessions } from './auth/sessions';
 import { createThrottle } from './auth/throttle';
@@ -38,12 +41,15 @@ export interface AppOptions {
   sandbox?: boolean;
   /** The folder of the built web app. */
   webRoot?: string;
-  /** Where reset links point. By default, the address that the server listens on. */
+  /** Where links in emails point. By default, the address that the server listens on. */
   publicUrl?: string;
   trustedProxies?: string[];
   log?: { level: string; stream?: { write(line: string): void } };
   /** How often waiting acknowledgements are tried again and old throttle counts dropped. */
   choresEveryMs?: number;
+  passwordQueue?: QueueLimits;
+  /** The waits before each further try of a refused email. */
+  mailRetriesMs?: number[];
 }
 
 function repeat(server: Server, everyMs: number, chores: () => Promise<unknown>): void {
@@ -75,7 +81,11 @@ export async function createApp(options: AppOptions): Promise<Server> {
   server
     .setValidatorCompiler(validatorCompiler)
     .setSerializerCompiler(serializerCompiler)
-    .setErrorHandler(sendError);
+    .setErrorHandler(sendError)
+    .addHook('onError', async (_request, reply, error) => {
+      if (error instanceof ApiError && error.retryAfterSeconds)
+        void reply.header('retry-after', String(error.retryAfterSeconds));
+    });
 
   await server.register(helmet, {
     contentSecurityPolicy: {
@@ -97,19 +107,21 @@ export async function createApp(options: AppOptions): Promise<Server> {
   });
   await serveWebApp(server, options.webRoot);
 
-  // Not awaited by the request, whose duration would otherwise tell whether the email has an account.
-  function sendReset(to: string, token: string): void {
-    const link = `${options.publicUrl ?? server.listeningOrigin}${RESET_PAGE}?token=${token}`;
-    const text = `Open this link within an hour to choose a new password:\n\n${link}\n\nIf you did not ask for it, ignore this message.`;
-    mailer
-      ?.send({ to, subject: 'Reset your PFRA Calculator password', text })
-      .catch((error: unknown) => logFailure(server.log, error, 'A reset email was not sent'));
-  }
   const sessions = createSessions(db, clock);
   const throttle = createThrottle(db, clock);
-  const accounts = createAccounts(db, throttle, sendReset);
+  const outbox = mailer && createOutbox(mailer, server.log, options.mailRetriesMs);
+  server.addHook('onClose', async () => outbox?.close());
+  const auth: AuthContext = {
+    db,
+    clock,
+    throttle,
+    outbox,
+    queue: createPasswordQueue(options.passwordQueue),
+    origin: () => options.publicUrl ?? server.listeningOrigin,
+    confirms: mailer !== null && !sandbox,
+  };
   const subscriptions = createSubscriptions(db, clock, stores, sandbox);
-  const access = createBackupAccess(sessions, subscriptions);
+  const access = createBackupAccess(auth, sessions, subscriptions);
 
   // A route that needs a session refuses a stranger before it reads the body.
   server.addHook('onRoute', (route) => {
@@ -119,8 +131,8 @@ export async function createApp(options: AppOptions): Promise<Server> {
         async (request: FastifyRequest) => void (await sessions.callerOf(request)),
       ].flat();
   });
-  authRoutes(server, accounts, sessions, mailer !== null);
-  await server.register(accountPages, { accounts });
+  authRoutes(server, auth, sessions);
+  await server.register(accountPages, { context: auth });
   syncRoutes(server, db, access, clock);
   flatRoutes(server, db, access);
   billingRoutes(server, subscriptions, sessions, sandbox);
@@ -132,7 +144,10 @@ export async function createApp(options: AppOptions): Promise<Server> {
   });
 
   repeat(server, options.choresEveryMs ?? 600_000, () =>
-    throttle.forgetExpired().then(subscriptions.acknowledgeWaiting),
+    throttle
+      .forgetExpired()
+      .then(() => forgetExpiredSecrets(db, clock()))
+      .then(subscriptions.acknowledgeWaiting),
   );
   return server;
 }

@@ -1,8 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { ENGINES, PASSWORD, refusal, startApp, useDatabase } from './support/harness';
+import { ENGINES, FORM, PASSWORD, refusal, startApp, useDatabase } from './support/harness';
 import { push, testEnvelope } from './support/records';
-
-const FORM = { headers: { 'content-type': 'application/x-www-form-urlencoded' } };
 
 describe.each(ENGINES)('accounts on %s', (engine) => {
   const database = useDatabase(engine);

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { liveWith } from '@pfra/core/records/envelope';
@@ -7,7 +8,7 @@ import { describe, expect, test } from 'vitest';
 import { readFixture } from '../../core/test/support';
 import { migrate } from '../src/db/migrations';
 import * as schema from '../src/db/schema';
-import { ENGINES, PASSWORD, startApp, useDatabase } from './support/harness';
+import { ENGINES, FORM, PASSWORD, startApp, useDatabase } from './support/harness';
 import { at, flatTestWith, pull, push, testEnvelope } from './support/records';
 
 // Only its CommonJS build can load Node's own modules.
@@ -16,7 +17,7 @@ const { generateDrizzleJson, generateMigration } = createRequire(import.meta.url
 const read = (path) => readFileSync(new URL(path, import.meta.url), 'utf8');
 const dump = (version) => read(`fixtures/database-v${version}.sql`).split(';\n');
 
-/** What both fixtures hold: the tests and profile of the export, under one member. */
+/** What every fixture holds: the tests and profile of the export, under one member. */
 const EXPORT = JSON.parse(readFixture('export-v1.json'));
 const RECORDS = [
   ...EXPORT.tests.map(envelopeOf),
@@ -65,7 +66,7 @@ describe.each(ENGINES)('migrations on %s', (engine) => {
     return { anonymous: call, call: (method, url, body) => call(method, url, MEMBER.session, body) };
   }
 
-  test.each([1, 2])(
+  test.each([1, 2, 3])(
     'a database of version %i opens whole, with its session and password',
     async (version) => {
       await replaceWith(dump(version));
@@ -88,6 +89,20 @@ describe.each(ENGINES)('migrations on %s', (engine) => {
       expect(signIn.body.user).toEqual({ id: MEMBER.id, email: MEMBER.email });
     },
   );
+
+  test('the upgrade hashes sessions, and keeps the reset links that are newer than the password', async () => {
+    const link = (token, createdAt) => {
+      const identifier = createHash('sha256').update(`reset-password:${token}`).digest('base64url');
+      return `INSERT INTO verifications VALUES ('${token}', '${identifier}', '${MEMBER.id}', '2027-02-01 00:30Z', '${createdAt}', '${createdAt}')`;
+    };
+    await replaceWith([...dump(1), link('older', '2027-01-01'), link('newer', '2027-01-31 23:30Z')]);
+    const { anonymous } = await openAsMember();
+    expect(JSON.stringify(await rowsOf('TABLE sessions'))).not.toContain(MEMBER.session);
+    const reset = async (token) =>
+      (await anonymous('POST', `/reset-password?token=${token}`, null, 'password=a+new+password', FORM)).body;
+    expect(await reset('older')).toContain('Ask for a new one');
+    expect(await reset('newer')).toContain('Password changed');
+  });
 
   test('the upgrade takes many batches, tombstones, any note and an empty profile', async () => {
     const rows = [
@@ -119,7 +134,7 @@ describe.each(ENGINES)('migrations on %s', (engine) => {
       owner: 'records',
       part: 'records_pkey PRIMARY KEY (user_id, kind, id)',
     });
-    for (const start of [[], dump(1), dump(2)]) {
+    for (const start of [[], dump(1), dump(2), dump(3)]) {
       await replaceWith(start);
       await migrate(database.db);
       expect((await rowsOf(STRUCTURE)).filter(({ owner }) => owner !== 'migrations')).toEqual(described);
@@ -129,8 +144,8 @@ describe.each(ENGINES)('migrations on %s', (engine) => {
   test('the upgrade is counted, so that version 1 refuses it as this one refuses a later', async () => {
     await replaceWith(dump(1));
     await migrate(database.db);
-    expect(await rowsOf('TABLE migrations')).toEqual([{ version: 1 }, { version: 2 }]);
-    await database.db.execute('INSERT INTO migrations VALUES (3)');
+    expect(await rowsOf('TABLE migrations')).toEqual([{ version: 1 }, { version: 2 }, { version: 3 }]);
+    await database.db.execute('INSERT INTO migrations VALUES (4)');
     await expect(migrate(database.db)).rejects.toThrow(/newer version/);
   });
 });

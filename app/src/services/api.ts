@@ -36,7 +36,11 @@ export function createApi(serverUrl: string, send: typeof fetch = (...args) => f
       },
       body: JSON.stringify(body),
     })
-      .then(async (response) => ({ status: response.status, json: (await response.json()) as unknown }))
+      .then(async (response) => ({
+        status: response.status,
+        retryAfter: Number(response.headers.get('retry-after')) || undefined,
+        json: (await response.json()) as unknown,
+      }))
       .catch(() => null)
       .finally(() => clearTimeout(timer));
 
@@ -44,7 +48,7 @@ export function createApi(serverUrl: string, send: typeof fetch = (...args) => f
     if (data !== undefined) return data;
     const refusal = errorReply.safeParse(answer?.json).data;
     throw refusal && ERRORS[refusal.code][0] === answer?.status
-      ? new ApiError(refusal.code, refusal.message)
+      ? new ApiError(refusal.code, refusal.message, answer.retryAfter)
       : new Unreachable();
   };
 }

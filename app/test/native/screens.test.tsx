@@ -181,7 +181,7 @@ test('signing in keeps the token in secure storage, and deleting all data remove
   await type('email', 'a@example.com');
   await type('password', 'correct horse');
   await pressId('submit');
-  await sees(/Upgrade or sign in/);
+  await sees(/Upgrade to back up/);
   expect(items.get('session')).toContain('secret');
   await press('Back');
   await press('Delete all data');

@@ -8,6 +8,9 @@ export const PATHS = {
   signOut: '/auth/sign-out',
   changePassword: '/auth/change-password',
   requestReset: '/auth/request-reset',
+  sendCode: '/auth/send-code',
+  confirmEmail: '/auth/confirm-email',
+  changeEmail: '/auth/change-email',
   deleteAccount: '/auth/delete-account',
   accountExists: '/auth/account-exists',
   session: '/session',
@@ -20,6 +23,13 @@ export const PATHS = {
   sandboxSubscription: '/sandbox/subscription',
 } as const;
 
+/** The server's plain web pages. */
+export const PAGES = {
+  reset: '/reset-password',
+  confirm: '/confirm-email',
+  deleteAccount: '/delete-account',
+} as const;
+
 export const MAX_BODY_BYTES = 1_048_576;
 export const MAX_BATCH = 250;
 /** Records of every kind, with tombstones. Tests alone are limited by MAX_TESTS. */
@@ -27,14 +37,21 @@ export const MAX_ROWS = 50_000;
 /** One record as JSON. */
 export const MAX_RECORD_CHARACTERS = 4000;
 export const PASSWORD_LENGTH = { min: 10, max: 128 } as const;
+/** Of the code that confirms an email. */
+export const CODE_DIGITS = 8;
 
 /** Each stable error code, with its status and its words for the user. */
 export const ERRORS = {
   bad_request: [400, 'The request is not valid.'],
-  invalid_reset_link: [400, 'This reset link has expired or was already used. Ask for a new one in the app.'],
+  invalid_reset_link: [
+    400,
+    'This reset link is incomplete, has expired or was already used. Ask for a new one in the app.',
+  ],
+  wrong_code: [400, 'That code is wrong or has expired. Check it, or send a new one.'],
   unauthenticated: [401, 'Sign in to go on.'],
   wrong_credentials: [403, 'The email or password is wrong.'],
   subscription_required: [403, 'Backup needs a subscription.'],
+  email_unconfirmed: [403, 'Confirm your email to back up.'],
   not_found: [404, 'There is nothing at this address.'],
   email_taken: [409, 'This email already has an account. Sign in instead.'],
   owned_elsewhere: [409, 'This subscription belongs to another account.'],
@@ -56,6 +73,8 @@ export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string = ERRORS[code][1],
+    /** Nothing was done, and the same request may be sent again after this long. It travels as `Retry-After`. */
+    readonly retryAfterSeconds?: number,
   ) {
     super(message);
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PLANS, type Entitlement } from './entitlement';
-import { ERRORS, MAX_BATCH, PASSWORD_LENGTH, type ErrorCode } from './contract';
+import { CODE_DIGITS, ERRORS, MAX_BATCH, PASSWORD_LENGTH, type ErrorCode } from './contract';
 
 const { min, max } = PASSWORD_LENGTH;
 const EMAIL_ERROR = 'Enter a valid email address';
@@ -18,16 +18,32 @@ export const registerBody = z.object({ email, password: newPassword });
 export const signInBody = z.object({ email, password });
 export const changePasswordBody = z.object({ password, newPassword });
 export const requestResetBody = z.object({ email });
+export const changeEmailBody = signInBody;
+export const confirmEmailBody = z.object({
+  code: z
+    .string()
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), `Enter the ${CODE_DIGITS} digits from the email`),
+});
 export const deleteAccountBody = z.object({ password });
 
-export const userReply = z.object({ id: z.string(), email: z.string() });
+const userReply = z.object({
+  id: z.string(),
+  email: z.string(),
+  mustConfirm: z.boolean().optional().describe('Uploads wait until the email is confirmed.'),
+});
+export type User = z.infer<typeof userReply>;
+export const whoReply = z.object({ user: userReply });
 export const sessionReply = z.object({ token: z.string(), user: userReply });
 export type Session = z.infer<typeof sessionReply>;
 export const doneReply = z.object({ ok: z.literal(true) });
 export const errorReply = z.object({ code: z.enum(Object.keys(ERRORS) as ErrorCode[]), message: z.string() });
 
 export const accountExistsBody = z.object({ id: z.string().regex(/^[\w-]{1,100}$/) });
-export const accountExistsReply = z.object({ exists: z.boolean() });
+export const accountExistsReply = z.object({
+  exists: z.boolean(),
+  displaced: z.boolean().optional().describe('A reset gave its unconfirmed email to a new account.'),
+});
 
 /** Names one state of a backup. The server replaces it at every change. */
 const changeToken = z.string().max(100);

@@ -1,16 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import { ApiError } from '@pfra/core/api/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../db/database';
 import { backups, session, user } from '../db/schema';
+import { hashOf, newToken } from './secrets';
 
 /** Some members open the app once a year. Each launch starts this time again. */
-export const SESSION_SECONDS = 400 * 86_400;
+const SESSION_MS = 400 * 86_400_000;
 
 export interface Caller {
   id: string;
   email: string;
-  token: string;
+  confirmed: boolean;
+  tokenHash: string;
   /** Of the caller's backup. It rides along so that "unchanged" costs one query. */
   changeToken: string | null;
 }
@@ -18,24 +21,52 @@ export interface Caller {
 export interface Sessions {
   /** Throws `unauthenticated` unless the request carries a live session. */
   callerOf(request: FastifyRequest): Promise<Caller>;
-  renew(token: string): Promise<void>;
-  end(token: string): Promise<void>;
+  renew(caller: Caller): Promise<void>;
+  end(caller: Caller): Promise<void>;
+}
+
+/** Returns the token, which is not kept. */
+export async function beginSession(tx: Db, userId: string, nowMs: number): Promise<string> {
+  const token = newToken();
+  const now = new Date(nowMs);
+  await tx
+    .insert(session)
+    .values({
+      id: randomUUID(),
+      userId,
+      tokenHash: hashOf(token),
+      expiresAt: new Date(nowMs + SESSION_MS),
+      createdAt: now,
+      updatedAt: now,
+    });
+  return token;
 }
 
 export function createSessions(db: Db, clock: () => number): Sessions {
   const find = db
-    .select({ id: user.id, email: user.email, token: session.token, changeToken: backups.changeToken })
+    .select({
+      id: user.id,
+      email: user.email,
+      confirmed: user.emailVerified,
+      tokenHash: session.tokenHash,
+      changeToken: backups.changeToken,
+    })
     .from(session)
     .innerJoin(user, eq(user.id, session.userId))
     .leftJoin(backups, eq(backups.userId, session.userId))
     .where(
-      and(eq(session.token, sql.placeholder('token')), gt(session.expiresAt, sql`${sql.placeholder('now')}`)),
+      and(
+        eq(session.tokenHash, sql.placeholder('hash')),
+        gt(session.expiresAt, sql`${sql.placeholder('now')}`),
+      ),
     )
     .prepare('find_session');
   const callers = new WeakMap<FastifyRequest, Promise<Caller>>();
   async function lookUp({ headers }: FastifyRequest): Promise<Caller> {
     const token = /^Bearer (\w{1,100})$/i.exec(headers.authorization ?? '')?.[1];
-    const [caller] = token ? await find.execute({ token, now: new Date(clock()).toISOString() }) : [];
+    const [caller] = token
+      ? await find.execute({ hash: hashOf(token), now: new Date(clock()).toISOString() })
+      : [];
     if (!caller) throw new ApiError('unauthenticated');
     return caller;
   }
@@ -45,11 +76,11 @@ export function createSessions(db: Db, clock: () => number): Sessions {
       callers.set(request, caller);
       return caller;
     },
-    renew: async (token) =>
+    renew: async ({ tokenHash }) =>
       void (await db
         .update(session)
-        .set({ expiresAt: new Date(clock() + SESSION_SECONDS * 1000) })
-        .where(eq(session.token, token))),
-    end: async (token) => void (await db.delete(session).where(eq(session.token, token))),
+        .set({ expiresAt: new Date(clock() + SESSION_MS) })
+        .where(eq(session.tokenHash, tokenHash))),
+    end: async ({ tokenHash }) => void (await db.delete(session).where(eq(session.tokenHash, tokenHash))),
   };
 }

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
 import { convertFlatBackups } from './convert-flat-backups';
 import type { Db } from './database';
+import { hashSecrets } from './hash-secrets';
 
 type Step = (tx: Db) => Promise<void>;
 
@@ -19,6 +20,7 @@ function generated(name: string): Step {
 const MIGRATIONS: Step[][] = [
   [generated('0000_version-1')],
   [generated('0001_add-records'), convertFlatBackups, generated('0002_drop-flat-backups')],
+  [generated('0003_confirm-addresses'), hashSecrets],
 ];
 
 /** Instances that start together take turns, and all but the first find nothing to do. */

@@ -10,6 +10,7 @@ import {
   primaryKey,
   text,
   timestamp,
+  uniqueIndex,
   type AnyPgColumn,
   type ForeignKeyBuilder,
 } from 'drizzle-orm/pg-core';
@@ -19,22 +20,33 @@ const stamps = { createdAt: instant('created_at').notNull(), updatedAt: instant(
 const owner = (table: string, userId: AnyPgColumn): ForeignKeyBuilder =>
   foreignKey({ name: `${table}_user_id_fkey`, columns: [userId], foreignColumns: [user.id] });
 
-// The first four tables are better-auth's, under the names that it looks for.
-export const user = pgTable('users', {
-  id: text('id').primaryKey(),
-  name: text('name').notNull(),
-  email: text('email').notNull().unique('users_email_key'),
-  emailVerified: boolean('email_verified').notNull(),
-  image: text('image'),
-  ...stamps,
-});
+// The first four tables have better-auth's layout.
+export const user = pgTable(
+  'users',
+  {
+    id: text('id').primaryKey(),
+    name: text('name').notNull(),
+    email: text('email').notNull(),
+    emailVerified: boolean('email_verified').notNull(),
+    image: text('image'),
+    ...stamps,
+    /** A reset gave its unconfirmed address to a new account. It still opens with its own password. */
+    displaced: boolean('displaced').notNull().default(false),
+  },
+  (table) => [
+    uniqueIndex('users_email_holder_idx')
+      .on(table.email)
+      .where(sql`NOT displaced`),
+    index('users_email_idx').on(table.email),
+  ],
+);
 
 export const session = pgTable(
   'sessions',
   {
     id: text('id').primaryKey(),
     userId: text('user_id').notNull(),
-    token: text('token').notNull().unique('sessions_token_key'),
+    tokenHash: text('token').notNull().unique('sessions_token_key'),
     expiresAt: instant('expires_at').notNull(),
     ipAddress: text('ip_address'),
     userAgent: text('user_agent'),
@@ -72,12 +84,20 @@ export const verification = pgTable(
   'verifications',
   {
     id: text('id').primaryKey(),
+    /** The secret's hash. */
     identifier: text('identifier').notNull(),
+    /** The user's id. */
     value: text('value').notNull(),
     expiresAt: instant('expires_at').notNull(),
     ...stamps,
+    purpose: text('purpose', { enum: ['reset', 'confirm'] })
+      .notNull()
+      .default('reset'),
   },
-  (table) => [index('verifications_identifier_idx').on(table.identifier)],
+  (table) => [
+    index('verifications_identifier_idx').on(table.identifier),
+    index('verifications_value_idx').on(table.value),
+  ],
 );
 
 export const throttles = pgTable('throttles', {

@@ -8,6 +8,7 @@ import { openEmbedded, openPostgres } from '../../src/db/database';
 
 export const ENGINES = ['PGlite', 'PostgreSQL'];
 export const PASSWORD = 'correct horse';
+export const FORM = { headers: { 'content-type': 'application/x-www-form-urlencoded' } };
 
 /** An empty database for the tests of one `describe`. */
 export function useDatabase(engine) {
@@ -41,6 +42,8 @@ export async function startApp({ db }, options = {}) {
     sandbox: true,
     publicUrl: 'https://pfra.example',
     log: { level: 'info', stream: { write: (line) => log.push(line) } },
+    // Nobody is turned away because the machine is busy.
+    passwordQueue: { slots: 2, places: 1000, patienceMs: 60_000 },
     ...options,
   });
   onTestFinished(() => server.close());
@@ -59,14 +62,16 @@ export async function startApp({ db }, options = {}) {
       body: reply.headers['content-type']?.includes('json') ? reply.json() : reply.body,
     };
   }
-  async function newUser({ pro = false } = {}) {
+  const codeFor = (email) => /\d{4} \d{4}/.exec(mail.findLast(({ to }) => to === email).text)[0];
+  async function newUser({ pro = false, confirmed = true } = {}) {
     const email = `${crypto.randomUUID()}@example.com`;
     const { token, user } = (await call('POST', '/auth/register', null, { email, password: PASSWORD })).body;
     const as = (method, url, payload) => call(method, url, token, payload);
+    if (confirmed && user.mustConfirm) await as('POST', '/auth/confirm-email', { code: codeFor(email) });
     if (pro) await as('PUT', '/sandbox/subscription', { plan: 'monthly' });
-    return { ...user, token, call: as };
+    return { id: user.id, email, token, call: as };
   }
-  return { server, time, mail, log, call, newUser };
+  return { server, time, mail, log, call, codeFor, newUser };
 }
 
 export const refusal = (status, code) => ({ status, body: { code } });

@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import type { z } from 'zod';
 import { Button, type ButtonProps } from '../../ui/controls/button';
@@ -20,7 +20,21 @@ interface AccountFormProps<Values> extends Pick<ButtonProps, 'label' | 'kind'> {
   fields: Record<keyof Values, TextFieldProps>;
   /** What is known already. */
   given?: Record<string, string>;
+  /** Hears each edit of a field. */
+  onEdit?(name: string, text: string): void;
   onSubmit(values: Values): Promise<unknown>;
+}
+
+const SLOW_MS = 4000;
+
+/** Appears once it has been mounted for a while. */
+function StillTrying(): ReactElement | false {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return slow && <Notice text="The server is slow to answer. Still trying…" />;
 }
 
 export function AccountForm<Values>({
@@ -29,6 +43,7 @@ export function AccountForm<Values>({
   given = {},
   label,
   kind = 'primary',
+  onEdit,
   onSubmit,
 }: AccountFormProps<Values>): ReactElement {
   const entries = Object.entries<TextFieldProps>(fields);
@@ -56,7 +71,11 @@ export function AccountForm<Values>({
           value={values[name] ?? ''}
           error={submitCount > 0 ? errors[name] : null}
           enterKeyHint={index === entries.length - 1 ? 'go' : 'next'}
-          onChangeText={(text) => void setFieldValue(name, text)}
+          onChangeText={(text) => {
+            void setFieldValue(name, text);
+            send.clearError();
+            onEdit?.(name, text);
+          }}
           onSubmitEditing={() =>
             index === entries.length - 1 ? void submitForm() : inputs.current[index + 1]?.focus()
           }
@@ -65,6 +84,7 @@ export function AccountForm<Values>({
       ))}
       {send.error && <Notice kind="error" text={send.error} />}
       <Button kind={kind} label={label} testID="submit" busy={send.busy} onPress={submitForm} />
+      {send.busy && <StillTrying />}
     </>
   );
 }

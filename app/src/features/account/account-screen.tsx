@@ -18,6 +18,7 @@ import { Text } from '../../ui/controls/text';
 import { useToast } from '../../ui/controls/toast';
 import { messageOf } from '../../ui/controls/use-action';
 import { AccountForm, PASSWORD } from './account-form';
+import { ConfirmEmail } from './confirm-email';
 import { NEW_PASSWORD, SignIn } from './sign-in';
 import { SyncPanel } from './sync-panel';
 import { WhoseTests } from './whose-tests';
@@ -42,7 +43,7 @@ function SignOutRow({ email, first }: { email?: string; first?: boolean }): Reac
   );
 }
 
-function SignedIn({ email }: { email?: string }): ReactElement {
+function SignedIn({ email, mustConfirm }: { email?: string; mustConfirm?: boolean }): ReactElement {
   const app = useApp();
   const toast = useToast();
   const [dialog, setDialog] = useState<'password' | 'delete' | null>(null);
@@ -57,6 +58,7 @@ function SignedIn({ email }: { email?: string }): ReactElement {
   return (
     <>
       <WhoseTests email={email} />
+      {mustConfirm && <ConfirmEmail email={email} />}
       <SyncPanel />
       <Panel flush title="Account">
         <SignOutRow email={email} />
@@ -101,7 +103,7 @@ export function AccountScreen(): ReactElement {
   return (
     <Screen title="Account">
       {account?.session ? (
-        <SignedIn email={account.email} />
+        <SignedIn email={account.email} mustConfirm={account.mustConfirm} />
       ) : hasNoServer ? (
         <EmptyState
           icon={CloudOff}

@@ -27,7 +27,21 @@ const MODES = [
 export function SignIn({ email: known = '' }: { email?: string }): ReactElement {
   const app = useApp();
   const [isNew, setIsNew] = useState(false);
-  const [reset, setReset] = useState<'asking' | 'sent' | null>(null);
+  const [asking, setAsking] = useState(false);
+  const [resetFor, setResetFor] = useState<string | null>(null);
+  const [typed, setTyped] = useState({ email: known, password: '' });
+  const [resets, setResets] = useState(0);
+  async function reset(email: string): Promise<void> {
+    await requestReset(app, email);
+    setAsking(false);
+    setResetFor(email);
+    setTyped({ email, password: '' });
+    setResets(resets + 1);
+  }
+  function edit(name: string, text: string): void {
+    setTyped((before) => ({ ...before, [name]: text }));
+    if (name === 'email') setResetFor(null);
+  }
   return (
     <Panel>
       <Text variant="small" tone="muted">
@@ -36,26 +50,29 @@ export function SignIn({ email: known = '' }: { email?: string }): ReactElement 
       </Text>
       <Segmented label="Account" options={MODES} value={isNew} onChange={setIsNew} />
       <AccountForm
+        // The other mode, or a reset, keeps what was typed and drops the errors.
+        key={`${isNew} ${resets}`}
         label={isNew ? 'Create account' : 'Sign in'}
         schema={isNew ? registerBody : signInBody}
         fields={{ email: EMAIL, password: isNew ? NEW_PASSWORD : PASSWORD }}
-        given={{ email: known }}
+        given={typed}
+        onEdit={edit}
         onSubmit={(credentials) => (isNew ? register : signIn)(app, credentials)}
       />
-      {!isNew && <Button kind="link" label="Forgot your password?" onPress={() => setReset('asking')} />}
-      {reset === 'sent' && (
+      {!isNew && <Button kind="link" label="Forgot your password?" onPress={() => setAsking(true)} />}
+      {resetFor && !isNew && (
         <Notice
-          kind="success"
-          text="If that email has an account, a reset link is on its way. It works for an hour."
+          text={`If ${resetFor} has an account, we will email it a link that works for an hour. If none comes in ten minutes, check your spam folder and ask again.`}
         />
       )}
-      {reset === 'asking' && (
-        <Dialog title="Reset your password" onClose={() => setReset(null)}>
+      {asking && (
+        <Dialog title="Reset your password" onClose={() => setAsking(false)}>
           <AccountForm
             label="Send a reset link"
             schema={requestResetBody}
             fields={{ email: EMAIL }}
-            onSubmit={({ email }) => requestReset(app, email).then(() => setReset('sent'))}
+            given={{ email: typed.email }}
+            onSubmit={({ email }) => reset(email)}
           />
         </Dialog>
       )}

@@ -7,9 +7,11 @@ import { Panel } from '../../ui/controls/layout';
 import { useNav } from '../../ui/navigation/routes';
 import { Notice } from '../../ui/controls/notice';
 import { describeSync } from '../../ui/navigation/sync-badge';
+import { DownloadButton } from './download-button';
 
 const REASONS: Record<string, string> = {
   paused: 'Backing up needs PFRA Pro on this account. Everything stays on this device.',
+  unconfirmed: 'Until then, your changes stay on this device.',
   ended: 'This device is no longer signed in. Everything is still here.',
 };
 
@@ -36,11 +38,10 @@ export function SyncPanel(): ReactElement {
       {phase === 'paused' && (
         <Button kind="primary" label="Upgrade" onPress={() => navigation.navigate('Paywall')} />
       )}
-      {phase !== 'ended' && (
-        <Button
-          label={phase === 'paused' ? 'Download my backup' : 'Sync now'}
-          onPress={() => syncFor(app).run(true)}
-        />
+      {phase === 'paused' || phase === 'unconfirmed' ? (
+        <DownloadButton />
+      ) : (
+        phase !== 'ended' && <Button label="Sync now" onPress={() => syncFor(app).run(true)} />
       )}
     </Panel>
   );

@@ -1,15 +1,15 @@
 import { ApiError, hasCode } from '@pfra/core/api/contract';
-import type { Session } from '@pfra/core/api/schemas';
+import type { Session, User } from '@pfra/core/api/schemas';
 import { newId } from '../../platform/ids';
 import { Unreachable } from '../../services/api';
-import type { Credentials } from '../../services/auth-service';
+import type { AuthService, Credentials } from '../../services/auth-service';
 import type { Backend } from '../../services/services';
 import type { App } from '../app';
 import type { Space } from '../storage/space';
 import { Refusal } from '../storage/storage-error';
 import { ACCOUNT, META, readAccount, type Account } from '../storage/tables';
 import { parseStoredObject } from '../storage/transaction';
-import { accountOf } from './account';
+import { accountOf, type AccountInView } from './account';
 import { enter, release, setAside, waitingAccounts } from './ownership';
 
 const TOKEN = 'session';
@@ -90,9 +90,15 @@ async function authenticate(app: App, credentials: Credentials, isNew: boolean):
   const deleted: string[] = [];
   for (const { id } of suspects.filter((suspect) => suspect !== null))
     if (id !== undefined && !(await auth.exists(id))) deleted.push(id);
+  const session = await (isNew ? auth.register(credentials) : auth.signIn(credentials));
+  // So would those of an account that a reset replaced, whose password is forgotten. The member is asked about them.
+  for (const { id, email } of isNew ? [] : suspects.filter((suspect) => suspect !== null)) {
+    const isNamesake = id !== undefined && id !== session.user.id && email === credentials.email;
+    if (isNamesake && !deleted.includes(id) && (await auth.isDisplaced(id))) deleted.push(id);
+  }
   await begin(
     app,
-    await (isNew ? auth.register(credentials) : auth.signIn(credentials)),
+    session,
     (current) => current?.session === undefined,
     (space, account) => enter(space, { account, isNew, deleted }),
   );
@@ -107,8 +113,22 @@ export const signIn = (app: App, credentials: Credentials): Promise<void> =>
 export const requestReset = async (app: App, email: string): Promise<unknown> =>
   (await backendOf(app)).auth.requestReset(email);
 
-export const checkSession = (app: App): Promise<unknown> =>
-  withSession(app, async (token) => (await backendOf(app)).auth.check(token));
+/** Makes a call that answers with the user, and keeps what it says of the email. */
+export function learnUser(
+  app: App,
+  call: (auth: AuthService, token: string) => Promise<User>,
+): Promise<void> {
+  return withSession(app, async (token, asked: AccountInView) => {
+    const { email, mustConfirm } = await call((await backendOf(app)).auth, token);
+    if (email === asked.email && mustConfirm === asked.mustConfirm) return;
+    await app.database.transact(async (space) => {
+      if (await isCurrent(space, asked))
+        space.tx.put(META, ACCOUNT, { ...(await readAccount(space.tx)), email, mustConfirm });
+    });
+  });
+}
+
+export const checkSession = (app: App): Promise<void> => learnUser(app, (auth, token) => auth.check(token));
 
 /** It works offline. The account's data waits on the device, out of view. */
 export async function signOut(app: App): Promise<void> {

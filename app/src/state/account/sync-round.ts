@@ -139,8 +139,8 @@ export function roundOf(
       )
         await pull();
       const first = await pushPending().catch(async (error: unknown) => {
-        // Hearing of a "Delete everywhere" needs no subscription.
-        if (hasCode(error, 'subscription_required')) await pull();
+        // Hearing of a "Delete everywhere" needs no subscription and no confirmed email.
+        if (hasCode(error, 'subscription_required') || hasCode(error, 'email_unconfirmed')) await pull();
         throw error;
       });
       if (first.inStep) return first.refused;

@@ -11,10 +11,12 @@ import { PENDING, type Account } from '../storage/tables';
 import { accountOf, useAccount } from './account';
 import { isPro } from './entitlement';
 import { adopt } from './ownership';
-import { backendOf, withSession } from './session';
+import { backendOf, checkSession, withSession } from './session';
 import { roundOf, Superseded, type Round } from './sync-round';
 
-type Outcome = { phase: 'syncing' | 'synced' | 'offline' | 'paused' } | { phase: 'failed'; message: string };
+type Outcome =
+  | { phase: 'syncing' | 'synced' | 'offline' | 'paused' | 'unconfirmed' }
+  | { phase: 'failed'; message: string };
 
 /** The store's value that says how the last round of a session went. */
 const LAST_ROUND = 'last round';
@@ -29,6 +31,7 @@ export type SyncStatus = (Outcome | { phase: 'signedOut' | 'ended' }) & {
 function outcomeOf(error: unknown): Outcome {
   if (error instanceof Unreachable) return { phase: 'offline' };
   if (hasCode(error, 'subscription_required')) return { phase: 'paused' };
+  if (hasCode(error, 'email_unconfirmed')) return { phase: 'unconfirmed' };
   if (error instanceof Superseded || hasCode(error, 'unauthenticated')) return { phase: 'syncing' };
   return { phase: 'failed', message: (error as Error).message };
 }
@@ -49,8 +52,12 @@ export const syncFor = perApp((app) => {
 
   async function exchange(round: Round): Promise<Outcome> {
     if (!isPro(app)) return round.pull().then(() => ({ phase: 'paused' }));
-    const [refused] = await round.exchange();
-    if (!refused) return { phase: 'synced' };
+    const [refused] = await round.exchange().catch(async (error: unknown) => {
+      // The server may have begun to ask since the app last heard from it.
+      if (hasCode(error, 'email_unconfirmed') && !accountOf(app)?.mustConfirm) await checkSession(app);
+      throw error;
+    });
+    if (!refused) return { phase: accountOf(app)?.mustConfirm ? 'unconfirmed' : 'synced' };
     const full = `Your backup holds its limit of ${formatCount(MAX_TESTS)} tests.`;
     return {
       phase: 'failed',

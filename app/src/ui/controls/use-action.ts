@@ -6,13 +6,15 @@ export interface Action<A extends unknown[]> {
   busy: boolean;
   /** The message of the last call's failure. */
   error: string | null;
+  /** For when the failure no longer applies. */
+  clearError(): void;
 }
 
 export const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
 
 /** Something that a button starts and that may fail. */
 export function useAction<A extends unknown[]>(action: (...args: A) => Promise<unknown>): Action<A> {
-  const [state, setState] = useState<Omit<Action<A>, 'run'>>({ busy: false, error: null });
+  const [state, setState] = useState<Pick<Action<A>, 'busy' | 'error'>>({ busy: false, error: null });
   const running = useRef(false);
   async function run(...args: A): Promise<void> {
     if (running.current) return;
@@ -22,5 +24,6 @@ export function useAction<A extends unknown[]>(action: (...args: A) => Promise<u
     running.current = false;
     setState({ busy: false, error });
   }
-  return { ...state, run };
+  const clearError = (): void => setState((now) => (now.error === null ? now : { ...now, error: null }));
+  return { ...state, run, clearError };
 }

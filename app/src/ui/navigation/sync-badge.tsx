@@ -14,7 +14,8 @@ const PHASES = {
   syncing: [CloudUpload, 'Syncing'],
   synced: [CloudCheck, 'Synced'],
   offline: [CloudOff, 'Offline – will sync'],
-  paused: [CloudOff, 'Sync is paused. Upgrade or sign in'],
+  paused: [CloudOff, 'Sync is paused. Upgrade to back up'],
+  unconfirmed: [CloudAlert, 'Confirm your email to back up'],
   failed: [CloudAlert, 'Sync failed – will try again'],
 } satisfies Record<string, [Glyph, string]>;
 

@@ -1,0 +1,29 @@
+import { listOf, plural } from '@pfra/core/format';
+import type { ReactElement } from 'react';
+import { downloadBackup, type Download } from '../../state/account/download';
+import { useApp } from '../../state/app';
+import { Button } from '../../ui/controls/button';
+import { useToast } from '../../ui/controls/toast';
+import { messageOf, useAction } from '../../ui/controls/use-action';
+
+function describeDownload({ added, updated, removed, profileChanged, inBackup }: Download): string {
+  const changes = listOf([
+    added > 0 && `${plural(added, 'test')} added`,
+    updated > 0 && `${plural(updated, 'test')} updated`,
+    removed > 0 && `${plural(removed, 'test')} removed`,
+    profileChanged && 'your profile updated',
+  ]);
+  if (changes) return `Downloaded: ${changes}.`;
+  return inBackup > 0
+    ? `Nothing new. This device already has the ${plural(inBackup, 'test')} in your backup.`
+    : 'Your backup has no tests to download.';
+}
+
+export function DownloadButton(): ReactElement {
+  const app = useApp();
+  const toast = useToast();
+  const download = useAction(async () =>
+    toast({ message: await downloadBackup(app).then(describeDownload, messageOf) }),
+  );
+  return <Button label="Download my backup" busy={download.busy} onPress={download.run} />;
+}
