@@ -29,16 +29,14 @@ export interface Sessions {
 export async function beginSession(tx: Db, userId: string, nowMs: number): Promise<string> {
   const token = newToken();
   const now = new Date(nowMs);
-  await tx
-    .insert(session)
-    .values({
-      id: randomUUID(),
-      userId,
-      tokenHash: hashOf(token),
-      expiresAt: new Date(nowMs + SESSION_MS),
-      createdAt: now,
-      updatedAt: now,
-    });
+  await tx.insert(session).values({
+    id: randomUUID(),
+    userId,
+    tokenHash: hashOf(token),
+    expiresAt: new Date(nowMs + SESSION_MS),
+    createdAt: now,
+    updatedAt: now,
+  });
   return token;
 }
 

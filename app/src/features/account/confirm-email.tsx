@@ -32,8 +32,7 @@ export function ConfirmEmail({ email = '' }: { email?: string }): ReactElement {
     <Panel title="Confirm your email" testID="confirm-email">
       <Text variant="label">{email}</Text>
       <Text variant="small" tone="muted">
-        Backing up waits until you enter a code sent to this address. Then a password reset can reach your
-        backup too.
+        Enter the code sent to this address. Backing up waits for it, so that your tests stay yours.
       </Text>
       <AccountForm
         // A new code or address starts the form afresh.
