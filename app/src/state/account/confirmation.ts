@@ -5,8 +5,8 @@ import { backendOf, learnUser, withSession } from './session';
 export const sendCode = (app: App): Promise<unknown> =>
   withSession(app, async (token) => (await backendOf(app)).auth.sendCode(token));
 
-export const confirmEmail = (app: App, code: string): Promise<void> =>
+export const confirmEmail = (app: App, code: string): Promise<unknown> =>
   learnUser(app, (auth, token) => auth.confirmEmail(token, code));
 
-export const changeEmail = (app: App, credentials: Credentials): Promise<void> =>
+export const changeEmail = (app: App, credentials: Credentials): Promise<unknown> =>
   learnUser(app, (auth, token) => auth.changeEmail(token, credentials));

@@ -117,18 +117,21 @@ export const requestReset = async (app: App, email: string): Promise<unknown> =>
 export function learnUser(
   app: App,
   call: (auth: AuthService, token: string) => Promise<User>,
-): Promise<void> {
+): Promise<{ user: User }> {
   return withSession(app, async (token, asked: AccountInView) => {
-    const { email, mustConfirm } = await call((await backendOf(app)).auth, token);
-    if (email === asked.email && mustConfirm === asked.mustConfirm) return;
+    const user = await call((await backendOf(app)).auth, token);
+    const { email, mustConfirm } = user;
+    if (email === asked.email && mustConfirm === asked.mustConfirm) return { user };
     await app.database.transact(async (space) => {
       if (await isCurrent(space, asked))
         space.tx.put(META, ACCOUNT, { ...(await readAccount(space.tx)), email, mustConfirm });
     });
+    return { user };
   });
 }
 
-export const checkSession = (app: App): Promise<void> => learnUser(app, (auth, token) => auth.check(token));
+export const checkSession = (app: App): Promise<{ user: User }> =>
+  learnUser(app, (auth, token) => auth.check(token));
 
 /** It works offline. The account's data waits on the device, out of view. */
 export async function signOut(app: App): Promise<void> {
