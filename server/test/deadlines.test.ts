@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Fastify from 'fastify';
@@ -37,4 +38,15 @@ test('a slow upload is not cut short', async () => {
   await sleep(200);
   upload.end('link');
   expect(await text((await answered)[0])).toBe('slow link');
+});
+
+test('a file that is slow to open is refused without its headers', async () => {
+  const { url } = await serverWith((_request, reply) =>
+    reply
+      .headers({ 'content-type': 'text/html', 'content-encoding': 'br', 'content-length': 5000, etag: '"a"' })
+      .send(new PassThrough()),
+  );
+  const reply = await fetch(url, { method: 'POST' });
+  expect([reply.status, reply.headers.get('etag')]).toEqual([503, null]);
+  expect((await reply.json()).code).toBe('unavailable');
 });

@@ -4,6 +4,8 @@ import type { Server } from './server';
 
 const ANSWER_MS = 14_000;
 const CLOSE_MS = ANSWER_MS + 1000;
+/** A reply whose file is still being opened has these already. */
+const BODY_HEADERS = ['content-type', 'content-encoding', 'content-length', 'etag', 'last-modified'];
 
 /**
  * Refuses a request that has had no answer in time, whatever it waits for. Its work may still finish. Fastify's
@@ -17,6 +19,7 @@ export function answerInTime(server: Server, limitMs = ANSWER_MS): void {
       if (isUploading) return void timer.refresh();
       request.log.error(`${request.method} ${request.routeOptions.url} took too long`);
       request.log.level = 'silent';
+      for (const name of BODY_HEADERS) reply.removeHeader(name).raw.removeHeader(name);
       sendError(new ApiError('unavailable'), request, reply);
     }, limitMs).unref();
     reply.raw.once('close', () => clearTimeout(timer));
