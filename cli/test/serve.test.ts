@@ -81,7 +81,7 @@ test('a reset goes out by SMTP and is not printed', async () => {
     onData: (stream, _session, done) =>
       stream
         .toArray()
-        .then((chunks) => deliver(chunks.join('')))
+        .then((chunks) => chunks.join('').includes('Subject: Reset') && deliver(chunks.join('')))
         .then(() => done()),
   });
   await new Promise((resolve) => smtp.listen(0, '127.0.0.1', resolve));

@@ -206,7 +206,7 @@ describe.each(ENGINES)('sync on %s', (engine) => {
           .filter(([, { security }]) => security)
           .map(([method]) => [method, path]),
     );
-    expect(routes).toHaveLength(14);
+    expect(routes).toHaveLength(17);
     // Verifying works signed out, so it reads its body first.
     const bodyFor = (path) => (path === '/billing/verify' ? { store: 'apple', token: 'x' } : undefined);
     for (const [method, path] of routes)
