@@ -76,6 +76,59 @@ describe.each(ENGINES)('account safety on %s', (engine) => {
     expect((await pull(await signIn(member.email, NEW))).records).toEqual([record]);
   });
 
+  test('a reset to the password that an unconfirmed member already has confirms the account, and lifts its lock', async () => {
+    const { member, record, post, signIn, resetLink } = await unconfirmedBackup();
+    for (let count = 0; count < 10; count += 1) await signIn(member.email, 'wrong');
+    expect((await post(await resetLink(member.email), { password: PASSWORD })).body).toContain(
+      'Email confirmed',
+    );
+    const again = await signIn(member.email);
+    expect([again.body.user, (await pull(again)).records]).toEqual([
+      { id: member.id, email: member.email },
+      [record],
+    ]);
+  });
+
+  test('whoever displaced an account cannot clear the count of guesses at it', async () => {
+    const { member, post, signIn, resetLink } = await unconfirmedBackup();
+    await post(await resetLink(member.email), { password: NEW });
+    const stranger = await signIn(member.email, NEW);
+    for (let count = 0; count < 10; count += 1) await signIn(member.email, 'wrong');
+    await stranger.call('POST', '/auth/change-password', { password: NEW, newPassword: NEW });
+    expect([(await signIn(member.email)).status, (await signIn(member.email, NEW)).status]).toEqual([
+      429, 200,
+    ]);
+  });
+
+  test('without mail, guesses from elsewhere do not lock out an address that has signed in', async () => {
+    const { newUser, signIn, time } = await start({ sandbox: false, mailer: null });
+    const { email } = await newUser();
+    await signIn(email);
+    time.now += 86_400_000;
+    for (let count = 0; count < 30; count += 1)
+      await signIn(email, 'wrong', { remoteAddress: `192.0.2.${count % 3}` });
+    expect([
+      (await signIn(email)).status,
+      (await signIn(email, PASSWORD, { remoteAddress: '192.0.2.9' })).status,
+    ]).toEqual([200, 429]);
+  });
+
+  test('a registration past its limit takes no place in the password queue', async () => {
+    const { call } = await start({ passwordQueue: { slots: 1, places: 0, patienceMs: 0 } });
+    const email = newEmail();
+    const register = async () =>
+      (await call('POST', '/auth/register', null, { email, password: PASSWORD })).status;
+    for (let count = 0; count < 10; count += 1) await register();
+    expect(await Promise.all([register(), register(), register()])).toEqual([429, 429, 429]);
+  });
+
+  test('the plain page mails another code when it is given none', async () => {
+    const { newUser, post, mail } = await start({ sandbox: false });
+    const { email } = await newUser({ confirmed: false });
+    const { body } = await post('/confirm-email', { email, password: PASSWORD, code: '' });
+    expect([body.includes('Code sent'), mail.length]).toEqual([true, 2]);
+  });
+
   test('a reset of an unconfirmed account with no backup replaces it', async () => {
     const { newUser, post, signIn, resetLink } = await start({ sandbox: false });
     const { email, call } = await newUser({ confirmed: false });

@@ -2,9 +2,11 @@ import type { Session } from '@pfra/core/api/schemas';
 import type { Db } from '../db/database';
 import { offerCode } from './confirmation';
 import { describeUser, type AuthContext } from './context';
-import { checkCredentials, hashNewPassword, type Credentials } from './passwords';
+import { checkCredentials, guessesAt, hashNewPassword, type Credentials } from './passwords';
 import { beginSession } from './sessions';
 import { addUser, removeUser, setPassword, withCheckedUser, type StoredUser } from './users';
+
+const KNOWN_ADDRESS_MS = 365 * 24 * 3_600_000;
 
 const sessionFor = async (context: AuthContext, tx: Db, user: StoredUser): Promise<Session> => ({
   token: await beginSession(tx, user.id, context.clock()),
@@ -17,9 +19,12 @@ export async function register(
   address: string,
 ): Promise<Session> {
   const { db, clock, throttle } = context;
-  // Hashed first, so that a request which the queue turns away is not counted.
-  const passwordHash = await hashNewPassword(context, password);
-  await throttle.attempt('register', email, address);
+  const takeBack = await throttle.attempt('register', email, address);
+  // A request that the queue turns away is not counted.
+  const passwordHash = await hashNewPassword(context, password).catch(async (error: unknown) => {
+    await takeBack();
+    throw error;
+  });
   const session = await db.transaction(async (tx) =>
     sessionFor(context, tx, await addUser(tx, { email, passwordHash, confirmed: false }, new Date(clock()))),
   );
@@ -33,6 +38,9 @@ export async function signIn(
   address: string,
 ): Promise<Session> {
   const checked = await checkCredentials(context, credentials, address);
+  // Without mail, no reset can lift a lock.
+  if (!context.outbox)
+    await context.throttle.trust(guessesAt(checked.email, checked), address, KNOWN_ADDRESS_MS);
   return withCheckedUser(context.db, checked, (tx, user) => sessionFor(context, tx, user));
 }
 

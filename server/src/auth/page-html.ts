@@ -24,7 +24,7 @@ export const emailField = (typed: unknown): string =>
   `<label>Email<input name="email" type="email" autocomplete="username" ${valueOf(typed)} required></label>`;
 
 export const codeField = (typed: unknown): string =>
-  `<label>Code from the email<input name="code" inputmode="numeric" autocomplete="one-time-code" ${valueOf(typed)} required></label>`;
+  `<label>Code from the email<input name="code" inputmode="numeric" autocomplete="one-time-code" ${valueOf(typed)}></label>`;
 
 export const PASSWORD_FIELD =
   '<label>Password<input name="password" type="password" autocomplete="current-password" required></label>';

@@ -5,11 +5,11 @@ import { z } from 'zod';
 import { asApiError } from '../http/errors';
 import type { Server } from '../http/server';
 import { deleteAccount } from './accounts';
-import { confirmEmail } from './confirmation';
+import { confirmEmail, sendCode } from './confirmation';
 import type { AuthContext } from './context';
 import { alert, codeField, emailField, form, NEW_PASSWORD_FIELD, page, PASSWORD_FIELD } from './page-html';
 import { checkCredentials } from './passwords';
-import { checkLink, resetPassword } from './resets';
+import { checkLink, resetPassword, type ResetOutcome } from './resets';
 
 interface FormPage {
   title: string;
@@ -29,8 +29,17 @@ function fieldsOf<T>(schema: z.ZodType<T>, { body }: FastifyRequest): T {
 const tokenOf = ({ query }: FastifyRequest): string => String((query as { token?: unknown }).token);
 
 const LEAVES_BACKUP = `<p><strong>This email was never confirmed, so a new password starts an empty account.</strong>
-The old account's backup stays closed to it.</p><p>If the backup is yours, stop here. On a device that is still signed in,
-open Account and confirm your email. Then ask for a new link.</p>`;
+The old account's backup stays closed to it.</p><p>If the backup is yours, enter your old password here, and you keep it. If you
+have forgotten that, stop: on a device that is still signed in, open Account and confirm your email. Then ask for a new link.</p>`;
+
+const AFTER_RESET: Record<ResetOutcome, [title: string, text: string]> = {
+  changed: ['Password changed', 'Sign in with it in the app. Your other devices were signed out.'],
+  confirmed: [
+    'Email confirmed',
+    'That is your password already, so you keep your account. Sign in with it in the app.',
+  ],
+  started: ['Account started', 'Sign in with your new password in the app.'],
+};
 
 const pagesOf = (context: AuthContext): Record<string, FormPage> => ({
   [PAGES.reset]: {
@@ -38,22 +47,30 @@ const pagesOf = (context: AuthContext): Record<string, FormPage> => ({
     async show(_typed, request) {
       const { leavesBackup } = await checkLink(context, tokenOf(request));
       return leavesBackup
-        ? LEAVES_BACKUP + form([NEW_PASSWORD_FIELD], 'Start an empty account')
+        ? LEAVES_BACKUP + form([NEW_PASSWORD_FIELD], 'Use this password')
         : form([NEW_PASSWORD_FIELD], 'Change password');
     },
     async submit(request) {
-      const { leavesBackup } = await checkLink(context, tokenOf(request));
+      // A dead link is named before a short password is.
+      await checkLink(context, tokenOf(request));
       const { password } = fieldsOf(z.object({ password: newPassword }), request);
-      await resetPassword(context, tokenOf(request), password, request.ip);
-      return leavesBackup
-        ? ['Account started', 'Sign in with your new password in the app.']
-        : ['Password changed', 'Sign in with it in the app. Your other devices were signed out.'];
+      return AFTER_RESET[await resetPassword(context, tokenOf(request), password, request.ip)];
     },
   },
   [PAGES.confirm]: {
     title: 'Confirm your email',
-    show: ({ email, code }) => form([emailField(email), PASSWORD_FIELD, codeField(code)], 'Confirm email'),
+    show: ({ email, code }) =>
+      '<p>If you have no code, leave it blank and we mail one.</p>' +
+      form([emailField(email), PASSWORD_FIELD, codeField(code)], 'Confirm email'),
     async submit(request) {
+      if (Object(request.body).code === '') {
+        await sendCode(
+          context,
+          await checkCredentials(context, fieldsOf(signInBody, request), request.ip),
+          request.ip,
+        );
+        return ['Code sent', `When it arrives, <a href="${PAGES.confirm}">enter it here</a>.`];
+      }
       const { code, ...credentials } = fieldsOf(signInBody.extend(confirmEmailBody.shape), request);
       await confirmEmail(context, await checkCredentials(context, credentials, request.ip), code, request.ip);
       return ['Email confirmed', 'Go back to the app. There is nothing more to do here.'];
@@ -92,10 +109,10 @@ export async function accountPages(server: Server, { context }: { context: AuthC
         return page(reply, done, `<p>${text}</p>`);
       },
       async errorHandler(error: FastifyError, request, reply) {
-        const { code, message } = asApiError(error, request);
+        const { code, message, retryAfterSeconds } = asApiError(error, request);
         // A form is offered again only where what was typed, or the wait, may be all that is wrong.
         const again =
-          code === 'internal'
+          code === 'internal' || (code === 'unavailable' && retryAfterSeconds === undefined)
             ? ''
             : await Promise.resolve(show(Object(request.body), request)).catch(() => '');
         return page(reply.status(ERRORS[code][0]), title, alert(message) + again);

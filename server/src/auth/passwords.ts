@@ -1,5 +1,5 @@
 // Every hash and check of a password goes through the queue, and every check through the throttle.
-import { ApiError } from '@pfra/core/api/contract';
+import { ApiError, hasCode } from '@pfra/core/api/contract';
 import { hashPassword, verifyPassword } from 'better-auth/crypto';
 import type { AuthContext } from './context';
 import type { Caller } from './sessions';
@@ -10,13 +10,17 @@ export interface Credentials {
   password: string;
 }
 
-async function firstWithPassword(users: StoredUser[], password: string): Promise<StoredUser | undefined> {
+async function ifPasswordOf(user: StoredUser | undefined, password: string): Promise<StoredUser | undefined> {
   // An address without an account takes as long as one with.
-  if (users.length === 0) await hashPassword(password);
-  for (const user of users)
-    if (user.passwordHash && (await verifyPassword({ hash: user.passwordHash, password }))) return user;
-  return undefined;
+  if (!user?.passwordHash) return void (await hashPassword(password));
+  return (await verifyPassword({ hash: user.passwordHash, password })) ? user : undefined;
 }
+
+export const isPasswordOf = async (
+  { queue }: AuthContext,
+  user: StoredUser,
+  password: string,
+): Promise<boolean> => (await queue(() => ifPasswordOf(user, password))) !== undefined;
 
 function orRefuse(user: StoredUser | undefined): StoredUser {
   if (!user) throw new ApiError('wrong_credentials');
@@ -39,8 +43,17 @@ export function checkCredentials(
     `Too many wrong passwords. Try again in ${wait}${outbox ? ', or reset your password to sign in now' : ''}.`;
   return queue(async () => {
     const users = await usersWithEmail(db, email);
-    const check = (): Promise<StoredUser | undefined> => firstWithPassword(users, password);
-    return orRefuse(await throttle.guess('password', guessesAt(email, users[0]), address, check, wording));
+    let refusal: unknown = new ApiError('wrong_credentials');
+    // Each account under the address has its own count, so that one's new password does not clear another's.
+    for (const user of users.length > 0 ? users : [undefined]) {
+      const found = await throttle
+        .guess('password', guessesAt(email, user), address, () => ifPasswordOf(user, password), wording)
+        .catch((error: unknown) =>
+          hasCode(error, 'too_many_attempts') ? void (refusal = error) : Promise.reject(error),
+        );
+      if (found) return found;
+    }
+    throw refusal;
   });
 }
 
@@ -51,9 +64,6 @@ export function checkOwnPassword(
   password: string,
   address: string,
 ): Promise<StoredUser> {
-  const check = async (): Promise<StoredUser | undefined> => {
-    const user = await userWithId(db, id);
-    return user && firstWithPassword([user], password);
-  };
+  const check = async (): Promise<StoredUser | undefined> => ifPasswordOf(await userWithId(db, id), password);
   return queue(async () => orRefuse(await throttle.guess('sessionPassword', tokenHash, address, check)));
 }

@@ -5,7 +5,7 @@ import { records, user } from '../db/schema';
 import type { AuthContext } from './context';
 import { resetEmail } from './emails';
 import { holderOf, issue } from './mailed-secrets';
-import { guessesAt, hashNewPassword } from './passwords';
+import { guessesAt, hashNewPassword, isPasswordOf } from './passwords';
 import { newToken } from './secrets';
 import { addUser, lockUser, removeUser, setAddress, setPassword, userWithId, type StoredUser } from './users';
 
@@ -43,27 +43,38 @@ export async function checkLink(context: AuthContext, token: string): Promise<{ 
   return { leavesBackup: startsOver(context, found) && (await hasBackup(context.db, found.id)) };
 }
 
+export type ResetOutcome = 'changed' | 'confirmed' | 'started';
+
 /**
  * A link proves who reads the mailbox, not who made the account. So under an unconfirmed address it makes a new
- * account, and an old one with a backup stays with whoever has its password or session.
+ * account, and an old one with a backup stays with whoever has its password or session. The link together with
+ * that password proves both, and confirms the account.
  */
 export async function resetPassword(
   context: AuthContext,
   token: string,
   password: string,
   address: string,
-): Promise<void> {
+): Promise<ResetOutcome> {
   const { db, clock, throttle } = context;
-  const { id, email } = await userOfLink(db, token, clock());
+  const found = await userOfLink(db, token, clock());
+  const { id, email } = found;
+  const known = startsOver(context, found) && (await isPasswordOf(context, found, password));
   const passwordHash = await hashNewPassword(context, password);
-  await db.transaction(async (tx) => {
+  const outcome = await db.transaction(async (tx): Promise<ResetOutcome> => {
     await lockUser(tx, id);
     const current = await userOfLink(tx, token, clock());
     const now = new Date(clock());
-    if (!startsOver(context, current)) return setPassword(tx, id, passwordHash, now);
-    if (await hasBackup(tx, id)) await setAddress(tx, id, { ...current, displaced: true });
-    else await removeUser(tx, id);
+    if (known) await setAddress(tx, id, { ...current, confirmed: true });
+    if (known || !startsOver(context, current)) {
+      await setPassword(tx, id, passwordHash, now);
+      return known ? 'confirmed' : 'changed';
+    }
+    const displaced = await hasBackup(tx, id);
+    await (displaced ? setAddress(tx, id, { ...current, displaced }) : removeUser(tx, id));
     await addUser(tx, { email, passwordHash, confirmed: true }, now);
+    return displaced ? 'started' : 'changed';
   });
   await throttle.trust(guessesAt(email, { passwordHash }), address);
+  return outcome;
 }

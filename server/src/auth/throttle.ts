@@ -39,8 +39,8 @@ export interface Throttle {
     check: () => Promise<T | undefined>,
     wording?: Wording,
   ): Promise<T | undefined>;
-  /** For one window, only this address's own guesses at the subject can stop it. */
-  trust(subject: string, address: string): Promise<void>;
+  /** For one window, or for `forMs`, only this address's own guesses at the subject can stop it. */
+  trust(subject: string, address: string, forMs?: number): Promise<void>;
   forgetExpired(): Promise<void>;
 }
 
@@ -61,9 +61,9 @@ export function createThrottle(db: Db, clock: () => number): Throttle {
     return new ApiError('too_many_attempts', wording(plural(Math.ceil(seconds / 60), 'minute')), seconds);
   }
 
-  async function count(key: string): Promise<{ count: number; endsAt: Date }> {
+  async function count(key: string, forMs: number = WINDOW_MS): Promise<{ count: number; endsAt: Date }> {
     const over = lte(throttles.endsAt, new Date(clock()));
-    const first = { key, count: 1, endsAt: new Date(clock() + WINDOW_MS) };
+    const first = { key, count: 1, endsAt: new Date(clock() + forMs) };
     const [row = first] = await db
       .insert(throttles)
       .values(first)
@@ -119,7 +119,7 @@ export function createThrottle(db: Db, clock: () => number): Throttle {
       if (found === undefined) await countAll(limits, wording);
       return found;
     },
-    trust: async (subject, address) => void (await count(keyOf('trusted', subject, address))),
+    trust: async (subject, address, forMs) => void (await count(keyOf('trusted', subject, address), forMs)),
     forgetExpired: async () =>
       void (await db.delete(throttles).where(lte(throttles.endsAt, new Date(clock())))),
   };

@@ -35,7 +35,11 @@ export function createRation(clock: () => number): Ration {
     const add = (amount: number): void =>
       shares.forEach((share) => counts.set(share.join(), used(share) + amount));
     if (shares.some((share) => used(share) >= LIMITS[share[0]]))
-      throw new ApiError('too_many_attempts', 'Too many purchases were checked. Try again in a minute.');
+      throw new ApiError(
+        'too_many_attempts',
+        'Too many purchases were checked. Try again in a minute.',
+        WINDOW_MS / 1000,
+      );
     add(1);
     return () => add(-1);
   }

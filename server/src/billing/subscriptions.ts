@@ -11,8 +11,8 @@ type Row = typeof subscriptions.$inferSelect;
 type Key = StoreKey & Pick<Row, 'store'>;
 
 const FRESH_MS = DAY_MS / 4;
-/** With 4 seconds to check a signature first, a request is answered within 15. */
-const REFRESH_WAIT_MS = 10_000;
+/** With 4 seconds to check a signature first, a request is answered before its deadline of 14. */
+const REFRESH_WAIT_MS = 9000;
 const SANDBOX_DAYS: Record<Plan, number> = { monthly: 30, yearly: 365 };
 const GONE: StoreStatus = {
   productId: null,

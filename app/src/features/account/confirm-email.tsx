@@ -32,7 +32,8 @@ export function ConfirmEmail({ email = '' }: { email?: string }): ReactElement {
     <Panel title="Confirm your email" testID="confirm-email">
       <Text variant="label">{email}</Text>
       <Text variant="small" tone="muted">
-        Enter the code sent to this address. Backing up waits for it, so that your tests stay yours.
+        Enter the code from our email, or ask for one below. Backing up waits for it, so that your tests stay
+        yours.
       </Text>
       <AccountForm
         // A new code or address starts the form afresh.
