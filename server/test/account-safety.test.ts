@@ -122,6 +122,24 @@ describe.each(ENGINES)('account safety on %s', (engine) => {
     expect(await Promise.all([register(), register(), register()])).toEqual([429, 429, 429]);
   });
 
+  test('codes that the mail server refused, and guesses at an earlier address’s code, do not count', async () => {
+    const mailbox = { refusing: false, text: '' };
+    const send = async ({ text }) =>
+      mailbox.refusing ? Promise.reject(new Error('Refused')) : void (mailbox.text = text);
+    const member = await (await start({ sandbox: false, mailer: { send } })).newUser({ confirmed: false });
+    mailbox.refusing = true;
+    for (let count = 0; count < 6; count += 1) await member.call('POST', '/auth/send-code');
+    mailbox.refusing = false;
+    expect((await member.call('POST', '/auth/send-code')).status).toBe(200);
+    for (let count = 0; count < 10; count += 1)
+      await member.call('POST', '/auth/confirm-email', { code: '00000000' });
+    await member.call('POST', '/auth/change-email', { email: newEmail(), password: PASSWORD });
+    expect(
+      (await member.call('POST', '/auth/confirm-email', { code: /\d{4} \d{4}/.exec(mailbox.text)[0] }))
+        .status,
+    ).toBe(200);
+  });
+
   test('the plain page mails another code when it is given none', async () => {
     const { newUser, post, mail } = await start({ sandbox: false });
     const { email } = await newUser({ confirmed: false });

@@ -45,7 +45,7 @@ export const ERRORS = {
   bad_request: [400, 'The request is not valid.'],
   invalid_reset_link: [
     400,
-    'This reset link is incomplete, has expired or was already used. Ask for a new one in the app.',
+    'This reset link is incomplete, has expired or was already used. If you have just chosen a password, sign in with it. Ask for a new one in the app if you need to.',
   ],
   wrong_code: [400, 'That code is wrong or has expired. Check it, or send a new one.'],
   unauthenticated: [401, 'Sign in to go on.'],
@@ -53,7 +53,7 @@ export const ERRORS = {
   subscription_required: [403, 'Backup needs a subscription.'],
   email_unconfirmed: [403, 'Confirm your email to back up.'],
   not_found: [404, 'There is nothing at this address.'],
-  email_taken: [409, 'This email already has an account. Sign in instead.'],
+  email_taken: [409, 'This email already has an account. Sign in, or reset its password.'],
   owned_elsewhere: [409, 'This subscription belongs to another account.'],
   backup_changed: [409, 'Another device has just changed the backup. Try again.'],
   too_large: [413, 'The request is too large.'],

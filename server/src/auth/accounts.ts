@@ -21,10 +21,7 @@ export async function register(
   const { db, clock, throttle } = context;
   const takeBack = await throttle.attempt('register', email, address);
   // A request that the queue turns away is not counted.
-  const passwordHash = await hashNewPassword(context, password).catch(async (error: unknown) => {
-    await takeBack();
-    throw error;
-  });
+  const passwordHash = await hashNewPassword(context, password).catch(takeBack);
   const session = await db.transaction(async (tx) =>
     sessionFor(context, tx, await addUser(tx, { email, passwordHash, confirmed: false }, new Date(clock()))),
   );

@@ -12,11 +12,9 @@ import { newCode } from './secrets';
 import { lockUser, setAddress, withCheckedUser, type StoredUser } from './users';
 
 async function newCodeEmail(
-  { db, clock, throttle, origin }: AuthContext,
+  { db, clock, origin }: AuthContext,
   { id, email }: User,
-  address: string,
 ): Promise<Message | null> {
-  await throttle.attempt('codeEmail', email, address);
   const code = newCode();
   const issued = await issue(db, 'confirm', code, and(eq(user.id, id), eq(user.email, email)), clock());
   return issued ? codeEmail(email, code, origin()) : null;
@@ -25,17 +23,19 @@ async function newCodeEmail(
 /** Mails a code unasked, unless one is live or too many have gone. It does not wait for the mail server. */
 export async function offerCode(context: AuthContext, who: User, address: string): Promise<void> {
   if (await holderOf(context.db, 'confirm', { userId: who.id }, context.clock())) return;
-  const message = await newCodeEmail(context, who, address).catch((error: unknown) =>
-    hasCode(error, 'too_many_attempts') ? null : Promise.reject(error),
-  );
+  const allowed = await context.throttle
+    .attempt('codeEmail', who.email, address)
+    .catch((error: unknown) => (hasCode(error, 'too_many_attempts') ? null : Promise.reject(error)));
+  const message = allowed && (await newCodeEmail(context, who));
   if (message) context.outbox?.post(message);
 }
 
 /** Mails another code, and throws if the mail server does not take it. */
 export async function sendCode(context: AuthContext, who: Identity, address: string): Promise<void> {
   if (!mustConfirm(context, who)) return;
-  const message = await newCodeEmail(context, who, address);
-  if (message) await context.outbox?.sendNow(message);
+  const takeBack = await context.throttle.attempt('codeEmail', who.email, address);
+  const message = await newCodeEmail(context, who);
+  if (message) await context.outbox?.sendNow(message).catch(takeBack);
 }
 
 export async function confirmEmail(
@@ -45,7 +45,7 @@ export async function confirmEmail(
   address: string,
 ): Promise<User> {
   if (!mustConfirm(context, who)) return describeUser(context, who);
-  await context.throttle.attempt('code', who.id, address);
+  await context.throttle.attempt('code', `${who.id} ${who.email}`, address);
   return context.db.transaction(async (tx) => {
     const current = await lockUser(tx, who.id);
     if (!current || !(await holderOf(tx, 'confirm', { secret: code, userId: who.id }, context.clock())))

@@ -26,8 +26,8 @@ type Wording = (wait: string) => string;
 const tooMany: Wording = (wait) => `Too many attempts. Try again in ${wait}.`;
 
 export interface Throttle {
-  /** Counts an attempt, or throws `too_many_attempts`. It returns the function that takes the count back. */
-  attempt(kind: Kind, subject: string, address: string): Promise<() => Promise<void>>;
+  /** Counts an attempt, or throws `too_many_attempts`. It returns the function that takes the count back and throws the error that it is given. */
+  attempt(kind: Kind, subject: string, address: string): Promise<(error: unknown) => Promise<never>>;
   /**
    * Runs `check` unless a limit is reached, and counts it only if it finds nothing. Checks that are under way
    * are not counted yet, so the caller must bound how many run at once.
@@ -89,12 +89,13 @@ export function createThrottle(db: Db, clock: () => number): Throttle {
     async attempt(kind, subject, address) {
       const limits = limitsOf(kind, subject, address);
       await countAll(limits);
-      return async () => {
+      return async (error) => {
         for (const { key } of limits)
           await db
             .update(throttles)
             .set({ count: sql`${throttles.count} - 1` })
             .where(eq(throttles.key, key));
+        throw error;
       };
     },
     async guess(kind, subject, address, check, wording) {

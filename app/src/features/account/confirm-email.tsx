@@ -26,7 +26,7 @@ export function ConfirmEmail({ email = '' }: { email?: string }): ReactElement {
   const send = useAction(async () => {
     await sendCode(app);
     setCodesSent(codesSent + 1);
-    toast({ message: `Code sent to ${email}` });
+    toast({ message: 'Code sent' });
   });
   return (
     <Panel title="Confirm your email" testID="confirm-email">
