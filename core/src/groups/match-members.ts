@@ -1,4 +1,5 @@
 import { RANK_FIRST } from '../files/roster/layout';
+import { groupBy } from '../group-by';
 import type { GroupMember } from './group';
 
 /** "Adams, John", "SSgt Adams, John" and "john adams" are one name. */
@@ -45,17 +46,8 @@ export interface Match {
   sure: boolean;
 }
 
-function byName(members: GroupMember[]): Map<string, Person[]> {
-  const groups = new Map<string, Person[]>();
-  for (const member of members) {
-    const name = nameOf(member);
-    groups
-      .set(name, groups.get(name) ?? [])
-      .get(name)
-      ?.push(personOf(member));
-  }
-  return groups;
-}
+const byName = (members: GroupMember[]): Map<string, Person[]> =>
+  groupBy(members.map(personOf), ({ member }) => nameOf(member));
 
 /** Finds each row's member by name, and among namesakes by what else the row gives. None is taken twice. */
 export function matchMembers(rows: GroupMember[], members: GroupMember[]): Map<GroupMember, Match> {
@@ -68,7 +60,7 @@ export function matchMembers(rows: GroupMember[], members: GroupMember[]): Map<G
       const scores = Int8Array.from(candidates.map((candidate) => likeness(row, candidate)));
       return { row, scores, best: Math.max(...scores) };
     });
-    for (const { row, scores } of fits.sort((a, b) => b.best - a.best || 0)) {
+    for (const { row, scores } of fits.sort((a, b) => b.best - a.best)) {
       const score = Math.max(...scores.filter((_, index) => !taken.has(index)));
       const index = scores.findIndex((other, at) => other === score && !taken.has(at));
       const match = candidates[index];

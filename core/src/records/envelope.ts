@@ -39,7 +39,7 @@ export const fieldsSchema = z.record(
   z.object({ value: z.unknown().check(z.refine((value) => value !== undefined)), updatedAt: stampSchema }),
 );
 
-export const envelopeSchema: z.ZodMiniType<Envelope> = z.discriminatedUnion('deleted', [
+const envelopeSchema: z.ZodMiniType<Envelope> = z.discriminatedUnion('deleted', [
   z
     .object({ ...head, deleted: z.literal(false), fields: fieldsSchema })
     .check(

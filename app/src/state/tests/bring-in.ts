@@ -15,27 +15,24 @@ export function withCopy(
     : restored(held, copy, nowMs);
 }
 
-/** Brings copies of records into a space, from a file or from another owner, and returns those that changed something. */
+/** Brings copies of records into a space, from a file or from another owner. */
 export async function bringIn(
   space: Space,
   copies: Live[],
   newer: boolean,
   stored?: Envelope[],
-): Promise<Live[]> {
+): Promise<void> {
   // One read serves a large file.
   const records = new Map((stored ?? (await space.all())).map((record) => [keyOf(record), record]));
-  const changed = new Map<string, Live>();
   for (const copy of copies) {
     const held = records.get(keyOf(copy));
     const record = withCopy(held, copy, newer, space.nowMs);
     if (record === held || !isLive(record)) continue;
     await space.put(record, held, isSynced(copy.kind));
     records.set(keyOf(copy), record);
-    changed.set(keyOf(copy), record);
   }
   const { keys = [], count = 0 } = await space.note('restored');
   const synced = copies.filter(({ kind }) => isSynced(kind)).map(keyOf);
   if (synced.length > 0)
     space.setNote('restored', { keys: [...new Set([...keys, ...synced])], count: count + 1 });
-  return [...changed.values()];
 }

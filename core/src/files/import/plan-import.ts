@@ -81,10 +81,11 @@ function planTests(
       continue;
     }
     const update = updateTest(record, copy, own, nowMs, denials?.get(row.id));
-    const changes = differences(describeTest(match), describeTest(flatten(update.record)));
+    const after = describeTest(flatten(update.record));
+    const changes = differences(describeTest(match), after);
     const untaken =
       match.source === 'app'
-        ? differences(describeTest(flatten(update.record)), describeTest(row)).filter(
+        ? differences(after, describeTest(row)).filter(
             ({ label, to }) => to !== '' && label !== 'Tag' && label !== 'Note',
           )
         : [];
