@@ -4,7 +4,14 @@ import type { Sound } from '@pfra/core/training/programs';
 import type { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode, Ref } from 'react';
-import type { PressableProps, ScrollView, ScrollViewProps, View, ViewStyle } from 'react-native';
+import type {
+  GestureResponderEvent,
+  PressableProps,
+  ScrollView,
+  ScrollViewProps,
+  View,
+  ViewStyle,
+} from 'react-native';
 import type { Secrets, Storage } from './storage-types';
 
 export interface DatePickerProps {
@@ -38,6 +45,9 @@ export interface Speaker {
   play(sound: Sound): void;
   close(): void;
 }
+
+/** Call it on each press. It says whether the press counts. */
+export type TapGuard = (event?: GestureResponderEvent) => boolean;
 
 type Stop = () => void;
 
@@ -125,6 +135,12 @@ export type Pairs = [
     typeof import('./print'),
     typeof import('./print.web'),
     { printHtml: (html: string) => Promise<void> }
+  >,
+  Pair<
+    typeof import('./second-tap'),
+    typeof import('./second-tap.web'),
+    /** For `forMs` after a tap, another within `reach` points of it does nothing. */
+    { createTapGuard: (reach: number, forMs: number) => TapGuard }
   >,
   Pair<typeof import('./secrets'), typeof import('./secrets.web'), { secrets: Secrets }>,
   Pair<

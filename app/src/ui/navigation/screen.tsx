@@ -59,7 +59,9 @@ export function Screen({
           <View style={page}>
             <Row wrap gap="xs" style={[styles.bar, !isTab && styles.barWithBack]}>
               <Row gap="xs" style={LAYOUT.grow}>
-                {!isTab && <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />}
+                {!isTab && (
+                  <IconButton repeats label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />
+                )}
                 <Heading level={1} style={LAYOUT.grow}>
                   {title}
                 </Heading>
