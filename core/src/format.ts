@@ -53,3 +53,7 @@ export function listOf(parts: (string | false)[]): string {
   const present = parts.filter((part) => part !== false);
   return [present.slice(0, -1).join(', '), present.at(-1)].filter(Boolean).join(' and ');
 }
+
+/** "+2.5", "−1.0", "±0.0". */
+export const formatChange = (tenths: number): string =>
+  `${tenths === 0 ? '±' : tenths > 0 ? '+' : '−'}${formatTenths(Math.abs(tenths))}`;

@@ -8,6 +8,7 @@ import type { TestForm } from './test-form';
 export type FormEdits = { [F in keyof TestForm]?: NonNullable<TestForm[F]> };
 
 const text = z.string();
+const texts = z.record(text, text);
 const flag = z.boolean();
 const eventFlags = { strength: flag, core: flag, cardio: flag };
 const { sex, chart, defaultAltitudeGroup, strengthEvent, coreEvent, cardioEvent } = PROFILE.fields;
@@ -32,6 +33,10 @@ export const FORM_FIELDS: Kind<FormEdits>['fields'] = {
   exempt: z.object({ bodyComp: flag, ...eventFlags }),
   didNotFinish: z.object(eventFlags),
   bodyFat: text,
+  bodyFatByTape: flag,
+  tape: texts,
+  guide: texts,
+  setAside: texts,
 };
 
 export interface DraftFields extends FormEdits {

@@ -40,6 +40,13 @@ export interface TestForm {
   exempt: Record<Component, boolean>;
   didNotFinish: Record<EventComponent, boolean>;
   bodyFat: string;
+  /** Whether `bodyFat` was worked out from `tape`. */
+  bodyFatByTape: boolean;
+  /** What was typed in the tape guide, and in the height and waist guide, by field. */
+  tape: Record<string, string>;
+  guide: Record<string, string>;
+  /** What was typed for each event before another was chosen. */
+  setAside: Partial<Record<EventId, string>>;
 }
 
 export type TypedField =
@@ -66,6 +73,10 @@ export const EMPTY_FORM: TestForm = {
   exempt: noExemptions(),
   didNotFinish: { strength: false, core: false, cardio: false },
   bodyFat: '',
+  bodyFatByTape: false,
+  tape: {},
+  guide: {},
+  setAside: {},
 };
 
 /** What a field accepts, given the events chosen. */
