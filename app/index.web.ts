@@ -1,11 +1,13 @@
 import { PATHS, type HostConfig } from '@pfra/core/api/contract';
 import { createElement } from 'react';
-import { createRoot } from 'react-dom/client';
+import { flushSync } from 'react-dom';
+import { createRoot, hydrateRoot } from 'react-dom/client';
 import { secrets } from './src/platform/secrets';
 import { createStorage } from './src/platform/storage';
 import type { Services } from './src/services/services';
 import { Root } from './src/shell/root';
 import { createApp } from './src/state/app';
+import { isDrawn, takeOver } from './web/take-over';
 
 const HOST = 'host';
 
@@ -37,4 +39,11 @@ async function loadServices(): Promise<Services> {
 
 const app = createApp({ storage: createStorage(), secrets, loadServices, now: () => Date.now() });
 
-createRoot(document.getElementById('root') as HTMLElement).render(createElement(Root, { app }));
+const root = document.getElementById('root') as HTMLElement;
+if (isDrawn())
+  takeOver(app, () => flushSync(() => hydrateRoot(root, createElement(Root, { app, drawn: true }))));
+else {
+  root.replaceChildren();
+  document.documentElement.classList.remove('undrawn');
+  createRoot(root).render(createElement(Root, { app }));
+}

@@ -1,28 +1,10 @@
 import { defineConfig, type Plugin } from 'vite';
-import { CONTENT_POLICY } from '../core/src/api/content-policy.ts';
 
 const extensions = ['.web', ''].flatMap((platform) =>
   ['.mjs', '.js', '.ts', '.tsx', '.json'].map((type) => platform + type),
 );
 /** React Native libraries publish JSX in .js files. */
 const moduleTypes = { '.js': 'jsx' } as const;
-
-/** Static hosts send no policy header, so the page carries its own. */
-const contentPolicy: Plugin = {
-  name: 'content-policy',
-  apply: 'build',
-  transformIndexHtml: () => [
-    {
-      tag: 'meta',
-      attrs: {
-        'http-equiv': 'Content-Security-Policy',
-        content: Object.entries(CONTENT_POLICY)
-          .map((rule) => rule.flat().join(' '))
-          .join('; '),
-      },
-    },
-  ],
-};
 
 /** These load late, and some import the whole of react-native. A copy of its index of their own keeps that out of the first load. */
 const LATE =
@@ -38,7 +20,7 @@ const lateIndex: Plugin = {
 };
 
 export default defineConfig(({ mode }) => ({
-  plugins: [contentPolicy, lateIndex],
+  plugins: [lateIndex],
   resolve: {
     alias: {
       'react-native': 'react-native-web',
@@ -48,8 +30,10 @@ export default defineConfig(({ mode }) => ({
     extensions,
   },
   define: { __DEV__: mode !== 'production', global: 'globalThis', 'process.env': {} },
+  ssr: { noExternal: true },
   optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
   build: {
+    modulePreload: { polyfill: false },
     reportCompressedSize: false,
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 1000,

@@ -2,6 +2,7 @@ import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { drawFirstScreen } from './first-screen';
 import { ROOT, run } from './run';
 
 const OUTPUT = `${ROOT}app/dist`;
@@ -26,6 +27,7 @@ export async function compressFolder(folder: string): Promise<void> {
 
 export async function buildWeb(): Promise<void> {
   run('npx vite build --logLevel warn', 'app', { NODE_ENV: 'production' });
+  await drawFirstScreen(OUTPUT);
   // With this first line Chromium compiles a file off the main thread, while it downloads.
   for (const name of await readdir(`${OUTPUT}/assets`)) {
     const path = `${OUTPUT}/assets/${name}`;

@@ -46,6 +46,25 @@ body {
   content-visibility: hidden;
 }
 
+/* The page arrives with Calculate drawn for a new member on a phone. web/early.ts sets these classes. */
+.undrawn #root > * {
+  display: none;
+}
+
+.opening .from-store,
+.visited .on-first-visit {
+  visibility: hidden;
+}
+
+.drawn div:has(> input:focus),
+.drawn [data-tapped] {
+  box-shadow: inset 0 0 0 2px var(--accent);
+}
+
+svg {
+  flex: none;
+}
+
 /* Room for the hint or error under a field that focus scrolls into view. */
 input {
   scroll-margin: 56px 0 120px;

@@ -28,6 +28,17 @@ export function drive(page) {
       await app.id(id).click();
       await page.getByRole('dialog').getByRole('radio', { name: option }).click();
     },
+    /** Chooses an event, or ticks "Exempt" or "Did not finish", in a component's sheet on Calculate. */
+    async pick(component, name) {
+      await app.id(`${component}-picker`).click();
+      const sheet = page.getByRole('dialog');
+      await sheet.getByRole('radio', { name }).or(sheet.getByRole('checkbox', { name })).first().click();
+    },
+    async date(date) {
+      await app.id('date-tile').click();
+      await app.id('date').fill(date);
+      await app.press('Done');
+    },
     /** By default a male of 27 who scores 85.5. */
     async enter(changes = {}) {
       await app.id('sex-male').click();

@@ -1,7 +1,6 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
-import { CONTENT_POLICY } from '@pfra/core/api/content-policy';
 import { ApiError, MAX_BODY_BYTES, PATHS, type HostConfig } from '@pfra/core/api/contract';
 import { doneReply, errorReply } from '@pfra/core/api/schemas';
 import { sql } from 'drizzle-orm';
@@ -26,6 +25,7 @@ import { createSubscriptions } from './billing/subscriptions';
 import type { Db } from './db/database';
 import { logFailure, sendError } from './http/errors';
 import { DONE, SIGNED_IN, type Server } from './http/server';
+import { policyOfWebApp } from './http/content-policy';
 import { serveWebApp } from './http/web-app';
 import type { Mailer } from './auth/mailer';
 import { createBackupAccess } from './sync/access';
@@ -90,7 +90,7 @@ export async function createApp(options: AppOptions): Promise<Server> {
   await server.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
-      directives: { ...CONTENT_POLICY, 'frame-ancestors': ["'none'"] },
+      directives: { ...(await policyOfWebApp(options.webRoot)), 'frame-ancestors': ["'none'"] },
     },
   });
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });

@@ -11,7 +11,6 @@ export function DatePicker({
   opensOn,
   onChange,
   color,
-  scheme,
   testID,
 }: DatePickerProps): ReactElement {
   const [open, setOpen] = useState(false);
@@ -21,7 +20,6 @@ export function DatePicker({
       testID={testID && `${testID}-picker`}
       accessibilityLabel={label}
       mode="date"
-      themeVariant={scheme}
       value={new Date(year, month - 1, day, 12)}
       onDismiss={() => setOpen(false)}
       onValueChange={(_event, picked) => {

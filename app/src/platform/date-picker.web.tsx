@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { DatePickerProps } from './interfaces';
 
-export function DatePicker({ label, value, onChange, color, scheme, testID }: DatePickerProps): ReactElement {
+export function DatePicker({ label, value, onChange, color, testID }: DatePickerProps): ReactElement {
   // While a date is half typed the input holds "" or a year such as 0019, which is not passed on.
   const [halfTyped, setHalfTyped] = useState<string | null>(null);
   return (
@@ -11,7 +11,7 @@ export function DatePicker({ label, value, onChange, color, scheme, testID }: Da
       aria-label={label}
       data-testid={testID}
       max="9999-12-31"
-      style={{ color, colorScheme: scheme }}
+      style={{ color }}
       value={halfTyped ?? value ?? ''}
       onChange={({ target }) => {
         const whole = target.value >= '1000';

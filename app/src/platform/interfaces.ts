@@ -9,6 +9,8 @@ import type {
   PressableProps,
   ScrollView,
   ScrollViewProps,
+  TextInput,
+  TextInputProps,
   View,
   ViewStyle,
 } from 'react-native';
@@ -21,7 +23,6 @@ export interface DatePickerProps {
   opensOn: CalendarDate;
   onChange(date: CalendarDate | null): void;
   color: string;
-  scheme: 'light' | 'dark';
   testID?: string;
 }
 
@@ -48,6 +49,12 @@ export interface Speaker {
 
 /** Call it on each press. It says whether the press counts. */
 export type TapGuard = (event?: GestureResponderEvent) => boolean;
+
+/** The colours of the system's light or dark scheme. They hold while `declaration` is rendered. */
+export interface Scheme<P> {
+  usePalette(): P;
+  declaration: ReactNode;
+}
 
 type Stop = () => void;
 
@@ -77,6 +84,17 @@ export type Pairs = [
     typeof import('./files'),
     typeof import('./files.web'),
     { sendFile: (file: OutgoingFile) => Promise<void>; pickFile: () => Promise<PickedFile | null> }
+  >,
+  Pair<
+    typeof import('./first-paint'),
+    typeof import('./first-paint.web'),
+    {
+      /** For what depends on stored data. It is unseen until `showStored`, unless nothing can be stored yet. */
+      FROM_STORE: Pick<ViewStyle, 'opacity'>;
+      /** For what is true only of a member with nothing stored. */
+      ON_FIRST_VISIT: Pick<ViewStyle, 'opacity'>;
+      showStored: () => void;
+    }
   >,
   Pair<
     typeof import('./fonts'),
@@ -124,6 +142,11 @@ export type Pairs = [
     { isOnline: () => Promise<boolean>; onConnectionChange: (listener: (online: boolean) => void) => Stop }
   >,
   Pair<
+    typeof import('./palette'),
+    typeof import('./palette.web'),
+    { followScheme: <P extends object>(light: P, dark: P) => Scheme<P> }
+  >,
+  Pair<
     typeof import('./pointer'),
     typeof import('./pointer.web'),
     {
@@ -143,6 +166,11 @@ export type Pairs = [
     { createTapGuard: (reach: number, forMs: number) => TapGuard }
   >,
   Pair<typeof import('./secrets'), typeof import('./secrets.web'), { secrets: Secrets }>,
+  Pair<
+    typeof import('./selection'),
+    typeof import('./selection.web'),
+    { SELECT_ON_TAP: TextInputProps; selectAll: (input: TextInput) => void }
+  >,
   Pair<
     typeof import('./share-image'),
     typeof import('./share-image.web'),

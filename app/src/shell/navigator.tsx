@@ -20,15 +20,11 @@ const LINKING: LinkingOptions<Pick<Routes, 'Tabs'>> = {
 const Stack = createNativeStackNavigator();
 
 export function Navigator({ onReady }: { onReady(): void }): ReactElement {
-  const { scheme, ground } = useTheme();
+  const { ground } = useTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
   const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: scheme === 'dark',
-      colors: { ...DefaultTheme.colors, background: ground },
-    }),
-    [scheme, ground],
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
+    [ground],
   );
   return (
     <NavigationContainer

@@ -1,10 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { showStored } from '../platform/first-paint';
 import { KeyboardProvider } from '../platform/keyboard';
 import { onLeave } from '../platform/leaving';
 import { AppContext, type App } from '../state/app';
 import { isPro } from '../state/account/entitlement';
+import { DraftForm } from '../state/draft/draft-form';
 import { useDatabaseStatus } from '../state/storage/hooks';
 import { ThemeProvider } from '../ui/controls/theme';
 import { ToastProvider, useToast, type Toast } from '../ui/controls/toast';
@@ -15,6 +17,12 @@ import { tabScreens } from './tabs';
 /** How long the first screen waits for the profile and the draft. A stuck store must not block scoring. */
 const STORE_WAIT_MS = 1500;
 
+/** Without a first guess, nothing is drawn until a browser's safe area has been measured. */
+const UNMEASURED = {
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+};
+
 async function afterFirstScreen(app: App, toast: (toast: Toast) => void): Promise<void> {
   void (await import('./background')).startBackground(app, toast);
   const results = SCREENS.filter(({ name }) => name === 'Result' || name === 'SavedTest').map(
@@ -24,7 +32,13 @@ async function afterFirstScreen(app: App, toast: (toast: Toast) => void): Promis
   for (const screen of [...results, ...tabScreens(isPro(app))]) await screen.preload().catch(() => undefined);
 }
 
-function Screens({ app }: { app: App }): ReactElement | null {
+interface RootProps {
+  app: App;
+  /** The first screen is on the page already, so it does not wait for storage. */
+  drawn?: boolean;
+}
+
+function Screens({ app, drawn }: RootProps): ReactElement | null {
   const toast = useToast();
   const opening = useDatabaseStatus() === 'opening';
   const [waited, setWaited] = useState(false);
@@ -34,18 +48,24 @@ function Screens({ app }: { app: App }): ReactElement | null {
     return () => clearTimeout(timer);
   }, [opening]);
   useEffect(() => onLeave(app.database.leave), [app]);
-  return opening && !waited ? null : <Navigator onReady={() => void afterFirstScreen(app, toast)} />;
+  const waiting = opening && !waited;
+  useLayoutEffect(() => {
+    if (!waiting) showStored();
+  }, [waiting]);
+  return waiting && !drawn ? null : <Navigator onReady={() => void afterFirstScreen(app, toast)} />;
 }
 
-export function Root({ app }: { app: App }): ReactElement {
+export function Root({ app, drawn }: RootProps): ReactElement {
   return (
     <AppContext value={app}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
         <KeyboardProvider>
           <ThemeProvider>
             <StatusBar barStyle="light-content" />
             <ToastProvider>
-              <Screens app={app} />
+              <DraftForm>
+                <Screens app={app} drawn={drawn} />
+              </DraftForm>
             </ToastProvider>
           </ThemeProvider>
         </KeyboardProvider>

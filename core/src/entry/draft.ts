@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import type { Kind } from '../records/kind';
+import { faultIn, type AnyKind, type Kind, type Patch } from '../records/kind';
 import { PROFILE } from '../records/profile';
-import { TAGS, type Tag } from '../records/types';
+import { TAGS, type SavedTest, type Tag, type TestLabels } from '../records/types';
 import type { TestForm } from './test-form';
 
 /** The fields of a form that someone gave. The rest follow the profile, or the group. */
@@ -39,18 +39,31 @@ export const FORM_FIELDS: Kind<FormEdits>['fields'] = {
   setAside: texts,
 };
 
+/** A test that stands in front of the member's own without touching it: someone else's, or a saved one. */
+export interface Front {
+  edits: Patch<FormEdits & TestLabels>;
+  /** The test that is being corrected, as it was when that began. Absent for someone else's. */
+  original?: SavedTest;
+}
+
 export interface DraftFields extends FormEdits {
   tag?: Tag;
   /** As typed, so it may be too long to save. */
   note?: string;
+  front?: Front;
   /** The id that the test will have, so that two tabs which save one draft make one test. */
   testId?: string;
 }
 
-/** The member's own test, while it is typed. */
+const front = z.custom<Front>((value) => {
+  const { edits } = (value ?? {}) as Partial<Front>;
+  return edits instanceof Object && faultIn(DRAFT as AnyKind, edits) === undefined;
+});
+
+/** The test on Calculate, while it is typed. */
 export const DRAFT: Kind<DraftFields> = {
   name: 'draft',
   synced: false,
   single: true,
-  fields: { ...FORM_FIELDS, tag: z.enum(TAGS), note: text, testId: text },
+  fields: { ...FORM_FIELDS, tag: z.enum(TAGS), note: text, testId: text, front },
 };

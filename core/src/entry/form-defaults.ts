@@ -15,7 +15,8 @@ export function formFromProfile(profile: Profile): TestForm {
   };
 }
 
-/** A blank form at the same place and date. */
-export function nextPersonForm({ altitudeGroup, date }: TestForm): TestForm {
-  return { ...EMPTY_FORM, altitudeGroup, date };
+/** A blank form with the same events, at the same place and date. */
+export function nextPersonForm(form: TestForm): TestForm {
+  const { altitudeGroup, date, strengthEvent, coreEvent, cardioEvent, hamrByLevel } = form;
+  return { ...EMPTY_FORM, altitudeGroup, date, strengthEvent, coreEvent, cardioEvent, hamrByLevel };
 }

@@ -47,8 +47,8 @@ function longestText({ kind, max }: Limit, text: string): number {
 }
 
 /**
- * Whether more keys could make a valid value of this text. While they could, focus stays in the field
- * and no error is shown.
+ * Whether more keys could make a valid value of this text. While they could, a field that has the
+ * focus gets no error and no verdict.
  */
 export function canContinue(limit: Limit, typed: string): boolean {
   const text = typed.trim();
@@ -56,9 +56,4 @@ export function canContinue(limit: Limit, typed: string): boolean {
   if (limit.kind === 'decimal' && isValid(text)) return true;
   if (text.length >= longestText(limit, text)) return false;
   return DIGITS.some((digit) => isValid(text + digit) || canContinue(limit, text + digit));
-}
-
-/** Whether the text is a valid value that no further key could change into another. */
-export function isFinished(limit: Limit, typed: string): boolean {
-  return readTyped(limit, typed).value !== null && !canContinue(limit, typed);
 }

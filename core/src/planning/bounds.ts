@@ -2,7 +2,7 @@ import { formatHalves, formatTime, formatValue } from '../format';
 import { walkLimit } from '../scoring/event';
 import { maximumOf, minimumOf } from '../scoring/targets';
 import type { TestInput } from '../scoring/types';
-import type { Component } from '../terms';
+import { EVENT_INFO, type Component, type EventId } from '../terms';
 import { ladderOf } from './needed';
 
 /** As text. The waist has no minimum and the walk no maximum; both are null until the chart is known. */
@@ -22,6 +22,13 @@ export function boundsOf(input: TestInput, component: Component): Bounds {
     };
   const limit = event === 'walk2km' ? walkLimit(input) : null;
   return { min: limit === null ? null : formatTime(limit), max: null };
+}
+
+/** What to call an event's bounds. "Min" of a time would read as the shortest, so times have their own words. */
+export function boundNames(event: EventId): Record<keyof Bounds, string> {
+  const { unit, lowerIsBetter } = EVENT_INFO[event];
+  if (unit !== 'seconds') return { min: 'Min', max: 'Max' };
+  return { min: lowerIsBetter ? 'Slowest pass' : 'Shortest pass', max: 'Full points' };
 }
 
 /** "Min 28 · Max 63". */

@@ -14,6 +14,9 @@ export function ageBandName(id: string): string {
   return id.replace('under-', 'Under ').replace('-', '–');
 }
 
+export const altitudeGroupAt = (feet: number, { altitudeGroups }: Standards): AltitudeGroup =>
+  Math.max(altitudeGroups.filter(({ fromFeet }) => fromFeet <= feet).length - 1, 0) as AltitudeGroup;
+
 /** "Below 5,250 ft", "5,250–5,499 ft", "6,600 ft and up". */
 export function altitudeRange(group: AltitudeGroup, { altitudeGroups }: Standards): string {
   const from = formatCount(at(altitudeGroups, group).fromFeet);

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { EMPTY_FORM, formFromInput, readForm } from '../../src/entry/test-form';
-import { canContinue, isFinished, readTyped } from '../../src/entry/typed';
+import { canContinue, readTyped } from '../../src/entry/typed';
 import { LIMITS } from '../../src/scoring/limits';
 import { exemptFrom, testWith } from '../support';
 
@@ -62,7 +62,8 @@ describe('a typed field', () => {
     ['plank', '100', false],
     ['plank', '45', false],
   ])('%s "%s" finished: %s', (quantity, text, finished) => {
-    expect(isFinished(LIMITS[quantity], text)).toBe(finished);
+    const valid = readTyped(LIMITS[quantity], text).value !== null;
+    expect(valid && !canContinue(LIMITS[quantity], text)).toBe(finished);
   });
 
   test('no start of a valid value is a dead end', () => {

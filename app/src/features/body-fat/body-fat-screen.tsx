@@ -44,8 +44,6 @@ export function BodyFatScreen(): ReactElement {
   const sites = sex ? TAPE_SITES[sex] : [];
   const chain = useFieldChain<TapeSite>({
     order: sites,
-    textOf,
-    limitOf: (site) => TAPE_LIMITS[site],
     onChange: (site, text) => setTyped({ ...typed, [site]: text }),
     onEnd: Keyboard.dismiss,
   });

@@ -1,50 +1,110 @@
-import { useDeferredValue, type ReactElement } from 'react';
-import { useDraftMode, useDraftStarts } from '../../state/draft/draft';
-import { Columns } from '../../ui/controls/layout';
+import { NOT_AFFILIATED, PFRA_HOLD, sourceLine } from '@pfra/core/standards/notices';
+import type { Standards } from '@pfra/core/standards/types';
+import { EVENT_COMPONENTS } from '@pfra/core/terms';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Users from 'lucide-react-native/icons/users';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { FROM_STORE } from '../../platform/first-paint';
+import { useDraftActions, useDraftStarts, type Draft } from '../../state/draft/draft';
+import { Button } from '../../ui/controls/button';
+import { Columns, LAYOUT, Panel } from '../../ui/controls/layout';
+import { Notice } from '../../ui/controls/notice';
+import { Text } from '../../ui/controls/text';
+import { openTab, useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
-import { FormProvider } from './form-context';
+import { BodyRow } from './body-row';
+import { EventRow } from './event-row';
 import { LiveBoard } from './live-board';
-import { LiveBody, LiveEvent, LiveMember, LiveSource, LiveSubmit } from './live-panels';
-import { Tools } from './tools';
+import { LiveTestProvider, useControls, useLiveTest } from './live-test';
+import { MemberRow } from './member-row';
+import { OptionBar } from './option-bar';
 
 const TITLES = { own: 'PFRA', guest: 'Someone else', correction: 'Correct a saved test' };
 
-/** Below the fold on a phone, so it is drawn just after the first frame. */
-function LowerPanels(): ReactElement | false {
+function Entrances({ mode }: Pick<Draft, 'mode'>): ReactElement {
+  const navigation = useNav();
+  const draft = useDraftActions();
+  if (mode === 'correction') {
+    const cancel = (): void => {
+      draft.returnToOwn();
+      openTab(navigation, 'History');
+    };
+    return <Button kind="quiet" label="Cancel" icon={X} onPress={cancel} />;
+  }
   return (
-    useDeferredValue(true, false) && (
-      <>
-        <LiveEvent component="core" />
-        <LiveEvent component="cardio" />
-        <LiveSubmit />
-      </>
-    )
+    <>
+      <Button kind="quiet" label="Train" icon={Dumbbell} onPress={() => navigation.navigate('Practice')} />
+      <Button kind="quiet" label="Group test" icon={Users} onPress={() => navigation.navigate('Groups')} />
+    </>
   );
 }
 
-export function CalculateScreen(): ReactElement {
-  const mode = useDraftMode();
+function Notices(): ReactElement {
+  const { form, problems } = useLiveTest();
   return (
-    <FormProvider>
-      <Screen
-        wide
-        restart={useDraftStarts()}
-        title={TITLES[mode]}
-        actions={<Tools mode={mode} />}
-        board={<LiveBoard />}
-      >
-        <LiveSource />
-        <Columns>
-          <>
-            <LiveMember />
-            <LiveBody />
-          </>
-          <>
-            <LiveEvent component="strength" />
-            <LowerPanels />
-          </>
-        </Columns>
-      </Screen>
-    </FormProvider>
+    <>
+      {problems.date && <Notice kind="error" text={problems.date} />}
+      {Object.values(form.exempt).includes(true) && (
+        <Text variant="hint" tone="muted" style={LAYOUT.centred}>
+          {PFRA_HOLD}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const Layout = memo(function Layout({
+  mode,
+  edition,
+}: Pick<Draft, 'mode'> & { edition: Standards }): ReactElement {
+  return (
+    <Screen
+      wide
+      snug
+      restart={useDraftStarts()}
+      title={TITLES[mode]}
+      actions={<Entrances mode={mode} />}
+      board={
+        <View style={FROM_STORE}>
+          <LiveBoard />
+        </View>
+      }
+    >
+      <OptionBar />
+      <Columns>
+        <Panel flush>
+          <MemberRow />
+          <BodyRow />
+        </Panel>
+        <>
+          <Panel flush>
+            {EVENT_COMPONENTS.map((component) => (
+              <EventRow key={component} component={component} />
+            ))}
+          </Panel>
+          <Button kind="primary" label="Score" testID="score" onPress={useControls().score} />
+        </>
+      </Columns>
+      <Notices />
+      <Text variant="caption" tone="muted" style={LAYOUT.centred}>
+        {`${NOT_AFFILIATED}\n${sourceLine(edition)}`}
+      </Text>
+    </Screen>
+  );
+});
+
+function LiveLayout(): ReactElement {
+  const { mode, input } = useLiveTest();
+  return <Layout mode={mode} edition={input.edition} />;
+}
+
+/** Each `Live` part reads the test and hands plain values to a memoized one, so a key changes a few texts. */
+export function CalculateScreen(): ReactElement {
+  return (
+    <LiveTestProvider>
+      <LiveLayout />
+    </LiveTestProvider>
   );
 }

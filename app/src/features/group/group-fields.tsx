@@ -6,8 +6,7 @@ import { DateField } from '../../ui/controls/date-field';
 import { FieldError, TextField } from '../../ui/controls/field';
 import { LAYOUT, Row } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
-import { altitudeOptions } from '../../ui/score/options';
-import { Select } from '../../ui/controls/select';
+import { AltitudeField } from '../../ui/score/altitude-field';
 
 export type GroupDetails = Pick<Group, 'name' | 'date' | 'altitudeGroup'>;
 
@@ -44,9 +43,8 @@ export function GroupFields({
         onChangeText={(name) => onChange({ ...details, name })}
       />
       <Row wrap top>
-        <Select
-          label="Altitude"
-          options={altitudeOptions(edition)}
+        <AltitudeField
+          edition={edition}
           value={details.altitudeGroup}
           style={LAYOUT.half}
           onChange={(altitudeGroup) => onChange({ ...details, altitudeGroup })}

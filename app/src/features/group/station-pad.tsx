@@ -1,3 +1,4 @@
+import { chooseEvent } from '@pfra/core/entry/choose-event';
 import { limitOf, type TestForm } from '@pfra/core/entry/test-form';
 import { EVENT_INFO, type EventId } from '@pfra/core/terms';
 import type { ReactElement, RefObject } from 'react';
@@ -58,14 +59,14 @@ export function StationPad({ group, id, station, link, input, onNext }: StationP
           value={mark ? '' : form[field]}
           style={LAYOUT.fill}
         />
-        <Button kind="primary" label="Next" onPress={onNext} />
+        <Button repeats kind="primary" label="Next" onPress={onNext} />
       </Row>
       {component !== 'bodyComp' && (
         <Segmented<EventId>
           label="Event"
           options={eventOptions(component)}
           value={event}
-          onChange={(chosen) => edit(chosen === event ? {} : { [`${component}Event`]: chosen, [field]: '' })}
+          onChange={(chosen) => edit(chooseEvent(form, component, chosen))}
         />
       )}
       <Row wrap gap="lg">

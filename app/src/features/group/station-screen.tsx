@@ -1,13 +1,12 @@
 import { at } from '@pfra/core/at';
-import { limitOf } from '@pfra/core/entry/test-form';
-import { editionOfGroup, scoreMember, type ScoredMember } from '@pfra/core/groups/group';
+import { scoreMember, type ScoredMember } from '@pfra/core/groups/group';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useGroupActions } from '../../state/groups/use-groups';
 import { EmptyState } from '../../ui/controls/empty-state';
-import { useFieldChain } from '../../ui/controls/field-chain';
+import { enterField, useFieldChain } from '../../ui/controls/field-chain';
 import { useNav, useParams } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
 import { StationPad } from './station-pad';
@@ -31,8 +30,10 @@ function StationEntry({ group }: GroupProps): ReactElement {
 
   const select = useCallback((id: string) => {
     setCurrent(id);
-    input.current?.focus();
+    enterField(input.current);
   }, []);
+  // Once the input shows this member's value.
+  useLayoutEffect(() => enterField(input.current), [current, station]);
   // The member just entered stays in sight above the current one.
   useEffect(
     () => void list.current?.scrollToIndex({ index: Math.max(index - 1, 0), animated: false }),
@@ -47,8 +48,6 @@ function StationEntry({ group }: GroupProps): ReactElement {
   }
   const chain = useFieldChain<string>({
     order: ids,
-    textOf: (id) => markAt(station, memberOf(id)) ?? memberOf(id).form[station.field],
-    limitOf: (id) => limitOf(memberOf(id).form, station.field, editionOfGroup(group)),
     onChange: (id, text) =>
       markAt(station, memberOf(id)) ?? groups.edit(id, { form: { [station.field]: text } }),
     skips: (id) => markAt(station, memberOf(id)) !== null,

@@ -59,8 +59,6 @@ export function MeasureScreen(): ReactElement {
   }
   const chain = useFieldChain<Entry>({
     order: entries,
-    textOf,
-    limitOf,
     onChange: (entry, text) => setTyped({ ...typed, [entry]: text }),
     onEnd: next,
   });

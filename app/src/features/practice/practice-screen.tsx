@@ -1,5 +1,6 @@
 import { isCountdown } from '@pfra/core/training/programs';
 import { COMPONENT_NAMES, EVENT_COMPONENTS, EVENT_INFO, EVENTS, type EventId } from '@pfra/core/terms';
+import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { Panel } from '../../ui/controls/layout';
@@ -17,7 +18,16 @@ function kindOf(event: EventId): string {
 export function PracticeScreen(): ReactElement {
   const navigation = useNav();
   return (
-    <Screen title="Practice">
+    <Screen title="Train">
+      <Panel flush>
+        <ListRow
+          first
+          icon={Target}
+          title="Goal"
+          detail="What it takes to reach a score"
+          onPress={() => navigation.navigate('Goal')}
+        />
+      </Panel>
       {EVENT_COMPONENTS.map((component) => (
         <Panel key={component} flush title={COMPONENT_NAMES[component]}>
           {EVENTS[component].map((event) => (

@@ -15,8 +15,8 @@ import { DateField } from '../../ui/controls/date-field';
 import { Field } from '../../ui/controls/field';
 import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
 import { NumberField } from '../../ui/controls/number-field';
-import { altitudeOptions, eventOptions, SEX_OPTIONS } from '../../ui/score/options';
-import { Select } from '../../ui/controls/select';
+import { eventOptions, SEX_OPTIONS } from '../../ui/score/options';
+import { AltitudeField } from '../../ui/score/altitude-field';
 import { Text } from '../../ui/controls/text';
 
 const SERVICE_OPTIONS = SERVICES.map((value) => ({ value, label: SERVICE_NAMES[value] }));
@@ -86,10 +86,9 @@ export function ProfilePanels(): ReactElement {
             style={LAYOUT.half}
             onChange={changeBirthDate}
           />
-          <Select
-            label="Altitude"
+          <AltitudeField
             testID="profile-altitude"
-            options={altitudeOptions(editionOn(app.today()))}
+            edition={editionOn(app.today())}
             value={defaults.altitudeGroup}
             style={LAYOUT.half}
             onChange={(defaultAltitudeGroup) => change({ defaultAltitudeGroup })}

@@ -1,4 +1,5 @@
-import { DRAFT, type DraftFields } from '@pfra/core/entry/draft';
+import { ageOn } from '@pfra/core/dates';
+import { DRAFT, type DraftFields, type Front } from '@pfra/core/entry/draft';
 import { formFromProfile, nextPersonForm } from '@pfra/core/entry/form-defaults';
 import {
   EMPTY_FORM,
@@ -9,20 +10,16 @@ import {
   type TestForm,
 } from '@pfra/core/entry/test-form';
 import type { Patch } from '@pfra/core/records/kind';
+import { sameContent } from '@pfra/core/records/merge';
 import { PROFILE, type Profile } from '@pfra/core/records/profile';
 import type { SavedTest, TestLabels } from '@pfra/core/records/types';
 import type { TestInput } from '@pfra/core/scoring/types';
-import { useMemo } from 'react';
-import { useCell, useRowListener } from 'tinybase/ui-react';
+import { EVENT_COMPONENTS } from '@pfra/core/terms';
+import { createContext, useContext, useMemo } from 'react';
 import { newId } from '../../platform/ids';
 import { perApp, useApp } from '../app';
-import { rowOf, valuesIn } from '../storage/cells';
-import { useStoreValue, useValues } from '../storage/hooks';
-import { useProfile } from './profile';
-
-/** A table of one row, in memory only: a test that stands in front of the member's own without touching it. */
-const FRONT = 'front';
-type Front = Partial<DraftFields & { mode: 'guest' | 'correction'; original: SavedTest }>;
+import { valuesIn } from '../storage/cells';
+import { useStoreValue } from '../storage/hooks';
 
 /** The test on Calculate. */
 export type Draft = Pick<FormContext, 'birthDate'> & {
@@ -31,72 +28,137 @@ export type Draft = Pick<FormContext, 'birthDate'> & {
   labels: Partial<TestLabels>;
 } & ({ mode: 'own'; testId?: string } | { mode: 'guest' } | { mode: 'correction'; original: SavedTest });
 
-/** In a correction "no tag" is a change too, and a cell cannot hold null. */
-const NO_TAG = 'none';
-
-function draftOf(own: DraftFields, profile: Profile, { mode, original, ...front }: Front): Draft {
-  const { tag, note, testId, ...edits } = mode ? front : own;
-  const labels = {
-    ...(tag !== undefined && { tag: (tag as string) === NO_TAG ? null : tag }),
-    ...(note !== undefined && { note }),
-  };
-  if (!mode)
-    return {
-      mode: 'own',
-      testId,
-      labels,
-      form: { ...formFromProfile(profile), ...edits },
-      birthDate: profile.birthDate ?? null,
-    };
-  const test = { labels, form: { ...EMPTY_FORM, ...edits }, birthDate: null };
-  return original ? { ...test, mode: 'correction', original } : { ...test, mode: 'guest' };
+export function draftOf({ front, testId, ...own }: DraftFields, profile: Profile): Draft {
+  const { tag, note, ...edits } = front?.edits ?? own;
+  const labels = { ...(tag !== undefined && { tag }), ...(typeof note === 'string' && { note }) };
+  const form = { ...(front ? EMPTY_FORM : formFromProfile(profile)), ...edits } as TestForm;
+  const birthDate = profile.birthDate ?? null;
+  if (!front) return { mode: 'own', testId, labels, form, birthDate };
+  const { original } = front;
+  if (!original) return { mode: 'guest', labels, form, birthDate: null };
+  // Where the birth date gave the saved age, the age follows a corrected date as a fresh entry's would.
+  const agrees = birthDate !== null && ageOn(birthDate, original.date) === original.ageAtTest;
+  return { mode: 'correction', original, labels, form, birthDate: agrees ? birthDate : null };
 }
 
 /** The patch that takes these values away. */
 export const withoutAll = (values: object): Patch<DraftFields> =>
   Object.fromEntries(Object.keys(values).map((name) => [name, null]));
 
+const given = <T extends object>(values: Patch<T>): T =>
+  Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null)) as T;
+
+type Changes = Partial<TestForm & TestLabels>;
+
+/** What holds the form's values while the app runs. */
+export interface Holder {
+  get(): DraftFields;
+  set(values: DraftFields): void;
+}
+
+/** Puts back what an action took away. */
+export type Undo = () => void;
+
 export const draftFor = perApp(({ database }) => {
   const { store } = database;
-  const single = <V>(table: string): V => valuesIn<V>(store.getRow(table, table));
-  const own = (): DraftFields => single(DRAFT.name);
-  const front = (): Front => single(FRONT);
-  const current = (): Draft => draftOf(own(), single(PROFILE.name), front());
+  const stored = (): DraftFields => database.values(DRAFT, DRAFT.name);
+  let first = stored();
+  let holder: Holder = { get: () => first, set: (values) => (first = values) };
+  const current = (): Draft => draftOf(holder.get(), valuesIn(store.getRow(PROFILE.name, PROFILE.name)));
 
-  const show = (test: object | null): void =>
-    void (test ? store.setRow(FRONT, FRONT, rowOf(test)) : store.delRow(FRONT, FRONT));
-  /** Another test, or an empty one, takes the form. */
-  function start(test: object | null): void {
-    store.transaction(() => {
-      show(test);
-      store.setValue('starts', (count) => Number(count ?? 0) + 1);
-    });
+  /** What was typed before storage opened. Only then is it known whose test is on the form, and in which events. */
+  let early: Changes = {};
+
+  /** Takes what storage has: at the start, from another tab, for another owner, and after a save. */
+  function follow(values: DraftFields = valuesIn(store.getRow(DRAFT.name, DRAFT.name))): void {
+    const next = given<DraftFields>({ ...values, ...early });
+    if (!sameContent(next, holder.get())) holder.set(next);
   }
-  const changeOwn = (patch: Patch<DraftFields>): void => database.change(DRAFT, DRAFT.name, patch);
-  function edit(changes: Partial<TestForm & TestLabels>): void {
-    if (front().mode) show({ ...front(), ...changes, ...(changes.tag === null && { tag: NO_TAG }) });
-    else changeOwn(own().testId ? changes : { ...changes, testId: newId() });
+  store.addRowListener(DRAFT.name, DRAFT.name, () => follow());
+  store.addValueListener('owner', () => follow());
+  store.addValueListener('status', () => {
+    const typed = early;
+    if (Object.keys(typed).length === 0) return;
+    early = {};
+    follow();
+    edit(typed);
+  });
+
+  function change(patch: Patch<DraftFields>): void {
+    database.keep(DRAFT, DRAFT.name, patch);
+    holder.set(given({ ...holder.get(), ...patch }));
+  }
+  /** Another test, or an empty one, takes the form. */
+  function start(patch: Patch<DraftFields>): void {
+    early = {};
+    change(patch);
+    store.setValue('starts', (count) => Number(count ?? 0) + 1);
+  }
+  /** The function that gives the form these values alone, unless someone else has signed in meanwhile. */
+  function restoring(values: DraftFields): Undo {
+    const owner = database.owner();
+    return () => {
+      if (owner === null || owner === database.owner()) change({ ...withoutAll(holder.get()), ...values });
+    };
+  }
+  const nextGuest = (): Front => ({ edits: nextPersonForm(current().form) });
+
+  function edit(changes: Changes): void {
+    const { front, testId = newId() } = holder.get();
+    if (front) return change({ front: { ...front, edits: { ...front.edits, ...changes } } });
+    if (store.getValue('status') === 'opening') {
+      early = { ...early, ...changes };
+      return holder.set(given({ ...holder.get(), ...changes }));
+    }
+    // A result stays with the event that it was typed for, whatever the profile's usual one becomes.
+    const events = EVENT_COMPONENTS.filter((component) => `${component}Value` in changes).map((component) => [
+      `${component}Event`,
+      current().form[`${component}Event`],
+    ]);
+    change({ ...Object.fromEntries(events), ...changes, testId });
   }
 
   return {
     current,
     edit,
-    /** Empties the form, and returns the function that puts it back. */
-    clear(): () => void {
-      const [before, mine, owner] = [front(), own(), database.owner()];
-      if (!before.mode) changeOwn(withoutAll(mine));
-      start(before.mode ? { ...nextPersonForm(current().form), mode: before.mode } : null);
-      return () => {
-        if (owner !== null && owner !== database.owner()) return;
-        if (before.mode) show(before);
-        else changeOwn(mine);
-      };
+    values: (): DraftFields => holder.get(),
+    holdIn(next: Holder): void {
+      const values = holder.get();
+      [holder, first] = [next, {}];
+      follow(values);
     },
-    /** Someone else is scored at the same place, on the same day. */
-    scoreSomeoneElse: (): void => start({ ...nextPersonForm(current().form), mode: 'guest' }),
+    /** Empties the form. Someone else's keeps its events. */
+    clear(): Undo {
+      const before = holder.get();
+      start(before.front ? { front: nextGuest() } : withoutAll(before));
+      return restoring(before);
+    },
+    /**
+     * What was typed becomes someone else's; what came from the profile does not. It returns the function that
+     * gives it back to the member, behind a blank form for the other person.
+     */
+    scoreSomeoneElse(): Undo {
+      const [before, blank] = [holder.get(), nextGuest()];
+      const typed = given<Front['edits']>({ ...before, testId: null, tag: null, note: null } as object);
+      start({ ...withoutAll(before), front: { edits: { ...blank.edits, ...typed } } });
+      return restoring({ ...before, front: blank });
+    },
+    /** Leaves someone else's test. It comes back as the member's own if their form is empty, else as it was. */
+    leaveGuest(): { undo: Undo; asOwn: boolean } {
+      const before = holder.get();
+      const asOwn = before.testId === undefined;
+      start({ front: null });
+      const typed = Object.entries(before.front?.edits ?? {}).filter(
+        ([name, value]) => !sameContent(value, EMPTY_FORM[name as keyof TestForm]) || name.endsWith('Event'),
+      );
+      return { asOwn, undo: restoring(asOwn ? { ...Object.fromEntries(typed), testId: newId() } : before) };
+    },
     correct: (original: SavedTest, input: TestInput): void =>
-      start({ ...formFromInput(input, original.date), mode: 'correction', original }),
-    returnToOwn: (): void => start(null),
+      start({ front: { edits: formFromInput(input, original.date), original } }),
+    returnToOwn(): void {
+      follow(stored());
+      if (holder.get().front) start({ front: null });
+    },
   };
 });
 
@@ -104,19 +166,8 @@ export type DraftActions = ReturnType<typeof draftFor>;
 
 export const useDraftActions = (): DraftActions => draftFor(useApp());
 
-export const useDraftMode = (): Draft['mode'] =>
-  (useCell(FRONT, FRONT, 'mode', useApp().database.store) as Front['mode']) ?? 'own';
-
 /** Counts the times that another test, or an empty one, has taken the form. */
 export const useDraftStarts = (): number => useStoreValue<number>('starts') ?? 0;
-
-/** Calls back whenever the test on Calculate changes. Give it the same function on each render. */
-export function useOnDraftChange(listener: () => void): void {
-  const { store } = useApp().database;
-  useRowListener(DRAFT.name, null, listener, [listener], false, store);
-  useRowListener(PROFILE.name, null, listener, [listener], false, store);
-  useRowListener(FRONT, null, listener, [listener], false, store);
-}
 
 export type ReadDraft = Draft & FormReading;
 
@@ -125,17 +176,11 @@ export function readDraft(draft: Draft, today: FormContext['today']): ReadDraft 
   return { ...draft, ...readForm(draft.form, { today, birthDate: draft.birthDate, saved }) };
 }
 
-/** The test on Calculate, as typed. It renders again on every key typed there. */
-export function useTypedDraft(): Draft {
-  const own = useValues<DraftFields>(DRAFT.name, DRAFT.name);
-  const profile = useProfile();
-  const front = useValues<Front>(FRONT, FRONT);
-  return useMemo(() => draftOf(own, profile, front), [own, profile, front]);
-}
+export const DraftContext = createContext<Draft | null>(null);
 
-/** The same, read. */
+/** The test on Calculate. It renders again on every key typed there. */
 export function useDraft(): ReadDraft {
-  const draft = useTypedDraft();
+  const draft = useContext(DraftContext) as Draft;
   const today = useApp().today();
   return useMemo(() => readDraft(draft, today), [draft, today]);
 }

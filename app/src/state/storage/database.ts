@@ -1,6 +1,7 @@
 import { faultIn, type AnyKind, type Kind, type Patch } from '@pfra/core/records/kind';
 import type { Store } from 'tinybase/store';
 import type { Storage, StorageReader } from '../../platform/storage-types';
+import { valuesIn } from './cells';
 import { createLock } from './lock';
 import { migrate, MIGRATIONS, type Migration } from './migrations';
 import { createMirror } from './mirror';
@@ -28,6 +29,10 @@ export interface Database {
   load<V>(kind: Kind<V>): Promise<void>;
   /** Shows a patch at once, and has it written after the next frame. */
   change<V>(kind: Kind<V>, id: string, patch: Patch<V>): void;
+  /** As `change`, for a record that a form holds and shows itself. The store has it once it is written. */
+  keep<V>(kind: Kind<V>, id: string, patch: Patch<V>): void;
+  /** A record's stored and unwritten values. */
+  values<V>(kind: Kind<V>, id: string): V;
   /** Writes the unwritten changes now. It does not reject: see `unwritten`. */
   flush(): Promise<void>;
   /** Call it when a field loses the focus, and when the app is hidden. */
@@ -147,8 +152,22 @@ export function createDatabase({
       if (unwritten.all().length > 0) await transact(() => undefined).catch(() => undefined);
     }));
 
+  function keep<V>(kind: Kind<V>, id: string, patch: Patch<V>): void {
+    const fault = faultIn(kind as AnyKind, patch);
+    if (fault) throw new TypeError(`Not a valid ${fault} for a ${kind.name}`);
+    unwritten.add({
+      owner: mirror.owner(),
+      kind: { name: kind.name, synced: kind.synced, single: kind.single },
+      id,
+      patch,
+    });
+    afterPaint(() => void flush());
+  }
+  const draw = (kind: string, id: string): void => store.transaction(() => mirror.draw(kind, id));
+
   return {
     store,
+    keep,
     flush,
     transact,
     owner: mirror.owner,
@@ -166,16 +185,12 @@ export function createDatabase({
       return refresh((table) => !mirror.has(table));
     },
     change(kind, id, patch) {
-      const fault = faultIn(kind as AnyKind, patch);
-      if (fault) throw new TypeError(`Not a valid ${fault} for a ${kind.name}`);
-      unwritten.add({
-        owner: mirror.owner(),
-        kind: { name: kind.name, synced: kind.synced, single: kind.single },
-        id,
-        patch,
-      });
-      store.transaction(() => mirror.draw(kind.name, id));
-      afterPaint(() => void flush());
+      keep(kind, id, patch);
+      draw(kind.name, id);
+    },
+    values(kind, id) {
+      draw(kind.name, id);
+      return valuesIn(store.getRow(kind.name, id));
     },
     update: (work, owner = mirror.owner()) =>
       transact((space) => {

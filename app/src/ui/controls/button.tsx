@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, type StyleProp, type TextStyle } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Text } from './text';
 import { themedStyles, useTheme } from './theme';
 import { RADIUS, SPACE, type Tone } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
-const TONES = { primary: 'onAccent', secondary: 'text', danger: 'bad', link: 'accentText' } satisfies Record<
-  string,
-  Tone
->;
+const TONES = {
+  primary: 'onAccent',
+  secondary: 'text',
+  danger: 'bad',
+  link: 'accentText',
+  quiet: 'text',
+} satisfies Record<string, Tone>;
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -43,28 +46,41 @@ export function Button({
       ) : (
         icon && <Icon glyph={icon} tone={tone} size={18} />
       )}
-      <Text variant={kind === 'link' ? 'label' : 'strong'} tone={tone} style={styles.label}>
+      <Text
+        variant={kind === 'link' || kind === 'quiet' ? 'label' : 'strong'}
+        tone={tone}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
   );
 }
 
-interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon: Glyph;
   /** Shows the label under the icon. Otherwise it is for screen readers alone. */
   captioned?: boolean;
   tone?: Tone;
+  captionStyle?: StyleProp<TextStyle>;
 }
 
-export function IconButton({ label, icon, captioned, tone, style, ...props }: IconButtonProps): ReactElement {
+export function IconButton({
+  label,
+  icon,
+  captioned,
+  tone,
+  captionStyle,
+  style,
+  ...props
+}: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable aria-label={label} style={[styles.iconButton, style]} {...props}>
       <Icon glyph={icon} tone={tone} size={captioned ? 19 : 22} />
       {captioned && (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone={tone === 'accentText' ? tone : 'muted'} style={captionStyle}>
           {label}
         </Text>
       )}
@@ -87,6 +103,15 @@ const useStyles = themedStyles((palette) => ({
   secondary: { borderWidth: 1, borderColor: palette.outline, backgroundColor: palette.panel },
   danger: { borderWidth: 1, borderColor: palette.bad, backgroundColor: palette.panel },
   link: { minHeight: 44, paddingHorizontal: 0, gap: 6, justifyContent: 'flex-start' },
+  quiet: {
+    minHeight: 44,
+    paddingHorizontal: SPACE.md,
+    gap: 6,
+    borderWidth: 3,
+    borderColor: palette.ground,
+    borderRadius: RADIUS + 3,
+    backgroundColor: palette.well,
+  },
   label: { flexShrink: 1 },
   iconButton: { alignItems: 'center', justifyContent: 'center', gap: 1, paddingHorizontal: SPACE.xs },
 }));

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { scalable } from '../../platform/fonts';
 import { Text } from './text';
 import { themedStyles } from './theme';
-import { SPACE } from './tokens';
 
 /** A small fact, such as "Min: 30" or "Official". It is not a control. */
 export const Chip = memo(function Chip({
@@ -14,20 +14,25 @@ export const Chip = memo(function Chip({
   value?: string;
   testID?: string;
 }): ReactElement {
+  const variant = value === undefined ? 'caption' : 'hint';
   return (
-    <View testID={testID} style={useStyles().chip}>
-      <Text variant={value === undefined ? 'caption' : 'small'} tone="muted">
-        {value === undefined ? label : `${label}: `}
-        {value !== undefined && <Text variant="figure">{value}</Text>}
-      </Text>
-    </View>
+    <Text testID={testID} variant={variant} tone="muted" style={useStyles().chip}>
+      {value === undefined ? label : `${label}: `}
+      {value !== undefined && (
+        <Text variant="figure" style={styles.value}>
+          {value}
+        </Text>
+      )}
+    </Text>
   );
 });
+
+const styles = StyleSheet.create({ value: { fontSize: scalable(14), lineHeight: scalable(17) } });
 
 const useStyles = themedStyles((palette) => ({
   chip: {
     maxWidth: '100%',
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: 4,
     backgroundColor: palette.well,

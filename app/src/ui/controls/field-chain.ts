@@ -1,14 +1,11 @@
-import { isFinished } from '@pfra/core/entry/typed';
-import type { Limit } from '@pfra/core/scoring/limits';
 import { useLayoutEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { selectAll } from '../../platform/selection';
 import type { NumberFieldProps } from './number-field';
 
 export interface ChainSetup<F extends string> {
   /** The fields on screen, in typing order. */
   order: readonly F[];
-  textOf(field: F): string;
-  limitOf(field: F): Limit;
   onChange(field: F, text: string): void;
   /** Whether Next passes over a field. */
   skips?(field: F): boolean;
@@ -31,13 +28,13 @@ export interface FieldChain<F extends string> {
   next(field: F): void;
 }
 
-/** A Next pressed out of habit this soon after focus moved by itself would skip a field. */
-const HABIT_MS = 1200;
+/** Gives a field the focus with its value selected, so that typing replaces it. */
+export function enterField(input: TextInput | null | undefined): void {
+  input?.focus();
+  if (input) selectAll(input);
+}
 
-/**
- * Keeps the number pad open down a list of fields. Focus moves by itself only when no further key
- * could be valid, and only into an empty field.
- */
+/** Keeps the number pad open down a list of fields. The focus moves on Next, and never by itself. */
 export function useFieldChain<F extends string>(setup: ChainSetup<F>): FieldChain<F> {
   const latest = useRef(setup);
   useLayoutEffect(() => {
@@ -47,17 +44,12 @@ export function useFieldChain<F extends string>(setup: ChainSetup<F>): FieldChai
   const [chain] = useState((): FieldChain<F> => {
     const inputs = new Map<F, TextInput | null>();
     const links = new Map<F, ChainedProps>();
-    let movedAt = 0;
     const focus = (field: F): void =>
-      latest.current.onMove ? latest.current.onMove(field) : inputs.get(field)?.focus();
-    const after = (field: F): F[] => latest.current.order.slice(latest.current.order.indexOf(field) + 1);
+      latest.current.onMove ? latest.current.onMove(field) : enterField(inputs.get(field));
 
     function next(field: F): void {
-      const habit = Date.now() - movedAt < HABIT_MS;
-      movedAt = 0;
-      if (habit) return;
-      const { skips, onEnd } = latest.current;
-      const following = after(field).find((other) => !skips?.(other));
+      const { order, skips, onEnd } = latest.current;
+      const following = order.slice(order.indexOf(field) + 1).find((other) => !skips?.(other));
       if (following === undefined) onEnd();
       else focus(following);
     }
@@ -68,19 +60,7 @@ export function useFieldChain<F extends string>(setup: ChainSetup<F>): FieldChai
       // The second is the web's name for the first.
       submitBehavior: 'submit',
       blurOnSubmit: false,
-      onChangeText(text) {
-        const { textOf, limitOf, onChange } = latest.current;
-        const grew = text.length > textOf(field).length;
-        onChange(field, text);
-        movedAt = 0;
-        const empty =
-          grew && isFinished(limitOf(field), text)
-            ? after(field).find((other) => textOf(other) === '')
-            : undefined;
-        if (empty === undefined) return;
-        movedAt = Date.now();
-        focus(empty);
-      },
+      onChangeText: (text) => latest.current.onChange(field, text),
       onSubmitEditing: () => next(field),
     });
 

@@ -54,14 +54,18 @@ export function Field({
 export function FieldBox({
   focused,
   invalid,
+  style,
   children,
 }: {
   focused?: boolean;
   invalid?: boolean;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>{children}</View>;
+  return (
+    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid, style]}>{children}</View>
+  );
 }
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -70,16 +74,22 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   numeric?: boolean;
   /** Stands inside the box, after the text: a unit, or how the text is read. */
   suffix?: ReactNode;
+  /** A caption inside the box, for a tight row. The box then only turns red: the row says what the error is. */
+  inset?: ReactNode;
+  /** The error is held back while the field has the focus. */
+  unfinished?: boolean;
 }
 
 export function TextField({
   label,
   hideLabel,
-  error,
+  error: problem,
   hint,
   style,
   numeric,
   suffix,
+  inset,
+  unfinished,
   onFocus,
   onBlur,
   ...input
@@ -87,28 +97,42 @@ export function TextField({
   const styles = useStyles();
   const palette = useTheme();
   const [focused, setFocused] = useState(false);
+  const error = focused && unfinished ? null : problem;
+  const box = (
+    <FieldBox focused={focused} invalid={Boolean(error)} style={inset ? style : undefined}>
+      {inset}
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={palette.muted}
+        style={[
+          styles.input,
+          numeric && styles.numeric,
+          input.multiline && styles.multiline,
+          Boolean(inset) && styles.underCaption,
+        ]}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        {...input}
+      />
+      {suffix}
+    </FieldBox>
+  );
+  return inset ? box : <Field {...{ label, hideLabel, error, hint, style }}>{box}</Field>;
+}
+
+/** For a TextField's `inset`. */
+export function InsetCaption({ children }: { children: string }): ReactElement {
   return (
-    <Field {...{ label, hideLabel, error, hint, style }}>
-      <FieldBox focused={focused} invalid={Boolean(error)}>
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          placeholderTextColor={palette.muted}
-          keyboardAppearance={palette.scheme}
-          style={[styles.input, numeric && styles.numeric, input.multiline && styles.multiline]}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-          {...input}
-        />
-        {suffix ? <View style={styles.suffix}>{suffix}</View> : null}
-      </FieldBox>
-    </Field>
+    <Text aria-hidden variant="caption" tone="muted" numberOfLines={1} style={useStyles().caption}>
+      {children}
+    </Text>
   );
 }
 
@@ -138,5 +162,6 @@ const useStyles = themedStyles((palette) => ({
   },
   numeric: { fontFamily: NUMERAL_FONT, fontSize: scalable(22), paddingRight: 0 },
   multiline: { minHeight: 88, paddingVertical: SPACE.md, textAlignVertical: 'top' },
-  suffix: { paddingLeft: SPACE.xs, paddingRight: SPACE.md },
+  underCaption: { minHeight: scalable(46), paddingTop: scalable(16), paddingLeft: SPACE.sm },
+  caption: { position: 'absolute', top: 2, left: SPACE.sm, right: 2, pointerEvents: 'none' },
 }));

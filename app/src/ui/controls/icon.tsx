@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTheme } from './theme';
 import type { Tone } from './tokens';
 
@@ -17,9 +16,5 @@ export const Icon = memo(function Icon({
   tone?: Tone;
   size?: number;
 }): ReactElement {
-  return (
-    <View aria-hidden>
-      <Drawing color={useTheme()[tone]} size={size} />
-    </View>
-  );
+  return <Drawing aria-hidden color={useTheme()[tone]} size={size} />;
 });

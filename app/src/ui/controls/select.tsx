@@ -12,17 +12,36 @@ import { themedStyles } from './theme';
 import { RADIUS, SPACE } from './tokens';
 import { Touchable } from './touchable';
 
-/** One of many options, chosen from a sheet. */
-export function Select<T>({
-  options,
-  value,
-  onChange,
+/** Options one under another, for a sheet. */
+export function OptionList<T>({ label, options, value, onChange }: ChoiceProps<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label}>
+      {options.map((option, index) => (
+        <Touchable
+          key={index}
+          role="radio"
+          aria-checked={option.value === value}
+          style={[styles.row, styles.option, option.value === value && styles.chosen]}
+          onPress={() => onChange(option.value)}
+        >
+          <Text style={LAYOUT.fill}>{option.label}</Text>
+          {option.value === value && <Icon glyph={Check} tone="accentText" />}
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+/** A field whose value is chosen in a sheet. */
+export function SheetField({
+  shown,
+  sheet,
   testID,
   ...field
-}: ChoiceProps<T> & FieldProps & { testID?: string }): ReactElement {
+}: FieldProps & { shown: string; sheet(close: () => void): ReactElement; testID?: string }): ReactElement {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  const shown = options.find((option) => option.value === value)?.label ?? 'Choose';
   return (
     <Field {...field}>
       <FieldBox>
@@ -36,29 +55,32 @@ export function Select<T>({
           <Icon glyph={ChevronDown} tone="muted" size={18} />
         </Touchable>
       </FieldBox>
-      {open && (
-        <Dialog title={field.label} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label={field.label}>
-            {options.map((option, index) => (
-              <Touchable
-                key={index}
-                role="radio"
-                aria-checked={option.value === value}
-                style={[styles.row, styles.option, option.value === value && styles.chosen]}
-                onPress={() => {
-                  setOpen(false);
-                  onChange(option.value);
-                }}
-              >
-                <Text style={LAYOUT.fill}>{option.label}</Text>
-                {option.value === value && <Icon glyph={Check} tone="accentText" />}
-              </Touchable>
-            ))}
-          </View>
-        </Dialog>
-      )}
+      {open && sheet(() => setOpen(false))}
     </Field>
   );
+}
+
+/** One of many options, chosen from a sheet. */
+export function Select<T>({
+  options,
+  value,
+  onChange,
+  ...field
+}: ChoiceProps<T> & FieldProps & { testID?: string }): ReactElement {
+  const sheet = (close: () => void): ReactElement => (
+    <Dialog title={field.label} onClose={close}>
+      <OptionList
+        {...{ options, value }}
+        label={field.label}
+        onChange={(chosen) => {
+          close();
+          onChange(chosen);
+        }}
+      />
+    </Dialog>
+  );
+  const shown = options.find((option) => option.value === value)?.label ?? 'Choose';
+  return <SheetField {...{ shown, sheet }} {...field} />;
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -25,7 +25,9 @@ const TYPE = StyleSheet.create({
   strong: { ...sized(16, 22), fontWeight: '600' },
   small: sized(14, 19),
   label: { ...sized(14, 19), fontWeight: '600' },
+  hint: sized(13, 17),
   caption: sized(12, 16),
+  overline: { ...sized(11, 15), fontWeight: '700', letterSpacing: 0.7, textTransform: 'uppercase' },
 });
 
 const useTones = themedStyles((palette) => {

@@ -1,10 +1,13 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { followScheme } from '../../platform/palette';
 import { DARK, LIGHT, SLAB, WIDE_FROM, type Palette } from './tokens';
 
 const ThemeContext = createContext<Palette>(LIGHT);
 
 export const useTheme = (): Palette => useContext(ThemeContext);
+
+const { usePalette, declaration } = followScheme(LIGHT, DARK);
 
 /** Follows the system's setting, unless a palette is given. */
 export function ThemeProvider({
@@ -14,8 +17,13 @@ export function ThemeProvider({
   palette?: Palette;
   children: ReactNode;
 }): ReactElement {
-  const system = useColorScheme() === 'dark' ? DARK : LIGHT;
-  return <ThemeContext value={palette ?? system}>{children}</ThemeContext>;
+  const system = usePalette();
+  return (
+    <ThemeContext value={palette ?? system}>
+      {!palette && declaration}
+      {children}
+    </ThemeContext>
+  );
 }
 
 /** For whatever is drawn on the black slab, which is the same in both themes. */

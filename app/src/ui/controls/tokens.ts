@@ -1,5 +1,4 @@
 export interface Palette {
-  scheme: 'light' | 'dark';
   /** Behind everything. */
   ground: string;
   panel: string;
@@ -22,7 +21,6 @@ export interface Palette {
 }
 
 export const LIGHT: Palette = {
-  scheme: 'light',
   ground: '#ECECE8',
   panel: '#FFFFFF',
   well: '#F3F3F0',
@@ -42,7 +40,6 @@ export const LIGHT: Palette = {
 
 export const DARK: Palette = {
   ...LIGHT,
-  scheme: 'dark',
   ground: '#0F0F0E',
   panel: '#1C1C1A',
   well: '#292927',

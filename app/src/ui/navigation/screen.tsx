@@ -28,6 +28,8 @@ export interface ScreenProps {
   wide?: boolean;
   /** The children scroll themselves, as a long list does. */
   list?: boolean;
+  /** It is made to fit a phone without scrolling, so it leaves little room at its foot. */
+  snug?: boolean;
   /** Each change of it scrolls back to the top. */
   restart?: number;
   children?: ReactNode;
@@ -40,6 +42,7 @@ export function Screen({
   footer,
   wide,
   list,
+  snug,
   restart,
   children,
 }: ScreenProps): ReactElement {
@@ -82,6 +85,7 @@ export function Screen({
           contentContainerStyle={[
             page,
             styles.content,
+            snug && styles.snug,
             !isTab && !footer && { paddingBottom: insets.bottom + SPACE.xl },
           ]}
         >
@@ -106,6 +110,7 @@ const useStyles = themedStyles((palette) => ({
   barWithBack: { paddingLeft: SPACE.xs },
   board: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   content: { gap: SPACE.sm, padding: SPACE.sm, paddingBottom: SPACE.xl },
+  snug: { paddingBottom: SPACE.xs },
   footer: { borderTopWidth: 1, borderTopColor: palette.line, backgroundColor: palette.panel },
   footerContent: { gap: SPACE.sm, padding: SPACE.sm },
 }));

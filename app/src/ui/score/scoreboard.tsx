@@ -35,6 +35,10 @@ interface ScoreboardProps {
   failure: string | null;
   /** Such as "Estimate". */
   note: string | null;
+  /** It is an earlier test's figure, so it is not amber. */
+  past?: boolean;
+  /** A line in place of the bar. */
+  foot?: string;
   /** Ids for the composite and the category begin with this. */
   idPrefix?: string;
 }
@@ -46,6 +50,8 @@ export const Scoreboard = memo(function Scoreboard({
   category,
   failure,
   note,
+  past,
+  foot,
   idPrefix = '',
 }: ScoreboardProps): ReactElement {
   const lines = useMemo(
@@ -57,7 +63,7 @@ export const Scoreboard = memo(function Scoreboard({
       <Row wrap style={styles.row}>
         <Text
           variant="display"
-          tone={category === 'Pending' ? 'muted' : 'accentText'}
+          tone={category === 'Pending' ? 'muted' : past ? 'text' : 'accentText'}
           testID={`${idPrefix}composite`}
           style={styles.composite}
         >
@@ -77,8 +83,16 @@ export const Scoreboard = memo(function Scoreboard({
           )}
         </View>
       </Row>
-      <PointsBar share={(tenths ?? 0) / 1000} failed={category === 'Unsatisfactory'} notches={lines} />
-      <Scale lines={lines} />
+      {foot ? (
+        <Text variant="label" tone="accentText" style={styles.foot}>
+          {foot}
+        </Text>
+      ) : (
+        <>
+          <PointsBar share={(tenths ?? 0) / 1000} failed={category === 'Unsatisfactory'} notches={lines} />
+          <Scale lines={lines} />
+        </>
+      )}
     </Stack>
   );
 });
@@ -87,6 +101,7 @@ const styles = StyleSheet.create({
   row: { columnGap: 16, rowGap: 0 },
   composite: { minWidth: 124, textAlign: 'center' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(136) },
+  foot: { marginBottom: -3 },
   scale: { height: 6 },
   mark: {
     position: 'absolute',

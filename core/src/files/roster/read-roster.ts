@@ -4,6 +4,7 @@ import { LIMITS } from '../../scoring/limits';
 import type { TestInput } from '../../scoring/types';
 import { ageBandFor } from '../../standards/bands';
 import { editionFor, type Saved } from '../../standards/editions';
+import { altitudeGroupAt } from '../../standards/bands';
 import type { Standards } from '../../standards/types';
 import { ALTITUDE_GROUPS, EVENTS, type AltitudeGroup, type Chart } from '../../terms';
 import { numberReader, readAge, readNumber, within } from '../cells/numbers';
@@ -71,9 +72,7 @@ function readAltitude(text: string, heading: string, edition: Standards): Altitu
   if (/^\d\.\d{3}$/.test(text) && !Number.isInteger(value))
     throw new SheetError(`${quoted(text)} is not clear. Write the feet without a point`);
   const inFeet = value >= 100 || (!/group/i.test(heading + text) && /ft|feet|elev/i.test(heading + text));
-  const group = inFeet
-    ? edition.altitudeGroups.filter(({ fromFeet }) => fromFeet <= value).length - 1
-    : value;
+  const group = inFeet ? altitudeGroupAt(value, edition) : value;
   const known = ALTITUDE_GROUPS.find((candidate) => candidate === group);
   if (known === undefined)
     throw new SheetError(`${quoted(text)} is not an altitude group from 0 to 4, or feet`);

@@ -1,0 +1,80 @@
+import type { DraftFields } from '@pfra/core/entry/draft';
+import { missingIn, type Missing } from '@pfra/core/entry/missing';
+import type { FormErrors } from '@pfra/core/entry/test-form';
+import { useFormik } from 'formik';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useApp } from '../app';
+import { DraftContext, draftOf, readDraft, useDraftActions, type ReadDraft } from './draft';
+import { useProfile } from './profile';
+
+export type Problems = FormErrors & Missing;
+
+/** Body fat is entered on Result, so its error must not bar the way there. */
+export function problemsOf({ errors, input }: ReadDraft, withMissing: boolean): Problems {
+  const problems: Problems = { ...(withMissing && missingIn(input)), ...errors };
+  delete problems.bodyFat;
+  return problems;
+}
+
+interface Submission {
+  /** Resolves to whether the test can be scored. */
+  submit(): Promise<boolean>;
+  /** It could not, and something still stands in the way. */
+  refused: boolean;
+}
+
+const SubmissionContext = createContext<Submission | null>(null);
+
+export const useSubmission = (): Submission => useContext(SubmissionContext) as Submission;
+
+/** Formik holds the test that is being typed, above the screens, since several of them change it. Storage follows it. */
+export function DraftForm({ children }: { children: ReactNode }): ReactElement {
+  const { today } = useApp();
+  const actions = useDraftActions();
+  const profile = useProfile();
+  const check = (values: DraftFields): Problems =>
+    problemsOf(readDraft(draftOf(values, profile), today()), true);
+  const { values, errors, setFormikState, setErrors, submitForm } = useFormik<DraftFields>({
+    initialValues: actions.values(),
+    validate: check,
+    onSubmit: async () => true,
+  });
+
+  useLayoutEffect(
+    () =>
+      actions.holdIn({
+        // Formik runs an update at once, on its latest state, so two changes between renders both count.
+        get() {
+          let latest!: DraftFields;
+          setFormikState((state) => ((latest = state.values), state));
+          return latest;
+        },
+        set: (next) => setFormikState((state) => ({ ...state, values: next })),
+      }),
+    [actions, setFormikState],
+  );
+
+  const refused = Object.keys(errors).length > 0;
+  const mended = refused && Object.keys(check(values)).length === 0;
+  useLayoutEffect(() => {
+    if (mended) setErrors({});
+  }, [mended, setErrors]);
+
+  const draft = useMemo(() => draftOf(values, profile), [values, profile]);
+  const submission = useMemo(
+    () => ({ refused, submit: async () => ((await submitForm()) as unknown) === true }),
+    [refused, submitForm],
+  );
+  return (
+    <SubmissionContext value={submission}>
+      <DraftContext value={draft}>{children}</DraftContext>
+    </SubmissionContext>
+  );
+}
