@@ -33,7 +33,7 @@ test('check 3: 80 with a missed minimum is Unsatisfactory', async ({ app }) => {
 
 test('check 4: cardio exempt gives an estimate of 100.0', async ({ app }) => {
   await app.enter({ 'strength-value': '67', 'core-value': '58', 'cardio-value': null });
-  await app.id('cardio-exempt').click();
+  await app.pick('cardio', 'Exempt');
   await scored(app, '100.0', 'Excellent');
   await expect(app.text('Prorated estimate')).toBeVisible();
   await expect(app.text('PFRA Hold')).toBeVisible();

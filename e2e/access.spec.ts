@@ -27,7 +27,10 @@ async function tour(app, look) {
   await app.tab('Calculate');
   await app.enter({ age: null, waist: '42', 'strength-value': '10', 'cardio-value': '9999' });
   await look('errors');
-  await app.choose('HAMR');
+  await open(/^Test date/);
+  await app.press('Done');
+  await open(/^Cardio: /);
+  await app.choose(/total shuttles/);
   await app.id('cardio-value').fill('50');
   await open(/^Altitude/);
   await app.press('Close');
@@ -161,7 +164,7 @@ test('a test is entered, saved and deleted by keyboard alone, in a wide window',
   await reach(app.id('altitude'), 'Enter');
   await reach(page.getByRole('radio', { name: '6,600 ft and up' }), 'Space');
   await reach(app.id('sex-male'), 'Space');
-  await page.keyboard.type('2770\n34.5\n50481530\n');
+  await page.keyboard.type('27\n70\n34.5\n50\n48\n1530\n');
   await reach(app.id('save'), 'Enter');
   await expect(app.id('toast')).toHaveText('Saved');
   await expect(app.id('result-composite')).toHaveText('87.5');

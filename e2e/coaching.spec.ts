@@ -2,7 +2,8 @@ import { expect, test } from './support/app';
 
 test('the planner mends a minimum first, then gives single changes and a mix', async ({ app }) => {
   await app.enter({ 'strength-value': '27' });
-  await app.press('Goal');
+  await app.press('Train');
+  await app.press(/^Goal/);
   await expect(app.id('change').first()).toContainText(
     /Push-ups: 28 reps or more.*1 more rep.*Same points: Hand-release/,
   );
@@ -14,7 +15,8 @@ test('the planner mends a minimum first, then gives single changes and a mix', a
 
 test('it starts from the last test, and says when a goal is out of reach', async ({ app }) => {
   await app.save({ waist: '42' });
-  await app.press('Goal');
+  await app.press('Train');
+  await app.press(/^Goal/);
   await app.choose('Other');
   await app.id('goal').fill('85');
   await app.press('Leave my waist as it is', 'checkbox');
@@ -50,7 +52,7 @@ test('the next test has a due month, a count of diagnostics, a birthday notice a
 });
 
 async function startTimer(app, name, before = async () => undefined) {
-  await app.press('Practice');
+  await app.press('Train');
   await app.press(name);
   await before();
   await app.page.clock.pauseAt(Date.now() + 600_000);

@@ -7,7 +7,7 @@ async function pick(app, name) {
 }
 
 async function startGroup(app) {
-  await app.press('Group');
+  await app.press('Group test');
   await app.press('Start group test');
 }
 

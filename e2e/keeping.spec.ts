@@ -59,7 +59,7 @@ test('keys that could not be written yet survive a reload', async ({ app, page }
 });
 
 test('with writes failing, a group’s export has what the screen has', async ({ app }) => {
-  await app.press('Group');
+  await app.press('Group test');
   await app.press('Start group test');
   await app.id('paste').fill('Name,Sex,Age,Height,Waist,Sit-ups,Run\nA,M,27,70,34.5,48,15:30');
   await app.press(/^Add \d/);
@@ -130,7 +130,7 @@ test('where the browser may erase the data, a save leads to a safe copy, which r
   newDevice,
 }) => {
   await page.evaluate(() => (navigator.storage.persist = async () => false));
-  await app.press('Group');
+  await app.press('Group test');
   await app.press('Start group test');
   await app.id('paste').fill('Name,Sex,Age\nMember A,M,27');
   await app.press(/^Add \d/);

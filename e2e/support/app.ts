@@ -172,6 +172,7 @@ export const test = base.extend({
       (request) => /^https?:\/\/(?!127\.0\.0\.1)/.test(request.url()) && faults.push(request.url()),
     );
     await page.goto('/');
+    await expect(page.locator('html.drawn')).toHaveCount(0);
     await use(drive(page));
     expect(faults).toEqual([]);
   },

@@ -11,7 +11,7 @@ import { ROUTES as practice } from '../features/practice/routes';
 import { ROUTES as result } from '../features/result/routes';
 import { ROUTES as share } from '../features/share/routes';
 import { ROUTES as transfer } from '../features/transfer/routes';
-import { lazyScreen } from './lazy-screen';
+import { lazyScreen } from '../ui/navigation/lazy';
 
 /** The screens that open above the tabs. */
 export const SCREENS = [

@@ -16,7 +16,7 @@ import { themedStyles, useIsWide } from '../ui/controls/theme';
 import { SPACE } from '../ui/controls/tokens';
 import { Touchable } from '../ui/controls/touchable';
 import { TabFrame } from './frame';
-import { lazyScreen, type LazyScreen } from './lazy-screen';
+import { lazyScreen, type Lazy } from '../ui/navigation/lazy';
 
 const StandardsScreen = lazyScreen(
   async () => (await import('../features/standards/standards-screen')).StandardsScreen,
@@ -35,7 +35,7 @@ const PaywallScreen = lazyScreen(
 );
 
 /** The screens behind the tabs, for this plan. */
-export const tabScreens = (isPro: boolean): LazyScreen[] => [
+export const tabScreens = (isPro: boolean): Lazy[] => [
   StandardsScreen,
   HistoryScreen,
   SettingsScreen,

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { EDITIONS } from '../../../core/src/standards/bundled';
 import { MADE_UP } from '../../../core/test/made-up-edition';
-import { enter, launch, press, sees, shows, tab, type } from './drive';
+import { enter, launch, press, pressId, sees, shows, tab, type } from './drive';
 
 jest.mock('../../../core/src/standards/bundled', () => ({ EDITIONS: [] }));
 const [REAL] = jest.requireActual('../../../core/src/standards/bundled').EDITIONS;
@@ -15,7 +15,8 @@ function launchWith(editions, name = undefined) {
 }
 
 async function saveWalk(time) {
-  await press('Walk', 'radio');
+  await pressId('cardio-picker');
+  await press('2 km walk', 'radio');
   await enter({ 'cardio-value': time });
   await press('Score');
   await press('Save');
@@ -30,7 +31,7 @@ async function openFailedWalk() {
 }
 
 async function startGroup() {
-  await press('Group');
+  await press('Group test');
   await press('Start group test');
   await type('paste', 'Name,Sex,Age,Height,Waist,Push-ups,Sit-ups,Run\nA,M,27,70,34.5,50,48,15:30');
   await press(/^Add \d/);
@@ -66,7 +67,7 @@ test('an old group keeps its scores, and a new test and a new group take the new
   await sees(/15 December 2026/);
   await enter();
   await shows('composite', '83.0');
-  await press('Group');
+  await press('Group test');
   await press(/1 member/);
   await press('Edit');
   await press('Save');
@@ -84,7 +85,7 @@ test('a build that lacks an edition shows its test as saved, and scores neither 
   await saveWalk('2300');
 
   await launchWith([REAL], name);
-  await press('Group');
+  await press('Group test');
   await press(/1 member/);
   await sees('Update the app to open this group');
   await press('Back');

@@ -45,10 +45,12 @@ test('a test is scored, saved, shared, found after a restart, deleted and brough
 
 test('the date picker and the measure guide fill in Calculate', async () => {
   await launch();
+  await pressId('date-tile');
   const opener = screen.queryByTestId('date');
   if (opener) fireEvent.press(opener);
   await actOn(screen.findByTestId('date-picker'), 'valueChange', {}, new Date(2026, 1, 28, 23));
   await sees(/These charts apply from 1 March 2026/);
+  await press('Done');
   await press('How to measure');
   await sees(/Step 1/);
   await typeIn('Height', '70.3');
@@ -78,7 +80,8 @@ test('Standards opens the manual in the in-app browser, or says there is no conn
 test('a failing test gets a plan, and Tier 2 by tape', async () => {
   await launch();
   await enter({ waist: '42' });
-  await press('Goal');
+  await press('Train');
+  await press(/^Goal/);
   await sees('A balanced mix');
   await press('Back');
   await press('Score');
@@ -97,7 +100,7 @@ test.each([
   'the %s timer stays right through the background, and fills in Calculate',
   async (name, ms, field, value) => {
     await launch();
-    await press('Practice');
+    await press('Train');
     await press(new RegExp(name));
     await press('Start');
     const end = Date.now() + ms;
@@ -115,7 +118,7 @@ test.each([
 
 test('a countdown ends by itself and asks for the reps', async () => {
   await launch();
-  await press('Practice');
+  await press('Train');
   await press(/1-minute push-ups/);
   await press('Start');
   await pass(65_000);
@@ -151,7 +154,7 @@ test('first launch imports an earlier app’s file; an import, the paywall, Prog
 
 test('a group is pasted, entered down the list and printed', async () => {
   await launch();
-  await press('Group');
+  await press('Group test');
   await press('Start group test');
   await type(
     'paste',

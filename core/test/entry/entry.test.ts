@@ -1,4 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { inchesFromCentimetres } from '../../src/entry/centimetres';
+import { findAltitude } from '../../src/entry/find-altitude';
 import { EMPTY_FORM, formFromInput, readForm } from '../../src/entry/test-form';
 import { canContinue, readTyped } from '../../src/entry/typed';
 import { LIMITS } from '../../src/scoring/limits';
@@ -127,4 +129,29 @@ describe('the form', () => {
     expect(read({ date: '2026-02-28' }).errors.date).toMatch(/apply from 1 March 2026/);
     expect(read({ date: '2026-03-01' }).errors).toEqual({});
   });
+});
+
+test.each([
+  ['height', '178', 70],
+  ['height', '90', null],
+  ['height', '100', null],
+  ['height', '510', null],
+  ['waist', '70', null],
+  ['waist', '87,6', 34],
+  ['waist', '88.9', 35],
+])('a %s of "%s" is offered as %s in', (field, typed, inches) => {
+  expect(inchesFromCentimetres(field, typed)).toBe(inches);
+});
+
+test.each([
+  ['5249', [0]],
+  ['5,250 ft', [1]],
+  ['kirt', [1]],
+  ['fe warren', [3]],
+  ['Ft Carson', [2]],
+  ['usafa', [4]],
+  ['SFB', [2, 3, 3]],
+  ['Lackland', []],
+])('the altitude "%s" finds the groups %j', (typed, groups) => {
+  expect(findAltitude(typed, testWith({}).edition).map(({ group }) => group)).toEqual(groups);
 });

@@ -66,8 +66,7 @@ function LiveHint({ component, event }: RowProps): ReactElement {
     <>
       <Hint
         text={
-          [total, !early && hintFor(input, score, component)].filter(Boolean).join(' · ') ||
-          EVENT_INFO[event].name
+          [total, !early && hintFor(input, score, component)].filter(Boolean).join(' · ') || describe(event)
         }
         problem={fieldsOf(form, component)
           .map((field) => problems[field])

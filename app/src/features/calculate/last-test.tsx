@@ -1,13 +1,17 @@
-import { formatDate } from '@pfra/core/dates';
+// What Calculate takes from the saved tests. It loads after the first screen, as they do.
+import { ageOn, formatDate } from '@pfra/core/dates';
 import { dueMonth, nextDue } from '@pfra/core/planning/next-test';
 import { editionOf, predatesStandards, recordedTenths } from '@pfra/core/records/facts';
 import type { SavedTest } from '@pfra/core/records/types';
 import { mostRoom } from '@pfra/core/scoring/room';
 import { COMPONENT_NAMES } from '@pfra/core/terms';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useApp } from '../../state/app';
+import { useDraftActions } from '../../state/draft/draft';
 import { useProfile } from '../../state/draft/profile';
 import { useTests } from '../../state/tests/use-tests';
+import { Button } from '../../ui/controls/button';
+import { SPACE } from '../../ui/controls/tokens';
 import { Scoreboard } from '../../ui/score/scoreboard';
 
 function nextStep(last: SavedTest): string {
@@ -19,14 +23,14 @@ function nextStep(last: SavedTest): string {
     : 'Next: type today’s results below';
 }
 
-interface LastTestProps {
+export interface LastTestProps {
   /** The board while the tests are being read, and for a member who has none. */
   waiting: ReactElement;
   none: ReactElement;
 }
 
 /** A returning member's board, until they type a result. */
-export const LastTest = memo(function LastTest({ waiting, none }: LastTestProps): ReactElement {
+export function LastTest({ waiting, none }: LastTestProps): ReactElement {
   const today = useApp().today();
   const { service = 'regular' } = useProfile();
   const tests = useTests();
@@ -48,4 +52,24 @@ export const LastTest = memo(function LastTest({ waiting, none }: LastTestProps)
       foot={nextStep(last)}
     />
   );
-});
+}
+
+/** The age at the last test, with the whole years since. It is offered and not filled in: a birthday may have passed. */
+export function LastAge(): ReactElement | null {
+  const { today } = useApp();
+  const { edit } = useDraftActions();
+  const last = useTests()?.find(({ ageAtTest, date }) => ageAtTest !== null && date <= today());
+  if (!last) return null;
+  const age = Number(last.ageAtTest) + ageOn(last.date, today());
+  return (
+    <Button
+      kind="link"
+      label={`Use ${age}`}
+      aria-label={`Use ${age} as the age`}
+      style={OFFER}
+      onPress={() => edit({ age: String(age) })}
+    />
+  );
+}
+
+const OFFER = { paddingHorizontal: SPACE.md };

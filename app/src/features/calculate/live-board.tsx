@@ -8,10 +8,16 @@ import { Announcer } from '../../platform/announcer';
 import { ON_FIRST_VISIT } from '../../platform/first-paint';
 import { useApp } from '../../state/app';
 import { useDatabaseStatus } from '../../state/storage/hooks';
+import { lazy } from '../../ui/navigation/lazy';
 import { Scoreboard } from '../../ui/score/scoreboard';
 import { isUntouched } from './guidance';
-import { LastTest } from './last-test';
+import type { LastTestProps } from './last-test';
 import { useLiveTest, type LiveTest } from './live-test';
+
+const LastTest = lazy<LastTestProps>(
+  async () => (await import('./last-test')).LastTest,
+  ({ waiting, none, error }) => (error ? none : waiting),
+);
 
 function noteFor({ input, score, midway, problems, date }: LiveTest, today: string): string | null {
   if (problems.date) return 'Fix the test date';

@@ -4,14 +4,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FROM_STORE } from '../../platform/first-paint';
 import { scalable } from '../../platform/fonts';
-import { useApp } from '../../state/app';
 import { useDraftActions } from '../../state/draft/draft';
 import { useDatabaseStatus } from '../../state/storage/hooks';
-import { useTests } from '../../state/tests/use-tests';
-import { Button } from '../../ui/controls/button';
 import { Segmented } from '../../ui/controls/choices';
 import { Text } from '../../ui/controls/text';
 import { SPACE } from '../../ui/controls/tokens';
+import { lazy } from '../../ui/navigation/lazy';
 import { SEX_OPTIONS } from '../../ui/score/options';
 import { EntryField } from './entry-field';
 import { useControls, useLiveTest } from './live-test';
@@ -19,24 +17,10 @@ import { Hint, useRowStyles } from './row-parts';
 
 const SEXES = SEX_OPTIONS.map((option) => ({ ...option, testID: `sex-${option.value}` }));
 
-/** The age at the last test, with the whole years since. It is offered and not filled in: a birthday may have passed. */
-function LastAge(): ReactElement | null {
-  const { today } = useApp();
-  const { edit } = useDraftActions();
-  const last = useTests()?.find(({ ageAtTest, date }) => ageAtTest !== null && date <= today());
-  if (!last) return null;
-  const age = Number(last.ageAtTest) + ageOn(last.date, today());
-  return (
-    <Button
-      kind="link"
-      label={`Use ${age}`}
-      aria-label={`Use ${age} as the age`}
-      style={styles.offer}
-      onPress={() => edit({ age: String(age) })}
-    />
-  );
-}
-
+const LastAge = lazy(
+  async () => (await import('./last-test')).LastAge,
+  () => null,
+);
 const LAST_AGE = <LastAge />;
 
 interface LayoutProps {
@@ -102,5 +86,4 @@ const styles = StyleSheet.create({
   row: { paddingBottom: 7 },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(134) },
   known: { justifyContent: 'center', minHeight: scalable(48), paddingLeft: SPACE.sm },
-  offer: { paddingHorizontal: SPACE.md },
 });

@@ -1,0 +1,70 @@
+import { expect, test } from './support/app';
+
+/** Loads an address with the app's code held back, and returns the function that lets it through. */
+async function loadWithoutCode(page, path = '/') {
+  const { promise, resolve } = withResolvers();
+  await page.route(/assets\/.*\.js/, (route) => promise.then(() => route.continue()));
+  await page.goto(path, { waitUntil: 'commit' });
+  await page.locator('#root > *').first().waitFor({ state: 'attached' });
+  return resolve;
+}
+
+function withResolvers() {
+  let resolve;
+  return { promise: new Promise((given) => (resolve = given)), resolve };
+}
+
+const asNew = (page) => page.addInitScript(() => localStorage.clear());
+
+test('keys and taps that come before the code all count, in the same fields', async ({ app, page }) => {
+  await asNew(page);
+  const arrive = await loadWithoutCode(page);
+  await expect(app.text('Start with sex and age')).toBeVisible();
+  await app.id('sex-male').click();
+  await page.keyboard.type('27\n70\n34.5\n50\n48\n15');
+  const field = await app.id('cardio-value').elementHandle();
+  arrive();
+  await expect(app.id('strength-points')).toHaveText('10.5');
+  await page.keyboard.type('30');
+  await expect(app.id('composite')).toHaveText('85.5');
+  expect(await field.evaluate((input) => input === document.activeElement)).toBe(true);
+  await page.reload();
+  await expect(app.id('composite')).toHaveText('85.5');
+});
+
+test('Next in the last field, before the code, opens the result', async ({ app, page }) => {
+  const arrive = await loadWithoutCode(page);
+  await app.enter();
+  await page.keyboard.press('Enter');
+  arrive();
+  await expect(app.id('result-composite')).toHaveText('85.5');
+});
+
+test('a returning member sees no wrong event or score first, and early keys go to their own event', async ({
+  app,
+  page,
+}) => {
+  await app.save();
+  await app.tab('Settings');
+  await app.choose('Hand-release');
+  await app.written();
+  const arrive = await loadWithoutCode(page);
+  await app.id('strength-value').fill('40');
+  await expect(app.text(/Push-ups|Pending|Start with/)).toHaveCount(0);
+  arrive();
+  await expect(app.id('strength-picker')).toContainText('Hand-release');
+  await expect(app.id('strength-value')).toHaveValue('40');
+});
+
+test('the page is in the system’s theme before the code, and another address shows no Calculate', async ({
+  app,
+  page,
+}) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await loadWithoutCode(page);
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(15, 15, 14)');
+  const arrive = await loadWithoutCode(page, '/history');
+  await expect(app.id('age')).toHaveCount(0);
+  arrive();
+  await expect(app.text('No tests yet')).toBeVisible();
+});
