@@ -6,3 +6,5 @@ declare module '*.wav' {
   const source: string;
   export default source;
 }
+
+declare module 'react-native-web/dist/exports/*';

@@ -19,8 +19,23 @@ const lateIndex: Plugin = {
   },
 };
 
+/**
+ * react-native-web gives every View and Text a dozen hooks for gestures and measuring. In the index that the app
+ * imports, they are replaced by ones that are plain elements unless they need those.
+ */
+const plainElements: Plugin = {
+  name: 'plain-elements',
+  apply: 'build',
+  enforce: 'pre',
+  resolveId(source, importer = '') {
+    const name =
+      importer.endsWith('react-native-web/dist/index.js') && /^\.\/exports\/(View|Text)$/.exec(source)?.[1];
+    return name ? this.resolve(`/web/plain-${name.toLowerCase()}.tsx`) : null;
+  },
+};
+
 export default defineConfig(({ mode }) => ({
-  plugins: [lateIndex],
+  plugins: [lateIndex, plainElements],
   resolve: {
     alias: {
       'react-native': 'react-native-web',
@@ -29,11 +44,17 @@ export default defineConfig(({ mode }) => ({
     },
     extensions,
   },
-  define: { __DEV__: mode !== 'production', global: 'globalThis', 'process.env': {} },
-  ssr: { noExternal: true },
+  define: {
+    __DEV__: mode !== 'production',
+    global: 'globalThis',
+    'process.env': {},
+    'process.env.NODE_ENV': JSON.stringify(mode),
+  },
+  ssr: { noExternal: true, resolve: { mainFields: ['module', 'main'] } },
   optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
   build: {
     modulePreload: { polyfill: false },
+    cssCodeSplit: false,
     reportCompressedSize: false,
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 1000,

@@ -25,7 +25,7 @@ function mark(control: Element | null | undefined): void {
 addEventListener('click', ({ target }) => {
   if (!classList.contains('drawn')) return;
   if (target instanceof HTMLInputElement) target.select();
-  else mark((target as Element).closest('button,[role=radio],[role=checkbox],[role=tab]'));
+  else mark((target as Element).closest('button'));
 });
 addEventListener('keydown', ({ key, target }) => {
   if (!classList.contains('drawn') || key !== 'Enter' || !(target instanceof HTMLInputElement)) return;

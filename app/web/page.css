@@ -29,6 +29,51 @@ body {
   min-height: 0;
 }
 
+/* React Native's defaults, for the plain elements of plain-view.tsx and plain-text.tsx. Any style outranks them. */
+:where(.view, .text) {
+  position: relative;
+  box-sizing: border-box;
+  border: 0 solid;
+}
+
+:where(.view) {
+  z-index: 0;
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+}
+
+:where(.text) {
+  font:
+    14px -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
+    sans-serif;
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+:where(.control) {
+  margin: 0;
+  padding: 0;
+  background: none;
+  cursor: pointer;
+  touch-action: manipulation;
+  user-select: none;
+}
+
+.control:active {
+  opacity: 0.6;
+}
+
 .stages {
   position: relative;
   flex: 1;

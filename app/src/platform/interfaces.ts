@@ -6,7 +6,8 @@ import type { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ComponentType, ReactNode, Ref } from 'react';
 import type {
   GestureResponderEvent,
-  PressableProps,
+  PressableProps as NativePressableProps,
+  StyleProp,
   ScrollView,
   ScrollViewProps,
   TextInput,
@@ -24,6 +25,11 @@ export interface DatePickerProps {
   onChange(date: CalendarDate | null): void;
   color: string;
   testID?: string;
+}
+
+export interface PressableProps extends Omit<NativePressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
 }
 
 export interface OutgoingFile {
@@ -151,8 +157,13 @@ export type Pairs = [
     typeof import('./pointer.web'),
     {
       SIDEWAYS_DRAG: ViewStyle & { touchAction?: string };
-      pressOnSpace: (press: () => void) => PressableProps;
     }
+  >,
+  Pair<
+    typeof import('./pressable'),
+    typeof import('./pressable.web'),
+    /** It shows that it is pressed. */
+    { Pressable: ComponentType<PressableProps> }
   >,
   Pair<
     typeof import('./print'),

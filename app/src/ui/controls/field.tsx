@@ -130,7 +130,7 @@ export function TextField({
 /** For a TextField's `inset`. */
 export function InsetCaption({ children }: { children: string }): ReactElement {
   return (
-    <Text aria-hidden variant="caption" tone="muted" numberOfLines={1} style={useStyles().caption}>
+    <Text aria-hidden variant="caption" tone="muted" style={useStyles().caption}>
       {children}
     </Text>
   );
@@ -163,5 +163,5 @@ const useStyles = themedStyles((palette) => ({
   numeric: { fontFamily: NUMERAL_FONT, fontSize: scalable(22), paddingRight: 0 },
   multiline: { minHeight: 88, paddingVertical: SPACE.md, textAlignVertical: 'top' },
   underCaption: { minHeight: scalable(46), paddingTop: scalable(16), paddingLeft: SPACE.sm },
-  caption: { position: 'absolute', top: 2, left: SPACE.sm, right: 2, pointerEvents: 'none' },
+  caption: { position: 'absolute', top: 2, left: SPACE.sm, pointerEvents: 'none' },
 }));

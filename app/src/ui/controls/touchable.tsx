@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { pressOnSpace } from '../../platform/pointer';
+import { StyleSheet } from 'react-native';
+import type { PressableProps } from '../../platform/interfaces';
+import { Pressable } from '../../platform/pressable';
 import { createTapGuard } from '../../platform/second-tap';
 import { TOUCH } from './tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
-  style?: StyleProp<ViewStyle>;
+export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
   /** Quick taps on it all count, as on Back. */
   repeats?: boolean;
   onPress(): void;
@@ -28,13 +28,7 @@ export function Touchable({
     <Pressable
       role={role}
       onPress={(event) => (repeats || counts(event)) && onPress()}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        props.disabled && styles.disabled,
-      ]}
-      {...(role !== 'button' && pressOnSpace(onPress))}
+      style={[styles.target, style, props.disabled && styles.disabled]}
       {...props}
     />
   );
@@ -42,6 +36,5 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH, minWidth: TOUCH },
-  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });
