@@ -305,7 +305,8 @@ test('the first launch imports an earlier app’s store once, and leaves it', as
   await page.goto('/history');
   const app = drive(page);
   await expect(app.id('history-row')).toContainText('Imported');
-  await app.press(/^Delete the test/);
+  await app.id('history-row').click();
+  await app.press('Delete test');
   await expect(app.id('toast')).toContainText('deleted');
   await page.reload();
   expect([await app.export(), await page.evaluate(() => localStorage['pfra-history'])]).toEqual([[], stored]);

@@ -34,7 +34,9 @@ test('a test is scored, saved, shared, found after a restart, deleted and brough
   screen.unmount();
   await launch({ name });
   await tab('History');
-  await press(/^Delete the test/);
+  await actOn(screen.findByTestId('history-row'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
   await sees(/No tests yet/);
   await press('Undo');
   await press(/Next test/);

@@ -9,6 +9,7 @@ import {
   type CalendarDate,
 } from '../dates';
 import { recordedTenths } from '../records/facts';
+import { isTaken } from '../records/history';
 import type { Service } from '../records/profile';
 import type { SavedTest } from '../records/types';
 import { categoryFor } from '../scoring/score';
@@ -30,14 +31,15 @@ export interface Due {
   after: SavedTest;
 }
 
-/** From the last official test with a verdict. `tests` is newest first. */
-export function nextDue(tests: SavedTest[], service: Service): Due | null {
+/** From the last official test with a verdict that has been taken by `today`. `tests` is newest first. */
+export function nextDue(tests: SavedTest[], service: Service, today: CalendarDate): Due | null {
   for (const test of tests) {
+    if (test.tag !== 'official' || !isTaken(test, today)) continue;
     const tenths = recordedTenths(test, 'composite');
     // A past test may hold only its score.
     const category =
       test.category ?? (tenths === null ? 'Pending' : categoryFor(tenths, editionOn(test.date)));
-    if (test.tag !== 'official' || category === 'Pending') continue;
+    if (category === 'Pending') continue;
     const months = category === 'Unsatisfactory' ? MONTHS_AFTER_FAILING : CYCLES[service].months;
     const taken = dateParts(test.date);
     const count = taken.year * 12 + taken.month - 1 + months;

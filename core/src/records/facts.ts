@@ -123,8 +123,10 @@ export function predatesStandards({ date }: Pick<TestFacts, 'date'>): boolean {
   return date < editionOn(date).effectiveFrom;
 }
 
+export const toTenths = (points: number): number => Math.round(points * 10);
+
 /** The recorded points of a component, or the composite, in tenths. */
 export function recordedTenths(facts: TestFacts, part: Component | 'composite'): number | null {
   const points = part === 'composite' ? facts.composite : facts[`${part}Pts`];
-  return points === null ? null : Math.round(points * 10);
+  return points === null ? null : toTenths(points);
 }

@@ -7,7 +7,14 @@ export const TAGS = ['official', 'diagnostic'] as const;
 export type Tag = (typeof TAGS)[number];
 export const TAG_NAMES: Record<Tag, string> = { official: 'Official', diagnostic: 'Diagnostic' };
 
+/** A test without a tag is practice. Files and records still hold no tag for it. */
+export const tagName = (tag: Tag | null): string => (tag === null ? 'Practice' : TAG_NAMES[tag]);
+
 export const MAX_NOTE_LENGTH = 200;
+
+/** As much of a note as a test holds, never ending in half of an emoji. */
+export const fittedNote = (note: string): string =>
+  note.length <= MAX_NOTE_LENGTH ? note : note.slice(0, MAX_NOTE_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
 
 /** The most tests that one import, and one account, may hold. */
 export const MAX_TESTS = 10_000;

@@ -1,43 +1,89 @@
+import { formatDate } from '@pfra/core/dates';
 import { plural } from '@pfra/core/format';
+import { historyOf } from '@pfra/core/records/history';
 import { TEST } from '@pfra/core/records/schema';
-import type { SavedTest } from '@pfra/core/records/types';
 import Download from 'lucide-react-native/icons/download';
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { useVisibleTests } from '../../state/tests/use-tests';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useApp } from '../../state/app';
 import { useDatabaseStatus, useUnreadable } from '../../state/storage/hooks';
+import { FREE_TESTS, useVisibleTests, type VisibleTests } from '../../state/tests/use-tests';
 import { Button, IconButton } from '../../ui/controls/button';
 import { EmptyState, Loading } from '../../ui/controls/empty-state';
-import { Stack } from '../../ui/controls/layout';
-import { openTab, useNav } from '../../ui/navigation/routes';
+import { Panel, Stack } from '../../ui/controls/layout';
+import { ListRow } from '../../ui/controls/list-row';
 import { Notice } from '../../ui/controls/notice';
-import { Screen } from '../../ui/navigation/screen';
 import { SPACE } from '../../ui/controls/tokens';
-import { HiddenTests } from './hidden-tests';
-import { NextTestRow } from './next-test-row';
+import { openTab, useNav } from '../../ui/navigation/routes';
+import { Screen } from '../../ui/navigation/screen';
+import { HiddenTests } from '../../ui/score/hidden-tests';
+import { HistoryBoard } from './history-board';
 import { SafeCopyRow } from './safe-copy';
 import { SyncLine } from './sync-line';
-import { TestRow } from './test-row';
+import { TestList } from './test-list';
 
-const keyOf = ({ id }: SavedTest): string => id;
-const renderRow = ({ item }: { item: SavedTest }): ReactElement => (
-  <View style={styles.item}>
-    <TestRow record={item} />
-  </View>
-);
+/** Whether the tests are safe, and whether any are missing from the list. */
+function Header(): ReactElement {
+  const unreadable = useUnreadable(TEST);
+  return (
+    <Stack>
+      <SyncLine />
+      {unreadable > 0 && (
+        <Notice
+          kind="warning"
+          title={`${plural(unreadable, 'saved test')} could not be read`}
+          text="Nothing was erased. Importing an export, or syncing, brings back a good copy."
+        />
+      )}
+      <SafeCopyRow />
+    </Stack>
+  );
+}
+
+function Footer({ all, listed, lastSaved }: VisibleTests): ReactElement | null {
+  const navigation = useNav();
+  if (all.length === 0)
+    return (
+      <EmptyState
+        icon={History}
+        title="No tests yet – score one on Calculate."
+        text="Saved tests show here with what changed, and when the next one is due."
+      >
+        <Button kind="primary" label="Score a test" onPress={() => openTab(navigation, 'Calculate')} />
+      </EmptyState>
+    );
+  if (all.length === listed.length) return null;
+  return (
+    <Stack style={styles.footer}>
+      {lastSaved && (
+        <Panel flush>
+          <ListRow
+            first
+            icon={History}
+            title={`Last saved: ${formatDate(lastSaved.date)}`}
+            detail="An older test. Check, correct or delete it."
+            onPress={() => navigation.navigate('SavedTest', { id: lastSaved.id })}
+          />
+        </Panel>
+      )}
+      <HiddenTests count={all.length - listed.length} shown={FREE_TESTS} />
+    </Stack>
+  );
+}
 
 export function HistoryScreen(): ReactElement {
   const navigation = useNav();
+  const today = useApp().today();
   const tests = useVisibleTests();
   const opened = useDatabaseStatus() === 'ready';
-  const unreadable = useUnreadable(TEST);
-  const hidden = tests ? tests.all.length - tests.visible.length : 0;
+  const entries = useMemo(() => historyOf(tests?.listed ?? [], today), [tests, today]);
   return (
     <Screen
       list
       title="History"
+      board={tests && entries.length > 0 && <HistoryBoard entries={entries} all={tests.all} />}
       actions={
         <>
           <IconButton
@@ -56,44 +102,9 @@ export function HistoryScreen(): ReactElement {
       }
     >
       {!tests && opened && <Loading />}
-      {tests && (
-        <FlatList
-          windowSize={5}
-          initialNumToRender={6}
-          data={tests.visible}
-          keyExtractor={keyOf}
-          renderItem={renderRow}
-          contentContainerStyle={styles.content}
-          ListHeaderComponent={
-            <Stack>
-              <SyncLine />
-              {unreadable > 0 && (
-                <Notice
-                  kind="warning"
-                  title={`${plural(unreadable, 'saved test')} could not be read`}
-                  text="Nothing was erased. Importing an export, or syncing, brings back a good copy."
-                />
-              )}
-              <NextTestRow />
-              <SafeCopyRow />
-            </Stack>
-          }
-          ListEmptyComponent={
-            <EmptyState icon={History} title="No tests yet – score one on Calculate.">
-              <Button kind="primary" label="Score a test" onPress={() => openTab(navigation, 'Calculate')} />
-            </EmptyState>
-          }
-          ListFooterComponent={
-            <View style={styles.foot}>{hidden > 0 && <HiddenTests count={hidden} />}</View>
-          }
-        />
-      )}
+      {tests && <TestList entries={entries} header={<Header />} footer={<Footer {...tests} />} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { padding: SPACE.sm },
-  item: { paddingTop: SPACE.xs },
-  foot: { paddingTop: SPACE.sm, paddingBottom: SPACE.xl },
-});
+const styles = StyleSheet.create({ footer: { paddingTop: SPACE.sm } });

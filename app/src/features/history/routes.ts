@@ -2,7 +2,8 @@ import type { ScreenRoute } from '../../ui/navigation/routes';
 
 declare module '../../ui/navigation/routes' {
   interface Routes {
-    SavedTest: { id: string };
+    /** `fresh` says that a save has just led here. */
+    SavedTest: { id: string; fresh?: boolean };
     SafeCopy: undefined;
   }
 }

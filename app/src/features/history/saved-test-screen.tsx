@@ -6,13 +6,14 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useDraftActions } from '../../state/draft/draft';
-import { useVisibleTests } from '../../state/tests/use-tests';
+import { FREE_TESTS, useVisibleTests } from '../../state/tests/use-tests';
 import { Button, IconButton } from '../../ui/controls/button';
 import { EmptyState, Loading } from '../../ui/controls/empty-state';
 import { openTab, useNav, useParams } from '../../ui/navigation/routes';
 import { Report, ReportBoard } from '../../ui/score/report';
 import { Screen } from '../../ui/navigation/screen';
-import { HiddenTests } from './hidden-tests';
+import { HiddenTests } from '../../ui/score/hidden-tests';
+import { BirthDateOffer } from './birth-date-offer';
 import { SafeCopyPrompt } from './safe-copy';
 import { SavedLabels } from './saved-labels';
 import { useDelete } from './use-delete';
@@ -20,16 +21,16 @@ import { useDelete } from './use-delete';
 const TITLE = 'Saved test';
 
 export function SavedTestScreen(): ReactElement {
-  const { id } = useParams<'SavedTest'>();
+  const { id, fresh } = useParams<'SavedTest'>();
   const tests = useVisibleTests();
   const record = tests?.visible.find((test) => test.id === id);
-  if (record) return <SavedResult record={record} />;
+  if (record) return <SavedResult record={record} fresh={fresh} />;
   return (
     <Screen title={TITLE}>
       {!tests ? (
         <Loading />
       ) : tests.all.some((test) => test.id === id) ? (
-        <HiddenTests count={tests.all.length - tests.visible.length} />
+        <HiddenTests count={tests.all.length - tests.listed.length} shown={FREE_TESTS} />
       ) : (
         <EmptyState icon={History} title="This test is not on this device" />
       )}
@@ -37,7 +38,7 @@ export function SavedTestScreen(): ReactElement {
   );
 }
 
-function SavedResult({ record }: { record: SavedTest }): ReactElement {
+function SavedResult({ record, fresh }: { record: SavedTest; fresh?: boolean }): ReactElement {
   const navigation = useNav();
   const draft = useDraftActions();
   const remove = useDelete();
@@ -71,6 +72,7 @@ function SavedResult({ record }: { record: SavedTest }): ReactElement {
         </>
       }
     >
+      {fresh && <BirthDateOffer record={record} />}
       <SafeCopyPrompt record={record} />
       <Report
         facts={record}

@@ -1,92 +1,124 @@
 import { formatDate } from '@pfra/core/dates';
+import { formatChange } from '@pfra/core/format';
+import { changeIn } from '@pfra/core/records/compare';
+import { isTaken, type HistoryEntry } from '@pfra/core/records/history';
+import { resultLines } from '@pfra/core/records/result-lines';
 import { failureLine } from '@pfra/core/records/summary';
-import { TAG_NAMES, type SavedTest } from '@pfra/core/records/types';
-import Trash from 'lucide-react-native/icons/trash-2';
+import { tagName, type SavedTest } from '@pfra/core/records/types';
 import { memo, useCallback, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { scalable } from '../../platform/fonts';
-import { IconButton } from '../../ui/controls/button';
-import { Chip } from '../../ui/controls/chip';
-import { Row, Stack } from '../../ui/controls/layout';
-import { useNav } from '../../ui/navigation/routes';
+import { useApp } from '../../state/app';
 import { Text } from '../../ui/controls/text';
 import { themedStyles } from '../../ui/controls/theme';
-import { SPACE } from '../../ui/controls/tokens';
+import { RADIUS, SPACE } from '../../ui/controls/tokens';
 import { Touchable } from '../../ui/controls/touchable';
+import { useNav } from '../../ui/navigation/routes';
 import { Verdict } from '../../ui/score/verdict';
-import { SwipeToDelete } from './swipe-to-delete';
+import { SwipeToDelete, withoutSwiping } from './swipe-to-delete';
 import { useDelete } from './use-delete';
+import { scoreText } from './words';
 
-export const TestRow = memo(function TestRow({ record }: { record: SavedTest }): ReactElement {
+function labelsOf({ source, tag, prorated }: SavedTest): string[] {
+  const imported = source === 'legacy';
+  // A file that gives no tag has not said that the test was practice.
+  return [(!imported || tag) && tagName(tag), imported && 'Imported', prorated && 'Estimate'].filter(
+    (label) => typeof label === 'string',
+  );
+}
+
+export const TestRow = memo(function TestRow({ test, before }: HistoryEntry<SavedTest>): ReactElement {
   const styles = useStyles();
   const navigation = useNav();
+  const today = useApp().today();
   const remove = useDelete();
   const dragged = useRef(false);
   const onDrag = useCallback(() => void (dragged.current = true), []);
-  const onDelete = useCallback(() => remove(record), [remove, record]);
-  const date = formatDate(record.date);
-  const failure = failureLine(record);
-  const chips = [
-    record.tag && TAG_NAMES[record.tag],
-    record.source === 'legacy' && 'Imported',
-    record.prorated && 'Estimate',
-  ];
+  const onDelete = useCallback(() => remove(test), [remove, test]);
+  const failure = failureLine(test);
+  const change = before ? changeIn('composite', test, before) : null;
+  const results = resultLines(test, before);
 
   function open(): void {
-    if (!dragged.current) navigation.navigate('SavedTest', { id: record.id });
+    if (!dragged.current) navigation.navigate('SavedTest', { id: test.id });
     dragged.current = false;
   }
 
   return (
     <SwipeToDelete onDrag={onDrag} onDelete={onDelete}>
-      <View testID="history-row" style={styles.row}>
-        <Touchable style={styles.opener} onPressIn={() => (dragged.current = false)} onPress={open}>
+      <Touchable
+        testID="history-row"
+        style={styles.row}
+        {...withoutSwiping(onDelete)}
+        onPressIn={() => (dragged.current = false)}
+        onPress={open}
+      >
+        <View style={styles.head}>
           <Text variant="number" style={styles.composite}>
-            {record.composite?.toFixed(1) ?? '–'}
+            {scoreText(test)}
           </Text>
-          <Stack gap="xs" style={styles.words}>
-            <Row wrap gap="xs">
-              <Text variant="strong" style={styles.date}>
-                {date}
+          <View style={styles.words}>
+            <Text variant="small" tone="muted">
+              <Text variant="label">{formatDate(test.date)}</Text>
+              {['', ...labelsOf(test)].join(' · ')}
+            </Text>
+            {!isTaken(test, today) && (
+              <Text variant="small" tone="accentText">
+                Dated in the future: open it to correct it
               </Text>
-              {chips.map((chip) => chip && <Chip key={chip} label={chip} />)}
-            </Row>
+            )}
             {failure && (
               <Text variant="small" tone="bad">
                 {failure}
               </Text>
             )}
-            {record.category && <Verdict category={record.category} />}
-            {record.note ? (
-              <Text variant="small" tone="muted" numberOfLines={2}>
-                {record.note}
+            {test.category && <Verdict category={test.category} />}
+          </View>
+          {change !== null && (
+            <Text variant="figure" style={styles.change}>
+              {formatChange(change)}
+            </Text>
+          )}
+        </View>
+        {results.length > 0 && (
+          <View style={styles.results}>
+            {results.map((result) => (
+              <Text key={result.name} variant="caption" tone="muted" style={styles.result}>
+                {`${result.name}\n`}
+                <Text variant="figure">{result.value}</Text>
+                {result.change && ` ${result.change}`}
               </Text>
-            ) : null}
-          </Stack>
-        </Touchable>
-        <IconButton label={`Delete the test of ${date}`} icon={Trash} tone="muted" onPress={onDelete} />
-      </View>
+            ))}
+          </View>
+        )}
+        {test.note ? (
+          <Text variant="small" tone="muted" numberOfLines={2}>
+            {test.note}
+          </Text>
+        ) : null}
+      </Touchable>
     </SwipeToDelete>
   );
 });
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs, backgroundColor: palette.panel },
-  opener: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACE.md,
-    padding: SPACE.md,
-    paddingRight: 0,
-  },
+  row: { gap: SPACE.sm, padding: SPACE.md, borderRadius: RADIUS, backgroundColor: palette.panel },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   composite: {
-    minWidth: scalable(78),
+    minWidth: scalable(77),
     fontSize: scalable(27),
     lineHeight: scalable(34),
     letterSpacing: -1.2,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(140) },
-  date: { marginRight: SPACE.xs, flexShrink: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(120) },
+  change: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: 4, backgroundColor: palette.well },
+  results: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACE.xs,
+    paddingTop: SPACE.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+  },
+  result: { flexBasis: '25%', minWidth: scalable(70), paddingRight: 2 },
 }));

@@ -1,9 +1,10 @@
 import type { SavedTest } from '@pfra/core/records/types';
 import { useCallback } from 'react';
 import { useApp } from '../../state/app';
-import { deleteTest } from '../../state/tests/tests';
+import { deletionsFor } from '../../state/tests/deletions';
 import { useToast } from '../../ui/controls/toast';
 import { messageOf } from '../../ui/controls/use-action';
+import { deletedMessage } from './words';
 
 /** Deletes a test and offers to undo it. It resolves to whether the test was deleted. */
 export function useDelete(): (record: SavedTest) => Promise<boolean> {
@@ -12,12 +13,15 @@ export function useDelete(): (record: SavedTest) => Promise<boolean> {
   return useCallback(
     async (record) => {
       try {
-        const restore = await deleteTest(app, record.id);
+        const deletion = await deletionsFor(app).remove(record);
         const undo = (): void =>
-          void restore?.().catch((error: unknown) =>
-            toast({ message: messageOf(error), action: { label: 'Try again', onPress: undo } }),
-          );
-        if (restore) toast({ message: 'Test deleted', action: { label: 'Undo', onPress: undo } });
+          void deletion
+            ?.undo()
+            .catch((error: unknown) =>
+              toast({ message: messageOf(error), action: { label: 'Try again', onPress: undo } }),
+            );
+        if (deletion)
+          toast({ message: deletedMessage(deletion.tests), action: { label: 'Undo', onPress: undo } });
         return true;
       } catch (error) {
         toast({ message: `Not deleted. ${messageOf(error)}` });

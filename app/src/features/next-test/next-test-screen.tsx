@@ -27,7 +27,7 @@ export function NextTestScreen(): ReactElement {
   const { today, now } = useApp();
   const tests = useTests() ?? [];
   const { service, birthDate, chart } = useProfile();
-  const due = nextDue(tests, service ?? 'regular');
+  const due = nextDue(tests, service ?? 'regular', today());
   const { used, allowed } = diagnosticsUsed(tests, service ?? 'regular', today());
   const change =
     due && birthDate && chart !== 'specwar-eod'

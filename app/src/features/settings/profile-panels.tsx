@@ -1,9 +1,10 @@
-import { ageOn, type CalendarDate } from '@pfra/core/dates';
+import type { CalendarDate } from '@pfra/core/dates';
 import { formFromProfile } from '@pfra/core/entry/form-defaults';
 import { readTyped } from '@pfra/core/entry/typed';
+import { birthDateError } from '@pfra/core/records/birth-date';
 import type { Patch } from '@pfra/core/records/kind';
 import { SERVICE_NAMES, SERVICES, type Profile } from '@pfra/core/records/profile';
-import { limitError, LIMITS } from '@pfra/core/scoring/limits';
+import { LIMITS } from '@pfra/core/scoring/limits';
 import { CHART_NAMES, CHARTS, COMPONENT_NAMES, EVENT_COMPONENTS, type EventId } from '@pfra/core/terms';
 import { editionOn } from '@pfra/core/standards/editions';
 import { useState, type ReactElement } from 'react';
@@ -33,7 +34,7 @@ export function ProfilePanels(): ReactElement {
   const [height, setHeight] = useState<string | null>(null);
   const [birthDate, setBirthDate] = useState<CalendarDate | null>(null);
   const birthError = (date: CalendarDate | null): string | null =>
-    date === null ? null : limitError(LIMITS.age, ageOn(date, app.today()));
+    date === null ? null : birthDateError(date, app.today());
 
   const change = (changes: Patch<Profile>): void => updateProfile(app, changes);
   function changeHeight(text: string): void {

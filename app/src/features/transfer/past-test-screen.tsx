@@ -1,14 +1,22 @@
 import type { CalendarDate } from '@pfra/core/dates';
 import { readTyped } from '@pfra/core/entry/typed';
 import { legacyFacts } from '@pfra/core/records/facts';
+import { isTaken } from '@pfra/core/records/history';
+import {
+  allowedCategories,
+  categoryCaveat,
+  categoryError,
+  type PastScore,
+} from '@pfra/core/records/past-category';
 import type { TestLabels, SavedTest } from '@pfra/core/records/types';
-import { CATEGORIES, type Category } from '@pfra/core/terms';
+import type { Category } from '@pfra/core/terms';
 import { SCORE_LIMIT } from '@pfra/core/scoring/limits';
 import { useFormik, type FormikErrors } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { addPastTest, correctTest } from '../../state/tests/tests';
-import { useTests } from '../../state/tests/use-tests';
+import { FREE_TESTS, useVisibleTests } from '../../state/tests/use-tests';
+import { HiddenTests } from '../../ui/score/hidden-tests';
 import { DeletedMeanwhile } from '../../ui/score/deleted-meanwhile';
 import { Button } from '../../ui/controls/button';
 import type { Option } from '../../ui/controls/choices';
@@ -31,16 +39,26 @@ interface Values extends TestLabels {
   category: Category | null;
 }
 
-const CATEGORY_OPTIONS: Option<Category | null>[] = [
+const pastScoreOf = ({ date, score, category }: Values, today: CalendarDate): PastScore => ({
+  date: date ?? today,
+  composite: readTyped(SCORE_LIMIT, score).value,
+  category,
+});
+
+const categoryOptions = (score: PastScore): Option<Category | null>[] => [
   { value: null, label: 'Not recorded' },
-  ...CATEGORIES.filter((value) => value !== 'Pending').map((value) => ({ value, label: value })),
+  ...allowedCategories(score).map((value) => ({ value, label: value })),
 ];
 
 function errorsOf(values: Values, today: CalendarDate): FormikErrors<Values> {
   const { value, error } = readTyped(SCORE_LIMIT, values.score);
   const errors = {
-    date: values.date === null ? 'Choose the test’s date' : values.date > today && 'That date is still ahead',
+    date:
+      values.date === null
+        ? 'Choose the test’s date'
+        : !isTaken({ date: values.date }, today) && 'That date is still ahead',
     score: value === null && (error ?? 'Enter the score it had'),
+    category: categoryError(pastScoreOf(values, today)),
     note: noteError(values),
   };
   return Object.fromEntries(Object.entries(errors).filter(([, message]) => message));
@@ -58,11 +76,10 @@ function PastTestForm({ opened }: { opened?: SavedTest }): ReactElement {
   const app = useApp();
   const navigation = useNav();
   const toast = useToast();
-  const save = useAction(async ({ score, date: chosen, ...rest }: Values, bringBack: boolean) => {
+  const save = useAction(async (typed: Values, bringBack: boolean) => {
     setDeleted(false);
-    const date = chosen ?? app.today();
-    const content = { ...rest, date, composite: readTyped(SCORE_LIMIT, score).value };
-    if (!record) await addPastTest(app, { ...legacyFacts(date), ...content });
+    const content = { ...pastScoreOf(typed, app.today()), tag: typed.tag, note: typed.note };
+    if (!record) await addPastTest(app, { ...legacyFacts(content.date), ...content });
     else if (!(await correctTest(app, record, changedIn(content, record), bringBack)))
       return setDeleted(true);
     toast({ message: 'Saved' });
@@ -81,6 +98,7 @@ function PastTestForm({ opened }: { opened?: SavedTest }): ReactElement {
   });
   const change = (changes: Partial<Values>): void => void setValues((latest) => ({ ...latest, ...changes }));
   const shown = submitCount > 0 ? errors : {};
+  const score = pastScoreOf(values, app.today());
   return (
     <Panel>
       <Text variant="small" tone="muted">
@@ -103,12 +121,14 @@ function PastTestForm({ opened }: { opened?: SavedTest }): ReactElement {
           value={values.score}
           error={shown.score}
           style={LAYOUT.half}
-          onChangeText={(score) => change({ score })}
+          onChangeText={(text) => change({ score: text })}
         />
       </Row>
       <Select
         label="Category"
-        options={CATEGORY_OPTIONS}
+        options={categoryOptions(score)}
+        error={shown.category}
+        hint={categoryCaveat(score) ?? undefined}
         value={values.category}
         onChange={(category) => change({ category })}
       />
@@ -128,12 +148,14 @@ function PastTestForm({ opened }: { opened?: SavedTest }): ReactElement {
 
 export function PastTestScreen(): ReactElement {
   const id = useParams<'PastTest'>()?.id;
-  const tests = useTests();
-  const record = tests?.find((test) => test.id === id);
+  const tests = useVisibleTests();
+  const record = tests?.all.find((test) => test.id === id);
   return (
     <Screen title={id ? 'Correct a past test' : 'Add a past test'}>
       {id && !tests ? (
         <Loading />
+      ) : record && tests && !tests.visible.includes(record) ? (
+        <HiddenTests count={tests.all.length - tests.listed.length} shown={FREE_TESTS} />
       ) : record?.source === 'app' ? (
         <Notice text="This test was scored in the app, so its score cannot be typed in." />
       ) : (

@@ -36,6 +36,9 @@ export interface Notes {
   copy: { atMs: number; tests: number; groups: number };
   /** The last change made here that an export would hold. */
   changed: { atMs: number };
+  /** The test last saved or corrected here, which opens on any plan. */
+  lastSaved: { id: string };
+  birthDateOffer: { declined: boolean };
   /** What was nobody's at sign-in, and has not been accepted into this account. */
   question: Contents & { declined: boolean };
 }

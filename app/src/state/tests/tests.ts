@@ -34,6 +34,7 @@ export function putTest(
   { tag, note, ...facts }: Content & { createdAt?: string },
 ): Promise<void> {
   const result = { createdAt: nextStamp(space.nowMs), ...facts };
+  space.setNote('lastSaved', { id });
   return space.patch(TEST, id, { result, tag, note }, true);
 }
 
@@ -68,13 +69,14 @@ export function correctTest(
   const { id, tag, note, ...result } = { ...original, ...changes };
   return database.update(async (space) => {
     const present = isLive(await space.get({ kind: TEST.name, id }));
-    if (present)
+    if (present) {
+      space.setNote('lastSaved', { id });
       await space.patch(TEST, id, {
         ...(addsTo(original, result) && { result }),
         tag: changes.tag,
         note: changes.note,
       });
-    else if (bringBack) await putTest(space, id, { ...result, tag, note });
+    } else if (bringBack) await putTest(space, id, { ...result, tag, note });
     return present || bringBack;
   });
 }

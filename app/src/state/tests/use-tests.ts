@@ -4,7 +4,7 @@ import type { SavedTest, TestFields } from '@pfra/core/records/types';
 import { useMemo } from 'react';
 import { useIsPro } from '../account/entitlement';
 import { useApp } from '../app';
-import { useLoaded, useValues } from '../storage/hooks';
+import { useLoaded, useNote, useValues } from '../storage/hooks';
 import { useTableInView } from '../storage/use-table-in-view';
 import { testsFor } from './tests';
 
@@ -25,12 +25,22 @@ export const FREE_TESTS = 5;
 
 export interface VisibleTests {
   all: SavedTest[];
-  /** The tests that the member's plan shows, newest first. The others stay stored. */
+  /** The tests that the member's plan lists, newest first. The others stay stored. */
+  listed: SavedTest[];
+  /** The test last saved here, if it is too old to be listed. A slip in it can still be found and fixed. */
+  lastSaved: SavedTest | undefined;
+  /** The tests that can be opened: both of those. */
   visible: SavedTest[];
 }
 
 export function useVisibleTests(): VisibleTests | null {
   const all = useTests();
   const isPro = useIsPro();
-  return useMemo(() => all && { all, visible: isPro ? all : all.slice(0, FREE_TESTS) }, [all, isPro]);
+  const { id } = useNote('lastSaved');
+  return useMemo(() => {
+    if (!all) return null;
+    const listed = isPro ? all : all.slice(0, FREE_TESTS);
+    const lastSaved = all.slice(listed.length).find((test) => test.id === id);
+    return { all, listed, lastSaved, visible: lastSaved ? [...listed, lastSaved] : listed };
+  }, [all, isPro, id]);
 }

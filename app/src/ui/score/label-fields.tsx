@@ -13,11 +13,15 @@ export function noteError({ note }: TestLabels): string | null {
 /** A test's tag and note. */
 export function LabelFields({
   labels,
+  ifTooLong,
   onChange,
 }: {
   labels: TestLabels;
+  /** What becomes of a note that is too long. It follows the error. */
+  ifTooLong?: string;
   onChange(changes: Partial<TestLabels>): void;
 }): ReactElement {
+  const error = noteError(labels);
   return (
     <>
       <Segmented label="Tag" options={TAG_OPTIONS} value={labels.tag} onChange={(tag) => onChange({ tag })} />
@@ -26,7 +30,7 @@ export function LabelFields({
         placeholder="Optional"
         testID="note"
         value={labels.note}
-        error={noteError(labels)}
+        error={error && ifTooLong ? `${error}. ${ifTooLong}` : error}
         onChangeText={(note) => onChange({ note })}
       />
     </>

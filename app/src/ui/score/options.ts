@@ -1,4 +1,4 @@
-import { TAG_NAMES, TAGS, type Tag } from '@pfra/core/records/types';
+import { tagName, TAGS, type Tag } from '@pfra/core/records/types';
 import { altitudeRange } from '@pfra/core/standards/bands';
 import type { Standards } from '@pfra/core/standards/types';
 import {
@@ -20,10 +20,10 @@ export function altitudeOptions(edition: Standards): Option<AltitudeGroup>[] {
   return ALTITUDE_GROUPS.map((value) => ({ value, label: altitudeRange(value, edition) }));
 }
 
-export const TAG_OPTIONS: Option<Tag | null>[] = [
-  { value: null, label: 'No tag' },
-  ...TAGS.map((value) => ({ value, label: TAG_NAMES[value] })),
-];
+export const TAG_OPTIONS: Option<Tag | null>[] = [null, ...TAGS].map((value) => ({
+  value,
+  label: tagName(value),
+}));
 
 export function eventOptions<C extends EventComponent>(component: C): Option<EventOf<C>>[] {
   return EVENTS[component].map((value: EventOf<C>) => ({ value, label: EVENT_INFO[value].shortName }));

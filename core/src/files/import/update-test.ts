@@ -1,6 +1,7 @@
 import { liveWith, type Live } from '../../records/envelope';
 import { flatten } from '../../records/flat-test';
 import { mergeFields, sameContent } from '../../records/merge';
+import { categoryError } from '../../records/past-category';
 import { nextStamp } from '../../records/stamp';
 import type { TestResult } from '../../records/types';
 import { EVENT_COMPONENTS } from '../../terms';
@@ -34,6 +35,9 @@ function resultWith(held: TestResult, given: TestResult, denial?: Denial): TestR
     result.didNotFinish[component] = from.didNotFinish[component];
   }
   if (denial?.failure && result.category === 'Unsatisfactory') result.category = null;
+  // A new score can rule out the category that went with the old one.
+  if (given.category === null && result.composite !== held.composite && categoryError(result))
+    result.category = null;
   return result;
 }
 

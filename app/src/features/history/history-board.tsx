@@ -1,0 +1,112 @@
+import { formatDate } from '@pfra/core/dates';
+import { formatChange } from '@pfra/core/format';
+import { dueMonth, nextDue } from '@pfra/core/planning/next-test';
+import { changeIn } from '@pfra/core/records/compare';
+import { canBeLatest, type HistoryEntry } from '@pfra/core/records/history';
+import { failureLine } from '@pfra/core/records/summary';
+import type { SavedTest } from '@pfra/core/records/types';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { scalable } from '../../platform/fonts';
+import { useApp } from '../../state/app';
+import { useProfile } from '../../state/draft/profile';
+import { Icon } from '../../ui/controls/icon';
+import { LAYOUT } from '../../ui/controls/layout';
+import { Text } from '../../ui/controls/text';
+import { themedStyles } from '../../ui/controls/theme';
+import { RADIUS, SPACE } from '../../ui/controls/tokens';
+import { Touchable } from '../../ui/controls/touchable';
+import { useNav } from '../../ui/navigation/routes';
+import { Verdict } from '../../ui/score/verdict';
+import { scoreText } from './words';
+
+function Latest({ test, before }: HistoryEntry<SavedTest>): ReactElement {
+  const styles = useStyles();
+  const failure = failureLine(test);
+  const change = before ? changeIn('composite', test, before) : null;
+  return (
+    <View testID="latest" style={styles.latest}>
+      <Text variant="display" tone="accentText">
+        {scoreText(test)}
+      </Text>
+      <View style={styles.words}>
+        {failure && (
+          <Text variant="label" tone="bad">
+            {failure}
+          </Text>
+        )}
+        {test.category && <Verdict category={test.category} variant="strong" />}
+        <Text variant="small" tone="muted">
+          {`${test.prorated ? 'Latest, an estimate' : 'Latest'} · ${formatDate(test.date)}`}
+        </Text>
+        {before && change !== null && (
+          <Text variant="small" tone="muted">
+            <Text variant="figure">{formatChange(change)}</Text> since {formatDate(before.date)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function NextTest({ tests }: { tests: SavedTest[] }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNav();
+  const today = useApp().today();
+  const due = nextDue(tests, useProfile().service ?? 'regular', today);
+  const late = due !== null && due.by < today;
+  return (
+    <Touchable testID="next-test" style={styles.next} onPress={() => navigation.navigate('NextTest')}>
+      <Icon glyph={CalendarClock} tone={late ? 'accentText' : 'muted'} size={18} />
+      <Text variant="small" tone="muted" style={LAYOUT.fill}>
+        {due ? `Next test ${late ? 'was due' : 'due'} in ` : 'Next test: tag one as Official to see when'}
+        {due && (
+          <Text variant="label" tone={late ? 'accentText' : 'text'}>
+            {dueMonth(due)}
+          </Text>
+        )}
+      </Text>
+      <Icon glyph={ChevronRight} tone="muted" size={18} />
+    </Touchable>
+  );
+}
+
+interface BoardProps {
+  /** The tests that are listed. */
+  entries: HistoryEntry<SavedTest>[];
+  /** A hidden test can still set the due month. */
+  all: SavedTest[];
+}
+
+/** Where the member stands: the latest score, how it moved, and when the next test is due. */
+export function HistoryBoard({ entries, all }: BoardProps): ReactElement {
+  const today = useApp().today();
+  const latest = entries.find(({ test }) => canBeLatest(test, today));
+  return (
+    <>
+      {latest && <Latest {...latest} />}
+      <NextTest tests={all} />
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  latest: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.lg,
+    paddingBottom: SPACE.md,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(136) },
+  next: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS,
+    backgroundColor: palette.well,
+  },
+}));
