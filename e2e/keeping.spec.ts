@@ -121,7 +121,7 @@ test('a correction keeps a note that was changed meanwhile, and asks about a tes
   await expect(app.text('This test was deleted')).toBeVisible();
   await expect(other.id('history-row')).toHaveCount(0);
   await app.press('Bring it back, corrected');
-  await expect(other.id('history-row')).toHaveText(/85.5.*windy/);
+  await expect(other.id('history-row')).toHaveText(/85.5.*windy/s);
 });
 
 test('where the browser may erase the data, a save leads to a safe copy, which restores groups too', async ({
@@ -234,7 +234,7 @@ test('a saved test is relabelled, corrected, deleted and brought back', async ({
   await app.press('Save correction');
   await app.press('Delete test');
   await app.press('Undo');
-  await expect(app.id('history-row')).toHaveText(/89.5.*Diagnostic.*windy/);
+  await expect(app.id('history-row')).toHaveText(/89.5.*Diagnostic.*windy/s);
 });
 
 test('an export restores everything after all data was deleted, and adds nothing twice', async ({ app }) => {

@@ -210,7 +210,7 @@ test('a note from one device and a tag from another are both kept', async ({ app
     await expect(device.id('sync-badge')).toContainText('Synced');
   }
   await app.wake();
-  for (const device of [app, other]) await expect(device.id('history-row')).toHaveText(/Official.*windy/);
+  for (const device of [app, other]) await expect(device.id('history-row')).toHaveText(/Official.*windy/s);
 });
 
 test('a profile field that the app does not know stops nothing', async ({ app, page }) => {
