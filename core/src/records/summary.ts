@@ -1,7 +1,7 @@
-import { formatResult } from '../format';
+import { formatHalves, formatResult } from '../format';
 import { scoreEvent } from '../scoring/event';
 import type { ComponentScore } from '../scoring/types';
-import { COMPONENT_NAMES, EVENT_COMPONENTS, EVENT_INFO, EVENTS, type Component } from '../terms';
+import { COMPONENT_NAMES, COMPONENTS, EVENT_COMPONENTS, EVENT_INFO, EVENTS, type Component } from '../terms';
 import { inputOf, recordedTenths } from './facts';
 import type { TestFacts } from './types';
 
@@ -50,6 +50,19 @@ export function summarize(facts: TestFacts, component: Component): ComponentSumm
     // A run from before the 2-mile test keeps its time without an event.
     result: value === null ? null : formatResult(event ?? EVENTS[component][0], value),
   };
+}
+
+/** The components to show. A past test has only those that were given; it lacks nothing. */
+export const componentsOf = (facts: TestFacts): Component[] =>
+  COMPONENTS.filter(
+    (component) => facts.source !== 'legacy' || summarize(facts, component).status !== 'blank',
+  );
+
+/** A component's result in the test before, where it was the same event and has changed. */
+export function earlierResult(facts: TestFacts, before: TestFacts, component: Component): string | null {
+  const [now, then] = [summarize(facts, component), summarize(before, component)];
+  if (now.name !== then.name || now.result === null || now.result === then.result) return null;
+  return component === 'bodyComp' && before.waistIn !== null ? formatHalves(before.waistIn * 2) : then.result;
 }
 
 /** "Minimum missed: Sit-ups", the first thing to say of such a test. Null when nothing failed. */
