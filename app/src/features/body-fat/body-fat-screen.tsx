@@ -1,73 +1,81 @@
-import { readTyped } from '@pfra/core/entry/typed';
-import { factsOf } from '@pfra/core/records/facts';
-import {
-  bodyFatByTape,
-  TAPE_LIMITS,
-  TAPE_SITES,
-  tapeQuarters,
-  type TapeSite,
-} from '@pfra/core/scoring/body-fat';
-import { limitError, LIMITS } from '@pfra/core/scoring/limits';
+import { TAPE_LIMITS, TAPE_SITES, tapeQuarters, type TapeSite } from '@pfra/core/scoring/body-fat';
+import { readSite, readTape } from '@pfra/core/scoring/tape-form';
+import { tapeFigureEdits } from '@pfra/core/scoring/tier2-figure';
+import type { Sex } from '@pfra/core/terms';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { useDraft, useDraftActions } from '../../state/draft/draft';
+import { useDraftActions } from '../../state/draft/draft';
+import { useScoredDraft } from '../../state/draft/use-scored-draft';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/controls/empty-state';
 import { useFieldChain } from '../../ui/controls/field-chain';
-import { Panel } from '../../ui/controls/layout';
-import { useNav } from '../../ui/navigation/routes';
+import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
+import { openTab, useNav } from '../../ui/navigation/routes';
 import { Notice } from '../../ui/controls/notice';
 import { NumberField } from '../../ui/controls/number-field';
-import { ReportBoard } from '../../ui/score/report';
 import { Screen } from '../../ui/navigation/screen';
 import { Text } from '../../ui/controls/text';
-import { Tier2Notice } from '../../ui/score/tier2-notice';
+import { SexQuestion } from '../../ui/score/sex-question';
 
 const TITLE = 'Body fat by tape';
 
-const WHERE: Record<TapeSite, string> = {
-  neck: 'Just below the Adam’s apple, looking ahead with the shoulders relaxed.',
+/** Tables A8.1 and A8.2. */
+const whereOf = (sex: Sex): Record<TapeSite, string> => ({
+  neck: `Just below the larynx (${sex === 'male' ? 'Adam’s apple' : 'voice box'}), looking ahead with the shoulders relaxed.`,
   abdomen: 'Level with the navel, arms at the sides, after a normal breath out.',
   waist: 'At the narrowest point, about halfway between the navel and the breastbone.',
   hips: 'Level, around the fullest part of the buttocks as seen from the side, clear of the thighs.',
-};
+});
 
+/** It gives the figure and no verdict, since a measurement may be half typed. Result gives the verdict. */
 export function BodyFatScreen(): ReactElement {
   const navigation = useNav();
-  const { edit } = useDraftActions();
-  const { input, date } = useDraft();
-  const { sex, heightIn } = input;
-  const [typed, setTyped] = useState<Partial<Record<TapeSite, string>>>({});
-  const textOf = (site: TapeSite): string => typed[site] ?? '';
-  const read = (site: TapeSite): number | null => readTyped(TAPE_LIMITS[site], textOf(site)).value;
-  const sites = sex ? TAPE_SITES[sex] : [];
+  const { edit, current } = useDraftActions();
+  const { form, input } = useScoredDraft();
+  const { sex, heightIn, edition } = input;
+  const [asksSex] = useState(sex === null);
+  const textOf = (site: TapeSite): string => form.tape[site] ?? '';
   const chain = useFieldChain<TapeSite>({
-    order: sites,
+    order: sex ? TAPE_SITES[sex] : [],
     textOf,
     limitOf: (site) => TAPE_LIMITS[site],
-    onChange: (site, text) => setTyped({ ...typed, [site]: text }),
+    onChange: (site, text) => edit({ tape: { ...current().form.tape, [site]: text } }),
     onEnd: Keyboard.dismiss,
   });
-  if (sex === null || heightIn === null)
+  if (heightIn === null)
     return (
       <Screen title={TITLE}>
-        <EmptyState icon={Ruler} title="Enter sex and height on Calculate first" />
+        <EmptyState icon={Ruler} title="The tape needs your height">
+          <Button kind="primary" label="Go to Calculate" onPress={() => openTab(navigation, 'Calculate')} />
+        </EmptyState>
       </Screen>
     );
 
-  const tape = bodyFatByTape(sex, heightIn, read, input.edition);
-  const percent = tape && limitError(LIMITS.bodyFat, tape.percent) === null ? tape.percent : null;
-  const facts = factsOf({ ...input, bodyFatPct: percent }, date);
+  const { result, percent } = readTape(form.tape, input);
   function use(): void {
-    edit({ bodyFat: String(percent) });
+    edit(tapeFigureEdits(form, percent));
     navigation.popTo('Result');
   }
 
   return (
     <Screen
       title={TITLE}
-      board={<ReportBoard facts={facts} idPrefix="tape-" />}
+      board={
+        <Row wrap gap="lg">
+          <Text variant="display" tone={percent === null ? 'muted' : 'accentText'}>
+            {percent ?? '–'}
+            <Text variant="number" tone="muted">
+              {' '}
+              %
+            </Text>
+          </Text>
+          <Text variant="small" tone="muted" style={LAYOUT.half}>
+            At a height of {heightIn} in.
+            {sex && `\nThe standard is ${edition.tier2.maxBodyFatPct[sex]}% or less.`}
+          </Text>
+        </Row>
+      }
       footer={
         <Button
           kind="primary"
@@ -77,35 +85,40 @@ export function BodyFatScreen(): ReactElement {
         />
       }
     >
-      {sites.map((site) => {
-        const value = read(site);
-        return (
-          <Panel key={site} title={TAPE_LIMITS[site].name}>
-            <Text variant="small" tone="muted">
-              {WHERE[site]}
-            </Text>
-            <NumberField
-              hideLabel
-              label={TAPE_LIMITS[site].name}
-              unit={value === null ? 'in' : `counts as ${tapeQuarters(site, value) / 4} in`}
-              limit={TAPE_LIMITS[site]}
-              value={textOf(site)}
-              {...chain.link(site)}
-            />
-          </Panel>
-        );
-      })}
-      {tape && percent === null && (
+      {asksSex && (
+        <Panel>
+          <SexQuestion label="Sex, which sets where to measure" value={sex} onChange={edit} />
+        </Panel>
+      )}
+      {sex &&
+        TAPE_SITES[sex].map((site) => {
+          const value = readSite(form.tape, site);
+          return (
+            <Panel key={site} title={TAPE_LIMITS[site].name}>
+              <Text variant="small" tone="muted">
+                {whereOf(sex)[site]}
+              </Text>
+              <NumberField
+                hideLabel
+                label={TAPE_LIMITS[site].name}
+                unit={value === null ? 'in' : `counts as ${tapeQuarters(site, value) / 4} in`}
+                limit={TAPE_LIMITS[site]}
+                value={textOf(site)}
+                {...chain.link(site)}
+              />
+            </Panel>
+          );
+        })}
+      {result && percent === null && (
         <Notice kind="warning" text="These measurements give no plausible body fat figure. Check them." />
       )}
-      {tape && percent !== null && (
+      {result && percent !== null && (
         <Notice
           testID="tape-result"
-          title={`Body fat: ${percent}%${tape.estimated ? ', an estimate' : ''}`}
-          text={`A circumference value of ${tape.circumferenceIn} in, ${tape.estimated ? 'outside the manual’s table, so the DoD equation was used' : 'looked up in the manual’s table'}.`}
+          title={`Body fat: ${percent}%${result.estimated ? ', an estimate' : ''}`}
+          text={`A circumference value of ${result.circumferenceIn} in, ${result.estimated ? 'outside the manual’s table, so the DoD equation was used' : 'looked up in the manual’s table'}.`}
         />
       )}
-      {percent !== null && facts.tier2Flag && <Tier2Notice facts={facts} />}
     </Screen>
   );
 }

@@ -5,8 +5,7 @@ import { waistFromReadings } from '@pfra/core/scoring/waist-readings';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { scalable } from '../../platform/fonts';
-import { useApp } from '../../state/app';
-import { readDraft, useDraftActions } from '../../state/draft/draft';
+import { useDraft, useDraftActions } from '../../state/draft/draft';
 import { Button } from '../../ui/controls/button';
 import { useFieldChain } from '../../ui/controls/field-chain';
 import { LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
@@ -28,14 +27,14 @@ const limitOf = (entry: Entry): Limit => (entry === 'Height' ? LIMITS.height : L
 export function MeasureScreen(): ReactElement {
   const navigation = useNav();
   const draft = useDraftActions();
-  const { edition } = readDraft(draft.current(), useApp().today()).input;
+  const {
+    form,
+    input: { edition },
+  } = useDraft();
   const [step, setStep] = useState(0);
   const [stopped, setStopped] = useState(false);
-  const [typed, setTyped] = useState<Partial<Record<Entry, string>>>({
-    Height: draft.current().form.height,
-  });
 
-  const textOf = (entry: Entry): string => typed[entry] ?? '';
+  const textOf = (entry: Entry): string => form.guide[entry] ?? (entry === 'Height' ? form.height : '');
   const read = (entry: Entry): number | null => readTyped(limitOf(entry), textOf(entry)).value;
   const heightIn = read('Height');
   const [first, second, third] = [read('Reading 1'), read('Reading 2'), read('Reading 3')];
@@ -51,7 +50,10 @@ export function MeasureScreen(): ReactElement {
     setStopped(missing !== undefined);
     if (missing) return chain.focus(missing);
     if (step < 2 || !done) return setStep(step + 1);
+    // From here on the guide shows the form's height again, so that it follows a change there.
+    const readings = Object.entries(form.guide).filter(([entry]) => entry !== 'Height');
     draft.edit({
+      guide: Object.fromEntries(readings),
       height: String(heightToHalves(done.heightIn) / 2),
       waist: String(done.waist.waistHalves / 2),
     });
@@ -61,7 +63,7 @@ export function MeasureScreen(): ReactElement {
     order: entries,
     textOf,
     limitOf,
-    onChange: (entry, text) => setTyped({ ...typed, [entry]: text }),
+    onChange: (entry, text) => draft.edit({ guide: { ...draft.current().form.guide, [entry]: text } }),
     onEnd: next,
   });
 

@@ -1,66 +1,101 @@
+import { formatTenths } from '@pfra/core/format';
+import { editionOf, predatesStandards, recordedTenths } from '@pfra/core/records/facts';
+import { componentsOf, failureLine, summarize } from '@pfra/core/records/summary';
 import type { TestFacts } from '@pfra/core/records/types';
-import { NOT_AFFILIATED } from '@pfra/core/standards/notices';
-import { COMPONENTS } from '@pfra/core/terms';
-import type { ReactElement, Ref } from 'react';
+import type { Component } from '@pfra/core/terms';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LAYOUT, Row, Stack } from '../../ui/controls/layout';
-import { ReportBoard } from '../../ui/score/report';
-import { ReportRow } from '../../ui/score/report-row';
+import { scalable } from '../../platform/fonts';
+import { Icon } from '../../ui/controls/icon';
+import { LAYOUT, Row } from '../../ui/controls/layout';
 import { Text } from '../../ui/controls/text';
-import { OnSlab } from '../../ui/controls/theme';
-import { SLAB, SPACE } from '../../ui/controls/tokens';
+import { RADIUS, SLAB, SPACE } from '../../ui/controls/tokens';
+import { ComponentBar } from '../../ui/score/component-bar';
+import { noteOf } from '../../ui/score/report';
+import { STATUS_WORDS } from '../../ui/score/report-row';
+import { Verdict } from '../../ui/score/verdict';
+import { Card, CARD, Hero, type CardProps } from './card';
 
-interface ScoreCardProps {
-  ref: Ref<View>;
-  facts: TestFacts;
-  name: string;
+/** Body composition shows its points, never the measurements. */
+function Tile({ facts, component }: { facts: TestFacts; component: Component }): ReactElement | null {
+  const { status, tenths, name, result } = summarize(facts, component);
+  const edition = tenths === null || predatesStandards(facts) ? undefined : editionOf(facts);
+  const measured = component === 'bodyComp' ? null : result;
+  const points = tenths === null ? null : formatTenths(tenths);
+  const words = STATUS_WORDS[status];
+  const failed = status === 'missed' || status === 'dnf';
+  const figure = measured ?? (failed ? null : points) ?? words;
+  if (figure === null) return null;
+  const outOf = `${edition ? `of ${edition.maxTenths[component] / 10} ` : ''}points`;
+  const under = failed || points === null ? words : measured ? `${points} ${outOf}` : outOf;
+  return (
+    <View style={[CARD.tile, styles.tile]}>
+      <Text variant="label" tone="muted">
+        {name}
+      </Text>
+      <Text variant={figure === words ? 'title' : 'number'}>{figure}</Text>
+      {edition && <ComponentBar {...{ edition, component, status, tenths }} />}
+      {under && under !== figure ? (
+        <Text variant="caption" tone={failed ? 'bad' : 'muted'}>
+          {under}
+        </Text>
+      ) : null}
+    </View>
+  );
 }
 
-/** The picture that is shared. It shows body composition's points, never the measurements. */
-export function ScoreCard({ ref, facts, name }: ScoreCardProps): ReactElement {
-  const shown = {
-    ...facts,
-    waistIn: null,
-    whtr: null,
-    riskLevel: null,
-    exempt: {
-      ...facts.exempt,
-      bodyComp: facts.exempt.bodyComp || (facts.tier2Flag === true && facts.bodyCompPts === null),
-    },
-  };
+interface ScoreCardProps extends CardProps {
+  facts: TestFacts;
+  best: boolean;
+  whatIf: boolean;
+}
+
+export function ScoreCard({ facts, best, whatIf, ...card }: ScoreCardProps): ReactElement {
+  const tenths = recordedTenths(facts, 'composite');
+  const failure = failureLine(facts);
+  const components = componentsOf(facts);
   return (
-    <OnSlab>
-      <View ref={ref} collapsable={false} testID="score-card" style={styles.card}>
-        <Stack gap="md" style={styles.block}>
-          <Row wrap>
-            <Text variant="heading" style={LAYOUT.grow}>
-              Fitness test score
-            </Text>
+    <Card title="Fitness test" testID="score-card" {...card}>
+      <View style={CARD.middle}>
+        {best && (
+          <Row gap="xs" style={styles.best}>
+            <Icon glyph={Trophy} tone="accentText" size={16} />
             <Text variant="heading" tone="accentText">
-              Unofficial
+              Personal best
             </Text>
           </Row>
-          {name ? <Text variant="title">{name}</Text> : null}
-          <ReportBoard facts={facts} idPrefix="card-" />
-        </Stack>
-        {COMPONENTS.map((component) => (
-          <ReportRow key={component} facts={shown} component={component} />
-        ))}
-        <Text variant="caption" tone="muted" style={[styles.block, LAYOUT.centred]}>
-          PFRA Calculator{'\n'}
-          {NOT_AFFILIATED}
+        )}
+        {failure && (
+          <Text variant="label" tone="bad" style={LAYOUT.centred}>
+            {failure}
+          </Text>
+        )}
+        {tenths !== null && <Hero>{formatTenths(tenths)}</Hero>}
+        {facts.category && <Verdict category={facts.category} variant="title" />}
+        <Text variant="small" tone="muted" style={LAYOUT.centred}>
+          {noteOf(facts, whatIf)}
         </Text>
       </View>
-    </OnSlab>
+      {components.length > 0 && (
+        <View style={styles.tiles}>
+          {components.map((component) => (
+            <Tile key={component} facts={facts} component={component} />
+          ))}
+        </View>
+      )}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    paddingHorizontal: SPACE.sm,
-    borderTopWidth: 8,
-    borderTopColor: SLAB.accent,
-    backgroundColor: SLAB.ground,
+  best: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: SLAB.accent,
   },
-  block: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.lg },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  tile: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(124) },
 });

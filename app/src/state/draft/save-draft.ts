@@ -4,10 +4,13 @@ import { factsOf } from '@pfra/core/records/facts';
 import { flatten } from '@pfra/core/records/flat-test';
 import { singleOf } from '@pfra/core/records/kind';
 import { PROFILE } from '@pfra/core/records/profile';
+import { saveRefusal } from '@pfra/core/records/scorable';
 import { TEST } from '@pfra/core/records/schema';
+import { countedInput } from '@pfra/core/scoring/tier2-figure';
 import { newId } from '../../platform/ids';
 import type { App } from '../app';
 import { spaceOf, type Space } from '../storage/space';
+import { Refusal } from '../storage/storage-error';
 import { protect } from '../tests/safe-copy';
 import { addsTo, correctTest, putTest } from '../tests/tests';
 import { draftFor, withoutAll, type ReadDraft } from './draft';
@@ -18,15 +21,18 @@ async function storedValues(space: Space, kind: { name: string }): Promise<Recor
 }
 
 /**
- * Saves the test on Calculate and returns its id. If the write fails, the form stays as it is. A correction of
- * a test that has been deleted resolves to null, unless told to `bringBack`.
+ * Saves the test on Calculate and returns its id. If it is refused or the write fails, the form stays as it is.
+ * A correction of a test that has been deleted resolves to null, unless told to `bringBack`.
  */
 export async function saveDraft(
   app: App,
   draft: ReadDraft,
   bringBack: boolean = false,
 ): Promise<string | null> {
-  const facts = factsOf(draft.input, draft.date);
+  const input = countedInput(draft);
+  const refusal = saveRefusal(input, draft.date, app.today());
+  if (refusal) throw new Refusal(refusal);
+  const facts = factsOf(input, draft.date);
   if (draft.mode === 'correction') {
     if (!(await correctTest(app, draft.original, { ...facts, ...draft.labels }, bringBack))) return null;
     draftFor(app).returnToOwn();

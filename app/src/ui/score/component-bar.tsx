@@ -5,10 +5,10 @@ import type { Component } from '@pfra/core/terms';
 import { memo, type ReactElement } from 'react';
 import { PointsBar } from '../controls/points-bar';
 
-/** Where the minimum stands on the bar. The rest runs from there to the maximum. */
-const AT_MINIMUM = 0.1;
-const NOTCHES = [AT_MINIMUM];
+/** A failed component has no points, and this much of its bar shows red. */
+const STUB = 0.02;
 
+/** Every bar runs from no points to its component's maximum. A notch marks the minimum. */
 export const ComponentBar = memo(function ComponentBar({
   edition,
   component,
@@ -16,14 +16,7 @@ export const ComponentBar = memo(function ComponentBar({
   tenths,
 }: { edition: Standards; component: Component } & Pick<ComponentSummary, 'status' | 'tenths'>): ReactElement {
   const max = edition.maxTenths[component];
-  if (component === 'bodyComp') return <PointsBar share={(tenths ?? 0) / max} />;
-  if (status === 'missed' || status === 'dnf')
-    return <PointsBar failed share={AT_MINIMUM / 2} notches={NOTCHES} />;
-  const min = minimumTenths(component, edition);
-  return (
-    <PointsBar
-      share={tenths === null ? 0 : AT_MINIMUM + ((1 - AT_MINIMUM) * (tenths - min)) / (max - min)}
-      notches={NOTCHES}
-    />
-  );
+  const notches = component === 'bodyComp' ? undefined : [minimumTenths(component, edition) / max];
+  const failed = status === 'missed' || status === 'dnf';
+  return <PointsBar failed={failed} share={failed ? STUB : (tenths ?? 0) / max} notches={notches} />;
 });

@@ -7,19 +7,20 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { Notice } from '../controls/notice';
 
-export function MostRoom({ facts }: { facts: TestFacts }): ReactElement | null {
+/** Null where every component is at its maximum, or the maximums are not known. */
+export function mostRoomLine(facts: TestFacts): string | null {
   const edition = editionOf(facts);
   const room =
     !edition || predatesStandards(facts)
       ? null
       : mostRoom((component) => recordedTenths(facts, component), edition);
   return (
-    room && (
-      <Notice
-        icon={TrendingUp}
-        testID="most-room"
-        text={`Most room to improve: ${COMPONENT_NAMES[room.component]}, ${formatTenths(room.gapTenths)} points below its maximum.`}
-      />
-    )
+    room &&
+    `Most room to improve: ${COMPONENT_NAMES[room.component]}, ${formatTenths(room.gapTenths)} points below its maximum.`
   );
+}
+
+export function MostRoom({ facts }: { facts: TestFacts }): ReactElement | null {
+  const line = mostRoomLine(facts);
+  return line === null ? null : <Notice icon={TrendingUp} testID="most-room" text={line} />;
 }

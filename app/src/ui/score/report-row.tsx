@@ -1,20 +1,23 @@
 import { formatRatio } from '@pfra/core/format';
+import { changeIn } from '@pfra/core/records/compare';
 import { editionOf, predatesStandards } from '@pfra/core/records/facts';
-import { summarize, type ComponentSummary } from '@pfra/core/records/summary';
+import { earlierResult, summarize, type ComponentSummary } from '@pfra/core/records/summary';
 import type { TestFacts } from '@pfra/core/records/types';
 import { COMPONENT_NAMES, type Component } from '@pfra/core/terms';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Change } from './since-last';
 import { ComponentBar } from './component-bar';
 import { Icon } from '../controls/icon';
-import { LAYOUT, Row, Stack } from '../controls/layout';
+import { LAYOUT, Row } from '../controls/layout';
 import { useRowStyles } from '../controls/list-row';
 import { Points } from './points';
 import { Text } from '../controls/text';
+import { SPACE } from '../controls/tokens';
 
-const STATUS_WORDS: Record<ComponentSummary['status'], string | null> = {
+export const STATUS_WORDS: Record<ComponentSummary['status'], string | null> = {
   met: 'Minimum met',
   missed: 'Minimum failed',
   dnf: 'Did not finish',
@@ -26,9 +29,12 @@ const STATUS_WORDS: Record<ComponentSummary['status'], string | null> = {
 export const ReportRow = memo(function ReportRow({
   facts,
   component,
+  before,
 }: {
   facts: TestFacts;
   component: Component;
+  /** The test to compare with. */
+  before?: TestFacts;
 }): ReactElement {
   const rows = useRowStyles();
   const { status, tenths, name, result } = summarize(facts, component);
@@ -37,40 +43,49 @@ export const ReportRow = memo(function ReportRow({
   const failed = status === 'missed' || status === 'dnf';
   const ratio = isBody && facts.whtr !== null && `Ratio ${formatRatio(Math.floor(facts.whtr * 100 + 1e-9))}`;
   const risk = isBody && facts.riskLevel !== null && `${facts.riskLevel} risk`;
-  const detail = [name !== COMPONENT_NAMES[component] && name, result, ratio, risk]
+  const change = before ? changeIn(component, facts, before) : null;
+  const was = before && earlierResult(facts, before, component);
+  const detail = [
+    name !== COMPONENT_NAMES[component] && name,
+    was ? `${result}, was ${was}` : result,
+    ratio,
+    risk,
+  ]
     .filter(Boolean)
     .join(' · ');
-  const words = isBody && status === 'met' ? 'No minimum' : STATUS_WORDS[status];
+  const unscored = status === 'blank' && result !== null && 'Needs sex and age';
+  const words = unscored || (isBody && status === 'met' ? 'No minimum' : STATUS_WORDS[status]);
   const judged = !isBody && (failed || status === 'met');
   const tone = failed ? 'bad' : judged ? 'good' : 'muted';
   return (
-    <View testID={`result-${component}`} style={[rows.row, rows.ruled]}>
-      <Stack gap="xs" style={[LAYOUT.fill, styles.spaced]}>
-        <Row wrap>
-          <Text variant="strong" style={LAYOUT.grow}>
-            {COMPONENT_NAMES[component]}
+    <View testID={`result-${component}`} style={[rows.row, rows.ruled, styles.stacked]}>
+      <Row wrap>
+        <Text variant="strong" style={LAYOUT.grow}>
+          {COMPONENT_NAMES[component]}
+        </Text>
+        {change !== null && change !== 0 && <Change tenths={change} />}
+        {tenths !== null && <Points tenths={tenths} maxTenths={scale?.maxTenths[component]} />}
+      </Row>
+      {scale && <ComponentBar edition={scale} component={component} status={status} tenths={tenths} />}
+      <Row wrap gap="xs">
+        {detail ? (
+          <Text variant="small" tone="muted" style={LAYOUT.grow}>
+            {detail}
           </Text>
-          {tenths !== null && <Points tenths={tenths} maxTenths={scale?.maxTenths[component]} />}
-        </Row>
-        {scale && <ComponentBar edition={scale} component={component} status={status} tenths={tenths} />}
-        <Row wrap gap="xs">
-          {detail ? (
-            <Text variant="small" tone="muted" style={LAYOUT.grow}>
-              {detail}
+        ) : null}
+        {words && (
+          <Row gap="xs">
+            {judged && <Icon glyph={failed ? X : Check} tone={tone} size={16} />}
+            <Text variant="small" tone={tone}>
+              {words}
             </Text>
-          ) : null}
-          {words && (
-            <Row gap="xs">
-              {judged && <Icon glyph={failed ? X : Check} tone={tone} size={16} />}
-              <Text variant="small" tone={tone}>
-                {words}
-              </Text>
-            </Row>
-          )}
-        </Row>
-      </Stack>
+          </Row>
+        )}
+      </Row>
     </View>
   );
 });
 
-const styles = StyleSheet.create({ spaced: { paddingVertical: 2 } });
+const styles = StyleSheet.create({
+  stacked: { flexDirection: 'column', alignItems: 'stretch', justifyContent: 'center', gap: SPACE.xs },
+});

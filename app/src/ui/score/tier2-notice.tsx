@@ -6,7 +6,12 @@ import { Notice } from '../controls/notice';
 export function Tier2Notice({ facts, children }: { facts: TestFacts; children?: ReactNode }): ReactElement {
   const { sex, whtr, bodyFatPct, bodyCompPts } = facts;
   const edition = editionOf(facts);
-  const limit = sex === null || !edition ? 'the standard' : `${edition.tier2.maxBodyFatPct[sex]}%`;
+  const limits = edition?.tier2.maxBodyFatPct;
+  const limit = !limits
+    ? 'the standard'
+    : sex
+      ? `${limits[sex]}%`
+      : `${limits.male}% for a man or ${limits.female}% for a woman`;
   let words: Parameters<typeof Notice>[0] = {
     kind: 'warning',
     title: 'Tier 2 body fat assessment needed',
