@@ -200,3 +200,15 @@ test('targets can be shared before any result is typed', async ({ app }) => {
   await expect(app.id('targets-card')).toContainText(/\d\d:\d\dslowest pass\d\d:\d\dfull points/);
   expect(String((await app.download('Share')).subarray(1, 4))).toBe('PNG');
 });
+
+test('a guest is not compared with the member, and Next person can be undone', async ({ app }) => {
+  await app.save();
+  await app.id('dont-save').click();
+  await score(app, { 'core-value': '56' });
+  await expect(app.id('moment')).toContainText('That’s a pass');
+  await expect(app.id('since-last')).toHaveCount(0);
+  await app.press('Next person');
+  await expect(app.id('core-value')).toHaveValue('');
+  await app.id('toast').getByRole('button', { name: 'Undo' }).click();
+  await expect(app.id('core-value')).toHaveValue('56');
+});

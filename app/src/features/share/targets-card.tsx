@@ -39,8 +39,10 @@ function Target({ input, component }: { input: TestInput; component: Component }
           {max === null ? 'Pass or fail' : `Up to ${input.edition.maxTenths[component] / 10} points`}
         </Text>
       </View>
-      {event && min !== null && <Bound value={min} name={minimumName(event)} />}
-      {max !== null && <Bound full value={max} name="full points" />}
+      <Row style={styles.bounds}>
+        {event && min !== null && <Bound value={min} name={minimumName(event)} />}
+        {max !== null && <Bound full value={max} name="full points" />}
+      </Row>
     </Row>
   );
 }
@@ -79,6 +81,7 @@ export function TargetsCard({ input, ...card }: CardProps & { input: TestInput }
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(90) },
-  bound: { alignItems: 'flex-end', minWidth: scalable(78) },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(72) },
+  bounds: { marginLeft: 'auto' },
+  bound: { alignItems: 'flex-end', minWidth: scalable(68) },
 });
