@@ -2,7 +2,7 @@ import type { ScreenRoute } from '../../ui/navigation/routes';
 
 declare module '../../ui/navigation/routes' {
   interface Routes {
-    SavedTest: { id: string };
+    SavedTest: { id: string; fresh?: boolean };
     SafeCopy: undefined;
   }
 }
