@@ -1,52 +1,114 @@
 import { at } from '../at';
-import { dayNumber, formatDate, type CalendarDate } from '../dates';
-import { formatTenths, plural } from '../format';
-import { recordedTenths } from './facts';
-import type { SavedTest } from './types';
-import type { Component } from '../terms';
+import { formatDate, type CalendarDate } from '../dates';
+import { plural } from '../format';
+import { EVENT_COMPONENTS, EVENTS, type Component } from '../terms';
+import { canBeBest, comparable } from './compare';
+import { editionOf, predatesStandards, recordedTenths } from './facts';
+import { describeChange, improvement, isEvent, scaleOf, type Measure, type Scale } from './measures';
+import type { TestFacts } from './types';
 
 export interface Point {
   date: CalendarDate;
-  day: number;
-  tenths: number;
+  /** In the measure's unit. */
+  value: number;
+  /** The test failed, whatever this value earned. */
+  failed: boolean;
+  /** A prorated composite. */
+  estimate: boolean;
+  mayBeBest: boolean;
+  test: TestFacts;
 }
 
-/** Oldest first, from tests that are newest first. A test without these points is left out, never drawn as zero. */
-export function seriesOf(tests: SavedTest[], part: Component | 'composite'): Point[] {
+/** An imported test may have a score and no category. */
+function hasFailed(test: TestFacts): boolean {
+  if (test.category !== null) return test.category === 'Unsatisfactory';
+  const tenths = recordedTenths(test, 'composite');
+  return tenths !== null && tenths < (editionOf(test)?.passTenths ?? 0);
+}
+
+function valueIn(test: TestFacts, measure: Measure): number | null {
+  if (measure === 'waist') return test.waistIn;
+  if (!isEvent(measure)) return recordedTenths(test, measure);
+  const component = EVENT_COMPONENTS.find((name) => test[`${name}Event`] === measure);
+  return component ? test[`${component}Value`] : null;
+}
+
+/** Oldest first, from tests that are newest first. A test without this measure is left out, never drawn as zero. */
+export function seriesOf(tests: readonly TestFacts[], measure: Measure): Point[] {
+  const isComposite = measure === 'composite';
   const points: Point[] = [];
   for (const test of tests) {
-    const tenths = recordedTenths(test, part);
-    if (tenths !== null) points.push({ date: test.date, day: dayNumber(test.date), tenths });
+    const value = valueIn(test, measure);
+    if (value === null) continue;
+    const failed = hasFailed(test);
+    points.push({
+      date: test.date,
+      value,
+      failed,
+      estimate: isComposite && test.prorated === true,
+      // One result stands by itself in a test that was only partly taken.
+      mayBeBest: !failed && (!isComposite || canBeBest(test)),
+      test,
+    });
   }
   return points.reverse();
 }
 
-/** The first time that the highest score was reached. */
-export const bestOf = (series: Point[]): Point =>
-  series.reduce((best, point) => (point.tenths > best.tenths ? point : best));
+/** The first time that the best value was reached. Undefined when every test failed. */
+export function bestOf(series: readonly Point[], scale: Scale): Point | undefined {
+  let best: Point | undefined;
+  for (const point of series)
+    if (point.mayBeBest && (!best || improvement(scale, best.value, point.value) > 0)) best = point;
+  return best;
+}
 
-export const nearestTo = (series: Point[], day: number): Point =>
-  series.reduce((nearest, point) =>
-    Math.abs(point.day - day) <= Math.abs(nearest.day - day) ? point : nearest,
-  );
+/** The results that these tests hold for a component, in the manual's order, and the one that was taken last. */
+export function resultsOf(
+  tests: readonly TestFacts[],
+  component: Component,
+): { taken: Measure[]; latest: Measure | undefined } {
+  const results: readonly Measure[] = component === 'bodyComp' ? ['waist'] : EVENTS[component];
+  const ages = results.map((measure) => tests.findIndex((test) => valueIn(test, measure) !== null));
+  const newest = Math.min(...ages.filter((age) => age >= 0));
+  return {
+    taken: results.filter((_, index) => at(ages, index) >= 0),
+    latest: results[ages.indexOf(newest)],
+  };
+}
 
-/** About `most` points that draw the same shape: both ends, and the lowest and highest of each stretch. */
-export function thin(series: Point[], most: number): Point[] {
-  if (series.length <= most) return series;
-  const kept = new Set([at(series, 0), at(series, -1)]);
-  const size = Math.ceil((series.length * 2) / most);
-  for (let from = 0; from < series.length; from += size) {
-    const stretch = series.slice(from, from + size).sort((a, b) => a.tenths - b.tenths);
-    kept.add(at(stretch, 0)).add(at(stretch, -1));
+/** The tests in sets whose points compare, each newest first, as the sets are. */
+export function comparableSets<T extends TestFacts>(tests: readonly T[]): T[][] {
+  const sets: T[][] = [];
+  for (const test of tests) {
+    const set = sets.find((members) => comparable(at(members, 0), test));
+    if (set) set.push(test);
+    else sets.push([test]);
   }
-  return series.filter((point) => kept.has(point));
+  return sets;
+}
+
+/** What sets such tests apart from the others. */
+export function setName(test: TestFacts): string {
+  const special = test.chart === 'specwar-eod';
+  if (predatesStandards(test)) return `Before the 2026 test${special ? ', AFSPECWAR/EOD' : ''}`;
+  return special ? 'On the AFSPECWAR/EOD chart' : 'On the standard chart';
+}
+
+export type Direction = 'failed' | 'recovered' | 'up' | 'level' | 'down';
+
+/** How a test stands against the one before it. Passing or failing outranks the points. */
+export function directionOf(before: Point, latest: Point): Direction {
+  if (latest.failed) return 'failed';
+  if (before.failed) return 'recovered';
+  return latest.value === before.value ? 'level' : latest.value > before.value ? 'up' : 'down';
 }
 
 /** The chart in words. */
-export function describeSeries(name: string, series: Point[]): string {
-  const [first, last, best] = [at(series, 0), at(series, -1), bestOf(series)];
-  const on = ({ tenths, date }: Point): string => `${formatTenths(tenths)} on ${formatDate(date, 'long')}`;
-  const change = last.tenths - first.tenths;
-  const trend = change === 0 ? 'level' : `${change > 0 ? 'up' : 'down'} ${formatTenths(Math.abs(change))}`;
-  return `${name}, ${plural(series.length, 'test')}: ${trend}, from ${on(first)} to ${on(last)}. Best: ${on(best)}.`;
+export function describeSeries(name: string, series: readonly Point[], measure: Measure): string {
+  const scale = scaleOf(measure);
+  const [first, last, best] = [at(series, 0), at(series, -1), bestOf(series, scale)];
+  const on = ({ value, date, failed, estimate }: Point): string =>
+    `${scale.format(value)}${failed ? ' (failed test)' : estimate ? ' (estimate)' : ''} on ${formatDate(date, 'long')}`;
+  const trend = `${describeChange(scale, first.value, last.value)}, from ${on(first)} to ${on(last)}`;
+  return `${name}, ${plural(series.length, 'test')}: ${trend}.${best ? ` Best: ${on(best)}.` : ''}`;
 }

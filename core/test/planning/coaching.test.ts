@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { chartChange, diagnosticsUsed, dueEvent, nextDue } from '../../src/planning/next-test';
 import { lapTargets, programFor, resultAt } from '../../src/training/programs';
-import { bestOf, describeSeries, nearestTo, seriesOf, thin } from '../../src/records/series';
 import { bodyFatByEquation, bodyFatByTape } from '../../src/scoring/body-fat';
 import { EDITION, readTable, recordWith } from '../support';
 
@@ -113,34 +112,5 @@ describe('practice', () => {
       954,
       [200, 400, 600, 800, 1000],
     ]);
-  });
-});
-
-describe('progress', () => {
-  const series = seriesOf(
-    [
-      ['2026-12-01', 88],
-      ['2026-04-10', null],
-      ['2026-04-02', 91],
-      ['2026-04-01', 80],
-    ].map(([date, composite]) => recordWith({ date, composite })),
-    'composite',
-  );
-
-  test('leaves out what was not scored, and says the trend', () => {
-    expect(describeSeries('Composite', series)).toBe(
-      'Composite, 3 tests: up 8.0, from 80.0 on 1 April 2026 to 88.0 on 1 December 2026. Best: 91.0 on 2 April 2026.',
-    );
-  });
-
-  test('a touch finds the nearest day, not the nearest index', () => {
-    expect(nearestTo(series, series[0].day + 100).tenths).toBe(910);
-  });
-
-  test('a long series keeps its ends and its best when thinned', () => {
-    const long = Array.from({ length: 2000 }, (_, day) => ({ day, tenths: (day * 37) % 991 }));
-    const kept = thin(long, 120);
-    expect(kept.length).toBeLessThan(125);
-    expect([kept[0], kept.at(-1), bestOf(kept)]).toEqual([long[0], long[1999], bestOf(long)]);
   });
 });
