@@ -138,7 +138,7 @@ test('first launch imports an earlier app’s file; an import, the paywall, Prog
   await tab('Progress');
   await press('Buy monthly');
   for (const chart of await screen.findAllByTestId('chart'))
-    fireEvent(chart.children[0], 'layout', { nativeEvent: { layout: { width: 350 } } });
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 350 } } });
   expect(screen.getByLabelText(/^Composite, 6 tests/)).toBeOnTheScreen();
   await tab('Settings');
   await press(/^Export/);

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { Button, type ButtonProps } from '../../ui/controls/button';
 import { TextField, type TextFieldProps } from '../../ui/controls/field';
 import { Notice } from '../../ui/controls/notice';
-import { useAction } from '../../ui/controls/use-action';
+import { useOnlineAction } from '../../ui/controls/use-reconnect';
 
 export const EMAIL: TextFieldProps = { label: 'Email', inputMode: 'email', autoComplete: 'email' };
 export const PASSWORD: TextFieldProps = {
@@ -48,7 +48,7 @@ export function AccountForm<Values>({
 }: AccountFormProps<Values>): ReactElement {
   const entries = Object.entries<TextFieldProps>(fields);
   const inputs = useRef<(TextInput | null)[]>([]);
-  const send = useAction(onSubmit);
+  const send = useOnlineAction(onSubmit);
   const filled = (values: Record<string, string>): object =>
     Object.fromEntries(entries.map(([name]) => [name, values[name] ?? '']));
   const { values, errors, submitCount, setFieldValue, submitForm } = useFormik<Record<string, string>>({

@@ -9,7 +9,7 @@ import { Panel } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
 import { Text } from '../../ui/controls/text';
 import { useToast } from '../../ui/controls/toast';
-import { useAction } from '../../ui/controls/use-action';
+import { useOnlineAction } from '../../ui/controls/use-reconnect';
 import { AccountForm, EMAIL, PASSWORD } from './account-form';
 
 const CODE: TextFieldProps = {
@@ -23,7 +23,7 @@ export function ConfirmEmail({ email = '' }: { email?: string }): ReactElement {
   const toast = useToast();
   const [correcting, setCorrecting] = useState(false);
   const [codesSent, setCodesSent] = useState(0);
-  const send = useAction(async () => {
+  const send = useOnlineAction(async () => {
     await sendCode(app);
     setCodesSent(codesSent + 1);
     toast({ message: 'Code sent' });

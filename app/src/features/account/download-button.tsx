@@ -4,7 +4,8 @@ import { downloadBackup, type Download } from '../../state/account/download';
 import { useApp } from '../../state/app';
 import { Button } from '../../ui/controls/button';
 import { useToast } from '../../ui/controls/toast';
-import { messageOf, useAction } from '../../ui/controls/use-action';
+import { messageOf } from '../../ui/controls/use-action';
+import { useOnlineAction } from '../../ui/controls/use-reconnect';
 
 function describeDownload({ added, updated, removed, profileChanged, inBackup }: Download): string {
   const changes = listOf([
@@ -22,7 +23,7 @@ function describeDownload({ added, updated, removed, profileChanged, inBackup }:
 export function DownloadButton(): ReactElement {
   const app = useApp();
   const toast = useToast();
-  const download = useAction(async () =>
+  const download = useOnlineAction(async () =>
     toast({ message: await downloadBackup(app).then(describeDownload, messageOf) }),
   );
   return <Button label="Download my backup" busy={download.busy} onPress={download.run} />;

@@ -1,19 +1,16 @@
-import type { Plan } from '@pfra/core/api/entitlement';
+import { PLANS, type Plan } from '@pfra/core/api/entitlement';
+import { yearlySaving } from '@pfra/core/api/saving';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { Package } from '../../platform/storefront-types';
 import { useApp } from '../../state/app';
 import { billingFor } from '../../state/account/billing';
 import { Button } from '../../ui/controls/button';
 import { Loading } from '../../ui/controls/empty-state';
-import { LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
+import { LAYOUT, Row } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
 import { Text } from '../../ui/controls/text';
-import { useAction } from '../../ui/controls/use-action';
-
-const TERMS: Record<Plan, { name: string; period: string }> = {
-  monthly: { name: 'Monthly', period: 'month' },
-  yearly: { name: 'Yearly', period: 'year' },
-};
+import { useOnlineAction, useReconnect } from '../../ui/controls/use-reconnect';
+import { PlanCard } from './plan-card';
 
 /** The packages at the store's own prices, with what the stores require to be said beside them. */
 export function Offer(): ReactElement {
@@ -28,9 +25,13 @@ export function Offer(): ReactElement {
         .then((services) => services.billing.getOfferings())
         .then(setPackages, () => setPackages([]));
   }, [app, packages]);
-  const pay = useAction(async (plan: Plan | null) =>
+  useReconnect(() => packages?.length === 0 && setPackages(null));
+  const pay = useOnlineAction(async (plan: Plan | null) =>
     setPending((await (plan ? billing.purchase(plan) : billing.restore())) === 'pending'),
   );
+  const [monthly, yearly] = PLANS.map((name) => packages?.find(({ plan }) => plan === name));
+  const saving = monthly && yearly ? yearlySaving(monthly.price, yearly.price) : null;
+  const leading = saving === null ? (monthly ?? yearly) : yearly;
 
   return (
     <>
@@ -40,19 +41,20 @@ export function Offer(): ReactElement {
           <Button kind="link" label="Try again" onPress={() => setPackages(null)} />
         </Notice>
       )}
-      {packages?.map(({ plan, price }) => (
-        <Panel key={plan}>
-          <Row wrap>
-            <Stack gap="xs" style={LAYOUT.grow}>
-              <Text variant="label">PFRA Pro {TERMS[plan].name}</Text>
-              <Text tone="muted">
-                <Text variant="number">{price}</Text> a {TERMS[plan].period}
-              </Text>
-            </Stack>
-            <Button kind="primary" label={`Buy ${plan}`} disabled={pay.busy} onPress={() => pay.run(plan)} />
-          </Row>
-        </Panel>
-      ))}
+      {leading && (
+        <Row wrap>
+          {packages?.map((offered) => (
+            <PlanCard
+              key={offered.plan}
+              {...offered}
+              saving={offered === yearly ? saving : null}
+              leads={offered === leading}
+              disabled={pay.busy}
+              onBuy={() => pay.run(offered.plan)}
+            />
+          ))}
+        </Row>
+      )}
       {pending && (
         <Notice
           title="The purchase is waiting for approval or payment"
@@ -60,11 +62,11 @@ export function Offer(): ReactElement {
         />
       )}
       {pay.error && <Notice kind="error" text={pay.error} />}
-      <Button label="Restore purchases" busy={pay.busy} onPress={() => pay.run(null)} />
       <Text variant="caption" tone="muted" style={LAYOUT.centred}>
         Your store account is charged when you confirm. The subscription renews automatically, for the same
         period and price, unless you cancel it in your store account at least 24 hours before the period ends.
       </Text>
+      <Button label="Restore purchases" busy={pay.busy} onPress={() => pay.run(null)} />
     </>
   );
 }

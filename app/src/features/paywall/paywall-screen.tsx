@@ -15,11 +15,12 @@ import { useNav } from '../../ui/navigation/routes';
 import { Notice } from '../../ui/controls/notice';
 import { FrameContext, Screen } from '../../ui/navigation/screen';
 import { Text } from '../../ui/controls/text';
+import { Example } from './example';
 import { Offer } from './offer';
 import { Subscribed } from './subscribed';
 
 const BENEFITS = [
-  { icon: ChartLine, title: 'Progress charts', text: 'Your composite and each component over time' },
+  { icon: ChartLine, title: 'Progress charts', text: 'Your score, times, reps and waist over time' },
   { icon: History, title: 'Your full history', text: `Every test, not only the latest ${FREE_TESTS}` },
   { icon: Cloud, title: 'Backup and sync', text: 'The same tests on every device' },
 ];
@@ -64,14 +65,15 @@ export function PaywallScreen(): ReactElement {
       board={
         <Stack gap="xs">
           <Text variant="title" tone="accentText">
-            PFRA Pro
+            {isPro ? 'PFRA Pro' : 'See your progress with PFRA Pro'}
           </Text>
           <Text variant="small" tone="muted">
-            Scoring, planning, groups and export are free for everyone.
+            Scoring, planning, groups and export are always free.
           </Text>
         </Stack>
       }
     >
+      {!isPro && <Example />}
       <Panel>
         {BENEFITS.map(({ icon, title, text }) => (
           <Row key={title} gap="md">

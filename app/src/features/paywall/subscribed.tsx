@@ -6,7 +6,7 @@ import { useEntitlement } from '../../state/account/entitlement';
 import { useServices } from '../../state/use-services';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/controls/notice';
-import { useAction } from '../../ui/controls/use-action';
+import { useOnlineAction } from '../../ui/controls/use-reconnect';
 
 export function Subscribed(): ReactElement {
   const app = useApp();
@@ -14,7 +14,7 @@ export function Subscribed(): ReactElement {
   const kind = useServices()?.billing.kind;
   const { last } = useEntitlement();
   const ownedElsewhere = useLastCheck()?.ownedElsewhere;
-  const act = useAction((work: () => Promise<unknown>) => work());
+  const act = useOnlineAction((work: () => Promise<unknown>) => work());
   const until =
     last?.expiresAt &&
     `${last.willRenew ? 'It renews on' : 'It ends on'} ${formatDate(localDate(Date.parse(last.expiresAt)), 'long')}.`;

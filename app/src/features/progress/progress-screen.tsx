@@ -1,15 +1,21 @@
+import { at } from '@pfra/core/at';
 import { predatesStandards, recordedTenths } from '@pfra/core/records/facts';
-import { TAG_NAMES, TAGS, type Tag } from '@pfra/core/records/types';
-import { COMPONENT_NAMES, COMPONENTS } from '@pfra/core/terms';
+import { comparableSets, setName } from '@pfra/core/records/series';
+import { TAG_NAMES, TAGS, type SavedTest, type Tag } from '@pfra/core/records/types';
+import { COMPONENTS, type Component } from '@pfra/core/terms';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTests } from '../../state/tests/use-tests';
+import { Button } from '../../ui/controls/button';
 import { Segmented, type Option } from '../../ui/controls/choices';
 import { EmptyState, Loading } from '../../ui/controls/empty-state';
 import { Columns } from '../../ui/controls/layout';
-import { MostRoom } from '../../ui/score/most-room';
 import { Notice } from '../../ui/controls/notice';
+import { openTab, useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
+import { MostRoom } from '../../ui/score/most-room';
+import { ComponentPanel } from './component-panel';
+import { Headline } from './headline';
 import { TrendPanel } from './trend-panel';
 
 const FILTERS: Option<Tag | null>[] = [
@@ -17,56 +23,99 @@ const FILTERS: Option<Tag | null>[] = [
   ...TAGS.map((value) => ({ value, label: TAG_NAMES[value] })),
 ];
 
+interface Charted {
+  /** The scored tests that compare with the newest one. */
+  main: SavedTest[];
+  others: SavedTest[][];
+  withResults: SavedTest[];
+}
+
+/** Null with fewer than two scored tests. */
+function chartedOf(tests: SavedTest[]): Charted | null {
+  const scored = tests.filter(({ composite }) => composite !== null);
+  const [main, ...others] = comparableSets(scored);
+  if (!main || scored.length < 2) return null;
+  return { main, others, withResults: tests.filter((test) => !predatesStandards(test)) };
+}
+
+function Charts({ charted }: { charted: Charted }): ReactElement {
+  const { main, others } = charted;
+  // The composite is drawn first, and all else follows.
+  const rest = useDeferredValue<Charted | null>(charted, null);
+  const newest = at(main, 0);
+  const detailed = main.find((test) => COMPONENTS.some((part) => recordedTenths(test, part) !== null));
+  const isUsual = !predatesStandards(newest) && newest.chart !== 'specwar-eod';
+  const components = (parts: Component[]): ReactElement[] | null =>
+    rest &&
+    parts.map((part) => (
+      <ComponentPanel key={part} component={part} withResults={rest.withResults} withPoints={rest.main} />
+    ));
+  return (
+    <>
+      <Columns>
+        <>
+          <TrendPanel
+            title={isUsual ? 'Composite' : setName(newest)}
+            testID="trend-composite"
+            tests={main}
+            measure="composite"
+          />
+          {detailed && <MostRoom facts={detailed} />}
+          {components(['cardio'])}
+        </>
+        <>{components(['strength', 'core', 'bodyComp'])}</>
+      </Columns>
+      {rest?.others.map((tests) => {
+        const name = setName(at(tests, 0));
+        return <TrendPanel key={name} title={name} testID="trend-other" tests={tests} measure="composite" />;
+      })}
+      {rest && others.length > 0 && (
+        <Notice text="Scores from different charts do not compare, so each chart has its own line." />
+      )}
+    </>
+  );
+}
+
 export function ProgressScreen(): ReactElement {
+  const navigation = useNav();
   const all = useTests();
   const [tag, setTag] = useState<Tag | null>(null);
-  const { current, earlier } = useMemo(() => {
-    const scored = all?.filter((test) => test.composite !== null && (tag === null || test.tag === tag)) ?? [];
-    return {
-      current: scored.filter((test) => !predatesStandards(test)),
-      earlier: scored.filter(predatesStandards),
-    };
-  }, [all, tag]);
-  // The composite is drawn first; the components, below it, follow.
-  const deferred = useDeferredValue(current, []);
-  const detailed = current.find((test) =>
-    COMPONENTS.some((component) => recordedTenths(test, component) !== null),
+  const charted = useMemo(
+    () => chartedOf(all?.filter((test) => tag === null || test.tag === tag) ?? []),
+    [all, tag],
   );
 
   return (
     <Screen
       wide
       title="Progress"
-      board={<Segmented label="Tests shown" options={FILTERS} value={tag} onChange={setTag} />}
+      board={
+        <>
+          <Segmented label="Tests shown" options={FILTERS} value={tag} onChange={setTag} />
+          {charted && <Headline tests={charted.main} />}
+        </>
+      }
     >
       {!all ? (
         <Loading />
-      ) : current.length + earlier.length < 2 ? (
+      ) : charted ? (
+        <Charts charted={charted} />
+      ) : (
         <EmptyState
           icon={ChartLine}
           title="Progress needs two or more scored tests"
           text={
             tag
               ? `Tag tests as ${TAG_NAMES[tag]} to see them here.`
-              : 'Score a test on Calculate and save it.'
+              : 'Your score, times, reps and waist will be charted here.'
           }
-        />
-      ) : (
-        <Columns>
-          <>
-            <TrendPanel title="Composite" tests={current} part="composite" />
-            {detailed && <MostRoom facts={detailed} />}
-            <TrendPanel title="Before the 2026 test" tests={earlier} part="composite" />
-            {earlier.length > 0 && (
-              <Notice text="Earlier tests had other events and charts, so they are not joined to the 2026 line." />
-            )}
-          </>
-          <>
-            {COMPONENTS.map((part) => (
-              <TrendPanel key={part} title={COMPONENT_NAMES[part]} tests={deferred} part={part} />
-            ))}
-          </>
-        </Columns>
+        >
+          {tag ? (
+            <Button label="Show all tests" onPress={() => setTag(null)} />
+          ) : (
+            <Button kind="primary" label="Score a test" onPress={() => openTab(navigation, 'Calculate')} />
+          )}
+        </EmptyState>
       )}
     </Screen>
   );

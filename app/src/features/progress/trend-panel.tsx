@@ -1,68 +1,90 @@
 import { at } from '@pfra/core/at';
 import { formatDate } from '@pfra/core/dates';
-import { formatTenths } from '@pfra/core/format';
 import { editionOf } from '@pfra/core/records/facts';
+import { describeChange, scaleOf, type Measure } from '@pfra/core/records/measures';
 import { bestOf, describeSeries, seriesOf, type Point } from '@pfra/core/records/series';
 import type { SavedTest } from '@pfra/core/records/types';
-import { minimumTenths } from '@pfra/core/scoring/room';
-import type { Standards } from '@pfra/core/standards/types';
-import type { Component } from '@pfra/core/terms';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { EVENTS } from '@pfra/core/terms';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { DatedChart } from '../../ui/charts/dated-chart';
+import type { Mark } from '../../ui/charts/plot';
 import { Chip } from '../../ui/controls/chip';
-import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
+import { Panel } from '../../ui/controls/layout';
 import { Text } from '../../ui/controls/text';
-import { LineChart } from './line-chart';
+import { rulesOf } from '../../ui/score/chart-rules';
+
+const MEANINGS = { cross: 'Failed test, never a best', diamond: 'Estimate' };
+
+const markOf = ({ failed, estimate }: Point): Mark => (failed ? 'cross' : estimate ? 'diamond' : 'dot');
+
+function notesOn({ failed, estimate, test }: Point, measure: Measure): string[] {
+  const atAltitude = Boolean(test.altitudeGroup) && EVENTS.cardio.some((event) => event === measure);
+  return [failed && 'Failed test', estimate && 'Estimate', atAltitude && 'At altitude'].filter(
+    (note) => note !== false,
+  );
+}
 
 interface TrendPanelProps {
   title: string;
+  testID: string;
+  /** Newest first. */
   tests: SavedTest[];
-  part: Component | 'composite';
-}
-
-function rulesOf(part: TrendPanelProps['part'], edition: Standards | undefined): number[] {
-  if (!edition) return [];
-  if (part === 'composite') return [edition.passTenths, edition.excellentTenths];
-  return [part === 'bodyComp' ? 0 : minimumTenths(part, edition)];
+  measure: Measure;
+  /** Stands above the chart. */
+  children?: ReactNode;
 }
 
 export const TrendPanel = memo(function TrendPanel({
   title,
+  testID,
   tests,
-  part,
+  measure,
+  children,
 }: TrendPanelProps): ReactElement | null {
-  const series = useMemo(() => seriesOf(tests, part), [tests, part]);
-  // The newest test sets the lines. An older one may stand above that edition's maximum.
-  const edition = tests[0] && editionOf(tests[0]);
-  const rules = useMemo(() => rulesOf(part, edition), [part, edition]);
-  const [touched, setTouched] = useState<Point | null>(null);
+  const { series, scale, rules } = useMemo(
+    () => ({
+      series: seriesOf(tests, measure).map((point) => ({ ...point, mark: markOf(point) })),
+      scale: scaleOf(measure),
+      // The newest test sets the lines. An older one may stand above that edition's maximum.
+      rules: rulesOf(measure, tests[0] && editionOf(tests[0])),
+    }),
+    [tests, measure],
+  );
   if (series.length === 0) return null;
 
-  const shown = touched && series.includes(touched) ? touched : at(series, -1);
-  const best = bestOf(series);
-  const isComposite = part === 'composite';
+  const [first, last, best] = [at(series, 0), at(series, -1), bestOf(series, scale)];
+  const isComposite = measure === 'composite';
   return (
     <Panel
       title={title}
-      testID={`trend-${part}`}
-      actions={<Chip label={`Best, ${formatDate(best.date)}`} value={formatTenths(best.tenths)} />}
+      testID={testID}
+      actions={
+        best &&
+        first !== last && (
+          <Chip
+            label={`Best, ${formatDate(best.date)}${best.estimate ? ', estimate' : ''}`}
+            value={scale.format(best.value)}
+          />
+        )
+      }
     >
-      <Row wrap testID="touched">
-        <Text variant="number">{formatTenths(shown.tenths)}</Text>
-        <Text variant="small" tone="muted" style={LAYOUT.grow}>
-          {formatDate(shown.date)}
+      {children}
+      {!isComposite && (
+        <Text variant="label">
+          {first === last
+            ? `${scale.name}: one test so far`
+            : `${scale.name}: ${describeChange(scale, first.value, last.value)} since ${formatDate(first.date)}`}
         </Text>
-      </Row>
-      {series.length > 1 && (
-        <LineChart
-          series={series}
-          rules={rules}
-          maxTenths={isComposite ? 1000 : Math.max(edition?.maxTenths[part] ?? 1, best.tenths)}
-          height={isComposite ? 180 : 96}
-          label={describeSeries(title, series)}
-          shown={shown}
-          onTouch={setTouched}
-        />
       )}
+      <DatedChart
+        values={series}
+        scale={scale}
+        rules={rules}
+        height={isComposite ? 190 : 130}
+        label={describeSeries(isComposite ? title : scale.name, series, measure)}
+        meanings={MEANINGS}
+        notesOn={(point) => notesOn(point, measure)}
+      />
     </Panel>
   );
 });

@@ -1,15 +1,16 @@
 import { readTyped } from '@pfra/core/entry/typed';
 import { chartName } from '@pfra/core/scoring/explain';
 import { LIMITS } from '@pfra/core/scoring/limits';
-import type { Member, TestInput } from '@pfra/core/scoring/types';
-import { ageBandFor, ageBandName } from '@pfra/core/standards/bands';
+import type { Member } from '@pfra/core/scoring/types';
+import { ageBandFor, ageBandName, altitudeRange } from '@pfra/core/standards/bands';
 import { sourceLine } from '@pfra/core/standards/notices';
 import type { Standards } from '@pfra/core/standards/types';
-import { CHART_NAMES, EVENT_COMPONENTS, EVENT_INFO, EVENTS, SEX_NAMES, type EventId } from '@pfra/core/terms';
-import { useState, type ReactElement } from 'react';
+import { CHART_NAMES, EVENT_COMPONENTS, EVENT_INFO, EVENTS, SEX_NAMES } from '@pfra/core/terms';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useOwnTest, type OwnTest } from '../../state/draft/use-own-test';
 import { Segmented, type Option } from '../../ui/controls/choices';
 import { Field } from '../../ui/controls/field';
-import { Columns, LAYOUT, Panel, Row } from '../../ui/controls/layout';
+import { Columns, LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
 import { NumberField } from '../../ui/controls/number-field';
 import { altitudeOptions, SEX_OPTIONS } from '../../ui/score/options';
 import { PageLink } from '../../ui/navigation/page-link';
@@ -17,10 +18,8 @@ import { Screen } from '../../ui/navigation/screen';
 import { Select } from '../../ui/controls/select';
 import { Table } from '../../ui/controls/table';
 import { Text } from '../../ui/controls/text';
-import { eventRows, ratioRows, walkRows } from './tables';
-import { useOwnTest } from '../../state/draft/use-own-test';
-
-type Subject = EventId | 'whtr';
+import { Ends } from './ends';
+import { eventRows, ratioRows, walkRows, type Subject } from './tables';
 
 const SUBJECTS: Option<Subject>[] = [
   ...EVENT_COMPONENTS.flatMap((component) => [...EVENTS[component]]).map((value) => ({
@@ -38,23 +37,34 @@ const bandOptions = ({ ageBands }: Standards): Option<number | 'specwar-eod'>[] 
 
 const VALUE_COLUMNS = { reps: 'Reps, at least', shuttles: 'Shuttles, at least', seconds: 'Time, at least' };
 
+/** The rows that fit on a phone are drawn first. */
+const FIRST_ROWS = 10;
+
 export function StandardsScreen(): ReactElement {
-  const { input: own } = useOwnTest();
-  const [subject, setSubject] = useState<Subject | null>(null);
-  // Picks last until the member on Calculate changes; then the charts open on that member again.
-  const who = [own.sex, own.age, own.chart, own.altitudeGroup, own.heightIn].join();
-  return <Charts key={who} own={own} subject={subject ?? own.cardioEvent} onSubject={setSubject} />;
+  const test = useOwnTest();
+  const { sex, age, chart, altitudeGroup, heightIn, cardioEvent } = test.form;
+  // Picks last until Calculate changes what they stand for; then the charts open on that again.
+  const [pick, setPick] = useState<{ subject: Subject; over: Subject } | null>(null);
+  if (pick && pick.over !== cardioEvent) setPick(null);
+  return (
+    <Charts
+      key={[sex, age, chart, altitudeGroup, heightIn].join()}
+      test={test}
+      subject={pick?.subject ?? cardioEvent}
+      onSubject={(subject) => setPick({ subject, over: cardioEvent })}
+    />
+  );
 }
 
-function Charts({
-  own,
-  subject,
-  onSubject,
-}: {
-  own: TestInput;
+interface ChartsProps {
+  test: OwnTest;
   subject: Subject;
   onSubject(subject: Subject): void;
-}): ReactElement {
+}
+
+function Charts({ test, subject, onSubject }: ChartsProps): ReactElement {
+  const own = test.form;
+  const whole = useDeferredValue(true, false);
   const [picked, setPicked] = useState<Partial<Member>>({});
   const [height, setHeight] = useState(String(own.heightIn ?? ''));
   const { edition } = own;
@@ -68,11 +78,22 @@ function Charts({
   };
   const pick = (changes: Partial<Member>): void => setPicked({ ...picked, ...changes });
   const charted = subject !== 'whtr' && subject !== 'walk2km';
+  // The walk has one table, whatever the chart.
+  const byAge = member.chart === 'standard' || !charted;
   const hasAltitude = EVENTS.cardio.some((event) => event === subject);
+  const heightIn = readTyped(LIMITS.height, height).value;
+  const whose =
+    subject === 'whtr'
+      ? [heightIn === null ? 'Enter a height' : `${heightIn} in tall`]
+      : [
+          EVENT_INFO[subject].name,
+          chartName(charted ? member : { ...member, chart: 'standard' }),
+          hasAltitude && member.altitudeGroup > 0 && altitudeRange(member.altitudeGroup, edition),
+        ];
 
   function table(): ReactElement {
     if (subject === 'whtr') {
-      const rows = ratioRows(readTyped(LIMITS.height, height).value, own);
+      const rows = ratioRows(heightIn, test);
       return (
         <Table
           label="Waist-to-height ratio"
@@ -94,25 +115,49 @@ function Charts({
       <Table
         label={name}
         columns={[lowerIsBetter ? 'This time or faster' : VALUE_COLUMNS[unit], 'Points']}
-        rows={eventRows(subject, member, own)}
+        rows={eventRows(subject, member, test).slice(0, whole ? undefined : FIRST_ROWS)}
       />
     );
   }
 
   return (
-    <Screen wide title="Standards">
+    <Screen
+      wide
+      title="Standards"
+      board={
+        <Stack gap="xs">
+          <Ends subject={subject} member={member} heightIn={heightIn} />
+          <Text variant="small" tone="muted">
+            {whose.filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+      }
+    >
       <Columns>
         <Panel>
-          <Select
-            label="Event"
-            testID="standards-event"
-            options={SUBJECTS}
-            value={subject}
-            onChange={onSubject}
-          />
-          {charted && (
+          <Row wrap top>
+            <Select
+              label="Event"
+              testID="standards-event"
+              options={SUBJECTS}
+              value={subject}
+              style={LAYOUT.half}
+              onChange={onSubject}
+            />
+            {hasAltitude && (
+              <Select
+                label="Altitude"
+                testID="standards-altitude"
+                options={altitudeOptions(edition)}
+                value={member.altitudeGroup}
+                style={LAYOUT.half}
+                onChange={(altitudeGroup) => pick({ altitudeGroup })}
+              />
+            )}
+          </Row>
+          {subject !== 'whtr' && (
             <Row wrap top>
-              {member.chart === 'standard' && (
+              {byAge && (
                 <Field label="Sex" style={LAYOUT.half}>
                   <Segmented
                     label="Sex"
@@ -125,28 +170,19 @@ function Charts({
               <Select
                 label="Age band"
                 testID="standards-band"
-                options={bandOptions(edition)}
-                value={
-                  member.chart === 'standard' ? ageBandFor(member.age ?? 0, edition).fromAge : member.chart
-                }
+                options={bandOptions(edition).filter(({ value }) => charted || value !== 'specwar-eod')}
+                value={byAge ? ageBandFor(member.age ?? 0, edition).fromAge : 'specwar-eod'}
                 style={LAYOUT.half}
-                onChange={(band) =>
+                onChange={(band: number | 'specwar-eod') =>
                   pick(band === 'specwar-eod' ? { chart: band } : { chart: 'standard', age: band })
                 }
               />
             </Row>
           )}
-          {hasAltitude && (
-            <Select
-              label="Altitude"
-              testID="standards-altitude"
-              options={altitudeOptions(edition)}
-              value={member.altitudeGroup}
-              hint={
-                member.altitudeGroup > 0 ? 'The figures below already include the correction.' : undefined
-              }
-              onChange={(altitudeGroup) => pick({ altitudeGroup })}
-            />
+          {hasAltitude && member.altitudeGroup > 0 && (
+            <Text variant="small" tone="muted">
+              These figures already include the altitude correction.
+            </Text>
           )}
           {subject === 'whtr' && (
             <NumberField
@@ -159,21 +195,15 @@ function Charts({
               onChangeText={setHeight}
             />
           )}
-          <PageLink kind="link" label="Official manual" url={edition.sources.manual.url} />
         </Panel>
         <>
           <Panel
             flush
-            title={
-              charted
-                ? (chartName(member) ?? '')
-                : subject === 'whtr'
-                  ? 'Points by ratio'
-                  : 'Slowest passing time'
-            }
+            title={charted ? undefined : subject === 'whtr' ? 'Points by ratio' : 'Slowest passing time'}
           >
             {table()}
           </Panel>
+          <PageLink label="Official manual" url={edition.sources.manual.url} />
           <Text variant="caption" tone="muted" style={LAYOUT.centred}>
             {sourceLine(edition)}
           </Text>

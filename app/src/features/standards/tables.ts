@@ -1,27 +1,46 @@
 import { formatRatio, formatTenths, formatTime, formatValue } from '@pfra/core/format';
 import { scoreBody } from '@pfra/core/scoring/body';
+import { endNames } from '@pfra/core/scoring/end-names';
 import { columnFor, scoreEvent, walkLimit } from '@pfra/core/scoring/event';
 import { eventLadder, waistLadder } from '@pfra/core/scoring/targets';
 import type { Member, TestInput } from '@pfra/core/scoring/types';
 import { ageBandFor, ageBandName } from '@pfra/core/standards/bands';
-import { EVENT_COMPONENTS, SEXES, type ChartedEvent } from '@pfra/core/terms';
+import { EVENT_COMPONENTS, EVENT_INFO, SEXES, type ChartedEvent, type EventId } from '@pfra/core/terms';
+import type { OwnTest } from '../../state/draft/use-own-test';
 import type { TableRow } from '../../ui/controls/table';
+
+export type Subject = EventId | 'whtr';
 
 const YOU = 'You';
 
-export function eventRows(event: ChartedEvent, member: Member, own: TestInput): TableRow[] {
-  const component = EVENT_COMPONENTS.find((name) => own[`${name}Event`] === event);
-  const earned =
-    component && columnFor(own) === columnFor(member)
-      ? scoreEvent(event, own[`${component}Value`], member).tenths
-      : null;
+/** A row is marked with the result that falls in it, and says whether that was typed or saved. */
+const markFor = ({ source }: OwnTest, result: string): string =>
+  `${source === 'typed' ? YOU : 'Last test'}:\u00a0${result}`;
+
+/** The member's result in this event, if it was taken on this very chart. */
+function resultOn(event: ChartedEvent, member: Member, input: TestInput): number | null {
+  const component = EVENT_COMPONENTS.find((name) => input[`${name}Event`] === event);
+  if (!component || columnFor(input) !== columnFor(member)) return null;
+  if (component === 'cardio' && input.altitudeGroup !== member.altitudeGroup) return null;
+  const value = input[`${component}Value`];
+  return value === 'DNF' ? null : value;
+}
+
+export function eventRows(event: ChartedEvent, member: Member, own: OwnTest): TableRow[] {
+  const result = resultOn(event, member, own.input);
+  const earned = scoreEvent(event, result, member).tenths;
+  const mark = (tenths: number): string | undefined =>
+    result !== null && tenths === earned ? markFor(own, formatValue(event, result)) : undefined;
+  const { min, max } = endNames(event);
+  const { unit, lowerIsBetter } = EVENT_INFO[event];
   const ladder = eventLadder(event, member) ?? [];
   const rows = ladder.map(({ value, tenths }, index) => ({
     cells: [formatValue(event, value), formatTenths(tenths)],
-    remark: index === 0 ? 'Max' : index === ladder.length - 1 ? 'Min' : undefined,
-    mark: tenths === earned ? YOU : undefined,
+    remark: index === 0 ? max : index === ladder.length - 1 ? min : undefined,
+    mark: mark(tenths),
   }));
-  return [...rows, { cells: ['Below the minimum', formatTenths(0)], mark: earned === 0 ? YOU : undefined }];
+  const worse = unit !== 'seconds' ? 'Fewer' : lowerIsBetter ? 'Slower' : 'Shorter';
+  return [...rows, { cells: [worse, formatTenths(0)], remark: 'Fails the test', mark: mark(0) }];
 }
 
 export function walkRows(member: Member, own: TestInput): TableRow[] {
@@ -35,7 +54,7 @@ export function walkRows(member: Member, own: TestInput): TableRow[] {
   }));
 }
 
-export function ratioRows(heightIn: number | null, own: TestInput): TableRow[] {
+export function ratioRows(heightIn: number | null, { input: own, source }: OwnTest): TableRow[] {
   const { edition } = own;
   const ladder = heightIn === null ? [] : waistLadder(heightIn, edition);
   const earned =
@@ -54,7 +73,7 @@ export function ratioRows(heightIn: number | null, own: TestInput): TableRow[] {
         risk,
         formatTenths(tenths),
       ],
-      mark: tenths === earned ? YOU : undefined,
+      mark: tenths === earned ? (source === 'typed' ? YOU : 'Last') : undefined,
     };
   });
 }

@@ -6,12 +6,19 @@ import { useApp } from '../app';
 import { readDraft, useDraftActions } from './draft';
 import { useTests } from '../tests/use-tests';
 
+export interface OwnTest {
+  input: TestInput;
+  source: 'typed' | 'saved' | 'rescored';
+  /** What is set on Calculate, whatever was saved: its chart, altitude and events. Only a blank sex, age or height is filled in. */
+  form: TestInput;
+}
+
 /**
  * The test on Calculate as it stood when this screen came into view, so that typing there does not redraw this
  * one. With no result typed, the member's last saved test fills in, on the form's edition: 'rescored' where
  * that is not the one it was saved under.
  */
-export function useOwnTest(): { input: TestInput; source: 'typed' | 'saved' | 'rescored' } {
+export function useOwnTest(): OwnTest {
   const { today } = useApp();
   const { current } = useDraftActions();
   const [draft, setDraft] = useState(current);
@@ -23,16 +30,16 @@ export function useOwnTest(): { input: TestInput; source: 'typed' | 'saved' | 'r
     draft.mode === 'own' &&
     (input.waistIn ?? input.strengthValue ?? input.coreValue ?? input.cardioValue) === null;
   const last = untouched && newest ? inputOf(newest) : null;
-  if (!last) return { input, source: 'typed' };
-  const { edition, sex, age, heightIn } = input;
+  if (!last) return { input, source: 'typed', form: input };
+  const { edition } = input;
+  const person = {
+    sex: input.sex ?? last.sex,
+    age: input.age ?? last.age,
+    heightIn: input.heightIn ?? last.heightIn,
+  };
   return {
     source: last.edition === edition ? 'saved' : 'rescored',
-    input: {
-      ...last,
-      edition,
-      sex: sex ?? last.sex,
-      age: age ?? last.age,
-      heightIn: heightIn ?? last.heightIn,
-    },
+    input: { ...last, edition, ...person },
+    form: { ...input, ...person },
   };
 }

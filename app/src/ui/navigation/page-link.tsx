@@ -6,13 +6,15 @@ import { isOnline } from '../../platform/network';
 import { Button, type ButtonProps } from '../controls/button';
 import { Notice } from '../controls/notice';
 import { useAction } from '../controls/use-action';
+import { useReconnect } from '../controls/use-reconnect';
 
-/** A button that opens a page in the in-app browser, or says that there is no connection. */
+/** A button that opens a page in the in-app browser, or says that there is no connection for as long as that is so. */
 export function PageLink({
   url,
   ...button
 }: { url: string } & Pick<ButtonProps, 'label' | 'kind'>): ReactElement {
   const [offline, setOffline] = useState(false);
+  useReconnect(() => setOffline(false));
   const open = useAction(async () => {
     const online = await isOnline();
     setOffline(!online);
