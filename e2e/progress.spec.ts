@@ -91,9 +91,9 @@ test('two tests on one day are both reached, by touch and by keyboard', async ({
 
 test('the slab says whether the member is getting better, under each filter', async ({ app }) => {
   await progressOf(app, `${LOG}\n9/9/2026,86.5,`);
-  await expect(app.id('headline')).toContainText(/\+4.5.*Getting better.*82.0.*86.5.*\+6.5 since/);
+  await expect(app.id('headline')).toContainText(/\+4.5.*Getting better.*82.0.*86.5.*\+6.5 since/s);
   await app.choose('Official');
-  await expect(app.id('headline')).toContainText(/−8.0.*Slipping.*\+2.0 since/);
+  await expect(app.id('headline')).toContainText(/−8.0.*Slipping.*\+2.0 since/s);
 });
 
 test('results are charted one event at a time, and better is up', async ({ app }) => {

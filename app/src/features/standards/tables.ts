@@ -13,9 +13,8 @@ export type Subject = EventId | 'whtr';
 
 const YOU = 'You';
 
-/** A row is marked with the result that falls in it, and says whether that was typed or saved. */
-const markFor = ({ source }: OwnTest, result: string): string =>
-  `${source === 'typed' ? YOU : 'Last test'}:\u00a0${result}`;
+/** Whether the result that marks a row was typed or saved. */
+const whose = ({ source }: OwnTest): string => (source === 'typed' ? YOU : 'Last\u00a0test');
 
 /** The member's result in this event, if it was taken on this very chart. */
 function resultOn(event: ChartedEvent, member: Member, input: TestInput): number | null {
@@ -30,7 +29,7 @@ export function eventRows(event: ChartedEvent, member: Member, own: OwnTest): Ta
   const result = resultOn(event, member, own.input);
   const earned = scoreEvent(event, result, member).tenths;
   const mark = (tenths: number): string | undefined =>
-    result !== null && tenths === earned ? markFor(own, formatValue(event, result)) : undefined;
+    result !== null && tenths === earned ? `${whose(own)}:\u00a0${formatValue(event, result)}` : undefined;
   const { min, max } = endNames(event);
   const { unit, lowerIsBetter } = EVENT_INFO[event];
   const ladder = eventLadder(event, member) ?? [];
@@ -54,7 +53,8 @@ export function walkRows(member: Member, own: TestInput): TableRow[] {
   }));
 }
 
-export function ratioRows(heightIn: number | null, { input: own, source }: OwnTest): TableRow[] {
+export function ratioRows(heightIn: number | null, test: OwnTest): TableRow[] {
+  const own = test.input;
   const { edition } = own;
   const ladder = heightIn === null ? [] : waistLadder(heightIn, edition);
   const earned =
@@ -73,7 +73,7 @@ export function ratioRows(heightIn: number | null, { input: own, source }: OwnTe
         risk,
         formatTenths(tenths),
       ],
-      mark: tenths === earned ? (source === 'typed' ? YOU : 'Last') : undefined,
+      mark: tenths === earned ? whose(test) : undefined,
     };
   });
 }
