@@ -15,6 +15,7 @@ import {
   type EventOf,
   type Sex,
 } from '../terms';
+import { isTapeFigureStale } from './tier2-figure';
 import { readTyped, type Reading } from './typed';
 
 /** A test as it is being typed. Numbers stay text, exactly as entered. */
@@ -173,7 +174,7 @@ export function readForm(form: TestForm, { today, birthDate, saved }: FormContex
     cardioEvent: form.cardioEvent,
     cardioValue: result('cardio'),
     exempt: form.exempt,
-    bodyFatPct: measured ? read('bodyFat') : null,
+    bodyFatPct: measured && !isTapeFigureStale(form) ? read('bodyFat') : null,
   };
   return { input, date, errors };
 }

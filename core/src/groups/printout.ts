@@ -1,7 +1,7 @@
 import { formatDate } from '../dates';
 import { formatTenths } from '../format';
 import { escapeHtml } from '../html';
-import { boundsOf, describeBounds } from '../planning/bounds';
+import { describeBounds } from '../planning/bounds';
 import { factsOf } from '../records/facts';
 import { summarize } from '../records/summary';
 import { chartName } from '../scoring/explain';
@@ -70,10 +70,7 @@ export function targetsPage(group: Group, members: ScoredMember[]): string {
     ...COMPONENTS.map((component): Cell => {
       const { input } = member;
       const event = component === 'bodyComp' ? 'Waist' : EVENT_INFO[input[`${component}Event`]].shortName;
-      return [
-        '',
-        input.exempt[component] ? 'Exempt' : `${event} ${describeBounds(boundsOf(input, component))}`,
-      ];
+      return ['', input.exempt[component] ? 'Exempt' : `${event} ${describeBounds(input, component)}`];
     }),
   ]);
   return page(

@@ -1,4 +1,5 @@
 import { formatHalves, formatTime, formatValue } from '../format';
+import { endNames } from '../scoring/end-names';
 import { walkLimit } from '../scoring/event';
 import { maximumOf, minimumOf } from '../scoring/targets';
 import type { TestInput } from '../scoring/types';
@@ -24,13 +25,15 @@ export function boundsOf(input: TestInput, component: Component): Bounds {
   return { min: limit === null ? null : formatTime(limit), max: null };
 }
 
-/** What to call an event's bounds. "Min" of a time would read as the shortest, so times have their own words. */
-export function boundNames(event: EventId): Record<keyof Bounds, string> {
-  const { unit, lowerIsBetter } = EVENT_INFO[event];
-  if (unit !== 'seconds') return { min: 'Min', max: 'Max' };
-  return { min: lowerIsBetter ? 'Slowest pass' : 'Shortest pass', max: 'Full points' };
-}
+const SHORT = { min: 'Min', max: 'Max' };
+
+/** Short names for a chip. "Min" of a time would read as the shortest, so times keep their longer ones. */
+export const boundNames = (event: EventId): Record<keyof Bounds, string> =>
+  EVENT_INFO[event].unit === 'seconds' ? endNames(event) : SHORT;
 
 /** "Min 28 · Max 63". */
-export const describeBounds = ({ min, max }: Bounds): string =>
-  [min && `Min ${min}`, max && `Max ${max}`].filter(Boolean).join(' · ');
+export function describeBounds(input: TestInput, component: Component): string {
+  const { min, max } = boundsOf(input, component);
+  const names = component === 'bodyComp' ? SHORT : boundNames(input[`${component}Event`]);
+  return [min && `${names.min} ${min}`, max && `${names.max} ${max}`].filter(Boolean).join(' · ');
+}

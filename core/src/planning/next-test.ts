@@ -8,13 +8,11 @@ import {
   monthName,
   type CalendarDate,
 } from '../dates';
-import { recordedTenths } from '../records/facts';
+import { verdictOf } from '../records/compare';
 import { isTaken } from '../records/history';
 import type { Service } from '../records/profile';
 import type { SavedTest } from '../records/types';
-import { categoryFor } from '../scoring/score';
 import { ageBandFor } from '../standards/bands';
-import { editionOn } from '../standards/editions';
 import type { Standards } from '../standards/types';
 
 /** 3.4, 3.10 and 3.8.2. */
@@ -35,10 +33,7 @@ export interface Due {
 export function nextDue(tests: SavedTest[], service: Service, today: CalendarDate): Due | null {
   for (const test of tests) {
     if (test.tag !== 'official' || !isTaken(test, today)) continue;
-    const tenths = recordedTenths(test, 'composite');
-    // A past test may hold only its score.
-    const category =
-      test.category ?? (tenths === null ? 'Pending' : categoryFor(tenths, editionOn(test.date)));
+    const category = verdictOf(test);
     if (category === 'Pending') continue;
     const months = category === 'Unsatisfactory' ? MONTHS_AFTER_FAILING : CYCLES[service].months;
     const taken = dateParts(test.date);

@@ -1,3 +1,6 @@
+import { categoryFor } from '../scoring/score';
+import { editionOn } from '../standards/editions';
+import type { Category } from '../terms';
 import { predatesStandards, recordedTenths } from './facts';
 import type { TestFacts } from './types';
 
@@ -20,6 +23,12 @@ export function changeIn(
   return now === null || then === null ? null : now - then;
 }
 
+/** The category given or, for a past test that has only its score, the one that the score earns. */
+export function verdictOf(test: TestFacts): Category {
+  const tenths = recordedTenths(test, 'composite');
+  return test.category ?? (tenths === null ? 'Pending' : categoryFor(tenths, editionOn(test.date)));
+}
+
 /** A failed or unfinished test is never a best, whatever its points. */
-export const canBeBest = ({ category, composite }: TestFacts): boolean =>
-  composite !== null && category !== 'Unsatisfactory' && category !== 'Pending';
+export const canBeBest = (test: TestFacts): boolean =>
+  test.composite !== null && !['Unsatisfactory', 'Pending'].includes(verdictOf(test));

@@ -2,8 +2,8 @@ import { at } from '../at';
 import { formatDate, type CalendarDate } from '../dates';
 import { plural } from '../format';
 import { EVENT_COMPONENTS, EVENTS, type Component } from '../terms';
-import { canBeBest, comparable } from './compare';
-import { editionOf, predatesStandards, recordedTenths } from './facts';
+import { canBeBest, comparable, verdictOf } from './compare';
+import { predatesStandards, recordedTenths } from './facts';
 import { describeChange, improvement, isEvent, scaleOf, type Measure, type Scale } from './measures';
 import type { TestFacts } from './types';
 
@@ -17,13 +17,6 @@ export interface Point {
   estimate: boolean;
   mayBeBest: boolean;
   test: TestFacts;
-}
-
-/** An imported test may have a score and no category. */
-function hasFailed(test: TestFacts): boolean {
-  if (test.category !== null) return test.category === 'Unsatisfactory';
-  const tenths = recordedTenths(test, 'composite');
-  return tenths !== null && tenths < (editionOf(test)?.passTenths ?? 0);
 }
 
 function valueIn(test: TestFacts, measure: Measure): number | null {
@@ -40,7 +33,7 @@ export function seriesOf(tests: readonly TestFacts[], measure: Measure): Point[]
   for (const test of tests) {
     const value = valueIn(test, measure);
     if (value === null) continue;
-    const failed = hasFailed(test);
+    const failed = verdictOf(test) === 'Unsatisfactory';
     points.push({
       date: test.date,
       value,

@@ -3,7 +3,7 @@ import { adviceFor } from '../../src/planning/advice';
 import { applyChanges } from '../../src/planning/goal';
 import { standingOf } from '../../src/planning/standing';
 import { scoreTest } from '../../src/scoring/score';
-import { isFigureSettled } from '../../src/scoring/tier2-figure';
+import { isFigureSettled } from '../../src/entry/tier2-figure';
 import { recordWith, testWith } from '../support';
 
 function* tests() {

@@ -1,6 +1,6 @@
 import { TAPE_LIMITS, TAPE_SITES, tapeQuarters, type TapeSite } from '@pfra/core/scoring/body-fat';
-import { readSite, readTape } from '@pfra/core/scoring/tape-form';
-import { tapeFigureEdits } from '@pfra/core/scoring/tier2-figure';
+import { readSite, readTape } from '@pfra/core/entry/tape-form';
+import { tapeFigureEdits } from '@pfra/core/entry/tier2-figure';
 import type { Sex } from '@pfra/core/terms';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ReactElement } from 'react';

@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate } from '@pfra/core/dates';
+import { isWhatIf } from '@pfra/core/records/scorable';
 import type { ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { useDraft, useDraftActions } from '../../state/draft/draft';
@@ -38,7 +39,7 @@ export function DateSheet({ onClose }: { onClose(): void }): ReactElement {
         value={date}
         opensOn={date}
         error={errors.date}
-        hint={date > today ? 'A future date is scored as a what-if, and cannot be saved.' : checkAge}
+        hint={isWhatIf(date, today) ? 'A future date is scored as a what-if, and cannot be saved.' : checkAge}
         onChange={choose}
       />
       <Button kind="primary" label="Done" onPress={onClose} />

@@ -1,7 +1,9 @@
 // What Calculate takes from the saved tests. It loads after the first screen, as they do.
 import { ageOn, formatDate } from '@pfra/core/dates';
 import { dueMonth, nextDue } from '@pfra/core/planning/next-test';
+import { verdictOf } from '@pfra/core/records/compare';
 import { editionOf, predatesStandards, recordedTenths } from '@pfra/core/records/facts';
+import { canBeLatest, isTaken } from '@pfra/core/records/history';
 import type { SavedTest } from '@pfra/core/records/types';
 import { mostRoom } from '@pfra/core/scoring/room';
 import { COMPONENT_NAMES } from '@pfra/core/terms';
@@ -15,7 +17,7 @@ import { SPACE } from '../../ui/controls/tokens';
 import { Scoreboard } from '../../ui/score/scoreboard';
 
 function nextStep(last: SavedTest): string {
-  if (last.category === 'Unsatisfactory') return 'Next: plan your way to a pass in Train';
+  if (verdictOf(last) === 'Unsatisfactory') return 'Next: plan your way to a pass in Train';
   const edition = predatesStandards(last) ? undefined : editionOf(last);
   const room = edition && mostRoom((component) => recordedTenths(last, component), edition);
   return room
@@ -34,9 +36,9 @@ export function LastTest({ waiting, none }: LastTestProps): ReactElement {
   const today = useApp().today();
   const { service = 'regular' } = useProfile();
   const tests = useTests();
-  const last = tests?.find(({ composite, date }) => composite !== null && date <= today);
+  const last = tests?.find((test) => canBeLatest(test, today));
   if (!tests || !last) return tests ? none : waiting;
-  const due = nextDue(tests, service);
+  const due = nextDue(tests, service, today);
   const when = due
     ? `${due.by < today ? 'Was due' : 'Next due'} in ${dueMonth(due)}`
     : 'No official test saved yet';
@@ -58,7 +60,7 @@ export function LastTest({ waiting, none }: LastTestProps): ReactElement {
 export function LastAge(): ReactElement | null {
   const { today } = useApp();
   const { edit } = useDraftActions();
-  const last = useTests()?.find(({ ageAtTest, date }) => ageAtTest !== null && date <= today());
+  const last = useTests()?.find((test) => test.ageAtTest !== null && isTaken(test, today()));
   if (!last) return null;
   const age = Number(last.ageAtTest) + ageOn(last.date, today());
   return (

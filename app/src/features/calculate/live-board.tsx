@@ -1,5 +1,6 @@
 import { formatTenths } from '@pfra/core/format';
 import { factsOf } from '@pfra/core/records/facts';
+import { isWhatIf } from '@pfra/core/records/scorable';
 import { failureLine } from '@pfra/core/records/summary';
 import { COMPONENTS } from '@pfra/core/terms';
 import type { ReactElement } from 'react';
@@ -26,7 +27,7 @@ function noteFor({ input, score, midway, problems, date }: LiveTest, today: stri
   if (score.compositeTenths !== null || score.category !== 'Pending') {
     if (midway) return 'Type on, or press Next';
     const notes = [
-      date > today && 'What-if',
+      isWhatIf(date, today) && 'What-if',
       score.tier2 === 'needed' && 'Tier 2 assessment needed',
       score.prorated && 'Prorated estimate',
     ];

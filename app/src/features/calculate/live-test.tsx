@@ -79,8 +79,11 @@ export function LiveTestProvider({ children }: { children: ReactNode }): ReactEl
 
   const unfinished =
     typing && canContinue(limitOf(form, typing, input.edition), form[typing]) ? typing : null;
-  const problems = problemsOf(draft, refused);
-  if (unfinished && form[unfinished] !== '') delete problems[unfinished];
+  const problems = Object.fromEntries(
+    Object.entries(problemsOf(draft, refused)).filter(
+      ([field]) => field !== unfinished || form[field] === '',
+    ),
+  );
   const midway = EVENT_COMPONENTS.find((component) =>
     fieldsOf(form, component).some((field) => field === unfinished),
   );

@@ -10,6 +10,7 @@ import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
 import { useNav, useParams } from '../../ui/navigation/routes';
 import { NumberField } from '../../ui/controls/number-field';
 import { Report, ReportBoard } from '../../ui/score/report';
+import { useBodyFatTyping } from '../../ui/score/use-body-fat-typing';
 import { Screen } from '../../ui/navigation/screen';
 import { MemberFields } from './member-fields';
 import { useScoredMember, withGroup } from './with-group';
@@ -19,7 +20,8 @@ export const GroupMemberScreen = withGroup(function GroupMemberResult({ group })
   const groups = useGroupActions();
   const { memberId } = useParams<'GroupMember'>();
   const member = useMember(memberId);
-  const { form, input, date } = useScoredMember(group, memberId);
+  const { form, date, ...scored } = useScoredMember(group, memberId);
+  const [input, setTyping] = useBodyFatTyping(scored.input, form.bodyFat);
   const [removing, setRemoving] = useState(false);
   const facts = factsOf(input, date);
   const edit = (changes: MemberChanges): void => groups.edit(memberId, changes);
@@ -34,7 +36,11 @@ export const GroupMemberScreen = withGroup(function GroupMemberResult({ group })
             unit="%"
             limit={LIMITS.bodyFat}
             value={form.bodyFat}
-            onChangeText={(bodyFat) => edit({ form: { bodyFat } })}
+            onChangeText={(bodyFat) => {
+              setTyping(true);
+              edit({ form: { bodyFat } });
+            }}
+            onBlur={() => setTyping(false)}
           />
         }
       >

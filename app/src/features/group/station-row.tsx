@@ -19,7 +19,7 @@ export function targetsAt({ id, component }: Station, { input }: ScoredMember): 
     return bounds.max
       ? `${bounds.max} or less for ${input.edition.maxTenths.bodyComp / 10} points`
       : 'Needs a height';
-  return `${EVENT_INFO[input[`${component}Event`]].shortName} · ${describeBounds(bounds) || 'Needs sex and age'}`;
+  return `${EVENT_INFO[input[`${component}Event`]].shortName} · ${describeBounds(input, component) || 'Needs sex and age'}`;
 }
 
 function pointsAt({ id, component }: Station, { score }: ScoredMember): string | null {

@@ -1,3 +1,4 @@
+import { standingOf } from '@pfra/core/planning/standing';
 import { inputOf } from '@pfra/core/records/facts';
 import type { SavedTest } from '@pfra/core/records/types';
 import History from 'lucide-react-native/icons/history';
@@ -10,6 +11,7 @@ import { FREE_TESTS, useVisibleTests } from '../../state/tests/use-tests';
 import { Button, IconButton } from '../../ui/controls/button';
 import { EmptyState, Loading } from '../../ui/controls/empty-state';
 import { openTab, useNav, useParams } from '../../ui/navigation/routes';
+import { AdvicePanel } from '../../ui/score/advice-panel';
 import { Report, ReportBoard } from '../../ui/score/report';
 import { Screen } from '../../ui/navigation/screen';
 import { HiddenTests } from '../../ui/score/hidden-tests';
@@ -24,7 +26,7 @@ export function SavedTestScreen(): ReactElement {
   const { id, fresh } = useParams<'SavedTest'>();
   const tests = useVisibleTests();
   const record = tests?.visible.find((test) => test.id === id);
-  if (record) return <SavedResult record={record} fresh={fresh} />;
+  if (tests && record) return <SavedResult record={record} all={tests.all} fresh={fresh} />;
   return (
     <Screen title={TITLE}>
       {!tests ? (
@@ -38,7 +40,15 @@ export function SavedTestScreen(): ReactElement {
   );
 }
 
-function SavedResult({ record, fresh }: { record: SavedTest; fresh?: boolean }): ReactElement {
+function SavedResult({
+  record,
+  all,
+  fresh,
+}: {
+  record: SavedTest;
+  all: SavedTest[];
+  fresh?: boolean;
+}): ReactElement {
   const navigation = useNav();
   const draft = useDraftActions();
   const remove = useDelete();
@@ -76,6 +86,8 @@ function SavedResult({ record, fresh }: { record: SavedTest; fresh?: boolean }):
       <SafeCopyPrompt record={record} />
       <Report
         facts={record}
+        before={standingOf(record, all, record).before}
+        advice={input && <AdvicePanel facts={record} input={input} />}
         tier2={input && record.bodyFatPct === null && <Button label="Add body fat" onPress={addBodyFat} />}
       >
         <SavedLabels record={record} />

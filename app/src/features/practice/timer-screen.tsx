@@ -1,7 +1,7 @@
 import { typedResult } from '@pfra/core/entry/test-form';
 import { readTyped } from '@pfra/core/entry/typed';
 import { formatTime } from '@pfra/core/format';
-import { boundsOf, describeBounds } from '@pfra/core/planning/bounds';
+import { describeBounds } from '@pfra/core/planning/bounds';
 import { lapTargets, programFor, resultAt } from '@pfra/core/training/programs';
 import { LIMITS } from '@pfra/core/scoring/limits';
 import { eventLadder } from '@pfra/core/scoring/targets';
@@ -23,7 +23,7 @@ import { useTimer } from './use-timer';
 function EventTimer({ component, event }: { component: EventComponent; event: EventId }): ReactElement {
   const navigation = useNav();
   const draft = useDraftActions();
-  const member = { ...useOwnTest().input, [`${component}Event`]: event };
+  const member = { ...useOwnTest().form, [`${component}Event`]: event };
   const { name, shortName, unit, lowerIsBetter: hasLaps } = EVENT_INFO[event];
   const limit = LIMITS[event];
   const [goal, setGoal] = useState('');
@@ -89,7 +89,7 @@ function EventTimer({ component, event }: { component: EventComponent; event: Ev
   const laps = Array.from({ length: Math.max(targets.length, splits.length) }, (_, lap) => ({
     cells: [String(lap + 1), time(targets[lap]), time(splits[lap])],
   }));
-  const bounds = describeBounds(boundsOf(member, component));
+  const bounds = describeBounds(member, component);
 
   return (
     <Screen

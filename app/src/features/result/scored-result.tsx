@@ -3,12 +3,11 @@ import { standingOf } from '@pfra/core/planning/standing';
 import { factsOf } from '@pfra/core/records/facts';
 import { isWhatIf } from '@pfra/core/records/scorable';
 import type { SavedTest } from '@pfra/core/records/types';
-import { isFigureSettled } from '@pfra/core/scoring/tier2-figure';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Target from 'lucide-react-native/icons/target';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { useDraftActions, type ReadDraft } from '../../state/draft/draft';
 import { Button, IconButton } from '../../ui/controls/button';
@@ -22,6 +21,7 @@ import { AdvicePanel } from '../../ui/score/advice-panel';
 import { LabelFields } from '../../ui/score/label-fields';
 import { Moment } from '../../ui/score/moment';
 import { Report, ReportBoard } from '../../ui/score/report';
+import { useBodyFatTyping } from '../../ui/score/use-body-fat-typing';
 import { SaveBar } from './save-bar';
 import { Tier2Fields } from './tier2-fields';
 
@@ -44,12 +44,7 @@ export const ScoredResult = memo(function ScoredResult({
   const { mode, form, date } = draft;
   const whatIf = isWhatIf(date, useApp().today());
 
-  const [typing, setTyping] = useState(false);
-  const waits = typing && !isFigureSettled(form.bodyFat, draft.input);
-  const input = useMemo(
-    () => (waits ? { ...draft.input, bodyFatPct: null } : draft.input),
-    [draft.input, waits],
-  );
+  const [input, setTyping] = useBodyFatTyping(draft.input, form.bodyFat);
   const facts = useMemo(() => factsOf(input, date), [input, date]);
 
   const original = draft.mode === 'correction' ? draft.original : undefined;

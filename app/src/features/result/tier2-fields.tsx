@@ -1,5 +1,5 @@
 import { LIMITS } from '@pfra/core/scoring/limits';
-import { isTapeFigureStale } from '@pfra/core/scoring/tier2-figure';
+import { isTapeFigureStale } from '@pfra/core/entry/tier2-figure';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ReactElement } from 'react';
 import { useDraftActions, type ReadDraft } from '../../state/draft/draft';

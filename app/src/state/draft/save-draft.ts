@@ -6,7 +6,6 @@ import { singleOf } from '@pfra/core/records/kind';
 import { PROFILE } from '@pfra/core/records/profile';
 import { saveRefusal } from '@pfra/core/records/scorable';
 import { TEST } from '@pfra/core/records/schema';
-import { countedInput } from '@pfra/core/scoring/tier2-figure';
 import { newId } from '../../platform/ids';
 import type { App } from '../app';
 import { spaceOf, type Space } from '../storage/space';
@@ -29,7 +28,7 @@ export async function saveDraft(
   draft: ReadDraft,
   bringBack: boolean = false,
 ): Promise<string | null> {
-  const input = countedInput(draft);
+  const { input } = draft;
   const refusal = saveRefusal(input, draft.date, app.today());
   if (refusal) throw new Refusal(refusal);
   const facts = factsOf(input, draft.date);

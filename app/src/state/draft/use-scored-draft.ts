@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@pfra/core/dates';
-import { countedInput, isTapeFigureStale, tapeFigureEdits } from '@pfra/core/scoring/tier2-figure';
+import { isTapeFigureStale, tapeFigureEdits } from '@pfra/core/entry/tier2-figure';
 import { useEffect, useMemo, useState } from 'react';
 import { perApp, useApp, type App } from '../app';
 import { draftFor, readDraft, useDraft, type ReadDraft } from './draft';
@@ -22,7 +22,7 @@ function hold(held: ReturnType<typeof heldDayFor>, day: CalendarDate): (() => vo
 
 /** The tape's tables are large, so they load only when a figure has to be worked out again. */
 async function reworkTapeFigure(app: App, day: CalendarDate): Promise<void> {
-  const { readTape } = await import('@pfra/core/scoring/tape-form');
+  const { readTape } = await import('@pfra/core/entry/tape-form');
   const { current, edit } = draftFor(app);
   const { form, input } = readDraft(current(), day);
   if (isTapeFigureStale(form)) edit(tapeFigureEdits(form, readTape(form.tape, input).percent));
@@ -40,8 +40,5 @@ export function useScoredDraft(): ReadDraft {
     // If the tables cannot load, the figure stays left out and Result asks for one.
     if (isTapeFigureStale(typed.form)) reworkTapeFigure(app, day).catch(() => undefined);
   }, [app, day, typed.form]);
-  return useMemo(() => {
-    const draft = readDraft(typed, day);
-    return { ...draft, input: countedInput(draft) };
-  }, [typed, day]);
+  return useMemo(() => readDraft(typed, day), [typed, day]);
 }

@@ -3,7 +3,7 @@ import { Button } from './button';
 import { Dialog } from './dialog';
 import { Notice } from './notice';
 import { Text } from './text';
-import { useAction } from './use-action';
+import { useOnlineAction } from './use-reconnect';
 
 interface ConfirmProps {
   title: string;
@@ -24,7 +24,7 @@ export function Confirm({ title, text, action, prepare, onConfirm, onClose }: Co
     return () => void (open.current = false);
   }, []);
   const [committed, setCommitted] = useState(false);
-  const confirm = useAction(async () => {
+  const confirm = useOnlineAction(async () => {
     await prepare?.();
     if (!open.current) return;
     setCommitted(true);

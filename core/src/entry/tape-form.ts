@@ -1,8 +1,8 @@
-import type { TestForm } from '../entry/test-form';
-import { readTyped } from '../entry/typed';
-import { bodyFatByTape, TAPE_LIMITS, type TapeResult, type TapeSite } from './body-fat';
-import { limitError, LIMITS } from './limits';
-import type { TestInput } from './types';
+import type { TestForm } from './test-form';
+import { readTyped } from './typed';
+import { bodyFatByTape, TAPE_LIMITS, type TapeResult, type TapeSite } from '../scoring/body-fat';
+import { limitError, LIMITS } from '../scoring/limits';
+import type { TestInput } from '../scoring/types';
 
 export const readSite = (tape: TestForm['tape'], site: TapeSite): number | null =>
   readTyped(TAPE_LIMITS[site], tape[site] ?? '').value;

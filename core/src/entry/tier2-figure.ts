@@ -1,8 +1,8 @@
-// The body fat figure on a form. This file loads with Result, so it must not import the tape's tables.
-import type { TestForm } from '../entry/test-form';
-import { readTyped } from '../entry/typed';
-import { LIMITS } from './limits';
-import type { Member, TestInput } from './types';
+// The body fat figure on a form. This file is in the first load, so it must not import the tape's tables.
+import type { TestForm } from './test-form';
+import { readTyped } from './typed';
+import { LIMITS } from '../scoring/limits';
+import type { Member } from '../scoring/types';
 
 /**
  * Whether no further key could change the verdict on this text. "3" may be the start of 30, and "26" of 26.4,
@@ -30,7 +30,3 @@ export const tapeFigureEdits = (form: TestForm, percent: number | null): Partial
 /** Whether the figure was worked out for another sex, height or measurement than the form now has. */
 export const isTapeFigureStale = (form: TestForm): boolean =>
   form.bodyFatByTape && form.tape.basis !== basisOf(form);
-
-/** The form's test, without a figure by tape that is stale. */
-export const countedInput = ({ form, input }: { form: TestForm; input: TestInput }): TestInput =>
-  isTapeFigureStale(form) ? { ...input, bodyFatPct: null } : input;
