@@ -230,6 +230,24 @@ test('Don’t save, ticked or unticked by mistake, loses nothing', async ({ app 
   await expect(app.id('save')).toBeVisible();
 });
 
+test('Undo gives back a guest whom Correct put away, and is withdrawn once something else is typed', async ({
+  app,
+  page,
+}) => {
+  await app.save();
+  await app.id('dont-save').click();
+  await app.enter({ 'core-value': '21' });
+  await app.tab('History');
+  await app.id('history-row').click();
+  await app.press(/^Correct/);
+  await app.press('Undo');
+  await expect(app.id('composite')).toHaveText('74.5');
+  await app.id('dont-save').click();
+  await expect(page.getByRole('button', { name: 'Keep as mine' })).toBeVisible();
+  await app.id('waist').fill('33');
+  await expect(app.id('toast')).toHaveCount(0, { timeout: 2000 });
+});
+
 test('the measure guide asks for a fourth reading and returns the rounded values', async ({ app, page }) => {
   await app.press('How to measure');
   await app.field('Height').fill('70.3');

@@ -32,6 +32,31 @@ test('keys and taps that come before the code all count, in the same fields', as
   await expect(app.id('composite')).toHaveText('85.5');
 });
 
+test('a tick before the code is kept, with the Score that follows it', async ({ app, page }) => {
+  await asNew(page);
+  const arrive = await loadWithoutCode(page);
+  await app.id('dont-save').click();
+  await app.enter();
+  await app.press('Score');
+  arrive();
+  await expect(page.getByRole('button', { name: 'Next person' })).toBeVisible();
+});
+
+test('early keys do not rewrite a saved test whose correction was left open', async ({ app, page }) => {
+  await app.save();
+  await app.tab('History');
+  await app.id('history-row').click();
+  await app.press(/^Correct/);
+  await app.written();
+  const arrive = await loadWithoutCode(page);
+  await app.id('waist').fill('40');
+  arrive();
+  await expect(app.id('composite')).toHaveText('85.5');
+  await app.press('Cancel');
+  await app.tab('Calculate');
+  await expect(app.id('waist')).toHaveValue('40');
+});
+
 test('Next in the last field, before the code, opens the result', async ({ app, page }) => {
   const arrive = await loadWithoutCode(page);
   await app.enter();

@@ -3,7 +3,7 @@ import { WIDE_FROM } from '../src/ui/controls/tokens';
 
 const { classList } = document.documentElement;
 const drawn = location.pathname === '/' && !matchMedia(`(min-width:${WIDE_FROM}px)`).matches;
-classList.add(drawn ? 'drawn' : 'undrawn');
+classList.add(drawn ? 'drawn' : 'undrawn', 'first-frame');
 try {
   // Every visit leaves the host's settings there.
   if (localStorage.length > 0) classList.add('visited', 'opening');
@@ -13,13 +13,15 @@ try {
 
 const inputs = (): HTMLInputElement[] => [...document.querySelectorAll('input')];
 
-/** The last choice and the last button are marked, to be pressed once the code is here. */
+/** The last choice, each tick and the last button are marked, to be pressed once the code is here. */
 function mark(control: Element | null | undefined): void {
   if (!control) return;
-  const kind = control.getAttribute('role') === 'radio' ? 'choice' : 'button';
-  document.querySelector(`[data-tapped=${kind}]`)?.removeAttribute('data-tapped');
-  control.setAttribute('data-tapped', kind);
-  if (kind === 'choice' && inputs()[0]?.value === '') inputs()[0]?.focus();
+  const kind = control.getAttribute('role') ?? 'button';
+  const unticks = kind === 'checkbox' && control.hasAttribute('data-tapped');
+  const replaced = kind === 'checkbox' ? control : document.querySelector(`[data-tapped=${kind}]`);
+  replaced?.removeAttribute('data-tapped');
+  if (!unticks) control.setAttribute('data-tapped', kind);
+  if (kind === 'radio' && inputs()[0]?.value === '') inputs()[0]?.focus();
 }
 
 addEventListener('click', ({ target }) => {
@@ -37,6 +39,7 @@ addEventListener('keydown', ({ key, target }) => {
 
 /** The code downloads meanwhile, but running it first would hold the form back. */
 function start(): void {
+  classList.remove('first-frame');
   const script = document.createElement('script');
   script.type = 'module';
   script.src = (document.getElementById('code') as HTMLLinkElement).href;

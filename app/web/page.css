@@ -16,6 +16,7 @@ body,
 }
 
 body {
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
   overflow: hidden;
   overscroll-behavior: none;
 }
@@ -31,13 +32,12 @@ body {
 
 /* React Native's defaults, for the plain elements of plain-view.tsx and plain-text.tsx. Any style outranks them. */
 :where(.view, .text) {
-  position: relative;
   box-sizing: border-box;
   border: 0 solid;
 }
 
 :where(.view) {
-  z-index: 0;
+  position: relative;
   display: flex;
   flex-direction: column;
   flex-shrink: 0;
@@ -48,14 +48,7 @@ body {
 }
 
 :where(.text) {
-  font:
-    14px -apple-system,
-    BlinkMacSystemFont,
-    'Segoe UI',
-    Roboto,
-    Helvetica,
-    Arial,
-    sans-serif;
+  font-size: 14px;
   text-align: start;
   white-space: pre-wrap;
   overflow-wrap: break-word;
@@ -65,6 +58,7 @@ body {
   margin: 0;
   padding: 0;
   background: none;
+  font: inherit;
   cursor: pointer;
   touch-action: manipulation;
   user-select: none;
@@ -76,6 +70,7 @@ body {
 
 .stages {
   position: relative;
+  z-index: 0;
   flex: 1;
 }
 
@@ -87,8 +82,15 @@ body {
 
 /* Out of sight and out of the tab order, with its layout kept for a quick return. */
 .stage[aria-hidden='true'] {
-  visibility: hidden;
+  z-index: -1;
   content-visibility: hidden;
+}
+
+/* This is inherited, so each change of it restyles a whole screen. */
+@supports not (content-visibility: hidden) {
+  .stage[aria-hidden='true'] {
+    visibility: hidden;
+  }
 }
 
 /* The page arrives with Calculate drawn for a new member on a phone. web/early.ts sets these classes. */
@@ -101,9 +103,19 @@ body {
   visibility: hidden;
 }
 
-.drawn div:has(> input:focus),
-.drawn [data-tapped] {
+.drawn input:focus,
+[data-tapped] {
+  border-radius: 5px;
   box-shadow: inset 0 0 0 2px var(--accent);
+}
+
+/* Icons and the numerals' font would take a quarter of the first frame, so they follow it. */
+.first-frame #root * {
+  font-family: inherit;
+}
+
+.first-frame svg {
+  content-visibility: hidden;
 }
 
 svg {
@@ -124,14 +136,7 @@ input {
   border: 0;
   border-radius: 6px;
   background: none;
-  font:
-    1rem -apple-system,
-    BlinkMacSystemFont,
-    'Segoe UI',
-    Roboto,
-    Helvetica,
-    Arial,
-    sans-serif;
+  font: inherit;
 }
 
 /* For screen readers alone. */

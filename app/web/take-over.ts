@@ -10,22 +10,28 @@ export const isDrawn = (): boolean => classList.contains('drawn');
 export function takeOver(app: App, hydrate: () => void): void {
   const typed = [...document.querySelectorAll('input')].filter(({ value }) => value !== '');
   const changes = Object.fromEntries(typed.map(({ id, value }) => [id, value]));
-  const [choice, button] = ['choice', 'button'].map((kind) => {
-    const control = document.querySelector<HTMLElement>(`[data-tapped=${kind}]`);
-    control?.removeAttribute('data-tapped');
-    return control;
-  });
+  const [choices, ticks, buttons, tabs] = ['radio', 'checkbox', 'button', 'tab'].map((kind) => [
+    ...document.querySelectorAll<HTMLElement>(`[data-tapped=${kind}]`),
+  ]);
+  function press(controls: HTMLElement[] = []): void {
+    for (const control of controls) {
+      control.removeAttribute('data-tapped');
+      control.click();
+    }
+  }
   const focused = document.activeElement as HTMLElement;
   classList.remove('drawn');
   hydrate();
 
   // A field's id is its name in the form.
   if (typed.length > 0) draftFor(app).edit(changes);
-  choice?.click();
+  press(choices);
   if (focused instanceof HTMLInputElement) {
     focused.focus();
     focused.dispatchEvent(new FocusEvent('focusin', { bubbles: true }));
   }
-  // A button may act on the stored form, so it waits for that.
-  if (button) void app.database.flush().then(() => setTimeout(() => button.click()));
+  // The others may act on the stored form, so they wait for it.
+  void app.database
+    .flush()
+    .then(() => [ticks, buttons, tabs].forEach((controls) => setTimeout(() => press(controls))));
 }

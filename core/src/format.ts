@@ -15,9 +15,12 @@ export function formatRatio(hundredths: number): string {
   return (hundredths / 100).toFixed(2);
 }
 
+/** 34.5 → "34.5 in". */
+export const formatInches = (inches: number): string => `${inches.toFixed(1)} in`;
+
 /** 69 → "34.5 in". */
 export function formatHalves(halfInches: number): string {
-  return `${(halfInches / 2).toFixed(1)} in`;
+  return formatInches(halfInches / 2);
 }
 
 /** 5250 → "5,250". */

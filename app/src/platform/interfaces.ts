@@ -82,6 +82,12 @@ export type Pairs = [
     { openPage: (url: string) => Promise<void> }
   >,
   Pair<
+    typeof import('./containment'),
+    typeof import('./containment.web'),
+    /** For an absolutely placed box whose size is given: a change inside it lays nothing else out. */
+    { CONTAINED: object }
+  >,
+  Pair<
     typeof import('./date-picker'),
     typeof import('./date-picker.web'),
     { DatePicker: ComponentType<DatePickerProps> }
@@ -171,6 +177,11 @@ export type Pairs = [
     { printHtml: (html: string) => Promise<void> }
   >,
   Pair<
+    typeof import('./quiet'),
+    typeof import('./quiet.web'),
+    { whenQuiet: () => Promise<void>; MAKES_TABS_AHEAD: boolean }
+  >,
+  Pair<
     typeof import('./second-tap'),
     typeof import('./second-tap.web'),
     /** For `forMs` after a tap, another within `reach` points of it does nothing. */
@@ -180,7 +191,7 @@ export type Pairs = [
   Pair<
     typeof import('./selection'),
     typeof import('./selection.web'),
-    { SELECT_ON_TAP: TextInputProps; selectAll: (input: TextInput) => void }
+    { SELECT_ON_TAP: TextInputProps; selectAll: (input: TextInput, length?: number) => void }
   >,
   Pair<
     typeof import('./share-image'),

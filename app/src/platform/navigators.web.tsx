@@ -7,25 +7,41 @@ import {
   useNavigationBuilder,
   type NavigationState,
 } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { whenQuiet } from './quiet.web';
 
 interface StagesProps {
   state: NavigationState;
   descriptors: Record<string, { render(): ReactNode }>;
+  ahead?: boolean;
 }
 
-/** A screen is made when it is first shown. Afterwards it keeps its state and its layout while out of view. */
-function Stages({ state, descriptors }: StagesProps): ReactElement {
+/** Counts the screens, up to `most`, that have been made ahead: one at a time, between keys, and in slices. */
+function useMadeAhead(most: number): number {
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    if (count < most) void whenQuiet().then(() => startTransition(() => setCount(count + 1)));
+  }, [count, most]);
+  return count;
+}
+
+/** Asking for a size has the browser lay a hidden screen out now, and not when it is shown. */
+const layOut = (stage: HTMLElement | null): void =>
+  void (stage?.ariaHidden === 'true' && stage.firstElementChild?.clientHeight);
+
+/** A screen is made when it is first shown, or ahead. Afterwards it keeps its state and its layout while out of view. */
+function Stages({ state, descriptors, ahead }: StagesProps): ReactElement {
   const [shown] = useState(() => new Set<string>());
+  const made = useMadeAhead(ahead ? state.routes.length : 0);
   return (
     <div className="stages">
       {state.routes.map(({ key }, index) => {
         const current = index === state.index;
         if (current) shown.add(key);
         return (
-          shown.has(key) && (
-            <div key={key} className="stage" aria-hidden={!current}>
+          (shown.has(key) || index < made) && (
+            <div key={key} ref={layOut} className="stage" aria-hidden={!current}>
               {descriptors[key]?.render()}
             </div>
           )
@@ -50,11 +66,12 @@ function TabNavigator({
 }: Parameters<typeof useNavigationBuilder>[1] & { tabBar(props: object): ReactNode }): ReactElement {
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, props);
   const insets = useSafeAreaInsets();
-  const atSide = (props.screenOptions as { tabBarPosition?: string }).tabBarPosition === 'left';
+  const { tabBarPosition, lazy } = props.screenOptions as { tabBarPosition?: string; lazy?: boolean };
+  const atSide = tabBarPosition === 'left';
   return (
     <NavigationContent>
       <div className="tabs" style={{ flexDirection: atSide ? 'row-reverse' : 'column' }}>
-        <Stages state={state} descriptors={descriptors} />
+        <Stages state={state} descriptors={descriptors} ahead={lazy === false} />
         {tabBar({ state, navigation, insets })}
       </div>
     </NavigationContent>

@@ -2,5 +2,7 @@ import type { TextInput, TextInputProps } from 'react-native';
 
 export const SELECT_ON_TAP: TextInputProps = { selectTextOnFocus: true };
 
-/** Both systems cut a range that is too long down to the text. */
-export const selectAll = (input: TextInput): void => input.setSelection(0, 99);
+/** A field that gains the focus selects itself. One that keeps it needs the length: iOS ignores a range that is too long. */
+export function selectAll(input: TextInput, length?: number): void {
+  if (length !== undefined) input.setSelection(0, length);
+}

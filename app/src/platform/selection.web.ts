@@ -1,7 +1,7 @@
 import type { TextInput } from 'react-native';
 
 export const selectAll = (input: TextInput): void =>
-  (input as unknown as HTMLInputElement).setSelectionRange(0, 99);
+  (input as unknown as HTMLInputElement).setSelectionRange(0, 999);
 
 /** react-native-web's selectTextOnFocus waits for a timer, by when a quick key has been typed, and is then replaced. */
 export const SELECT_ON_TAP: object = { onClick: ({ target }: { target: TextInput }) => selectAll(target) };

@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  getStateFromPath,
+  NavigationContainer,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { createNativeStackNavigator } from '../platform/navigators';
 import { useReducedMotion } from '../platform/reduced-motion';
@@ -13,13 +18,18 @@ const pathsOf = (screens: { name: string; path: string }[]): Record<string, stri
 
 const LINKING: LinkingOptions<Pick<Routes, 'Tabs'>> = {
   prefixes: ['pfra://'],
+  // The first screen need not wait for every address to be compiled.
+  getStateFromPath: (path, config) =>
+    path === '/'
+      ? { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Calculate' }] } }] }
+      : getStateFromPath(path, config),
   // The tabs stay under a screen opened by its address, so that Back has somewhere to go.
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) } },
 };
 
 const Stack = createNativeStackNavigator();
 
-export function Navigator({ onReady }: { onReady(): void }): ReactElement {
+export function Navigator(): ReactElement {
   const { ground } = useTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
   const theme = useMemo(
@@ -31,7 +41,6 @@ export function Navigator({ onReady }: { onReady(): void }): ReactElement {
       theme={theme}
       linking={LINKING}
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · PFRA Calculator` }}
-      onReady={onReady}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -4,6 +4,8 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { showStored } from '../platform/first-paint';
 import { KeyboardProvider } from '../platform/keyboard';
 import { onLeave } from '../platform/leaving';
+import { afterPaint } from '../platform/paint';
+import { whenQuiet } from '../platform/quiet';
 import { AppContext, type App } from '../state/app';
 import { isPro } from '../state/account/entitlement';
 import { DraftForm } from '../state/draft/draft-form';
@@ -24,12 +26,17 @@ const UNMEASURED = {
 };
 
 async function afterFirstScreen(app: App, toast: (toast: Toast) => void): Promise<void> {
+  await new Promise<void>(afterPaint);
   void (await import('./background')).startBackground(app, toast);
   const results = SCREENS.filter(({ name }) => name === 'Result' || name === 'SavedTest').map(
     ({ Component }) => Component,
   );
-  // A screen that cannot load now says so when it is opened.
-  for (const screen of [...results, ...tabScreens(isPro(app))]) await screen.preload().catch(() => undefined);
+  for (const screen of [...results, ...tabScreens(isPro(app))]) {
+    // A screen that cannot load now says so when it is opened.
+    await screen.preload().catch(() => undefined);
+    await whenQuiet();
+  }
+  app.database.store.setValue('warm', true);
 }
 
 interface RootProps {
@@ -50,9 +57,11 @@ function Screens({ app, drawn }: RootProps): ReactElement | null {
   useEffect(() => onLeave(app.database.leave), [app]);
   const waiting = opening && !waited;
   useLayoutEffect(() => {
-    if (!waiting) showStored();
-  }, [waiting]);
-  return waiting && !drawn ? null : <Navigator onReady={() => void afterFirstScreen(app, toast)} />;
+    if (waiting) return;
+    showStored();
+    void afterFirstScreen(app, toast);
+  }, [app, toast, waiting]);
+  return waiting && !drawn ? null : <Navigator />;
 }
 
 export function Root({ app, drawn }: RootProps): ReactElement {

@@ -8,7 +8,9 @@ import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import { CalculateScreen } from '../features/calculate/calculate-screen';
 import { createBottomTabNavigator } from '../platform/navigators';
+import { MAKES_TABS_AHEAD } from '../platform/quiet';
 import { useIsPro } from '../state/account/entitlement';
+import { useStoreValue } from '../state/storage/hooks';
 import { Icon, type Glyph } from '../ui/controls/icon';
 import type { TabName } from '../ui/navigation/routes';
 import { Text } from '../ui/controls/text';
@@ -102,7 +104,11 @@ export function Tabs(): ReactElement {
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
-      screenOptions={{ headerShown: false, tabBarPosition: useIsWide() ? 'left' : 'bottom' }}
+      screenOptions={{
+        headerShown: false,
+        lazy: !(useStoreValue<boolean>('warm') && MAKES_TABS_AHEAD),
+        tabBarPosition: useIsWide() ? 'left' : 'bottom',
+      }}
     >
       {TABS.map(({ name, Component }) => (
         <Tab.Screen key={name} name={name} component={Component} />

@@ -1,7 +1,8 @@
 import { GROUP, MEMBER } from '../../../core/src/groups/kinds';
 import { TEST } from '../../../core/src/records/schema';
 import { createApp } from '../../src/state/app';
-import { draftFor, readDraft } from '../../src/state/draft/draft';
+import { draftFor } from '../../src/state/draft/draft';
+import { readDraft } from '../../src/state/draft/read-draft';
 import { saveDraft } from '../../src/state/draft/save-draft';
 import { applyImport } from '../../src/state/tests/transfer';
 import { testsFor } from '../../src/state/tests/tests';

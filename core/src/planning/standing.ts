@@ -1,5 +1,7 @@
+import type { CalendarDate } from '../dates';
 import { canBeBest, changeIn, comparable, lastComparable } from '../records/compare';
 import { newestFirst } from '../records/flat-test';
+import { isTaken } from '../records/history';
 import type { SavedTest, TestFacts } from '../records/types';
 
 /** A test beside the member's others. */
@@ -11,8 +13,13 @@ export interface Standing {
 }
 
 /** `saved` is newest first. `self` is the test's own record, if it has one, which is not compared with. */
-export function standingOf(test: TestFacts, saved: readonly SavedTest[], self?: SavedTest): Standing {
-  const others = saved.filter(({ id }) => id !== self?.id);
+export function standingOf(
+  test: TestFacts,
+  saved: readonly SavedTest[],
+  today: CalendarDate,
+  self?: SavedTest,
+): Standing {
+  const others = saved.filter((other) => other.id !== self?.id && isTaken(other, today));
   const placed = self && { ...self, date: test.date };
   const earlier = others.filter((other) =>
     placed ? newestFirst(placed, other) < 0 : other.date <= test.date,

@@ -1,4 +1,12 @@
-import { formatGain, formatResult, formatTenths, formatTime, formatValue, plural } from '../format';
+import {
+  formatInches,
+  formatGain,
+  formatResult,
+  formatTenths,
+  formatTime,
+  formatValue,
+  plural,
+} from '../format';
 import { COMPONENT_NAMES, EVENT_INFO, type Component, type EventId } from '../terms';
 
 /** What a line can follow: points, in tenths, or a result in its own unit. */
@@ -32,17 +40,15 @@ const points = (name: string): Scale => ({
   loss: (tenths) => `down ${formatTenths(tenths)}`,
 });
 
-const inches = (value: number): string => `${value.toFixed(1)} in`;
-
 const WAIST: Scale = {
   name: 'Waist',
   lowerIsBetter: true,
   better: 'smaller',
   steps: [1, 2, 5, 10, 20],
-  format: inches,
+  format: formatInches,
   tick: String,
-  gain: (amount) => `${inches(amount)} smaller`,
-  loss: (amount) => `${inches(amount)} larger`,
+  gain: (amount) => `${formatInches(amount)} smaller`,
+  loss: (amount) => `${formatInches(amount)} larger`,
 };
 
 function eventScale(event: EventId): Scale {

@@ -1,18 +1,20 @@
 import type { CalendarDate } from '../dates';
+import { missingIn } from '../entry/missing';
 import type { FormReading } from '../entry/test-form';
 import { listOf } from '../format';
-import { bodyFatLacksSex, missingForChart } from '../scoring/missing';
+import { bodyFatLacksSex } from '../scoring/missing';
 import { scoreTest } from '../scoring/score';
 import type { TestInput } from '../scoring/types';
 import { COMPONENTS } from '../terms';
+import { isTaken } from './history';
 
 /** A test on a future date is scored, but it has not happened. */
-export const isWhatIf = (date: CalendarDate, today: CalendarDate): boolean => date > today;
+export const isWhatIf = (date: CalendarDate, today: CalendarDate): boolean => !isTaken({ date }, today);
 
 /** Why a test cannot be saved, or null if it can. */
 export function saveRefusal(input: TestInput, date: CalendarDate, today: CalendarDate): string | null {
   if (isWhatIf(date, today)) return 'A test with a future date is a what-if, and cannot be saved.';
-  const missing = missingForChart(input);
+  const missing = Object.keys(missingIn(input));
   if (missing.length > 0) return `The results cannot be scored without the ${listOf(missing)}.`;
   return bodyFatLacksSex(input) ? 'Choose the sex: the body fat standard depends on it.' : null;
 }
@@ -30,6 +32,6 @@ export function hasResults(input: TestInput): boolean {
 /** Whether a form has a result to show, with each figure on a known chart. */
 export function isScorable(reading: FormReading): boolean {
   const { input } = reading;
-  if (firstError(reading) || missingForChart(input).length > 0) return false;
+  if (firstError(reading) || Object.keys(missingIn(input)).length > 0) return false;
   return hasResults(input) || COMPONENTS.some((component) => input.exempt[component]);
 }

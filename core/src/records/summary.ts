@@ -1,4 +1,4 @@
-import { formatHalves, formatResult } from '../format';
+import { formatInches, formatHalves, formatResult } from '../format';
 import { scoreEvent } from '../scoring/event';
 import type { ComponentScore } from '../scoring/types';
 import { COMPONENT_NAMES, COMPONENTS, EVENT_COMPONENTS, EVENT_INFO, EVENTS, type Component } from '../terms';
@@ -33,7 +33,7 @@ function statusOf(facts: TestFacts, component: Component, known: boolean): Compo
 export function summarize(facts: TestFacts, component: Component): ComponentSummary {
   const tenths = recordedTenths(facts, component);
   if (component === 'bodyComp') {
-    const result = facts.waistIn === null ? null : `${facts.waistIn.toFixed(1)} in waist`;
+    const result = facts.waistIn === null ? null : `${formatInches(facts.waistIn)} waist`;
     return {
       status: statusOf(facts, component, (tenths ?? facts.whtr ?? result) !== null),
       tenths,

@@ -70,7 +70,8 @@ test('a test is compared with the one before its date, and is a best only above 
     recordWith({ date: '2026-06-01', composite: 100, category: 'Unsatisfactory' }),
     recordWith({ date: '2026-04-01', composite: 80 }),
   ];
-  const standing = (changes, self) => standingOf(recordWith(changes), [later, failed, earlier], self);
+  const standing = (changes, self) =>
+    standingOf(recordWith(changes), [later, failed, earlier], '2030-01-01', self);
   expect(standing({ composite: 85 })).toEqual({ before: failed });
   expect(standing({ composite: 88 }).beaten).toBeUndefined();
   expect(standing({ composite: 89 }).beaten).toBe(later);

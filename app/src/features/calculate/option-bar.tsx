@@ -13,7 +13,8 @@ import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FROM_STORE } from '../../platform/first-paint';
 import { scalable } from '../../platform/fonts';
-import { useDraftActions, type Draft, type Undo } from '../../state/draft/draft';
+import { useDraftActions, type Undo } from '../../state/draft/draft';
+import { type Draft } from '../../state/draft/read-draft';
 import { IconButton, type IconButtonProps } from '../../ui/controls/button';
 import { themedStyles } from '../../ui/controls/theme';
 import { useToast } from '../../ui/controls/toast';
@@ -78,10 +79,11 @@ const Tiles = memo(function Tiles({ mode, chart, altitudeGroup, date, edition }:
     if (guest) {
       const { undo, asOwn } = draft.leaveGuest();
       const action = { label: asOwn ? 'Keep as mine' : 'Undo', onPress: undo };
-      if (typed) toast({ message: 'The other person’s results were cleared', action });
+      if (typed)
+        toast({ message: 'The other person’s results were cleared', action, until: draft.onNextEdit });
     } else {
       const action = { label: 'They’re mine', onPress: draft.scoreSomeoneElse() };
-      if (typed) toast({ message: 'These results are now someone else’s', action });
+      if (typed) toast({ message: 'These results are now someone else’s', action, until: draft.onNextEdit });
     }
   }
   return (

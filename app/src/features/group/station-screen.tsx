@@ -33,7 +33,10 @@ function StationEntry({ group }: GroupProps): ReactElement {
     enterField(input.current);
   }, []);
   // Once the input shows this member's value.
-  useLayoutEffect(() => enterField(input.current), [current, station]);
+  useLayoutEffect(
+    () => enterField(input.current, groups.member(current).form[station.field]?.length),
+    [groups, current, station],
+  );
   // The member just entered stays in sight above the current one.
   useEffect(
     () => void list.current?.scrollToIndex({ index: Math.max(index - 1, 0), animated: false }),

@@ -6,10 +6,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
+import { useApp } from '../../state/app';
 import { useDraftActions } from '../../state/draft/draft';
 import { FREE_TESTS, useVisibleTests } from '../../state/tests/use-tests';
 import { Button, IconButton } from '../../ui/controls/button';
 import { EmptyState, Loading } from '../../ui/controls/empty-state';
+import { useToast } from '../../ui/controls/toast';
 import { openTab, useNav, useParams } from '../../ui/navigation/routes';
 import { AdvicePanel } from '../../ui/score/advice-panel';
 import { Report, ReportBoard } from '../../ui/score/report';
@@ -51,13 +53,21 @@ function SavedResult({
 }): ReactElement {
   const navigation = useNav();
   const draft = useDraftActions();
+  const toast = useToast();
+  const today = useApp().today();
   const remove = useDelete();
   const input = inputOf(record);
   const correctable = input !== null || record.source === 'legacy';
 
   function correct(): void {
     if (!input) return navigation.navigate('PastTest', { id: record.id });
-    draft.correct(record, input);
+    const undo = draft.correct(record, input);
+    if (undo)
+      toast({
+        message: 'The test that was on Calculate was put away',
+        action: { label: 'Undo', onPress: undo },
+        until: draft.onNextEdit,
+      });
     openTab(navigation, 'Calculate');
   }
   function addBodyFat(): void {
@@ -86,7 +96,7 @@ function SavedResult({
       <SafeCopyPrompt record={record} />
       <Report
         facts={record}
-        before={standingOf(record, all, record).before}
+        before={standingOf(record, all, today, record).before}
         advice={input && <AdvicePanel facts={record} input={input} />}
         tier2={input && record.bodyFatPct === null && <Button label="Add body fat" onPress={addBodyFat} />}
       >

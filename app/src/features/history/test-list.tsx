@@ -1,8 +1,9 @@
 import type { HistoryEntry } from '@pfra/core/records/history';
 import type { SavedTest } from '@pfra/core/records/types';
-import { useDeferredValue, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../ui/controls/tokens';
+import { lazy } from '../../ui/navigation/lazy';
 import type { LongListProps } from './long-list';
 import { TestRow } from './test-row';
 
@@ -16,28 +17,11 @@ interface TestListProps {
   footer: ReactElement;
 }
 
-/** Null until its code has loaded, which starts after the first paint that `wanted` it. */
-function useLongList(wanted: boolean): { List: ComponentType<LongListProps> } | null {
-  const [loaded, setLoaded] = useState<{ List: ComponentType<LongListProps> } | { error: unknown } | null>(
-    null,
-  );
-  useEffect(() => {
-    if (wanted)
-      import('./long-list').then(
-        ({ LongList }) => setLoaded({ List: LongList }),
-        (error: unknown) => setLoaded({ error }),
-      );
-  }, [wanted]);
-  if (loaded && 'error' in loaded) throw loaded.error;
-  return loaded;
-}
-
-export function TestList({ entries, header, footer }: TestListProps): ReactElement {
+/** The rows themselves. For a long list, only the first, until its own code has loaded. */
+function ShortList({ entries, header, footer, error }: TestListProps & { error?: unknown }): ReactElement {
   const painted = useDeferredValue(true, false);
-  const isLong = entries.length > SHORT;
-  const long = useLongList(painted && isLong);
-  if (long) return <long.List {...{ entries, header, footer }} style={styles.content} />;
-  const drawn = painted && !isLong ? entries : entries.slice(0, IN_FIRST_PAINT);
+  if (error) throw error;
+  const drawn = painted && entries.length <= SHORT ? entries : entries.slice(0, IN_FIRST_PAINT);
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {header}
@@ -46,6 +30,16 @@ export function TestList({ entries, header, footer }: TestListProps): ReactEleme
       ))}
       {painted && drawn.length === entries.length && footer}
     </ScrollView>
+  );
+}
+
+const LongList = lazy<LongListProps>(async () => (await import('./long-list')).LongList, ShortList);
+
+export function TestList(props: TestListProps): ReactElement {
+  return props.entries.length > SHORT ? (
+    <LongList {...props} style={styles.content} />
+  ) : (
+    <ShortList {...props} />
   );
 }
 

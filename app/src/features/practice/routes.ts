@@ -11,7 +11,7 @@ export const ROUTES: ScreenRoute[] = [
   {
     name: 'Practice',
     path: 'practice',
-    title: 'Practice',
+    title: 'Train',
     load: async () => (await import('./practice-screen')).PracticeScreen,
   },
   {

@@ -1,3 +1,4 @@
+import { chooseEvent } from '@pfra/core/entry/choose-event';
 import { typedResult } from '@pfra/core/entry/test-form';
 import { readTyped } from '@pfra/core/entry/typed';
 import { formatTime } from '@pfra/core/format';
@@ -39,14 +40,15 @@ function EventTimer({ component, event }: { component: EventComponent; event: Ev
   const result = corrected ?? typedResult(event, resultAt(event, timer.elapsedMs, member.edition));
 
   function use(): void {
-    const { exempt, didNotFinish } = draft.current().form;
+    const { form } = draft.current();
+    const { exempt, didNotFinish } = form;
     const counted = {
       exempt: { ...exempt, [component]: false },
       didNotFinish: { ...didNotFinish, [component]: false },
     };
     draft.edit({
       ...counted,
-      [`${component}Event`]: event,
+      ...chooseEvent(form, component, event),
       [`${component}Value`]: result,
       ...(event === 'hamr' && { hamrByLevel: false }),
     });

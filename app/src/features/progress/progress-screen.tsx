@@ -1,10 +1,12 @@
 import { at } from '@pfra/core/at';
 import { predatesStandards, recordedTenths } from '@pfra/core/records/facts';
+import { isTaken } from '@pfra/core/records/history';
 import { comparableSets, setName } from '@pfra/core/records/series';
 import { TAG_NAMES, TAGS, type SavedTest, type Tag } from '@pfra/core/records/types';
 import { COMPONENTS, type Component } from '@pfra/core/terms';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useApp } from '../../state/app';
 import { useTests } from '../../state/tests/use-tests';
 import { Button } from '../../ui/controls/button';
 import { Segmented, type Option } from '../../ui/controls/choices';
@@ -78,11 +80,12 @@ function Charts({ charted }: { charted: Charted }): ReactElement {
 
 export function ProgressScreen(): ReactElement {
   const navigation = useNav();
+  const today = useApp().today();
   const all = useTests();
   const [tag, setTag] = useState<Tag | null>(null);
   const charted = useMemo(
-    () => chartedOf(all?.filter((test) => tag === null || test.tag === tag) ?? []),
-    [all, tag],
+    () => chartedOf(all?.filter((test) => isTaken(test, today) && (tag === null || test.tag === tag)) ?? []),
+    [all, tag, today],
   );
 
   return (

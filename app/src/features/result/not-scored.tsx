@@ -1,11 +1,12 @@
 import { listOf } from '@pfra/core/format';
 import { firstError } from '@pfra/core/records/scorable';
 import { columnFor } from '@pfra/core/scoring/event';
-import { missingForChart } from '@pfra/core/scoring/missing';
+import { missingIn } from '@pfra/core/entry/missing';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { useDraftActions, type ReadDraft } from '../../state/draft/draft';
+import { useDraftActions } from '../../state/draft/draft';
+import { type ReadDraft } from '../../state/draft/read-draft';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/controls/empty-state';
 import { Panel } from '../../ui/controls/layout';
@@ -18,11 +19,11 @@ export function NotScored({ draft }: { draft: ReadDraft }): ReactElement {
   const navigation = useNav();
   const { edit } = useDraftActions();
   const error = firstError(draft);
-  const missing = error ? [] : missingForChart(draft.input);
+  const missing = error ? [] : Object.keys(missingIn(draft.input));
   const words =
     missing.length > 0
       ? {
-          title: 'Which chart is yours?',
+          title: missing.includes('height') ? 'Not scored yet' : 'Which chart is yours?',
           text: `Your results are kept. Their points depend on your ${listOf(missing)}.`,
         }
       : { title: 'Nothing to score yet', text: error ?? 'Enter your results on Calculate.' };

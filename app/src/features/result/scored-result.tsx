@@ -9,7 +9,8 @@ import Share from 'lucide-react-native/icons/share';
 import Target from 'lucide-react-native/icons/target';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
-import { useDraftActions, type ReadDraft } from '../../state/draft/draft';
+import { useDraftActions } from '../../state/draft/draft';
+import { type ReadDraft } from '../../state/draft/read-draft';
 import { Button, IconButton } from '../../ui/controls/button';
 import { Panel } from '../../ui/controls/layout';
 import { ListRow } from '../../ui/controls/list-row';
@@ -42,7 +43,8 @@ export const ScoredResult = memo(function ScoredResult({
   const toast = useToast();
   const actions = useDraftActions();
   const { mode, form, date } = draft;
-  const whatIf = isWhatIf(date, useApp().today());
+  const today = useApp().today();
+  const whatIf = isWhatIf(date, today);
 
   const [input, setTyping] = useBodyFatTyping(draft.input, form.bodyFat);
   const facts = useMemo(() => factsOf(input, date), [input, date]);
@@ -50,7 +52,7 @@ export const ScoredResult = memo(function ScoredResult({
   const original = draft.mode === 'correction' ? draft.original : undefined;
   const saved = (original && tests?.find(({ id }) => id === original.id)) ?? original;
   const labels = { tag: saved?.tag ?? null, note: saved?.note ?? '', ...draft.labels };
-  const { before, beaten } = standingOf(facts, mode === 'guest' ? [] : (tests ?? []), original);
+  const { before, beaten } = standingOf(facts, mode === 'guest' ? [] : (tests ?? []), today, original);
 
   const edit = (): void => openTab(navigation, 'Calculate');
   function nextPerson(): void {
@@ -58,6 +60,7 @@ export const ScoredResult = memo(function ScoredResult({
     toast({
       message: 'The last person’s results were cleared',
       action: { label: 'Undo', onPress: actions.clear() },
+      until: actions.onNextEdit,
     });
     edit();
   }

@@ -71,7 +71,7 @@ export function ShareScreen(): ReactElement {
   const whatIf = shown !== undefined && isWhatIf(shown.date, today);
   const self = saved ?? (draft.mode === 'correction' ? draft.original : undefined);
   const own = saved !== undefined || draft.mode !== 'guest';
-  const best = shown && own && !whatIf && standingOf(shown, tests ?? [], self).beaten;
+  const best = shown && own && !whatIf && standingOf(shown, tests ?? [], today, self).beaten;
   const shownName = named ? name.trim() : '';
   return (
     <Screen

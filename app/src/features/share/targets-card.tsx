@@ -3,16 +3,14 @@ import { chartName } from '@pfra/core/scoring/explain';
 import { isWalked } from '@pfra/core/scoring/score';
 import type { TestInput } from '@pfra/core/scoring/types';
 import { altitudeRange } from '@pfra/core/standards/bands';
-import { COMPONENTS, EVENT_INFO, type Component, type EventInfo } from '@pfra/core/terms';
+import { COMPONENTS, EVENT_INFO, type Component } from '@pfra/core/terms';
 import type { ReactElement } from 'react';
+import { endNames } from '@pfra/core/scoring/end-names';
 import { StyleSheet, View } from 'react-native';
 import { scalable } from '../../platform/fonts';
 import { LAYOUT, Row, Stack } from '../../ui/controls/layout';
 import { Text } from '../../ui/controls/text';
 import { Card, CARD, Hero, type CardProps } from './card';
-
-const minimumName = ({ unit, lowerIsBetter }: EventInfo): string =>
-  unit !== 'seconds' ? 'minimum' : lowerIsBetter ? 'slowest pass' : 'shortest pass';
 
 function Bound({ value, name, full }: { value: string; name: string; full?: boolean }): ReactElement {
   return (
@@ -30,17 +28,17 @@ function Bound({ value, name, full }: { value: string; name: string; full?: bool
 function Target({ input, component }: { input: TestInput; component: Component }): ReactElement | null {
   const { min, max } = boundsOf(input, component);
   if (input.exempt[component] || (min ?? max) === null) return null;
-  const event = component === 'bodyComp' ? null : EVENT_INFO[input[`${component}Event`]];
+  const id = component === 'bodyComp' ? null : input[`${component}Event`];
   return (
     <Row wrap style={CARD.tile}>
       <View style={styles.name}>
-        <Text variant="label">{event?.name ?? 'Waist'}</Text>
+        <Text variant="label">{id ? EVENT_INFO[id].name : 'Waist'}</Text>
         <Text variant="caption" tone="muted">
           {max === null ? 'Pass or fail' : `Up to ${input.edition.maxTenths[component] / 10} points`}
         </Text>
       </View>
       <Row style={styles.bounds}>
-        {event && min !== null && <Bound value={min} name={minimumName(event)} />}
+        {id && min !== null && <Bound value={min} name={endNames(id).min.toLowerCase()} />}
         {max !== null && <Bound full value={max} name="full points" />}
       </Row>
     </Row>

@@ -11,7 +11,8 @@ import {
   type ReactNode,
 } from 'react';
 import { useApp } from '../app';
-import { DraftContext, draftOf, readDraft, useDraftActions, type ReadDraft } from './draft';
+import { useDraftActions } from './draft';
+import { DraftContext, draftOf, readDraft, type ReadDraft } from './read-draft';
 import { useProfile } from './profile';
 
 export type Problems = FormErrors & Missing;

@@ -1,45 +1,18 @@
-import { ageOn } from '@pfra/core/dates';
 import { DRAFT, type DraftFields, type Front } from '@pfra/core/entry/draft';
-import { formFromProfile, nextPersonForm } from '@pfra/core/entry/form-defaults';
-import {
-  EMPTY_FORM,
-  formFromInput,
-  readForm,
-  type FormContext,
-  type FormReading,
-  type TestForm,
-} from '@pfra/core/entry/test-form';
+import { nextPersonForm } from '@pfra/core/entry/form-defaults';
+import { EMPTY_FORM, formFromInput, type TestForm } from '@pfra/core/entry/test-form';
 import type { Patch } from '@pfra/core/records/kind';
 import { sameContent } from '@pfra/core/records/merge';
 import { PROFILE, type Profile } from '@pfra/core/records/profile';
 import type { SavedTest, TestLabels } from '@pfra/core/records/types';
 import type { TestInput } from '@pfra/core/scoring/types';
 import { EVENT_COMPONENTS } from '@pfra/core/terms';
-import { createContext, useContext, useMemo } from 'react';
+import { startTransition } from 'react';
 import { newId } from '../../platform/ids';
 import { perApp, useApp } from '../app';
 import { valuesIn } from '../storage/cells';
 import { useStoreValue } from '../storage/hooks';
-
-/** The test on Calculate. */
-export type Draft = Pick<FormContext, 'birthDate'> & {
-  form: TestForm;
-  /** A correction holds only the labels that were changed in it. */
-  labels: Partial<TestLabels>;
-} & ({ mode: 'own'; testId?: string } | { mode: 'guest' } | { mode: 'correction'; original: SavedTest });
-
-export function draftOf({ front, testId, ...own }: DraftFields, profile: Profile): Draft {
-  const { tag, note, ...edits } = front?.edits ?? own;
-  const labels = { ...(tag !== undefined && { tag }), ...(typeof note === 'string' && { note }) };
-  const form = { ...(front ? EMPTY_FORM : formFromProfile(profile)), ...edits } as TestForm;
-  const birthDate = profile.birthDate ?? null;
-  if (!front) return { mode: 'own', testId, labels, form, birthDate };
-  const { original } = front;
-  if (!original) return { mode: 'guest', labels, form, birthDate: null };
-  // Where the birth date gave the saved age, the age follows a corrected date as a fresh entry's would.
-  const agrees = birthDate !== null && ageOn(birthDate, original.date) === original.ageAtTest;
-  return { mode: 'correction', original, labels, form, birthDate: agrees ? birthDate : null };
-}
+import { draftOf, type Draft } from './read-draft';
 
 /** The patch that takes these values away. */
 export const withoutAll = (values: object): Patch<DraftFields> =>
@@ -64,7 +37,8 @@ export const draftFor = perApp(({ database }) => {
   const stored = (): DraftFields => database.values(DRAFT, DRAFT.name);
   let first = stored();
   let holder: Holder = { get: () => first, set: (values) => (first = values) };
-  const current = (): Draft => draftOf(holder.get(), valuesIn(store.getRow(PROFILE.name, PROFILE.name)));
+  const profile = (): Profile => valuesIn(store.getRow(PROFILE.name, PROFILE.name));
+  const current = (): Draft => draftOf(holder.get(), profile());
 
   /** What was typed before storage opened. Only then is it known whose test is on the form, and in which events. */
   let early: Changes = {};
@@ -72,7 +46,10 @@ export const draftFor = perApp(({ database }) => {
   /** Takes what storage has: at the start, from another tab, for another owner, and after a save. */
   function follow(values: DraftFields = valuesIn(store.getRow(DRAFT.name, DRAFT.name))): void {
     const next = given<DraftFields>({ ...values, ...early });
-    if (!sameContent(next, holder.get())) holder.set(next);
+    if (sameContent(next, holder.get())) return;
+    // Nobody is typing these values, so "Saved" can be painted before the emptied form is.
+    if (store.getValue('status') === 'ready') startTransition(() => holder.set(next));
+    else holder.set(next);
   }
   store.addRowListener(DRAFT.name, DRAFT.name, () => follow());
   store.addValueListener('owner', () => follow());
@@ -81,7 +58,9 @@ export const draftFor = perApp(({ database }) => {
     if (Object.keys(typed).length === 0) return;
     early = {};
     follow();
-    edit(typed);
+    // They were typed into what looked like a new test, so they must not rewrite a saved one.
+    if (holder.get().front?.original) editOwn(typed);
+    else edit(typed);
   });
 
   function change(patch: Patch<DraftFields>): void {
@@ -103,24 +82,33 @@ export const draftFor = perApp(({ database }) => {
   }
   const nextGuest = (): Front => ({ edits: nextPersonForm(current().form) });
 
-  function edit(changes: Changes): void {
-    const { front, testId = newId() } = holder.get();
-    if (front) return change({ front: { ...front, edits: { ...front.edits, ...changes } } });
-    if (store.getValue('status') === 'opening') {
-      early = { ...early, ...changes };
-      return holder.set(given({ ...holder.get(), ...changes }));
-    }
+  function editOwn(changes: Changes): void {
+    const { testId = newId(), ...own } = holder.get();
+    const { form } = draftOf({ ...own, front: undefined }, profile());
     // A result stays with the event that it was typed for, whatever the profile's usual one becomes.
     const events = EVENT_COMPONENTS.filter((component) => `${component}Value` in changes).map((component) => [
       `${component}Event`,
-      current().form[`${component}Event`],
+      form[`${component}Event`],
     ]);
     change({ ...Object.fromEntries(events), ...changes, testId });
+  }
+
+  let onEdit: (() => void) | undefined;
+  function edit(changes: Changes): void {
+    onEdit?.();
+    onEdit = undefined;
+    const { front } = holder.get();
+    if (front) return change({ front: { ...front, edits: { ...front.edits, ...changes } } });
+    if (store.getValue('status') !== 'opening') return editOwn(changes);
+    early = { ...early, ...changes };
+    holder.set(given({ ...holder.get(), ...changes }));
   }
 
   return {
     current,
     edit,
+    /** Calls back once, when something is next typed or chosen. An Undo is withdrawn then, since it would erase that. */
+    onNextEdit: (listener: () => void): void => void (onEdit = listener),
     values: (): DraftFields => holder.get(),
     holdIn(next: Holder): void {
       const values = holder.get();
@@ -149,12 +137,18 @@ export const draftFor = perApp(({ database }) => {
       const asOwn = before.testId === undefined;
       start({ front: null });
       const typed = Object.entries(before.front?.edits ?? {}).filter(
-        ([name, value]) => !sameContent(value, EMPTY_FORM[name as keyof TestForm]) || name.endsWith('Event'),
+        ([name, value]) =>
+          !sameContent(value, EMPTY_FORM[name as keyof TestForm]) ||
+          /Event$|^altitudeGroup$|^chart$/.test(name),
       );
       return { asOwn, undo: restoring(asOwn ? { ...Object.fromEntries(typed), testId: newId() } : before) };
     },
-    correct: (original: SavedTest, input: TestInput): void =>
-      start({ front: { edits: formFromInput(input, original.date), original } }),
+    /** If this takes the place of someone else's test or of another correction, it returns the way back. */
+    correct(original: SavedTest, input: TestInput): Undo | null {
+      const before = holder.get();
+      start({ front: { edits: formFromInput(input, original.date), original } });
+      return before.front ? restoring(before) : null;
+    },
     returnToOwn(): void {
       follow(stored());
       if (holder.get().front) start({ front: null });
@@ -168,19 +162,3 @@ export const useDraftActions = (): DraftActions => draftFor(useApp());
 
 /** Counts the times that another test, or an empty one, has taken the form. */
 export const useDraftStarts = (): number => useStoreValue<number>('starts') ?? 0;
-
-export type ReadDraft = Draft & FormReading;
-
-export function readDraft(draft: Draft, today: FormContext['today']): ReadDraft {
-  const saved = draft.mode === 'correction' ? draft.original : undefined;
-  return { ...draft, ...readForm(draft.form, { today, birthDate: draft.birthDate, saved }) };
-}
-
-export const DraftContext = createContext<Draft | null>(null);
-
-/** The test on Calculate. It renders again on every key typed there. */
-export function useDraft(): ReadDraft {
-  const draft = useContext(DraftContext) as Draft;
-  const today = useApp().today();
-  return useMemo(() => readDraft(draft, today), [draft, today]);
-}

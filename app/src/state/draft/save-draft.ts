@@ -12,7 +12,8 @@ import { spaceOf, type Space } from '../storage/space';
 import { Refusal } from '../storage/storage-error';
 import { protect } from '../tests/safe-copy';
 import { addsTo, correctTest, putTest } from '../tests/tests';
-import { draftFor, withoutAll, type ReadDraft } from './draft';
+import { draftFor, withoutAll } from './draft';
+import { type ReadDraft } from './read-draft';
 
 async function storedValues(space: Space, kind: { name: string }): Promise<Record<string, unknown>> {
   const record = await space.get(singleOf(kind));

@@ -3,7 +3,8 @@ import type { TestInput } from '@pfra/core/scoring/types';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useApp } from '../app';
-import { readDraft, useDraftActions } from './draft';
+import { useDraftActions } from './draft';
+import { readDraft } from './read-draft';
 import { useTests } from '../tests/use-tests';
 
 export interface OwnTest {

@@ -1,13 +1,17 @@
+import type { Kind } from '@pfra/core/records/kind';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useReducer } from 'react';
 import { useTableListener } from 'tinybase/ui-react';
 import { useApp } from '../app';
+import { useLoaded } from './hooks';
+import type { RowCache } from './row-cache';
 
 /** Draws the screen again when a table changes. One that is out of view catches up only when it returns. It counts those draws. */
 export function useTableInView(table: string): number {
   const navigation = useNavigation();
   const [draws, redraw] = useReducer((count: number) => count + 1, 0);
-  const missed = useMemo(() => ({ change: false }), []);
+  // A tab that is made ahead is drawn in slices, and could miss a change before it listens.
+  const missed = useMemo(() => ({ change: !navigation.isFocused() }), [navigation]);
   useTableListener(
     table,
     () => {
@@ -27,4 +31,11 @@ export function useTableInView(table: string): number {
     [navigation, missed],
   );
   return draws;
+}
+
+/** A kind's rows, or null until they have loaded. Out of view they stay the same, whatever else redraws the screen. */
+export function useRowsInView<V, T>(kind: Kind<V>, cache: Pick<RowCache<T>, 'all'>): T[] | null {
+  const draws = useTableInView(kind.name);
+  const loaded = useLoaded(kind);
+  return useMemo(() => (loaded && draws >= 0 ? cache.all() : null), [cache, loaded, draws]);
 }

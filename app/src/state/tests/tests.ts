@@ -70,7 +70,7 @@ export function correctTest(
   return database.update(async (space) => {
     const present = isLive(await space.get({ kind: TEST.name, id }));
     if (present) {
-      space.setNote('lastSaved', { id });
+      if (result.date !== original.date) space.setNote('lastSaved', { id });
       await space.patch(TEST, id, {
         ...(addsTo(original, result) && { result }),
         tag: changes.tag,

@@ -1,24 +1,16 @@
-import { savedTestOf } from '@pfra/core/records/flat-test';
 import { TEST } from '@pfra/core/records/schema';
-import type { SavedTest, TestFields } from '@pfra/core/records/types';
+import type { SavedTest } from '@pfra/core/records/types';
 import { useMemo } from 'react';
 import { useIsPro } from '../account/entitlement';
 import { useApp } from '../app';
-import { useLoaded, useNote, useValues } from '../storage/hooks';
-import { useTableInView } from '../storage/use-table-in-view';
+import { useNote } from '../storage/hooks';
+import { useRowsInView } from '../storage/use-table-in-view';
 import { testsFor } from './tests';
 
 /** Every test, newest first, whatever the subscription. Null until loaded. */
 export function useTests(): SavedTest[] | null {
   const tests = testsFor(useApp());
-  useTableInView(TEST.name);
-  return useLoaded(TEST) ? tests.all() : null;
-}
-
-/** One test as it is now. Undefined once it is deleted. */
-export function useTest(id: string): SavedTest | undefined {
-  const { result, ...labels } = useValues<TestFields>(TEST.name, id);
-  return result && savedTestOf(id, { result, ...labels });
+  return useRowsInView(TEST, tests);
 }
 
 export const FREE_TESTS = 5;

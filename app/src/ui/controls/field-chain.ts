@@ -29,9 +29,9 @@ export interface FieldChain<F extends string> {
 }
 
 /** Gives a field the focus with its value selected, so that typing replaces it. */
-export function enterField(input: TextInput | null | undefined): void {
+export function enterField(input: TextInput | null | undefined, length?: number): void {
   input?.focus();
-  if (input) selectAll(input);
+  if (input) selectAll(input, length);
 }
 
 /** Keeps the number pad open down a list of fields. The focus moves on Next, and never by itself. */

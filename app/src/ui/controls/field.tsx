@@ -1,5 +1,13 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { CONTAINED } from '../../platform/containment';
 import { NUMERAL_FONT, scalable } from '../../platform/fonts';
 import { Stack } from './layout';
 import { Text } from './text';
@@ -99,7 +107,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const error = focused && unfinished ? null : problem;
   const box = (
-    <FieldBox focused={focused} invalid={Boolean(error)} style={inset ? style : undefined}>
+    <FieldBox focused={focused} invalid={Boolean(error)} style={inset ? [styles.insetBox, style] : undefined}>
       {inset}
       <TextInput
         aria-label={label}
@@ -162,6 +170,13 @@ const useStyles = themedStyles((palette) => ({
   },
   numeric: { fontFamily: NUMERAL_FONT, fontSize: scalable(22), paddingRight: 0 },
   multiline: { minHeight: 88, paddingVertical: SPACE.md, textAlignVertical: 'top' },
-  underCaption: { minHeight: scalable(46), paddingTop: scalable(16), paddingLeft: SPACE.sm },
+  insetBox: { justifyContent: 'flex-end', minHeight: scalable(48) },
+  underCaption: {
+    ...StyleSheet.absoluteFill,
+    ...CONTAINED,
+    width: '100%',
+    paddingTop: scalable(16),
+    paddingLeft: SPACE.sm,
+  },
   caption: { position: 'absolute', top: 2, left: SPACE.sm, pointerEvents: 'none' },
 }));

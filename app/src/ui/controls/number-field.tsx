@@ -53,5 +53,5 @@ export function NumberField({ limit, value, unit, error, ...props }: NumberField
 
 const styles = StyleSheet.create({
   suffix: { paddingLeft: SPACE.xs, paddingRight: SPACE.md },
-  besideInset: { paddingTop: scalable(16), paddingRight: SPACE.sm },
+  besideInset: { paddingTop: scalable(16), paddingRight: SPACE.sm, pointerEvents: 'none' },
 });

@@ -11,6 +11,8 @@ import { RADIUS, SLAB, SPACE } from './tokens';
 export interface Toast {
   message: string;
   action?: { label: string; onPress(): void };
+  /** Is given the function that takes the message away early. */
+  until?(withdraw: () => void): void;
 }
 
 const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
@@ -26,6 +28,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return;
+    toast.until?.(() => setToast((shown) => (shown === toast ? null : shown)));
     const timer = setTimeout(() => setToast(null), toast.action ? SHOWN_MS.withAction : SHOWN_MS.plain);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -72,7 +75,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: 48,
     paddingHorizontal: SPACE.lg,
-    paddingVertical: 2,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: SLAB.outline,

@@ -1,0 +1,50 @@
+import { ageOn } from '@pfra/core/dates';
+import type { DraftFields } from '@pfra/core/entry/draft';
+import { formFromProfile } from '@pfra/core/entry/form-defaults';
+import {
+  EMPTY_FORM,
+  readForm,
+  type FormContext,
+  type FormReading,
+  type TestForm,
+} from '@pfra/core/entry/test-form';
+import type { Profile } from '@pfra/core/records/profile';
+import type { SavedTest, TestLabels } from '@pfra/core/records/types';
+import { createContext, useContext, useMemo } from 'react';
+import { useApp } from '../app';
+
+/** The test on Calculate. */
+export type Draft = Pick<FormContext, 'birthDate'> & {
+  form: TestForm;
+  /** A correction holds only the labels that were changed in it. */
+  labels: Partial<TestLabels>;
+} & ({ mode: 'own'; testId?: string } | { mode: 'guest' } | { mode: 'correction'; original: SavedTest });
+
+export function draftOf({ front, testId, ...own }: DraftFields, profile: Profile): Draft {
+  const { tag, note, ...edits } = front?.edits ?? own;
+  const labels = { ...(tag !== undefined && { tag }), ...(typeof note === 'string' && { note }) };
+  const form = { ...(front ? EMPTY_FORM : formFromProfile(profile)), ...edits } as TestForm;
+  const birthDate = profile.birthDate ?? null;
+  if (!front) return { mode: 'own', testId, labels, form, birthDate };
+  const { original } = front;
+  if (!original) return { mode: 'guest', labels, form, birthDate: null };
+  // Where the birth date gave the saved age, the age follows a corrected date as a fresh entry's would.
+  const agrees = birthDate !== null && ageOn(birthDate, original.date) === original.ageAtTest;
+  return { mode: 'correction', original, labels, form, birthDate: agrees ? birthDate : null };
+}
+
+export type ReadDraft = Draft & FormReading;
+
+export function readDraft(draft: Draft, today: FormContext['today']): ReadDraft {
+  const saved = draft.mode === 'correction' ? draft.original : undefined;
+  return { ...draft, ...readForm(draft.form, { today, birthDate: draft.birthDate, saved }) };
+}
+
+export const DraftContext = createContext<Draft | null>(null);
+
+/** The test on Calculate. It renders again on every key typed there. */
+export function useDraft(): ReadDraft {
+  const draft = useContext(DraftContext) as Draft;
+  const today = useApp().today();
+  return useMemo(() => readDraft(draft, today), [draft, today]);
+}
