@@ -79,5 +79,5 @@ test('our own export opens with no word about its columns', async ({ app }) => {
   await app.press('Import');
   await pick(app, 'export-v2.csv');
   await expect(app.id('preview-row')).toHaveCount(5);
-  await expect(app.page.getByText(/not read|left out/i)).toHaveCount(0);
+  await expect(app.text(/not read|left out/i)).toHaveCount(0);
 });

@@ -49,7 +49,7 @@ export const Picker = memo(function Picker({
 }): ReactElement {
   const styles = useRowStyles();
   const [open, setOpen] = useState(false);
-  const title = COMPONENT_NAMES[component];
+  const title = component === 'bodyComp' ? 'Body' : COMPONENT_NAMES[component];
   return (
     <>
       <Touchable
@@ -60,7 +60,7 @@ export const Picker = memo(function Picker({
         onPress={() => setOpen(true)}
       >
         <Text variant="overline" tone="muted">
-          {component === 'bodyComp' ? 'Body' : title}
+          {title}
         </Text>
         <View style={[styles.name, FROM_STORE]}>
           <Text variant="strong" style={LAYOUT.shrink}>
