@@ -86,6 +86,7 @@ test('a failing test gets a plan, and Tier 2 by tape', async () => {
   await press(/^Goal/);
   await sees('A balanced mix');
   await press('Back');
+  await press('Back');
   await press('Score');
   await press('Measure by tape instead');
   await typeIn('Neck', '16.1');
@@ -165,6 +166,7 @@ test('a group is pasted, entered down the list and printed', async () => {
   await press(/^Add \d/);
   await press(/^Strength/);
   await type('station-value', '50');
+  await press('Next');
   await shows('current-member', 'B');
   await press('Back');
   await press(/Print results/);
