@@ -165,7 +165,7 @@ test('a returning member’s empty form shows the last test and offers the last 
   await expect(app.id('toast')).toHaveText('Saved');
   await page.goto('/');
   await expect(app.id('last-composite')).toHaveText('74.5');
-  await expect(app.text(/Last test, 6 Jan 2027.Next due in April 2027/s)).toBeVisible();
+  await expect(app.text(/Last test, 6 Jan 2027.Next test due in April 2027/s)).toBeVisible();
   await expect(app.text('plan your way to a pass')).toBeVisible();
   await app.press('Use 27 as the age');
   await expect(app.id('strength-min')).toHaveText('Min: 28');
@@ -210,10 +210,13 @@ test('Don’t save moves what was typed to the guest, and Next person keeps the 
   expect(await valuesOf(app)).toEqual(Array(6).fill(''));
 });
 
-test('Don’t save, ticked or unticked by mistake, loses nothing', async ({ app }) => {
+test('Don’t save, ticked or unticked by mistake, loses nothing', async ({ app, page }) => {
   await app.enter();
   await app.id('dont-save').click();
   await app.press('They’re mine');
+  await expect(page.getByRole('heading', { name: 'PFRA' })).toBeVisible();
+  await app.id('dont-save').click();
+  await expect(app.id('age')).toHaveValue('');
   await app.enter({ 'core-value': '21' });
   await app.id('dont-save').click();
   await expect(app.id('composite')).toHaveText('85.5');
@@ -221,6 +224,8 @@ test('Don’t save, ticked or unticked by mistake, loses nothing', async ({ app 
   await expect(app.id('composite')).toHaveText('74.5');
   await app.id('dont-save').click();
 
+  await app.press('Clear');
+  await app.enter();
   await app.id('dont-save').click();
   await app.id('dont-save').click();
   await expect(app.id('age')).toHaveValue('');
@@ -246,6 +251,29 @@ test('Undo gives back a guest whom Correct put away, and is withdrawn once somet
   await expect(page.getByRole('button', { name: 'Keep as mine' })).toBeVisible();
   await app.id('waist').fill('33');
   await expect(app.id('toast')).toHaveCount(0, { timeout: 2000 });
+});
+
+test('a test scored before midnight keeps its date through a reload after it', async ({ app, page }) => {
+  await page.clock.setFixedTime(new Date(2027, 0, 5, 23, 55));
+  await app.enter();
+  await app.press('Score');
+  await expect(app.id('save')).toBeVisible();
+  await page.clock.setFixedTime(new Date(2027, 0, 6, 0, 5));
+  await page.goto('/');
+  await expect(app.id('date-tile')).toHaveText('5 Jan 2027');
+  await app.id('cardio-value').fill('1500');
+  await expect(app.id('date-tile')).toHaveText('Today');
+});
+
+test('a half-typed past test is kept until it is saved', async ({ app, page }) => {
+  await page.goto('/past-test');
+  await app.id('past-date').fill('2026-06-01');
+  await app.id('past-score').fill('88');
+  await page.reload();
+  await app.press('Save');
+  await expect(app.id('history-row')).toContainText('88.0');
+  await app.press('Past test');
+  await expect(app.id('past-score')).toHaveValue('');
 });
 
 test('the measure guide asks for a fourth reading and returns the rounded values', async ({ app, page }) => {

@@ -57,6 +57,7 @@ describe.each([
     const { draft, flush } = await launch(storage);
     draft.edit({ waist: '31' });
     draft.scoreSomeoneElse()();
+    draft.scoreSomeoneElse();
     draft.edit(TYPED);
     await flush();
     draft.returnToOwn();

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import type { CalendarDate } from '../dates';
 import { faultIn, type AnyKind, type Kind, type Patch } from '../records/kind';
 import { PROFILE } from '../records/profile';
 import { TAGS, type SavedTest, type Tag, type TestLabels } from '../records/types';
@@ -51,6 +52,8 @@ export interface DraftFields extends FormEdits {
   /** As typed, so it may be too long to save. */
   note?: string;
   front?: Front;
+  /** The day on which Score was pressed. It is the test's date until another is chosen or a result changes. */
+  scoredOn?: CalendarDate;
   /** The id that the test will have, so that two tabs which save one draft make one test. */
   testId?: string;
 }
@@ -65,5 +68,6 @@ export const DRAFT: Kind<DraftFields> = {
   name: 'draft',
   synced: false,
   single: true,
-  fields: { ...FORM_FIELDS, tag: z.enum(TAGS), note: text, testId: text, front },
+  passing: true,
+  fields: { ...FORM_FIELDS, tag: z.enum(TAGS), note: text, testId: text, scoredOn: z.iso.date(), front },
 };

@@ -11,6 +11,8 @@ export interface Kind<V> {
   synced: boolean;
   /** A person has one, whose id is the kind's name. Its first change makes it, and it is emptied, never deleted. */
   single?: boolean;
+  /** It holds something under way on this device, such as a half-typed form. No file carries it. */
+  passing?: boolean;
   fields: { [F in keyof V]-?: Pick<ZodMiniType<Exclude<V[F], undefined>>, 'safeParse'> };
   /** The fields without which a record cannot be read. Damage to any other costs only that field. */
   required?: readonly string[];

@@ -1,17 +1,20 @@
 import { DRAFT } from '../entry/draft';
+import { PAST_DRAFT } from '../entry/past-draft';
 import { GROUP, MEMBER } from '../groups/kinds';
 import { asEnvelope, type Envelope } from './envelope';
 import { isValid, type AnyKind } from './kind';
 import { PROFILE } from './profile';
 import { TEST, testId } from './schema';
 
-const KINDS: AnyKind[] = [TEST, PROFILE, DRAFT, GROUP, MEMBER];
+const KINDS: AnyKind[] = [TEST, PROFILE, DRAFT, PAST_DRAFT, GROUP, MEMBER];
 
 /** Undefined for a kind that a later version added. */
 export const kindNamed = (name: string): AnyKind | undefined => KINDS.find((kind) => kind.name === name);
 
 /** A kind that this version does not know came from the backup, and goes back there. */
 export const isSynced = (name: string): boolean => kindNamed(name)?.synced ?? true;
+
+export const isPassing = (name: string): boolean => kindNamed(name)?.passing ?? false;
 
 /** A record from outside, or undefined if it is not valid. Kinds and fields that this version does not know pass. */
 export function checkedEnvelope(candidate: unknown): Envelope | undefined {

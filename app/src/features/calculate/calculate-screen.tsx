@@ -42,17 +42,18 @@ function Entrances({ mode }: Pick<Draft, 'mode'>): ReactElement {
   );
 }
 
-function Notices(): ReactElement {
-  const { form, problems } = useLiveTest();
+function DateProblem(): ReactElement | null {
+  const { date } = useLiveTest().problems;
+  return date ? <Notice kind="error" text={date} /> : null;
+}
+
+function HoldNote(): ReactElement | false {
   return (
-    <>
-      {problems.date && <Notice kind="error" text={problems.date} />}
-      {Object.values(form.exempt).includes(true) && (
-        <Text variant="hint" tone="muted" style={LAYOUT.centred}>
-          {PFRA_HOLD}
-        </Text>
-      )}
-    </>
+    Object.values(useLiveTest().form.exempt).includes(true) && (
+      <Text variant="hint" tone="muted" style={LAYOUT.centred}>
+        {PFRA_HOLD}
+      </Text>
+    )
   );
 }
 
@@ -74,6 +75,7 @@ const Layout = memo(function Layout({
       }
     >
       <OptionBar />
+      <DateProblem />
       <Columns>
         <Panel flush>
           <MemberRow />
@@ -88,7 +90,7 @@ const Layout = memo(function Layout({
           <Button kind="primary" label="Score" testID="score" onPress={useControls().score} />
         </>
       </Columns>
-      <Notices />
+      <HoldNote />
       <Text variant="caption" tone="muted" style={LAYOUT.centred}>
         {`${NOT_AFFILIATED}\n${sourceLine(edition)}`}
       </Text>

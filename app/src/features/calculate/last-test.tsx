@@ -40,7 +40,7 @@ export function LastTest({ waiting, none }: LastTestProps): ReactElement {
   if (!tests || !last) return tests ? none : waiting;
   const due = nextDue(tests, service, today);
   const when = due
-    ? `${due.by < today ? 'Was due' : 'Next due'} in ${dueMonth(due)}`
+    ? `${due.by < today ? 'Overdue since' : 'Next test due in'} ${dueMonth(due)}`
     : 'No official test saved yet';
   return (
     <Scoreboard

@@ -36,7 +36,11 @@ function noteFor({ input, score, midway, problems, date }: LiveTest, today: stri
   const blanks = COMPONENTS.filter((component) => score.components[component].status === 'blank').length;
   if (blanks === 0) return 'Nothing to score';
   if (input.chart === 'standard' && (input.sex === null || input.age === null))
-    return 'Start with sex and age';
+    return input.sex === null
+      ? input.age === null
+        ? 'Start with sex and age'
+        : 'Choose the sex'
+      : 'Enter the age';
   return blanks === COMPONENTS.length ? 'Enter your results' : `Points so far · ${blanks} to go`;
 }
 

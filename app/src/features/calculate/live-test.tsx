@@ -5,6 +5,7 @@ import type { Score } from '@pfra/core/scoring/types';
 import { EVENT_COMPONENTS, type EventComponent } from '@pfra/core/terms';
 import { createContext, useContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { useApp } from '../../state/app';
 import { useDraftActions } from '../../state/draft/draft';
 import { useDraft, type ReadDraft } from '../../state/draft/read-draft';
 import { problemsOf, useSubmission, type Problems } from '../../state/draft/draft-form';
@@ -51,7 +52,8 @@ const typingOrder = ({ form, birthDate }: ReadDraft): TypedField[] => [
 export function LiveTestProvider({ children }: { children: ReactNode }): ReactElement {
   const navigation = useNav();
   const draft = useDraft();
-  const { edit } = useDraftActions();
+  const { edit, scored } = useDraftActions();
+  const { today } = useApp();
   const { submit, refused } = useSubmission();
   const [typing, setTyping] = useState<TypedField | null>(null);
   const { form, input } = draft;
@@ -60,10 +62,11 @@ export function LiveTestProvider({ children }: { children: ReactNode }): ReactEl
     () => async (): Promise<void> => {
       setTyping(null);
       if (!(await submit())) return;
+      scored(today());
       Keyboard.dismiss();
       navigation.navigate('Result');
     },
-    [navigation, submit],
+    [navigation, submit, scored, today],
   );
   const chain = useFieldChain<TypedField>({
     order: typingOrder(draft),

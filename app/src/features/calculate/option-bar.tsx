@@ -13,6 +13,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FROM_STORE } from '../../platform/first-paint';
 import { scalable } from '../../platform/fonts';
+import { useApp } from '../../state/app';
 import { useDraftActions, type Undo } from '../../state/draft/draft';
 import { type Draft } from '../../state/draft/read-draft';
 import { IconButton, type IconButtonProps } from '../../ui/controls/button';
@@ -82,8 +83,17 @@ const Tiles = memo(function Tiles({ mode, chart, altitudeGroup, date, edition }:
       if (typed)
         toast({ message: 'The other person’s results were cleared', action, until: draft.onNextEdit });
     } else {
-      const action = { label: 'They’re mine', onPress: draft.scoreSomeoneElse() };
-      if (typed) toast({ message: 'These results are now someone else’s', action, until: draft.onNextEdit });
+      const undo = draft.scoreSomeoneElse();
+      if (typed)
+        toast(
+          undo
+            ? {
+                message: 'These results are now someone else’s',
+                action: { label: 'They’re mine', onPress: undo },
+                until: draft.onNextEdit,
+              }
+            : { message: 'Your own results are kept for later' },
+        );
     }
   }
   return (
@@ -143,7 +153,8 @@ const Tiles = memo(function Tiles({ mode, chart, altitudeGroup, date, edition }:
 
 function LiveTiles(): ReactElement {
   const { mode, form, input } = useLiveTest();
-  const { chart, altitudeGroup, date } = form;
+  const { chart, altitudeGroup } = form;
+  const date = form.date === useApp().today() ? null : form.date;
   return <Tiles {...{ mode, chart, altitudeGroup, date }} edition={input.edition} />;
 }
 

@@ -13,7 +13,7 @@ import { useAction } from '../../ui/controls/use-action';
 
 const TEST_ID = 'birth-date-offer';
 
-/** Stands above a test that has just been saved with a typed age. */
+/** Stands in a test that has just been saved with a typed age. */
 export function BirthDateOffer({ record }: { record: SavedTest }): ReactElement | null {
   const app = useApp();
   const wanted = useWantsBirthDate();

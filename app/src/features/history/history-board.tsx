@@ -28,7 +28,7 @@ function Latest({ test, before }: HistoryEntry<SavedTest>): ReactElement {
   const change = before ? changeIn('composite', test, before) : null;
   return (
     <View testID="latest" style={styles.latest}>
-      <Text variant="display" tone="accentText">
+      <Text variant="display" tone={test.category === 'Unsatisfactory' ? 'bad' : 'accentText'}>
         {scoreText(test)}
       </Text>
       <View style={styles.words}>

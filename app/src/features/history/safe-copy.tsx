@@ -56,7 +56,7 @@ function useLastCopy(): { words: string; current: boolean } {
   return { words: missing ? `${words} · ${missing} not in it` : words, current: !missing };
 }
 
-function SafeCopy(): ReactElement {
+function SafeCopy({ brief }: { brief?: boolean }): ReactElement {
   const app = useApp();
   const mayBeErased = useMayBeErased();
   const { words, current } = useLastCopy();
@@ -72,9 +72,17 @@ function SafeCopy(): ReactElement {
       title={current ? words : TITLE}
       text={`${mayBeErased ? 'This browser may erase your data if you stay away; Safari does after seven days.' : 'A copy kept elsewhere outlives this device.'} One file holds your tests, profile and groups.`}
     >
-      <Button kind="primary" icon={Download} label="Download a copy" busy={send.busy} onPress={send.run} />
+      <Button
+        kind={brief ? 'link' : 'primary'}
+        icon={Download}
+        label="Download a copy"
+        busy={send.busy}
+        onPress={send.run}
+      />
       {send.error && <Notice kind="error" text={send.error} />}
-      {install && <Text variant="small">{INSTALL_STEPS[install]}</Text>}
+      {install && (!brief || install === 'homeScreen') && (
+        <Text variant="small">{INSTALL_STEPS[install]}</Text>
+      )}
     </Notice>
   );
 }
@@ -85,7 +93,7 @@ export function SafeCopyPrompt({ record }: { record: SavedTest }): ReactElement 
   // It stays once the copy is made, so that nothing slides under the finger.
   const [uncopied] = useState(() => savedAfter(record, atMs));
   const [mayBeErased, backedUp] = [useMayBeErased(), useBackedUp()];
-  return uncopied && mayBeErased && !backedUp && <SafeCopy />;
+  return uncopied && mayBeErased && !backedUp && <SafeCopy brief />;
 }
 
 export function SafeCopyRow(): ReactElement | null {

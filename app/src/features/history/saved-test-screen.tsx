@@ -14,6 +14,7 @@ import { EmptyState, Loading } from '../../ui/controls/empty-state';
 import { useToast } from '../../ui/controls/toast';
 import { openTab, useNav, useParams } from '../../ui/navigation/routes';
 import { AdvicePanel } from '../../ui/score/advice-panel';
+import { MostRoom } from '../../ui/score/most-room';
 import { Report, ReportBoard } from '../../ui/score/report';
 import { Screen } from '../../ui/navigation/screen';
 import { HiddenTests } from '../../ui/score/hidden-tests';
@@ -92,12 +93,17 @@ function SavedResult({
         </>
       }
     >
-      {fresh && <BirthDateOffer record={record} />}
       <SafeCopyPrompt record={record} />
       <Report
         facts={record}
         before={standingOf(record, all, today, record).before}
-        advice={input && <AdvicePanel facts={record} input={input} />}
+        advice={
+          <>
+            {input && <AdvicePanel facts={record} input={input} />}
+            {fresh && <BirthDateOffer record={record} />}
+            {!input && <MostRoom facts={record} />}
+          </>
+        }
         tier2={input && record.bodyFatPct === null && <Button label="Add body fat" onPress={addBodyFat} />}
       >
         <SavedLabels record={record} />

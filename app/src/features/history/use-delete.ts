@@ -1,6 +1,7 @@
 import type { SavedTest } from '@pfra/core/records/types';
 import { useCallback } from 'react';
 import { useApp } from '../../state/app';
+import { onNextOwner } from '../../state/storage/hooks';
 import { deletionsFor } from '../../state/tests/deletions';
 import { useToast } from '../../ui/controls/toast';
 import { messageOf } from '../../ui/controls/use-action';
@@ -21,7 +22,11 @@ export function useDelete(): (record: SavedTest) => Promise<boolean> {
               toast({ message: messageOf(error), action: { label: 'Try again', onPress: undo } }),
             );
         if (deletion)
-          toast({ message: deletedMessage(deletion.tests), action: { label: 'Undo', onPress: undo } });
+          toast({
+            message: deletedMessage(deletion.tests),
+            action: { label: 'Undo', onPress: undo },
+            until: (withdraw) => onNextOwner(app, withdraw),
+          });
         return true;
       } catch (error) {
         toast({ message: `Not deleted. ${messageOf(error)}` });

@@ -13,7 +13,7 @@ import { Panel } from '../../ui/controls/layout';
 import { Text } from '../../ui/controls/text';
 import { rulesOf } from '../../ui/score/chart-rules';
 
-const MEANINGS = { cross: 'Failed test, never a best', diamond: 'Estimate' };
+const MEANINGS = { cross: 'In a failed test', diamond: 'Estimate' };
 
 const markOf = ({ failed, estimate }: Point): Mark => (failed ? 'cross' : estimate ? 'diamond' : 'dot');
 

@@ -19,7 +19,7 @@ import { useToast } from '../../ui/controls/toast';
 import { openTab, useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
 import { AdvicePanel } from '../../ui/score/advice-panel';
-import { LabelFields } from '../../ui/score/label-fields';
+import { NoteField, TagField } from '../../ui/score/label-fields';
 import { Moment } from '../../ui/score/moment';
 import { Report, ReportBoard } from '../../ui/score/report';
 import { useBodyFatTyping } from '../../ui/score/use-body-fat-typing';
@@ -74,7 +74,10 @@ export const ScoredResult = memo(function ScoredResult({
     ) : whatIf ? (
       <Button kind="primary" label="Change the date to save" onPress={edit} />
     ) : (
-      <SaveBar draft={draft} onHold={holdToSave} />
+      <>
+        <TagField labels={labels} onChange={actions.edit} />
+        <SaveBar draft={draft} onHold={holdToSave} />
+      </>
     );
 
   return (
@@ -119,8 +122,8 @@ export const ScoredResult = memo(function ScoredResult({
         advice={<AdvicePanel facts={facts} input={input} />}
       >
         {mode !== 'guest' && !whatIf && (
-          <Panel title="Save as">
-            <LabelFields labels={labels} onChange={actions.edit} />
+          <Panel>
+            <NoteField labels={labels} onChange={actions.edit} />
           </Panel>
         )}
         <Panel flush>

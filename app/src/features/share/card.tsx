@@ -63,7 +63,7 @@ export const CARD = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: SLAB.ground },
+  card: { borderWidth: 1, borderColor: SLAB.line, backgroundColor: SLAB.ground },
   band: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, backgroundColor: SLAB.accent },
   body: { gap: SPACE.lg, padding: SPACE.lg },
   hero: { fontSize: 96, lineHeight: 104, letterSpacing: -7, paddingRight: 7 },

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@pfra/core/dates';
+import { PAST_DRAFT, type PastDraft } from '@pfra/core/entry/past-draft';
 import { readTyped } from '@pfra/core/entry/typed';
 import { legacyFacts } from '@pfra/core/records/facts';
 import { isTaken } from '@pfra/core/records/history';
@@ -14,6 +15,9 @@ import { SCORE_LIMIT } from '@pfra/core/scoring/limits';
 import { useFormik, type FormikErrors } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
+import { withoutAll } from '../../state/draft/draft';
+import { useDatabaseStatus } from '../../state/storage/hooks';
+import { useSingle } from '../../state/storage/use-single';
 import { addPastTest, correctTest } from '../../state/tests/tests';
 import { FREE_TESTS, useVisibleTests } from '../../state/tests/use-tests';
 import { HiddenTests } from '../../ui/score/hidden-tests';
@@ -69,7 +73,14 @@ const changedIn = <T extends Partial<SavedTest>>(content: T, record: SavedTest):
     Object.entries(content).filter(([name, value]) => value !== record[name as keyof SavedTest]),
   ) as Partial<T>;
 
-function PastTestForm({ opened }: { opened?: SavedTest }): ReactElement {
+interface PastTestFormProps {
+  opened?: SavedTest;
+  /** What was typed for a new test before the screen was left, and the function that keeps more. */
+  kept: PastDraft;
+  keep(changes: Partial<Values>): void;
+}
+
+function PastTestForm({ opened, kept, keep }: PastTestFormProps): ReactElement {
   // The test as the correction began, whatever becomes of it meanwhile.
   const [record] = useState(opened);
   const [deleted, setDeleted] = useState(false);
@@ -82,6 +93,7 @@ function PastTestForm({ opened }: { opened?: SavedTest }): ReactElement {
     if (!record) await addPastTest(app, { ...legacyFacts(content.date), ...content });
     else if (!(await correctTest(app, record, changedIn(content, record), bringBack)))
       return setDeleted(true);
+    if (!record) keep(withoutAll(typed) as Partial<Values>);
     toast({ message: 'Saved' });
     openTab(navigation, 'History');
   });
@@ -92,11 +104,15 @@ function PastTestForm({ opened }: { opened?: SavedTest }): ReactElement {
       category: record?.category ?? null,
       tag: record?.tag ?? null,
       note: record?.note ?? '',
+      ...(!record && kept),
     },
     validate: (typed) => errorsOf(typed, app.today()),
     onSubmit: (typed) => save.run(typed, false),
   });
-  const change = (changes: Partial<Values>): void => void setValues((latest) => ({ ...latest, ...changes }));
+  function change(changes: Partial<Values>): void {
+    void setValues((latest) => ({ ...latest, ...changes }));
+    if (!record) keep(changes);
+  }
   const shown = submitCount > 0 ? errors : {};
   const score = pastScoreOf(values, app.today());
   return (
@@ -149,17 +165,19 @@ function PastTestForm({ opened }: { opened?: SavedTest }): ReactElement {
 export function PastTestScreen(): ReactElement {
   const id = useParams<'PastTest'>()?.id;
   const tests = useVisibleTests();
+  const [kept, keep] = useSingle(PAST_DRAFT);
+  const storing = useDatabaseStatus() === 'ready';
   const record = tests?.all.find((test) => test.id === id);
   return (
     <Screen title={id ? 'Correct a past test' : 'Add a past test'}>
-      {id && !tests ? (
+      {(id ? !tests : storing && !kept) ? (
         <Loading />
       ) : record && tests && !tests.visible.includes(record) ? (
         <HiddenTests count={tests.all.length - tests.listed.length} shown={FREE_TESTS} />
       ) : record?.source === 'app' ? (
         <Notice text="This test was scored in the app, so its score cannot be typed in." />
       ) : (
-        <PastTestForm opened={record} />
+        <PastTestForm opened={record} kept={kept ?? {}} keep={keep} />
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@pfra/core/dates';
 import { DRAFT, type DraftFields, type Front } from '@pfra/core/entry/draft';
 import { nextPersonForm } from '@pfra/core/entry/form-defaults';
 import { EMPTY_FORM, formFromInput, type TestForm } from '@pfra/core/entry/test-form';
@@ -80,6 +81,8 @@ export const draftFor = perApp(({ database }) => {
       if (owner === null || owner === database.owner()) change({ ...withoutAll(holder.get()), ...values });
     };
   }
+  /** The id of the test that the member has said is their own. */
+  let claimed: string | undefined;
   const nextGuest = (): Front => ({ edits: nextPersonForm(current().form) });
 
   function editOwn(changes: Changes): void {
@@ -90,7 +93,8 @@ export const draftFor = perApp(({ database }) => {
       `${component}Event`,
       form[`${component}Event`],
     ]);
-    change({ ...Object.fromEntries(events), ...changes, testId });
+    const undated = Object.keys(changes).some((name) => /^(date|waist|hamr.+|.+Value)$/.test(name));
+    change({ ...Object.fromEntries(events), ...changes, testId, ...(undated && { scoredOn: null }) });
   }
 
   let onEdit: (() => void) | undefined;
@@ -115,6 +119,11 @@ export const draftFor = perApp(({ database }) => {
       [holder, first] = [next, {}];
       follow(values);
     },
+    /** The member's own test keeps this day, if it is saved after midnight. */
+    scored(today: CalendarDate): void {
+      const { front, testId, scoredOn } = holder.get();
+      if (!front && testId && !scoredOn) change({ scoredOn: today });
+    },
     /** Empties the form. Someone else's keeps its events. */
     clear(): Undo {
       const before = holder.get();
@@ -123,13 +132,19 @@ export const draftFor = perApp(({ database }) => {
     },
     /**
      * What was typed becomes someone else's; what came from the profile does not. It returns the function that
-     * gives it back to the member, behind a blank form for the other person.
+     * takes it back. Once taken back it is the member's, and waits behind the next person's blank form.
      */
-    scoreSomeoneElse(): Undo {
+    scoreSomeoneElse(): Undo | null {
       const [before, blank] = [holder.get(), nextGuest()];
-      const typed = given<Front['edits']>({ ...before, testId: null, tag: null, note: null } as object);
+      if (claimed !== undefined && claimed === before.testId) return (start({ front: blank }), null);
+      const own = { testId: null, tag: null, note: null, scoredOn: null };
+      const typed = given<Front['edits']>({ ...before, ...own } as object);
       start({ ...withoutAll(before), front: { edits: { ...blank.edits, ...typed } } });
-      return restoring({ ...before, front: blank });
+      const restore = restoring(before);
+      return () => {
+        claimed = before.testId;
+        restore();
+      };
     },
     /** Leaves someone else's test. It comes back as the member's own if their form is empty, else as it was. */
     leaveGuest(): { undo: Undo; asOwn: boolean } {

@@ -20,10 +20,13 @@ export type Draft = Pick<FormContext, 'birthDate'> & {
   labels: Partial<TestLabels>;
 } & ({ mode: 'own'; testId?: string } | { mode: 'guest' } | { mode: 'correction'; original: SavedTest });
 
-export function draftOf({ front, testId, ...own }: DraftFields, profile: Profile): Draft {
+export function draftOf({ front, testId, scoredOn, ...own }: DraftFields, profile: Profile): Draft {
   const { tag, note, ...edits } = front?.edits ?? own;
   const labels = { ...(tag !== undefined && { tag }), ...(typeof note === 'string' && { note }) };
-  const form = { ...(front ? EMPTY_FORM : formFromProfile(profile)), ...edits } as TestForm;
+  const form = {
+    ...(front ? EMPTY_FORM : { ...formFromProfile(profile), date: scoredOn ?? null }),
+    ...edits,
+  } as TestForm;
   const birthDate = profile.birthDate ?? null;
   if (!front) return { mode: 'own', testId, labels, form, birthDate };
   const { original } = front;

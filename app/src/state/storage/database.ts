@@ -157,7 +157,7 @@ export function createDatabase({
     if (fault) throw new TypeError(`Not a valid ${fault} for a ${kind.name}`);
     unwritten.add({
       owner: mirror.owner(),
-      kind: { name: kind.name, synced: kind.synced, single: kind.single },
+      kind: { name: kind.name, synced: kind.synced, single: kind.single, passing: kind.passing },
       id,
       patch,
     });

@@ -1,7 +1,7 @@
 import type { Kind } from '@pfra/core/records/kind';
 import { useEffect, useMemo } from 'react';
 import { useHasRow, useRow, useRowCount, useValue } from 'tinybase/ui-react';
-import { useApp } from '../app';
+import { useApp, type App } from '../app';
 import { valuesIn } from './cells';
 import type { DatabaseStatus } from './database';
 import { LOADED, unreadableOf } from './mirror';
@@ -32,3 +32,11 @@ export function useLoaded<V>(kind: Kind<V>): boolean {
 /** How many stored records of a kind cannot be read. They stay in storage. */
 export const useUnreadable = ({ name }: { name: string }): number =>
   useRowCount(unreadableOf(name), useApp().database.store);
+
+/** Calls back once, when another owner's data comes into view. */
+export function onNextOwner({ database: { store } }: App, listener: () => void): void {
+  const id = store.addValueListener('owner', () => {
+    store.delListener(id);
+    listener();
+  });
+}

@@ -1,4 +1,3 @@
-import { DRAFT } from '@pfra/core/entry/draft';
 import { patched, tombstoneOf } from '@pfra/core/records/changes';
 import {
   asEnvelope,
@@ -43,7 +42,7 @@ export interface Notes {
   question: Contents & { declined: boolean };
 }
 
-export type KindOfChange = Pick<AnyKind, 'name' | 'synced' | 'single'>;
+export type KindOfChange = Pick<AnyKind, 'name' | 'synced' | 'single' | 'passing'>;
 
 /** One owner's data, within one transaction. */
 export interface Space {
@@ -57,7 +56,7 @@ export interface Space {
   /** Of one kind, or of every kind. */
   all(kind?: string): Promise<Envelope[]>;
   /** Writes a change made on this device, with its pending mark. Every change ends here. */
-  put(record: Envelope, held: Envelope | undefined, synced: boolean): Promise<void>;
+  put(record: Envelope, held: Envelope | undefined, synced: boolean, passing?: boolean): Promise<void>;
   /** A patch does not bring back a deleted record, nor make a missing one, unless told to `create`. */
   patch(kind: KindOfChange, id: string, patch: object, create?: boolean): Promise<void>;
   /** Returns the record as it was. */
@@ -78,9 +77,9 @@ export function spaceOf(tx: Transaction, owner: Owner, nowMs: number): Space {
   const setNote: Space['setNote'] = (name, value) =>
     tx.write(prefix + NOTES, name, value && JSON.stringify(value));
 
-  const put: Space['put'] = async (record, held, synced) => {
+  const put: Space['put'] = async (record, held, synced, passing) => {
     tx.put(tableOf(record.kind), record.id, record);
-    if (record.kind !== DRAFT.name) setNote('changed', { atMs: nowMs });
+    if (!passing) setNote('changed', { atMs: nowMs });
     if (!synced) return;
     const mark = held && parseStoredObject<PendingMark>(await tx.get(pendingTable, keyOf(record)));
     tx.put(pendingTable, keyOf(record), { inBackup: mark?.inBackup ?? isLive(held) } satisfies PendingMark);
@@ -98,12 +97,12 @@ export function spaceOf(tx: Transaction, owner: Owner, nowMs: number): Space {
       const entries = await (kind === undefined ? tx.getAllUnder(tableOf('')) : tx.getAll(tableOf(kind)));
       return entries.flatMap(({ value }) => parseRecord(value) ?? []);
     },
-    async patch({ name: kind, synced, single }, id, patch, create = single) {
+    async patch({ name: kind, synced, single, passing }, id, patch, create = single) {
       const held = await get({ kind, id });
       if (!isLive(held) && !create) return;
       const base: Live | undefined = held?.deleted ? { ...held, deleted: false, fields: {} } : held;
       const record = patched({ kind, id }, base, { ...patch }, nowMs);
-      if (record && record !== base) await put(record, held, synced);
+      if (record && record !== base) await put(record, held, synced, passing);
     },
     async remove({ name: kind, synced }, id) {
       const held = await get({ kind, id });

@@ -1,4 +1,3 @@
-import { DRAFT } from '@pfra/core/entry/draft';
 import { exportCsv, exportJson } from '@pfra/core/files/export/own-format';
 import {
   importedBy,
@@ -10,7 +9,7 @@ import {
 import { acceptedOf, type Answers } from '@pfra/core/files/updates';
 import { GROUP } from '@pfra/core/groups/kinds';
 import { isLive, type Live } from '@pfra/core/records/envelope';
-import { isSynced } from '@pfra/core/records/kinds';
+import { isPassing, isSynced } from '@pfra/core/records/kinds';
 import { TEST } from '@pfra/core/records/schema';
 import { mapSlices, type OnProgress } from '@pfra/core/slices';
 import { sendFile } from '../../platform/files';
@@ -43,7 +42,7 @@ export async function exportFile(
     (slice) => slice.map(({ value }) => parseRecord(value)).filter(isLive),
     (share) => onProgress?.(share / 3),
   );
-  const records = slices.flat().filter(({ kind }) => isSynced(kind) || (groups && kind !== DRAFT.name));
+  const records = slices.flat().filter(({ kind }) => isSynced(kind) || (groups && !isPassing(kind)));
   const write = format === 'csv' ? exportCsv : exportJson;
   const content = await write(records, (share) => onProgress?.((1 + 2 * share) / 3));
   return {

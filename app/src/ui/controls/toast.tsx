@@ -17,11 +17,12 @@ export interface Toast {
 
 const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
 
-/** Shows a short message above the tab bar. A new one replaces the last. */
+/** Shows a short message near the foot of the screen. A new one replaces the last. */
 export const useToast = (): ((toast: Toast) => void) => useContext(ToastContext);
 
 const SHOWN_MS = { plain: 3500, withAction: 10_000 };
-const ABOVE_TAB_BAR = 76;
+/** Clear of the tab bar, and of a main button above it. */
+const LIFT = 148;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
@@ -38,7 +39,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {children}
       <Announcer message={toast?.message ?? ''} />
       {toast && (
-        <View role="region" aria-label="Message" style={[styles.dock, { bottom: bottom + ABOVE_TAB_BAR }]}>
+        <View role="region" aria-label="Message" style={[styles.dock, { bottom: bottom + LIFT }]}>
           <OnSlab>
             <Row gap="lg" testID="toast" style={styles.toast}>
               <Text variant="small" style={[LAYOUT.grow, styles.untouchable]}>

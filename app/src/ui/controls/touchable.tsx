@@ -11,7 +11,7 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
   onPress(): void;
 }
 
-const counts = createTapGuard(20, 400);
+const counts = createTapGuard(20, 500);
 
 /**
  * The base of every control: large enough for a thumb, and visibly pressed. The second half of a double tap does

@@ -10,29 +10,38 @@ export function noteError({ note }: TestLabels): string | null {
     : null;
 }
 
-/** A test's tag and note. */
-export function LabelFields({
-  labels,
-  ifTooLong,
-  onChange,
-}: {
+interface LabelProps {
   labels: TestLabels;
   /** What becomes of a note that is too long. It follows the error. */
   ifTooLong?: string;
   onChange(changes: Partial<TestLabels>): void;
-}): ReactElement {
+}
+
+export function TagField({ labels, onChange }: LabelProps): ReactElement {
+  return (
+    <Segmented label="Tag" options={TAG_OPTIONS} value={labels.tag} onChange={(tag) => onChange({ tag })} />
+  );
+}
+
+export function NoteField({ labels, ifTooLong, onChange }: LabelProps): ReactElement {
   const error = noteError(labels);
   return (
+    <TextField
+      label="Note"
+      placeholder="Optional"
+      testID="note"
+      value={labels.note}
+      error={error && ifTooLong ? `${error}. ${ifTooLong}` : error}
+      onChangeText={(note) => onChange({ note })}
+    />
+  );
+}
+
+export function LabelFields(props: LabelProps): ReactElement {
+  return (
     <>
-      <Segmented label="Tag" options={TAG_OPTIONS} value={labels.tag} onChange={(tag) => onChange({ tag })} />
-      <TextField
-        label="Note"
-        placeholder="Optional"
-        testID="note"
-        value={labels.note}
-        error={error && ifTooLong ? `${error}. ${ifTooLong}` : error}
-        onChangeText={(note) => onChange({ note })}
-      />
+      <TagField {...props} />
+      <NoteField {...props} />
     </>
   );
 }

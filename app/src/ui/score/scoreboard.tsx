@@ -63,7 +63,15 @@ export const Scoreboard = memo(function Scoreboard({
       <Row wrap style={styles.row}>
         <Text
           variant="display"
-          tone={category === 'Pending' ? 'muted' : past ? 'text' : 'accentText'}
+          tone={
+            category === 'Pending'
+              ? 'muted'
+              : category === 'Unsatisfactory'
+                ? 'bad'
+                : past
+                  ? 'text'
+                  : 'accentText'
+          }
           testID={`${idPrefix}composite`}
           style={styles.composite}
         >

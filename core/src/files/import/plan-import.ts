@@ -1,10 +1,10 @@
 import { formatDate } from '../../dates';
-import { DRAFT } from '../../entry/draft';
 import { GROUP } from '../../groups/kinds';
 import { patched, restored } from '../../records/changes';
 import { isLive, keyOf, valuesOf, type Envelope, type Live } from '../../records/envelope';
 import { flatten, newestFirst } from '../../records/flat-test';
 import { isValid, readValues } from '../../records/kind';
+import { isPassing } from '../../records/kinds';
 import { PROFILE, type Profile } from '../../records/profile';
 import { TEST } from '../../records/schema';
 import type { SavedTest } from '../../records/types';
@@ -142,7 +142,7 @@ export function planImport(found: Found, stored: Envelope[], nowMs: number): Imp
   for (const [key, copy] of copies) {
     if (copy.kind === TEST.name) tests.push(copy);
     else if (copy.kind === PROFILE.name) planProfile(plan, copy, held.get(key), nowMs);
-    else if (copy.kind !== DRAFT.name)
+    else if (!isPassing(copy.kind))
       (restored(held.get(key), copy, nowMs) === held.get(key) ? plan.known : plan.added).push(copy);
   }
   planTests(plan, tests, held, found, nowMs);
