@@ -95,6 +95,7 @@ test('on the free plan, an older test just saved can be checked, fixed and delet
   await addPast(app, '2025-06-01', '67');
   await app.press('Save');
   await expect(app.id('paywall-banner')).toContainText('2 older tests hidden');
+  await expect(page).toHaveURL(/history$/);
   await page.reload();
   await expect(rows(app)).toHaveCount(5);
   // A change from a hidden test would give its score away.

@@ -56,7 +56,7 @@ test('a 100.0 with a failed walk is marked, and is not the best', async ({ app }
   await expect(panel(app).getByText(/^Best/)).toHaveText(/: 90.0$/);
   await expect(chart(app)).toHaveAccessibleName(/Best: 90.0/);
   await expect(reading(app)).toContainText(/Failed.*Estimate/);
-  await expect(panel(app).getByTestId('key')).toContainText('Failed test');
+  await expect(panel(app).getByTestId('key')).toContainText('failed test');
   await expect(app.id('headline')).toContainText('Last test failed');
   await expect(chart(app).getByTestId('marks-cross')).toHaveCount(1);
 

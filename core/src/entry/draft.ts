@@ -52,16 +52,18 @@ export interface DraftFields extends FormEdits {
   /** As typed, so it may be too long to save. */
   note?: string;
   front?: Front;
+  /** What was typed before storage opened. Only then is it known whose test is on the form, and in which events. */
+  early?: Partial<TestForm & TestLabels>;
   /** The day on which Score was pressed. It is the test's date until another is chosen or a result changes. */
   scoredOn?: CalendarDate;
   /** The id that the test will have, so that two tabs which save one draft make one test. */
   testId?: string;
 }
 
-const front = z.custom<Front>((value) => {
-  const { edits } = (value ?? {}) as Partial<Front>;
-  return edits instanceof Object && faultIn(DRAFT as AnyKind, edits) === undefined;
-});
+const areEdits = (edits: unknown): boolean =>
+  edits instanceof Object && faultIn(DRAFT as AnyKind, { ...edits }) === undefined;
+const front = z.custom<Front>((value) => areEdits((value as Partial<Front> | null)?.edits));
+const early = z.custom<NonNullable<DraftFields['early']>>(areEdits);
 
 /** The test on Calculate, while it is typed. */
 export const DRAFT: Kind<DraftFields> = {
@@ -69,5 +71,13 @@ export const DRAFT: Kind<DraftFields> = {
   synced: false,
   single: true,
   passing: true,
-  fields: { ...FORM_FIELDS, tag: z.enum(TAGS), note: text, testId: text, scoredOn: z.iso.date(), front },
+  fields: {
+    ...FORM_FIELDS,
+    tag: z.enum(TAGS),
+    note: text,
+    testId: text,
+    scoredOn: z.iso.date(),
+    early,
+    front,
+  },
 };

@@ -80,9 +80,7 @@ function SafeCopy({ brief }: { brief?: boolean }): ReactElement {
         onPress={send.run}
       />
       {send.error && <Notice kind="error" text={send.error} />}
-      {install && (!brief || install === 'homeScreen') && (
-        <Text variant="small">{INSTALL_STEPS[install]}</Text>
-      )}
+      {install && <Text variant="small">{INSTALL_STEPS[install]}</Text>}
     </Notice>
   );
 }

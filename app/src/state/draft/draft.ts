@@ -41,28 +41,26 @@ export const draftFor = perApp(({ database }) => {
   const profile = (): Profile => valuesIn(store.getRow(PROFILE.name, PROFILE.name));
   const current = (): Draft => draftOf(holder.get(), profile());
 
-  /** What was typed before storage opened. Only then is it known whose test is on the form, and in which events. */
-  let early: Changes = {};
-
   /** Takes what storage has: at the start, from another tab, for another owner, and after a save. */
   function follow(values: DraftFields = valuesIn(store.getRow(DRAFT.name, DRAFT.name))): void {
-    const next = given<DraftFields>({ ...values, ...early });
-    if (sameContent(next, holder.get())) return;
+    if (sameContent(values, holder.get())) return;
     // Nobody is typing these values, so "Saved" can be painted before the emptied form is.
-    if (store.getValue('status') === 'ready') startTransition(() => holder.set(next));
-    else holder.set(next);
+    if (store.getValue('status') === 'ready') startTransition(() => holder.set(values));
+    else holder.set(values);
   }
   store.addRowListener(DRAFT.name, DRAFT.name, () => follow());
   store.addValueListener('owner', () => follow());
-  store.addValueListener('status', () => {
-    const typed = early;
-    if (Object.keys(typed).length === 0) return;
-    early = {};
-    follow();
-    // They were typed into what looked like a new test, so they must not rewrite a saved one.
+
+  /** Puts what was typed before storage opened where it belongs. */
+  function settle(): void {
+    const typed = holder.get().early;
+    if (!typed || store.getValue('status') === 'opening') return;
+    change({ early: null });
+    // It was typed into what looked like a new test, so it must not rewrite a saved one.
     if (holder.get().front?.original) editOwn(typed);
     else edit(typed);
-  });
+  }
+  store.addValueListener('status', settle);
 
   function change(patch: Patch<DraftFields>): void {
     database.keep(DRAFT, DRAFT.name, patch);
@@ -70,7 +68,6 @@ export const draftFor = perApp(({ database }) => {
   }
   /** Another test, or an empty one, takes the form. */
   function start(patch: Patch<DraftFields>): void {
-    early = {};
     change(patch);
     store.setValue('starts', (count) => Number(count ?? 0) + 1);
   }
@@ -104,8 +101,7 @@ export const draftFor = perApp(({ database }) => {
     const { front } = holder.get();
     if (front) return change({ front: { ...front, edits: { ...front.edits, ...changes } } });
     if (store.getValue('status') !== 'opening') return editOwn(changes);
-    early = { ...early, ...changes };
-    holder.set(given({ ...holder.get(), ...changes }));
+    change({ early: { ...holder.get().early, ...changes } });
   }
 
   return {
@@ -118,6 +114,7 @@ export const draftFor = perApp(({ database }) => {
       const values = holder.get();
       [holder, first] = [next, {}];
       follow(values);
+      settle();
     },
     /** The member's own test keeps this day, if it is saved after midnight. */
     scored(today: CalendarDate): void {
@@ -137,8 +134,8 @@ export const draftFor = perApp(({ database }) => {
     scoreSomeoneElse(): Undo | null {
       const [before, blank] = [holder.get(), nextGuest()];
       if (claimed !== undefined && claimed === before.testId) return (start({ front: blank }), null);
-      const own = { testId: null, tag: null, note: null, scoredOn: null };
-      const typed = given<Front['edits']>({ ...before, ...own } as object);
+      const own = { testId: null, tag: null, note: null, scoredOn: null, early: null };
+      const typed = given<Front['edits']>({ ...before, ...before.early, ...own } as object);
       start({ ...withoutAll(before), front: { edits: { ...blank.edits, ...typed } } });
       const restore = restoring(before);
       return () => {

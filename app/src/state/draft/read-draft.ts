@@ -20,8 +20,8 @@ export type Draft = Pick<FormContext, 'birthDate'> & {
   labels: Partial<TestLabels>;
 } & ({ mode: 'own'; testId?: string } | { mode: 'guest' } | { mode: 'correction'; original: SavedTest });
 
-export function draftOf({ front, testId, scoredOn, ...own }: DraftFields, profile: Profile): Draft {
-  const { tag, note, ...edits } = front?.edits ?? own;
+export function draftOf({ front, testId, scoredOn, early, ...own }: DraftFields, profile: Profile): Draft {
+  const { tag, note, ...edits } = front?.edits ?? { ...own, ...early };
   const labels = { ...(tag !== undefined && { tag }), ...(typeof note === 'string' && { note }) };
   const form = {
     ...(front ? EMPTY_FORM : { ...formFromProfile(profile), date: scoredOn ?? null }),
