@@ -1,12 +1,28 @@
 import { DRAFT } from '../entry/draft';
 import { PAST_DRAFT } from '../entry/past-draft';
 import { GROUP, MEMBER } from '../groups/kinds';
+import { GOAL } from '../training/goal';
+import { PRACTICE } from '../training/practice';
+import { PROGRAMME, SESSION } from '../training/programme';
+import { SCHEDULE } from '../training/schedule';
 import { asEnvelope, type Envelope } from './envelope';
 import { isValid, type AnyKind } from './kind';
 import { PROFILE } from './profile';
 import { TEST, testId } from './schema';
 
-const KINDS: AnyKind[] = [TEST, PROFILE, DRAFT, PAST_DRAFT, GROUP, MEMBER];
+export const KINDS: AnyKind[] = [
+  TEST,
+  PROFILE,
+  DRAFT,
+  PAST_DRAFT,
+  GROUP,
+  MEMBER,
+  PRACTICE,
+  SCHEDULE,
+  GOAL,
+  PROGRAMME,
+  SESSION,
+];
 
 /** Undefined for a kind that a later version added. */
 export const kindNamed = (name: string): AnyKind | undefined => KINDS.find((kind) => kind.name === name);

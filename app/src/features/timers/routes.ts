@@ -12,7 +12,7 @@ export const ROUTES: ScreenRoute[] = [
     name: 'Practice',
     path: 'practice',
     title: 'Train',
-    load: async () => (await import('./practice-screen')).PracticeScreen,
+    load: async () => (await import('./timers-screen')).TimersScreen,
   },
   {
     name: 'Timer',

@@ -15,7 +15,7 @@ function kindOf(event: EventId): string {
   return event === 'plank' ? 'Timer that shows points as you earn them' : 'Stopwatch with 400 m lap targets';
 }
 
-export function PracticeScreen(): ReactElement {
+export function TimersScreen(): ReactElement {
   const navigation = useNav();
   return (
     <Screen title="Train">

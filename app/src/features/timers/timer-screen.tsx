@@ -17,7 +17,7 @@ import { Notice } from '../../ui/controls/notice';
 import { NumberField } from '../../ui/controls/number-field';
 import { Screen } from '../../ui/navigation/screen';
 import { Table } from '../../ui/controls/table';
-import { PracticeScreen } from './practice-screen';
+import { TimersScreen } from './timers-screen';
 import { Readout } from './readout';
 import { useTimer } from './use-timer';
 
@@ -146,5 +146,5 @@ export function TimerScreen(): ReactElement {
     const event = EVENTS[component].find((candidate) => candidate === wanted);
     if (event) return <EventTimer key={event} component={component} event={event} />;
   }
-  return <PracticeScreen />;
+  return <TimersScreen />;
 }

@@ -1,0 +1,112 @@
+import { ageOn, type CalendarDate } from '../dates';
+import { inputOf } from '../records/facts';
+import { isTaken } from '../records/history';
+import type { Profile } from '../records/profile';
+import type { SavedTest } from '../records/types';
+import type { TestInput } from '../scoring/types';
+import { editionOn } from '../standards/editions';
+import { COMPONENTS, EVENT_COMPONENTS, type AltitudeGroup, type Component } from '../terms';
+import { componentOf, type Mark, type Practice } from './practice';
+
+/** A result of the member's, from the practice log or from a test. */
+export interface Result extends Mark {
+  date: CalendarDate;
+  createdAt: string;
+  altitudeGroup: AltitudeGroup;
+  from: 'practice' | 'test';
+}
+
+/** What is known of a member who trains. */
+export interface Trainee {
+  today: CalendarDate;
+  profile: Profile;
+  /** The tests that have been taken, and every result in them and in the log. Both are newest first. */
+  tests: SavedTest[];
+  results: Result[];
+  latest: Partial<Record<Component, Result>>;
+  /** Their own form on Calculate, for what neither a test nor the profile says. */
+  form: TestInput;
+}
+
+function resultsIn(test: SavedTest): Result[] {
+  const { date, createdAt, waistIn } = test;
+  const marks = EVENT_COMPONENTS.flatMap((component): Mark[] => {
+    const [exercise, value] = [test[`${component}Event`], test[`${component}Value`]];
+    return exercise === null || value === null ? [] : [{ exercise, value }];
+  });
+  if (waistIn !== null) marks.push({ exercise: 'waist', value: waistIn });
+  return marks.map((mark) => ({
+    ...mark,
+    date,
+    createdAt,
+    altitudeGroup: test.altitudeGroup ?? 0,
+    from: 'test',
+  }));
+}
+
+export function traineeOf(
+  given: Pick<Trainee, 'today' | 'profile' | 'tests' | 'form'> & { practice: readonly Practice[] },
+): Trainee {
+  const { today, profile, form } = given;
+  const tests = given.tests.filter((test) => isTaken(test, today));
+  const logged = given.practice.filter((entry) => isTaken(entry, today));
+  const order = ({ date, createdAt }: Result): string => date + createdAt;
+  const results = [
+    ...tests.flatMap(resultsIn),
+    ...logged.map((entry): Result => ({ ...entry, from: 'practice' })),
+  ].sort((a, b) => (order(a) < order(b) ? 1 : order(a) > order(b) ? -1 : 0));
+  const latest: Trainee['latest'] = {};
+  for (const result of results) latest[componentOf(result.exercise)] ??= result;
+  return { today, profile, form, tests, results, latest };
+}
+
+/** From the birth date. Otherwise from the last age given and the whole years since, which can be one too low. */
+export function ageAt({ profile, tests, form }: Trainee, date: CalendarDate): number | null {
+  if (profile.birthDate) return ageOn(profile.birthDate, date);
+  const last = tests.find(({ ageAtTest }) => ageAtTest !== null);
+  return last ? Number(last.ageAtTest) + Math.max(ageOn(last.date, date), 0) : form.age;
+}
+
+/** The test with these results in place of its own. */
+export function withMarks(input: TestInput, marks: Partial<Record<Component, Mark>>): TestInput {
+  return COMPONENTS.reduce((test, component): TestInput => {
+    const mark = marks[component];
+    if (!mark) return test;
+    const exempt = { ...test.exempt, [component]: false };
+    return component === 'bodyComp'
+      ? { ...test, exempt, waistIn: mark.value }
+      : { ...test, exempt, [`${component}Event`]: mark.exercise, [`${component}Value`]: mark.value };
+  }, input);
+}
+
+/**
+ * The member's latest result in each component, as a test on this date's chart. The height is the last test's, since
+ * it was measured there. A component that was exempt in that test stays so until a later result is logged.
+ */
+export function testOn(trainee: Trainee, date: CalendarDate): TestInput {
+  const { profile, tests, latest, form } = trainee;
+  const lastTest = tests.find((test) => inputOf(test) !== null);
+  const last = lastTest && inputOf(lastTest);
+  const current = Object.entries(latest).filter(
+    ([component, result]) =>
+      !lastTest?.exempt[component as Component] ||
+      result.date > lastTest.date ||
+      (result.date === lastTest.date && result.from === 'practice'),
+  );
+  return withMarks(
+    {
+      ...(last ?? form),
+      edition: editionOn(date),
+      sex: profile.sex ?? last?.sex ?? form.sex,
+      age: ageAt(trainee, date),
+      heightIn: tests.find(({ heightIn }) => heightIn !== null)?.heightIn ?? form.heightIn,
+      altitudeGroup: latest.cardio?.altitudeGroup ?? form.altitudeGroup,
+      waistIn: null,
+      strengthValue: null,
+      coreValue: null,
+      cardioValue: null,
+      bodyFatPct: null,
+    },
+    Object.fromEntries(current),
+  );
+}
