@@ -303,7 +303,7 @@ describe('the session', () => {
     await user.call('PUT', '/sync/records', {
       records: [
         later('profile', 'profile'),
-        later('goal', 'a'),
+        later('meal', 'a'),
         { ...test, fields: { ...first.fields, ...test.fields } },
       ],
     });
@@ -315,7 +315,7 @@ describe('the session', () => {
     await phone.sync.run();
     const kept = (await user.call('GET', '/sync/records')).body.records.filter(({ fields }) => fields.added);
     expect(kept.map(({ kind, fields }) => `${kind} ${fields.note?.value}`).sort()).toEqual([
-      'goal undefined',
+      'meal undefined',
       'other undefined',
       'profile undefined',
       'test mine',

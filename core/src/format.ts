@@ -60,3 +60,6 @@ export function listOf(parts: (string | false)[]): string {
 /** "+2.5", "−1.0", "±0.0". */
 export const formatChange = (tenths: number): string =>
   `${tenths === 0 ? '±' : tenths > 0 ? '+' : '−'}${formatTenths(Math.abs(tenths))}`;
+
+export const describePracticeCount = (count: number): string =>
+  plural(count, 'practice entry', 'practice entries');

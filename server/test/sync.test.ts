@@ -1,10 +1,19 @@
 import { PROFILE } from '@pfra/core/records/profile';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { emptied, patched } from '../../core/src/records/changes';
+import { singleOf } from '../../core/src/records/kind';
+import { GOAL } from '../../core/src/training/goal';
+import { PROGRAMME } from '../../core/src/training/programme';
+import { SCHEDULE } from '../../core/src/training/schedule';
 import { ENGINES, refusal, startApp, useDatabase } from './support/harness';
 import { deletedAt, edited, profileWith, pull, push, testEnvelope } from './support/records';
 
 const UNCHANGED = { unchanged: true };
 const LATER_KIND = { kind: 'later', id: 'a' };
+const blankTraining = (nowMs) =>
+  [GOAL, SCHEDULE, PROGRAMME].map((kind) =>
+    emptied(singleOf(kind), undefined, Object.keys(kind.fields), nowMs),
+  );
 const BLANKS = Object.fromEntries(Object.keys(PROFILE.fields).map((name) => [name, null]));
 const invalid = (...indexes) => indexes.map((index) => ({ index, code: 'invalid_record' }));
 const heldBy = async (user) => new Set((await pull(user)).records);
@@ -149,6 +158,7 @@ describe.each(ENGINES)('sync on %s', (engine) => {
       testEnvelope(),
       edited(LATER_KIND, { x: 1 }, 1),
       profileWith({ heightIn: 70, unit: 'cm' }, 1),
+      patched(singleOf(PROGRAMME), undefined, { level: 'beginner' }, 1),
     ];
     for (const user of [a, b]) await push(user, records);
     await a.call('PUT', '/sandbox/subscription', { plan: null });
@@ -165,6 +175,7 @@ describe.each(ENGINES)('sync on %s', (engine) => {
         deletedAt(records[0], time.now),
         deletedAt(LATER_KIND, time.now),
         profileWith({ ...BLANKS, unit: null }, time.now),
+        ...blankTraining(time.now),
       ]),
     );
     expect(await heldBy(b)).toEqual(new Set(records));
@@ -174,7 +185,9 @@ describe.each(ENGINES)('sync on %s', (engine) => {
     const { a, b, time } = await twoUsers();
     await Promise.all([a.call('POST', '/sync/erase'), b.call('POST', '/sync/erase', {})]);
     for (const user of [a, b])
-      expect((await pull(user, 'empty')).records).toEqual([profileWith(BLANKS, time.now)]);
+      expect(await heldBy(user)).toEqual(
+        new Set([profileWith(BLANKS, time.now), ...blankTraining(time.now)]),
+      );
   });
 
   test('an erase that arrives after a later change is refused', async () => {

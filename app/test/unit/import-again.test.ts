@@ -53,7 +53,14 @@ test('a run that is a second slower updates its test, unless that is turned down
   const [{ key }] = (await previewImport(app, await read(text))).updates;
   await bring(app, text, new Map([[key, false]]));
   expect(await held(app)).toMatchObject([{ cardioValue: 930 }]);
-  expect(await bring(app, text)).toEqual({ tests: 0, groups: 0, updates: 1, profile: false });
+  expect(await bring(app, text)).toEqual({
+    tests: 0,
+    groups: 0,
+    updates: 1,
+    profile: false,
+    practice: 0,
+    training: false,
+  });
   expect(await held(app)).toMatchObject([{ cardioValue: 931, waistIn: 33 }]);
 });
 
@@ -84,6 +91,8 @@ test('two tests with one date and score stay two, in either order, and a third c
     groups: 0,
     updates: 0,
     profile: false,
+    practice: 0,
+    training: false,
   });
   expect((await held(app)).map(({ note }) => note).sort()).toEqual(['am', 'night', 'pm']);
 });

@@ -42,7 +42,7 @@ describe('our own files', async () => {
     const test = envelopeOf(recordWith({ lapTimes: [100] }));
     const records = [
       patched(test, test, { weather: 'wet' }, 0),
-      patched({ kind: 'goal', id: 'a' }, undefined, { score: 90 }, 0),
+      patched({ kind: 'meal', id: 'a' }, undefined, { score: 90 }, 0),
     ];
     const found = await read(await own.exportJson(records));
     expect([recordsIn(found), found.tests.length, found.problems]).toEqual([records, 1, []]);

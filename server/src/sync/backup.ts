@@ -4,7 +4,7 @@ import type { PushReply } from '@pfra/core/api/schemas';
 import { emptied, tombstoneOf } from '@pfra/core/records/changes';
 import { isLive, keyOf, type Address, type Envelope } from '@pfra/core/records/envelope';
 import { singleOf } from '@pfra/core/records/kind';
-import { checkedEnvelope, isSynced } from '@pfra/core/records/kinds';
+import { checkedEnvelope, isSynced, kindNamed, KINDS } from '@pfra/core/records/kinds';
 import { merge, sameContent } from '@pfra/core/records/merge';
 import { PROFILE } from '@pfra/core/records/profile';
 import { TEST } from '@pfra/core/records/schema';
@@ -30,7 +30,6 @@ export interface LockedBackup {
 }
 
 export const PROFILE_ADDRESS = singleOf(PROFILE);
-const isProfile = (address: Address): boolean => keyOf(address) === keyOf(PROFILE_ADDRESS);
 
 function isSmallEnough(candidate: unknown): boolean {
   try {
@@ -46,13 +45,13 @@ function acceptable(candidate: unknown): Envelope | undefined {
   return record && isSynced(record.kind) && isSmallEnough(candidate) ? record : undefined;
 }
 
-/** Undefined when the change grows the account past a limit. There is always room for the profile. */
+/** Undefined when the change grows the account past a limit. There is always room for the profile and the goal. */
 function sizeAfter(size: BackupSize, before: Envelope | undefined, after: Envelope): BackupSize | undefined {
   const testsIn = (record?: Envelope): number => Number(isLive(record) && record.kind === TEST.name);
   const rows = size.rows + Number(!before);
   const tests = size.tests + testsIn(after) - testsIn(before);
   const full = rows > Math.max(size.rows, MAX_ROWS) || tests > Math.max(size.tests, MAX_TESTS);
-  return full && !isProfile(after) ? undefined : { rows, tests };
+  return full && !kindNamed(after.kind)?.single ? undefined : { rows, tests };
 }
 
 /**
@@ -103,7 +102,14 @@ export async function erase(
   if (typeof since === 'string' && since !== backup.token) throw new ApiError('backup_changed');
   const live = await backup.live();
   await backup.put([
-    ...live.filter((record) => !isProfile(record)).map((record) => tombstoneOf(record, nowMs)),
-    emptied(PROFILE_ADDRESS, live.find(isProfile), Object.keys(PROFILE.fields), nowMs),
+    ...live.filter(({ kind }) => !kindNamed(kind)?.single).map((record) => tombstoneOf(record, nowMs)),
+    ...KINDS.filter(({ single, synced }) => single && synced).map((kind) =>
+      emptied(
+        singleOf(kind),
+        live.find((record) => record.kind === kind.name),
+        Object.keys(kind.fields),
+        nowMs,
+      ),
+    ),
   ]);
 }

@@ -7,12 +7,20 @@ import { useToast } from '../../ui/controls/toast';
 import { messageOf } from '../../ui/controls/use-action';
 import { useOnlineAction } from '../../ui/controls/use-reconnect';
 
-function describeDownload({ added, updated, removed, profileChanged, inBackup }: Download): string {
+function describeDownload({
+  added,
+  updated,
+  removed,
+  profileChanged,
+  trainingChanged,
+  inBackup,
+}: Download): string {
   const changes = listOf([
     added > 0 && `${plural(added, 'test')} added`,
     updated > 0 && `${plural(updated, 'test')} updated`,
     removed > 0 && `${plural(removed, 'test')} removed`,
     profileChanged && 'your profile updated',
+    trainingChanged && 'your training updated',
   ]);
   if (changes) return `Downloaded: ${changes}.`;
   return inBackup > 0

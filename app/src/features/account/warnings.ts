@@ -1,5 +1,5 @@
 // What each kind of delete takes for good, from what is really backed up.
-import { listOf, plural } from '@pfra/core/format';
+import { describePracticeCount, listOf, plural } from '@pfra/core/format';
 import type { WaitingAccount } from '../../state/account/account';
 import type { Contents } from '../../state/storage/space';
 import type { Account } from '../../state/storage/tables';
@@ -7,10 +7,12 @@ import type { Account } from '../../state/storage/tables';
 const sentences = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' ');
 
 /** "3 tests, 1 group and a profile". */
-export function describeContents({ tests, groups, profile }: Contents): string {
+export function describeContents({ tests, groups, profile, practice, plan }: Contents): string {
   return listOf([
     tests > 0 && plural(tests, 'test'),
+    practice ? describePracticeCount(practice) : false,
     groups > 0 && plural(groups, 'group'),
+    plan === true && 'a training plan',
     profile && 'a profile',
   ]);
 }

@@ -29,9 +29,9 @@ export function WhoseTests({ email }: { email?: string }): ReactElement | null {
         This device has {describeContents(question as Contents)} from before you signed in.{' '}
         {question.declined ? 'They show again when you sign out.' : `Add them to ${email}?`}
       </Text>
-      {question.profile && (
+      {(question.profile || question.plan) && (
         <Text variant="small" tone="muted">
-          The account keeps its own profile; only its blanks are filled in.
+          The account keeps its own profile and goal; only their blanks are filled in.
         </Text>
       )}
       {error && <Notice kind="error" text={error} />}

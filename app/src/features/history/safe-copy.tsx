@@ -12,6 +12,7 @@ import { useGroupCount } from '../../state/groups/use-groups';
 import { useNote } from '../../state/storage/hooks';
 import { useMayBeErased } from '../../state/tests/safe-copy';
 import { useTests } from '../../state/tests/use-tests';
+import { usePractice } from '../../state/training/practice';
 import { Button } from '../../ui/controls/button';
 import { Panel } from '../../ui/controls/layout';
 import { ListRow } from '../../ui/controls/list-row';
@@ -70,7 +71,7 @@ function SafeCopy({ brief }: { brief?: boolean }): ReactElement {
       kind={current ? 'success' : 'warning'}
       icon={current ? ShieldCheck : ShieldAlert}
       title={current ? words : TITLE}
-      text={`${mayBeErased ? 'This browser may erase your data if you stay away; Safari does after seven days.' : 'A copy kept elsewhere outlives this device.'} One file holds your tests, profile and groups.`}
+      text={`${mayBeErased ? 'This browser may erase your data if you stay away; Safari does after seven days.' : 'A copy kept elsewhere outlives this device.'} One file holds your tests, training, profile and groups.`}
     >
       <Button
         kind={brief ? 'link' : 'primary'}
@@ -97,9 +98,9 @@ export function SafeCopyPrompt({ record }: { record: SavedTest }): ReactElement 
 export function SafeCopyRow(): ReactElement | null {
   const navigation = useNav();
   const { words, current } = useLastCopy();
-  const hasTests = Boolean(useTests()?.length);
+  const hasResults = [useTests(), usePractice()].some((list) => list?.length);
   const hasGroups = useGroupCount() > 0;
-  if ((useBackedUp() || !hasTests) && !hasGroups) return null;
+  if ((useBackedUp() || !hasResults) && !hasGroups) return null;
   return (
     <Panel flush>
       <ListRow

@@ -1,4 +1,4 @@
-import { plural } from '@pfra/core/format';
+import { describePracticeCount, plural } from '@pfra/core/format';
 import FileJson from 'lucide-react-native/icons/file-braces';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
@@ -8,6 +8,7 @@ import { useApp } from '../../state/app';
 import { useTests } from '../../state/tests/use-tests';
 import { exportAll, type ExportOptions } from '../../state/tests/transfer';
 import { useGroupCount } from '../../state/groups/use-groups';
+import { usePractice } from '../../state/training/practice';
 import { Checkbox } from '../../ui/controls/choices';
 import { Text } from '../../ui/controls/text';
 import { Panel } from '../../ui/controls/layout';
@@ -20,6 +21,7 @@ import { useProgress } from '../../ui/controls/use-progress';
 export function ExportScreen(): ReactElement {
   const app = useApp();
   const tests = useTests();
+  const practice = usePractice()?.length ?? 0;
   const account = useAccount();
   const waiting = useWaitingAccounts();
   const groupCount = useGroupCount();
@@ -40,10 +42,20 @@ export function ExportScreen(): ReactElement {
         <ListRow
           icon={FileJson}
           title="Export as JSON"
-          detail="Also holds your profile. Best for a new phone"
+          detail="Also holds your profile and training. Best for a new phone"
           onPress={() => send.run('json')}
         />
       </Panel>
+      {practice > 0 && (
+        <Panel flush title={describePracticeCount(practice)}>
+          <ListRow
+            icon={FileSpreadsheet}
+            title="Export practice as CSV"
+            detail="The log alone, for a spreadsheet"
+            onPress={() => send.run('practice')}
+          />
+        </Panel>
+      )}
       {groupCount > 0 && (
         <Panel>
           <Checkbox
@@ -64,7 +76,7 @@ export function ExportScreen(): ReactElement {
       )}
       {bar}
       {send.error && <Notice kind="error" title="Not exported" text={send.error} />}
-      <Notice text="Both hold every test, hidden ones too, and Import restores either one in full." />
+      <Notice text="Hidden tests are exported too. Import restores any of these files in full." />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { importedBy, type Imported, type ImportPlan } from '@pfra/core/files/imp
 import { IMPORT_LIMITS, readImport, type Import } from '@pfra/core/files/import/read-import';
 import { isSettled } from '@pfra/core/files/tables/table';
 import { detailsOf } from '@pfra/core/files/updates';
-import { listOf, plural } from '@pfra/core/format';
+import { describePracticeCount, listOf, plural } from '@pfra/core/format';
 import type { Live } from '@pfra/core/records/envelope';
 import { flatten } from '@pfra/core/records/flat-test';
 import { TEST } from '@pfra/core/records/schema';
@@ -27,12 +27,14 @@ import { useSheet, type SheetReader, type SheetState } from '../../ui/sheets/use
 type Found = Import & { plan: ImportPlan };
 
 /** "3 tests and 1 group". Empty for nothing. */
-const describe = ({ tests, groups, updates, profile }: Imported): string =>
+const describe = ({ tests, groups, practice, updates, profile, training }: Imported): string =>
   listOf([
     tests > 0 && plural(tests, 'test'),
+    practice > 0 && describePracticeCount(practice),
     groups > 0 && plural(groups, 'group'),
     updates > 0 && plural(updates, 'change'),
     profile && 'your profile',
+    training && 'your training plan',
   ]);
 
 const testsIn = (records: Live[]): Live[] => records.filter(({ kind }) => kind === TEST.name);

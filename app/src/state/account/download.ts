@@ -14,6 +14,7 @@ export interface Download {
   updated: number;
   removed: number;
   profileChanged: boolean;
+  trainingChanged: boolean;
   inBackup: number;
 }
 
@@ -39,6 +40,7 @@ export function downloadBackup(app: App): Promise<Download> {
       updated: count(true, true),
       removed: count(true, false),
       profileChanged: changed.some(([, { kind }]) => kind === PROFILE.name),
+      trainingChanged: changed.some(([, { kind }]) => kind !== PROFILE.name && kind !== TEST.name),
       inBackup: tests - unbacked,
     };
   });

@@ -129,6 +129,7 @@ export async function enter(space: Space, { account, isNew, deleted }: Arrival):
   const asked = await own.note('question');
   // The same question is not pressed again at each sign-in.
   const declined =
-    asked.declined === true && asked.tests === unowned.tests && asked.groups === unowned.groups;
+    asked.declined === true &&
+    (['tests', 'groups', 'practice'] as const).every((name) => (asked[name] ?? 0) === unowned[name]);
   own.setNote('question', { ...unowned, declined });
 }

@@ -4,6 +4,8 @@ import { parseStoredObject } from './transaction';
 
 export async function contentsOf({ tx, all, pendingTable }: Space): Promise<Contents> {
   const live = async (kind: string) => (await all(kind)).filter(isLive);
+  const given = async (kind: string) =>
+    (await live(kind)).some((record) => Object.keys(valuesOf(record)).length > 0);
   const tests = await live('test');
   const marks = new Map((await tx.getAll(pendingTable)).map(({ key, value }) => [key, value]));
   const unbacked = tests.filter(
@@ -12,10 +14,13 @@ export async function contentsOf({ tx, all, pendingTable }: Space): Promise<Cont
   return {
     tests: tests.length,
     groups: (await live('group')).length,
-    profile: (await live('profile')).some((record) => Object.keys(valuesOf(record)).length > 0),
+    profile: await given('profile'),
+    practice: (await live('practice')).length,
+    plan: (await Promise.all(['goal', 'schedule', 'programme', 'session'].map(given))).includes(true),
     unbacked,
     otherChanges: marks.size - unbacked,
   };
 }
 
-export const holdsAnything = ({ tests, groups, profile }: Contents): boolean => tests + groups > 0 || profile;
+export const holdsAnything = ({ tests, groups, profile, practice = 0, plan = false }: Contents): boolean =>
+  tests + groups + practice > 0 || profile || plan;

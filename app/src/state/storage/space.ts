@@ -21,6 +21,9 @@ export interface Contents {
   tests: number;
   groups: number;
   profile: boolean;
+  /** Both are absent from the counts that a device stored before it had training. */
+  practice?: number;
+  plan?: boolean;
   /** Tests that the backup lacks, and the other changes that it has not had. */
   unbacked: number;
   otherChanges: number;

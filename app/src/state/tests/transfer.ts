@@ -1,4 +1,5 @@
 import { exportCsv, exportJson } from '@pfra/core/files/export/own-format';
+import { exportPracticeCsv } from '@pfra/core/files/export/practice-csv';
 import {
   importedBy,
   planImport,
@@ -19,10 +20,14 @@ import { bringIn } from './bring-in';
 import { protect } from './safe-copy';
 import { checkTestCount } from './tests';
 
-const MIME_TYPES = { csv: 'text/csv', json: 'application/json' };
+const FORMATS = {
+  csv: { name: 'tests', extension: 'csv', mimeType: 'text/csv', write: exportCsv },
+  practice: { name: 'practice', extension: 'csv', mimeType: 'text/csv', write: exportPracticeCsv },
+  json: { name: 'tests', extension: 'json', mimeType: 'application/json', write: exportJson },
+};
 
 export interface ExportOptions {
-  format: keyof typeof MIME_TYPES;
+  format: keyof typeof FORMATS;
   /** Groups are other people's data, and only JSON can hold them. */
   groups?: boolean;
   onProgress?: OnProgress;
@@ -43,8 +48,7 @@ export async function exportFile(
     (share) => onProgress?.(share / 3),
   );
   const records = slices.flat().filter(({ kind }) => isSynced(kind) || (groups && !isPassing(kind)));
-  const write = format === 'csv' ? exportCsv : exportJson;
-  const content = await write(records, (share) => onProgress?.((1 + 2 * share) / 3));
+  const content = await FORMATS[format].write(records, (share) => onProgress?.((1 + 2 * share) / 3));
   return {
     content,
     tests: countOf(records, TEST.name),
@@ -56,11 +60,10 @@ export async function exportFile(
 export async function exportAll(app: App, options: ExportOptions): Promise<void> {
   const [owner, atMs] = [app.database.owner(), app.now()];
   const { content, ...held } = await exportFile(app, options);
-  await sendFile({
-    name: `pfra-tests-${app.today()}.${options.format}`,
-    mimeType: MIME_TYPES[options.format],
-    content,
-  });
+  const { name, extension, mimeType } = FORMATS[options.format];
+  await sendFile({ name: `pfra-${name}-${app.today()}.${extension}`, mimeType, content });
+  // The practice file holds no test, so it is no safe copy.
+  if (options.format === 'practice') return;
   // The copy matters most when writes are failing, so that must not read as a failed export.
   await app.database
     .update((space) => space.setNote('copy', { atMs, ...held }), owner)

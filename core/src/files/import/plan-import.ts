@@ -3,14 +3,18 @@ import { GROUP } from '../../groups/kinds';
 import { patched, restored } from '../../records/changes';
 import { isLive, keyOf, valuesOf, type Envelope, type Live } from '../../records/envelope';
 import { flatten, newestFirst } from '../../records/flat-test';
-import { isValid, readValues } from '../../records/kind';
+import { isValid, singleOf } from '../../records/kind';
 import { isPassing } from '../../records/kinds';
-import { PROFILE, type Profile } from '../../records/profile';
+import { PRACTICE } from '../../training/practice';
+import { SESSION } from '../../training/programme';
+import { PROFILE } from '../../records/profile';
 import { TEST } from '../../records/schema';
 import type { SavedTest } from '../../records/types';
 import { pairUp } from './pair-up';
-import { acceptedOf, differences, type Answers, type Described, type Update } from '../updates';
-import { describeProfile, describeTest } from './describe';
+import { acceptedOf, differences, type Answers, type Update } from '../updates';
+import { describeTest } from './describe';
+import { describePractice } from './describe-training';
+import { changesOf, SINGLES } from './plan-single';
 import { idFrom } from './legacy-record';
 import { recordsIn, type Import } from './read-import';
 import { updateTest } from './update-test';
@@ -106,31 +110,51 @@ function planTests(
 }
 
 /** A blank is filled unless that is turned down. A value is replaced only when asked for, since the file may be someone else's. */
-function planProfile(plan: ImportPlan, copy: Live, stored: Envelope | undefined, nowMs: number): void {
-  const held = isLive(stored) ? stored : undefined;
-  const [mine, given] = [held ? valuesOf(held) : {}, Object.entries(valuesOf(copy))];
-  const described = (values: Record<string, unknown>): Described =>
-    describeProfile(readValues<Profile>(PROFILE, values) ?? {});
-  const changeOf = (replace: boolean): Pick<Update<Live>, 'change' | 'differences'> => {
-    const values = Object.fromEntries(given.filter(([name]) => name in mine === replace));
-    const fields = Object.fromEntries(Object.entries(copy.fields).filter(([name]) => name in values));
-    return {
-      differences: differences(described(mine), described({ ...mine, ...values })),
-      change: (replace && patched(copy, held, values, nowMs)) || { ...copy, fields },
-    };
-  };
-  const [fill, replace] = [changeOf(false), changeOf(true)];
-  const someoneElse = replace.differences.some(({ label }) => label === 'Sex' || label === 'Birth date');
-  if (fill.differences.length === 0) plan.known.push(fill.change);
-  else
-    plan.updates.push({
-      ...fill,
-      key: 'fill profile',
-      title: 'Add to your profile',
-      suggested: !someoneElse,
-    });
-  if (replace.differences.length > 0)
-    plan.updates.push({ ...replace, key: 'replace profile', title: 'Change your profile', suggested: false });
+function planSingles(
+  plan: ImportPlan,
+  copies: Map<string, Live>,
+  held: Map<string, Envelope>,
+  nowMs: number,
+): void {
+  let someoneElse = false;
+  for (const [kind, { name }] of SINGLES) {
+    const key = keyOf(singleOf({ name: kind }));
+    const copy = copies.get(key);
+    if (!copy) continue;
+    const { fill, replace } = changesOf(copy, held.get(key), nowMs);
+    someoneElse ||= replace.differences.some(({ label }) => label === 'Sex' || label === 'Birth date');
+    if (fill.differences.length === 0) plan.known.push(fill.change);
+    else
+      plan.updates.push({
+        ...fill,
+        key: `fill ${kind}`,
+        title: `Add to your ${name}`,
+        suggested: !someoneElse,
+      });
+    if (replace.differences.length > 0)
+      plan.updates.push({
+        ...replace,
+        key: `replace ${kind}`,
+        title: `Change your ${name}`,
+        suggested: false,
+      });
+  }
+}
+
+/** An entry that differs is listed, and ticked unless it was edited here after the file was made. */
+function planPractice(plan: ImportPlan, copy: Live, held: Live, nowMs: number): void {
+  const [mine, given] = [describePractice(valuesOf(held)), describePractice(valuesOf(copy))];
+  const changes = differences(mine, given);
+  const change = changes.length > 0 && patched(copy, held, valuesOf(copy), nowMs);
+  if (!change) return void plan.known.push(held);
+  const suggested = String(copy.fields.result?.updatedAt) >= String(held.fields.result?.updatedAt);
+  plan.updates.push({
+    key: keyOf(copy),
+    title: `Practice of ${mine.Date}`,
+    differences: changes,
+    suggested,
+    change,
+  });
 }
 
 /** Sorts what a file holds into what is new, what would change something here, and what is here already. */
@@ -140,11 +164,14 @@ export function planImport(found: Found, stored: Envelope[], nowMs: number): Imp
   const copies = new Map(recordsIn(found).map((copy) => [keyOf(copy), copy]));
   const tests: Live[] = [];
   for (const [key, copy] of copies) {
+    const mine = held.get(key);
     if (copy.kind === TEST.name) tests.push(copy);
-    else if (copy.kind === PROFILE.name) planProfile(plan, copy, held.get(key), nowMs);
-    else if (!isPassing(copy.kind))
-      (restored(held.get(key), copy, nowMs) === held.get(key) ? plan.known : plan.added).push(copy);
+    else if (copy.kind === PRACTICE.name && isLive(mine) && isValid(PRACTICE, mine))
+      planPractice(plan, copy, mine, nowMs);
+    else if (!SINGLES.has(copy.kind) && !isPassing(copy.kind))
+      (restored(mine, copy, nowMs) === mine ? plan.known : plan.added).push(copy);
   }
+  planSingles(plan, copies, held, nowMs);
   planTests(plan, tests, held, found, nowMs);
   return plan;
 }
@@ -153,9 +180,12 @@ export interface Imported {
   tests: number;
   /** Added, or brought up to date. */
   groups: number;
-  /** Tests that were changed. */
+  practice: number;
+  /** Tests and practice entries that were changed. */
   updates: number;
   profile: boolean;
+  /** The goal, the next test, the training settings or a ticked session. */
+  training: boolean;
 }
 
 export function importedBy({ added, updates }: ImportPlan, answers: Answers): Imported {
@@ -166,7 +196,11 @@ export function importedBy({ added, updates }: ImportPlan, answers: Answers): Im
   return {
     tests: added.filter(({ kind }) => kind === TEST.name).length,
     groups: new Set(groupIds).size,
-    updates: changed.filter((kind) => kind === TEST.name).length,
+    practice: added.filter(({ kind }) => kind === PRACTICE.name).length,
+    updates: changed.filter((kind) => !SINGLES.has(kind)).length,
     profile: changed.includes(PROFILE.name),
+    training:
+      changed.some((kind) => SINGLES.has(kind) && kind !== PROFILE.name) ||
+      added.some(({ kind }) => kind === SESSION.name),
   };
 }

@@ -17,6 +17,7 @@ import { isSettled, mapRows, readTables, type Choices, type Reading, type Table 
 import { EARLIER_FIELDS, EARLIER_LAYOUT, earlierRowReader } from './earlier-app';
 import { checkFormat, OWN_LAYOUT, ownRowReader } from './own-csv';
 import { LOG_LAYOUT, logRowReader, type Denial } from './own-log';
+import { PRACTICE_LAYOUT, practiceRowReader } from './practice-csv';
 
 /** Ten times the largest account, so that our own export always imports. Other files stop at MAX_TESTS. */
 export const IMPORT_LIMITS: Limits = { megabytes: 150, rows: 10 * MAX_TESTS };
@@ -28,7 +29,7 @@ export interface Import {
   /** Whether it is this app's export, whose ids and stamps can be trusted. */
   own: boolean;
   tests: FiledTest[];
-  /** The profile, groups, and whatever a later version added. */
+  /** The profile, training, groups, and whatever a later version added. */
   others: Live[];
   /** Why each row that is left out is. */
   leftOut: string[];
@@ -75,11 +76,11 @@ function adderTo(found: Import): (candidate: unknown, place: string) => void {
 async function readRows<K extends string>(
   { tables }: Reading<K>,
   readerFor: (table: Table<K>, today: CalendarDate) => (row: RowReader<K>) => unknown,
-  kind: 'own' | 'earlier' | 'log',
+  kind: 'own' | 'practice' | 'earlier' | 'log',
   { today, onProgress }: ImportOptions,
 ): Promise<Import> {
-  const found = nothing(kind === 'own');
-  const add = adderTo(found);
+  const found = nothing(kind === 'own' || kind === 'practice');
+  const add = kind === 'practice' ? (entry: unknown) => found.others.push(entry as Live) : adderTo(found);
   const rows = mapRows(tables, { rows: found.own ? IMPORT_LIMITS.rows : MAX_TESTS, of: 'tests' }, (table) => {
     const read = readerFor(table, today);
     return (line) => (): void => {
@@ -156,6 +157,8 @@ export async function readImport(source: Source, options: ImportOptions): Promis
   }
   const own = readTables(source, OWN_LAYOUT);
   if (own.understood) return readRows(own, ownRowReader, 'own', options);
+  const practice = readTables(source, PRACTICE_LAYOUT);
+  if (practice.understood) return readRows(practice, practiceRowReader, 'practice', options);
   const earlier = readTables(source, EARLIER_LAYOUT);
   if (earlier.understood) return readRows(earlier, earlierRowReader, 'earlier', options);
   const reading = readTables(source, LOG_LAYOUT, options.choices);

@@ -1,0 +1,46 @@
+// What an import would change in the records of training, in the words of the app's screens.
+import { formatDate, type CalendarDate } from '../../dates';
+import { formatTenths } from '../../format';
+import { scaleOf } from '../../records/measures';
+import { COMPONENT_NAMES, COMPONENTS } from '../../terms';
+import type { Goal } from '../../training/goal';
+import type { Mark, PracticeResult } from '../../training/practice';
+import type { Programme } from '../../training/programme';
+import type { Schedule } from '../../training/schedule';
+import type { Described } from '../updates';
+
+const day = (date: CalendarDate | undefined): string | undefined => date && formatDate(date, 'long');
+
+function describeMark({ exercise, value }: Mark): string {
+  const { name, format } = scaleOf(exercise);
+  return `${name} ${format(value)}`;
+}
+
+export const describePractice = ({ result }: { result?: PracticeResult }): Described => ({
+  Date: day(result?.date),
+  Result: result && describeMark(result),
+  'Altitude group': result?.altitudeGroup,
+});
+
+export const describeGoal = ({ goal }: { goal?: Goal }): Described => ({
+  Goal: goal && `${formatTenths(goal.tenths)} by ${day(goal.date)}`,
+  ...Object.fromEntries(
+    COMPONENTS.map((component) => {
+      const target = goal?.targets[component];
+      return [`${COMPONENT_NAMES[component]} target`, target && describeMark(target)];
+    }),
+  ),
+});
+
+export const describeSchedule = ({ month, booked, status }: Schedule): Described => ({
+  'Due by': day(month?.by),
+  'Booked for': day(booked?.on),
+  Status: status && `${status.kind}, ${day(status.date)}`,
+});
+
+export const describeProgramme = ({ level, startedOn, medical, trackMetres }: Programme): Described => ({
+  Level: level,
+  Started: day(startedOn),
+  'Medical profile': medical === undefined ? undefined : medical ? 'Yes' : 'No',
+  Lap: trackMetres && `${trackMetres} m`,
+});
