@@ -11,6 +11,7 @@ import { ROUTES as timers } from '../features/timers/routes';
 import { ROUTES as result } from '../features/result/routes';
 import { ROUTES as share } from '../features/share/routes';
 import { ROUTES as transfer } from '../features/transfer/routes';
+import { ROUTES as whatCounts } from '../features/what-counts/routes';
 import { lazyScreen } from '../ui/navigation/lazy';
 
 /** The screens that open above the tabs. */
@@ -28,6 +29,7 @@ export const SCREENS = [
   result,
   share,
   transfer,
+  whatCounts,
 ]
   .flat()
   .map((route) => ({ ...route, Component: lazyScreen(route.load) }));
