@@ -1,19 +1,11 @@
-import {
-  addDays,
-  ageOn,
-  dateFromParts,
-  dateParts,
-  daysInMonth,
-  isCalendarDate,
-  monthName,
-  type CalendarDate,
-} from '../dates';
+import { addDays, ageOn, dateParts, isCalendarDate, type CalendarDate } from '../dates';
 import { verdictOf } from '../records/compare';
 import { isTaken } from '../records/history';
 import type { Service } from '../records/profile';
 import type { SavedTest } from '../records/types';
 import { ageBandFor } from '../standards/bands';
 import type { Standards } from '../standards/types';
+import { monthEnd } from './months';
 
 /** 3.4, 3.10 and 3.8.2. */
 const CYCLES: Record<Service, { months: number; diagnostics: number }> = {
@@ -29,36 +21,43 @@ export interface Due {
   after: SavedTest;
 }
 
-/** From the last official test with a verdict that has been taken by `today`. `tests` is newest first. */
+/** Only a test with a verdict is a whole one. A test that was given up has one: it is Unsatisfactory. */
+const isWhole = (test: SavedTest): boolean => verdictOf(test) !== 'Pending';
+
+/** The usual cycle, from the last whole official test that has been taken by `today`. `tests` is newest first. */
 export function nextDue(tests: SavedTest[], service: Service, today: CalendarDate): Due | null {
-  for (const test of tests) {
-    if (test.tag !== 'official' || !isTaken(test, today)) continue;
-    const category = verdictOf(test);
-    if (category === 'Pending') continue;
-    const months = category === 'Unsatisfactory' ? MONTHS_AFTER_FAILING : CYCLES[service].months;
-    const taken = dateParts(test.date);
-    const count = taken.year * 12 + taken.month - 1 + months;
-    const [year, month] = [Math.floor(count / 12), (count % 12) + 1];
-    return { by: dateFromParts({ year, month, day: daysInMonth(year, month) }), months, after: test };
-  }
-  return null;
+  const after = tests.find((test) => test.tag === 'official' && isTaken(test, today) && isWhole(test));
+  if (!after) return null;
+  const months = verdictOf(after) === 'Unsatisfactory' ? MONTHS_AFTER_FAILING : CYCLES[service].months;
+  return { by: monthEnd(after.date, months), months, after };
 }
 
-/** "January 2027". */
-export function dueMonth({ by }: Due): string {
-  const { year, month } = dateParts(by);
-  return `${monthName(month)} ${year}`;
+const DIAGNOSTIC_DAYS = 365;
+
+function recentDiagnostics(tests: SavedTest[], today: CalendarDate): SavedTest[] {
+  const since = addDays(today, -DIAGNOSTIC_DAYS);
+  return tests.filter(
+    (test) => test.tag === 'diagnostic' && test.date > since && isTaken(test, today) && isWhole(test),
+  );
 }
 
-/** In the 365 days that end today. */
+/** The whole tests among those tagged Diagnostic, in the 365 days that end today. */
 export function diagnosticsUsed(
   tests: SavedTest[],
   service: Service,
   today: CalendarDate,
 ): { used: number; allowed: number } {
-  const since = addDays(today, -365);
-  const used = tests.filter(({ tag, date }) => tag === 'diagnostic' && date > since && date <= today).length;
-  return { used, allowed: CYCLES[service].diagnostics };
+  return { used: recentDiagnostics(tests, today).length, allowed: CYCLES[service].diagnostics };
+}
+
+/** The day on which a member who has used their diagnostics has one again. Null while they have one left. */
+export function diagnosticBackOn(
+  tests: SavedTest[],
+  service: Service,
+  today: CalendarDate,
+): CalendarDate | null {
+  const blocking = recentDiagnostics(tests, today)[CYCLES[service].diagnostics - 1];
+  return blocking ? addDays(blocking.date, DIAGNOSTIC_DAYS) : null;
 }
 
 /** The birthday, after today and by the due date, that moves the member to another chart. */
@@ -77,23 +76,23 @@ export function chartChange(
   return on <= by ? { on, band: next.id } : null;
 }
 
-/** An all-day iCalendar event on the due date, with a reminder 30 days before. */
-export function dueEvent(due: Due, nowMs: number): string {
+/** An all-day iCalendar event on the due date or the booked day, with a reminder 30 days before. */
+export function dueEvent(due: { by: CalendarDate; booked?: boolean }, nowMs: number): string {
   const compact = (text: string): string => text.replace(/[-:]|\.\d+/g, '');
   return [
     'BEGIN:VCALENDAR',
     'VERSION:2.0',
     'PRODID:-//PFRA Calculator//EN',
     'BEGIN:VEVENT',
-    `UID:pfra-due-${due.after.id}`,
+    `UID:pfra-${due.booked ? 'booked' : 'due'}-${due.by}`,
     `DTSTAMP:${compact(new Date(nowMs).toISOString())}`,
     `DTSTART;VALUE=DATE:${compact(due.by)}`,
     `DTEND;VALUE=DATE:${compact(addDays(due.by, 1))}`,
-    'SUMMARY:PFRA due by today',
-    'DESCRIPTION:An estimate. myFitness has your official due date.',
+    `SUMMARY:${due.booked ? 'PFRA test day' : 'PFRA due by today'}`,
+    'DESCRIPTION:myFitness has your official due date.',
     'BEGIN:VALARM',
     'ACTION:DISPLAY',
-    'DESCRIPTION:PFRA due in 30 days',
+    'DESCRIPTION:PFRA in 30 days',
     'TRIGGER:-P30D',
     'END:VALARM',
     'END:VEVENT',

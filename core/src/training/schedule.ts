@@ -3,6 +3,7 @@ import type { CalendarDate } from '../dates';
 import type { Kind } from '../records/kind';
 
 export const STATUSES = ['hold', 'deployed', 'birth', 'separating'] as const;
+export type StatusKind = (typeof STATUSES)[number];
 
 /** What the member has said about their next test. `setOn` tells whether a later official test has made it stale. */
 export interface Schedule {
@@ -10,7 +11,7 @@ export interface Schedule {
   month?: { by: CalendarDate; setOn: CalendarDate };
   booked?: { on: CalendarDate; setOn: CalendarDate };
   /** `date` is the end of the profile, the return, the delivery or the separation. */
-  status?: { kind: (typeof STATUSES)[number]; date: CalendarDate; setOn: CalendarDate };
+  status?: { kind: StatusKind; date: CalendarDate; setOn: CalendarDate };
 }
 
 const day = z.iso.date();

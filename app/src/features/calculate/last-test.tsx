@@ -1,6 +1,5 @@
 // What Calculate takes from the saved tests. It loads after the first screen, as they do.
 import { ageOn, formatDate } from '@pfra/core/dates';
-import { dueMonth, nextDue } from '@pfra/core/planning/next-test';
 import { verdictOf } from '@pfra/core/records/compare';
 import { editionOf, predatesStandards, recordedTenths } from '@pfra/core/records/facts';
 import { canBeLatest, isTaken } from '@pfra/core/records/history';
@@ -10,8 +9,8 @@ import { COMPONENT_NAMES } from '@pfra/core/terms';
 import type { ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { useDraftActions } from '../../state/draft/draft';
-import { useProfile } from '../../state/draft/profile';
 import { useTests } from '../../state/tests/use-tests';
+import { useNextTest } from '../../state/training/use-next-test';
 import { Button } from '../../ui/controls/button';
 import { SPACE } from '../../ui/controls/tokens';
 import { Scoreboard } from '../../ui/score/scoreboard';
@@ -34,14 +33,12 @@ export interface LastTestProps {
 /** A returning member's board, until they type a result. */
 export function LastTest({ waiting, none }: LastTestProps): ReactElement {
   const today = useApp().today();
-  const { service = 'regular' } = useProfile();
+  const next = useNextTest();
   const tests = useTests();
   const last = tests?.find((test) => canBeLatest(test, today));
   if (!tests || !last) return tests ? none : waiting;
-  const due = nextDue(tests, service, today);
-  const when = due
-    ? `${due.by < today ? 'Overdue since' : 'Next test due in'} ${dueMonth(due)}`
-    : 'No official test saved yet';
+  if (next === undefined) return waiting;
+  const when = next?.phrase ?? 'No official test saved yet';
   return (
     <Scoreboard
       past

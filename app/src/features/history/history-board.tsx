@@ -1,6 +1,5 @@
 import { formatDate } from '@pfra/core/dates';
 import { formatChange } from '@pfra/core/format';
-import { dueMonth, nextDue } from '@pfra/core/planning/next-test';
 import { changeIn } from '@pfra/core/records/compare';
 import { canBeLatest, type HistoryEntry } from '@pfra/core/records/history';
 import { failureLine } from '@pfra/core/records/summary';
@@ -11,7 +10,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { scalable } from '../../platform/fonts';
 import { useApp } from '../../state/app';
-import { useProfile } from '../../state/draft/profile';
+import { useNextTest } from '../../state/training/use-next-test';
 import { Icon } from '../../ui/controls/icon';
 import { LAYOUT } from '../../ui/controls/layout';
 import { Text } from '../../ui/controls/text';
@@ -51,22 +50,20 @@ function Latest({ test, before }: HistoryEntry<SavedTest>): ReactElement {
   );
 }
 
-function NextTest({ tests }: { tests: SavedTest[] }): ReactElement {
+function NextTest(): ReactElement {
   const styles = useStyles();
   const navigation = useNav();
-  const today = useApp().today();
-  const due = nextDue(tests, useProfile().service ?? 'regular', today);
-  const late = due !== null && due.by < today;
+  const next = useNextTest();
+  const late = next?.overdue;
   return (
     <Touchable testID="next-test" style={styles.next} onPress={() => navigation.navigate('NextTest')}>
       <Icon glyph={CalendarClock} tone={late ? 'accentText' : 'muted'} size={18} />
-      <Text variant="small" tone="muted" style={LAYOUT.fill}>
-        {due ? `Next test ${late ? 'was due' : 'due'} in ` : 'Next test: tag one as Official to see when'}
-        {due && (
-          <Text variant="label" tone={late ? 'accentText' : 'text'}>
-            {dueMonth(due)}
-          </Text>
-        )}
+      <Text
+        variant={next ? 'label' : 'small'}
+        tone={late ? 'accentText' : next ? 'text' : 'muted'}
+        style={LAYOUT.fill}
+      >
+        {next === null ? 'Next test: tag one as Official, or set a date' : (next?.phrase ?? 'Next test')}
       </Text>
       <Icon glyph={ChevronRight} tone="muted" size={18} />
     </Touchable>
@@ -76,18 +73,16 @@ function NextTest({ tests }: { tests: SavedTest[] }): ReactElement {
 interface BoardProps {
   /** The tests that are listed. */
   entries: HistoryEntry<SavedTest>[];
-  /** A hidden test can still set the due month. */
-  all: SavedTest[];
 }
 
 /** Where the member stands: the latest score, how it moved, and when the next test is due. */
-export function HistoryBoard({ entries, all }: BoardProps): ReactElement {
+export function HistoryBoard({ entries }: BoardProps): ReactElement {
   const today = useApp().today();
   const latest = entries.find(({ test }) => canBeLatest(test, today));
   return (
     <>
       {latest && <Latest {...latest} />}
-      <NextTest tests={all} />
+      <NextTest />
     </>
   );
 }

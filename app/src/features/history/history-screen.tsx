@@ -83,7 +83,7 @@ export function HistoryScreen(): ReactElement {
     <Screen
       list
       title="History"
-      board={tests && entries.length > 0 && <HistoryBoard entries={entries} all={tests.all} />}
+      board={tests && entries.length > 0 && <HistoryBoard entries={entries} />}
       actions={
         <>
           <IconButton
