@@ -1,8 +1,8 @@
 import { isWalked, scoreTest } from '../scoring/score';
-import { maximumOf, minimumOf } from '../scoring/targets';
 import type { Score, TestInput } from '../scoring/types';
-import { planGoal, type Change, type Route } from './goal';
-import { ladderOf } from './needed';
+import { easiestOf, easiestWay } from './effort';
+import { applyChanges, planGoal, type Change, type Route } from './goal';
+import { tier2Pass, type Tier2Pass } from './tier2';
 
 /** The way from a test to the next category up. */
 export interface Advice {
@@ -16,18 +16,10 @@ export interface Advice {
   easiest: Route | null;
   /** Where the easiest way shares the work out: the easiest that needs only one component. */
   alone: Route | null;
-}
-
-/**
- * Each change counts as a share of the way from its chart's minimum to its maximum. The shares are squared,
- * because a second step in one component is harder than a first in another.
- */
-function effortOf(input: TestInput, { changes }: Route): number {
-  return changes.reduce((sum, { component, from, to }) => {
-    const ladder = ladderOf(input, component);
-    if (!ladder || from === null) return sum;
-    return sum + ((to - from) / (maximumOf(ladder).value - minimumOf(ladder).value)) ** 2;
-  }, 0);
+  /** Where Tier 2 is still to be taken, and with the mends would pass the test. */
+  tier2: Tier2Pass | null;
+  /** The score rests on Tier 2, and the ways to Excellent do without it. */
+  leavesTier2: boolean;
 }
 
 function goalOf(input: TestInput, { category }: Score): Advice['goal'] | null {
@@ -44,12 +36,8 @@ export function adviceFor(input: TestInput): Advice | null {
   const plan = planGoal(input, goalTenths);
   if (!plan) return null;
 
-  const easiestOf = (routes: Route[]): Route | null =>
-    routes.sort((a, b) => effortOf(input, a) - effortOf(input, b))[0] ?? null;
-  const single = easiestOf(plan.singles);
-  const easiest = plan.reached
-    ? { changes: [], score: plan.mends.score }
-    : easiestOf([single, plan.mix].filter((route) => route !== null));
+  const single = easiestOf(input, plan.singles);
+  const easiest = easiestWay(input, plan);
   return {
     goal,
     goalTenths,
@@ -57,5 +45,7 @@ export function adviceFor(input: TestInput): Advice | null {
     mends: plan.mends.changes,
     easiest,
     alone: easiest === single ? null : single,
+    tier2: tier2Pass(applyChanges(input, plan.mends.changes)),
+    leavesTier2: goal === 'excellent' && score.tier2 === 'met',
   };
 }

@@ -12,6 +12,7 @@ import {
   type EventComponent,
 } from '../terms';
 import { ladderOf, reaches, resultOf, withResult } from './needed';
+import { withoutTier2 } from './tier2';
 
 /** A result to aim for, in seconds, reps, shuttles or half inches of waist. */
 export interface Change {
@@ -84,8 +85,12 @@ function balance(stairs: Change[][], works: (changes: Change[]) => boolean): Cha
   return changes();
 }
 
-/** Null until the test is complete. The scorer judges every candidate, so a plan cannot promise what it does not earn. */
-export function planGoal(input: TestInput, goalTenths: number, fixed: Component[] = []): GoalPlan | null {
+/**
+ * Null until the test is complete. The scorer judges every candidate, so a plan cannot promise what it does not earn.
+ * Above a pass it never counts on Tier 2, which ends, and takes its points, once the test passes without it.
+ */
+export function planGoal(test: TestInput, goalTenths: number, fixed: Component[] = []): GoalPlan | null {
+  const input = goalTenths > test.edition.passTenths ? withoutTier2(test) : test;
   const before = scoreTest(input);
   const chartKnown =
     input.chart === 'specwar-eod'

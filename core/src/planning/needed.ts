@@ -1,4 +1,5 @@
 import { formatGain, formatHalves, formatResult } from '../format';
+import { walkLimit } from '../scoring/event';
 import { scoreTest } from '../scoring/score';
 import { eventLadder, waistLadder, type Rung } from '../scoring/targets';
 import type { Score, TestInput } from '../scoring/types';
@@ -16,6 +17,12 @@ export function ladderOf(input: TestInput, component: Component): readonly Rung[
     return input.heightIn === null ? null : waistLadder(input.heightIn, input.edition);
   const event = input[`${component}Event`];
   return event === 'walk2km' ? null : eventLadder(event, input);
+}
+
+/** Like `ladderOf`, but the walk has one rung, its limit. Empty until the chart is known. */
+export function rungsOf(input: TestInput, component: Component): readonly Rung[] {
+  const limit = component === 'cardio' && input.cardioEvent === 'walk2km' ? walkLimit(input) : null;
+  return limit === null ? (ladderOf(input, component) ?? []) : [{ tenths: 0, value: limit }];
 }
 
 /** The test with one component's result replaced by a value from its ladder. */
@@ -49,10 +56,14 @@ export function describeTarget(input: TestInput, component: Component, value: nu
   return `${formatResult(event, value)} or ${EVENT_INFO[event].lowerIsBetter ? 'faster' : 'more'}`;
 }
 
-/** The weakest result in one component at which the test reaches the goal with every minimum met, or null. */
+/**
+ * The weakest result in one component at which, and at every better one, the test reaches the goal with every
+ * minimum met. Null where there is none, and for an exempt component. The walk's is its limit, with no points.
+ */
 export function neededIn(input: TestInput, component: Component, goalTenths: number): Rung | null {
+  if (input.exempt[component]) return null;
   let needed: Rung | null = null;
-  for (const rung of ladderOf(input, component) ?? []) {
+  for (const rung of rungsOf(input, component)) {
     if (!reaches(scoreTest(withResult(input, component, rung.value)), goalTenths)) break;
     needed = rung;
   }

@@ -1,4 +1,5 @@
 import { DRAFT } from '../entry/draft';
+import { GOAL_DRAFT } from '../entry/goal-draft';
 import { PAST_DRAFT } from '../entry/past-draft';
 import { GROUP, MEMBER } from '../groups/kinds';
 import { GOAL } from '../training/goal';
@@ -20,6 +21,7 @@ export const KINDS: AnyKind[] = [
   PRACTICE,
   SCHEDULE,
   GOAL,
+  GOAL_DRAFT,
   PROGRAMME,
   SESSION,
 ];

@@ -38,8 +38,8 @@ test('every plan, scored, meets its goal, and no step of it can be dropped or ea
   fc.assert(
     fc.property(tests, fc.oneof(fc.constantFrom(750, 900), between(600, 1000)), (input, goal) => {
       const meets = (changes) => {
-        const { minimumsMet, compositeTenths } = scoreTest(applyChanges(input, changes));
-        return minimumsMet && compositeTenths >= goal;
+        const { minimumsMet, compositeTenths, tier2 } = scoreTest(applyChanges(input, changes));
+        return minimumsMet && compositeTenths >= goal && (tier2 !== 'met' || goal <= 750);
       };
       const { mends, reached, singles, mix } = planGoal(input, goal);
       const routes = reached ? [{ changes: [] }] : [...singles, ...(mix ? [mix] : [])];

@@ -8,6 +8,7 @@ import {
   onlyBlank,
   resultOf,
 } from '@pfra/core/planning/needed';
+import { tier2End, withTier2Met } from '@pfra/core/planning/tier2';
 import { walkLimit } from '@pfra/core/scoring/event';
 import { isWalked } from '@pfra/core/scoring/score';
 import { nextStep } from '@pfra/core/scoring/targets';
@@ -23,7 +24,12 @@ export const isUntouched = (form: TestForm): boolean =>
 /** "To pass: 17:23 or faster · Excellent: 15:00", for the last blank component. */
 function neededLine(input: TestInput, component: Component): string {
   const pass = neededIn(input, component, input.edition.passTenths);
-  if (!pass) return 'No result here passes with the others as they are';
+  if (!pass) {
+    const onTier2 = neededIn(withTier2Met(input), component, input.edition.passTenths);
+    return onTier2
+      ? `To pass, with Tier 2 met: ${describeTarget(input, component, onTier2.value)}`
+      : 'No result here passes with the others as they are';
+  }
   const line = `To pass: ${describeTarget(input, component, pass.value)}`;
   const excellent = isWalked(input) ? null : neededIn(input, component, input.edition.excellentTenths);
   if (!excellent) return line;
@@ -39,7 +45,10 @@ function walkHint(input: TestInput, { components: { cardio } }: Score): string {
 
 /** What to aim for next in one component. */
 export function hintFor(input: TestInput, score: Score, component: Component): string | null {
-  if (component === 'cardio' && input.cardioEvent === 'walk2km') return walkHint(input, score);
+  if (component === 'cardio' && input.cardioEvent === 'walk2km') {
+    const last = onlyBlank(score) === component && walkLimit(input) !== null;
+    return last ? neededLine(input, component) : walkHint(input, score);
+  }
   const ladder = ladderOf(input, component);
   if (!ladder) return null;
   const value = resultOf(input, score, component);
@@ -50,5 +59,11 @@ export function hintFor(input: TestInput, score: Score, component: Component): s
   const step = nextStep(ladder, { value, tenths });
   if (!step) return 'Full points';
   const gain = describeGain(input, component, step.amount);
-  return `${gain}${status === 'missed' ? ' for the minimum' : ''}: +${formatTenths(step.gainTenths)}`;
+  const points = `+${formatTenths(step.gainTenths)}`;
+  const end = component === 'bodyComp' ? null : tier2End(input, score, component);
+  if (!end) return `${gain}${status === 'missed' ? ' for the minimum' : ''}: ${points}`;
+  const ends = `Tier 2 ends at ${formatValue(end.event, end.value)}`;
+  return end.tenths === step.tenths
+    ? `${ends}: the total falls to ${formatTenths(end.compositeTenths)}`
+    : `${gain}${status === 'missed' ? ' for the minimum' : `: ${points}`} · ${ends}`;
 }

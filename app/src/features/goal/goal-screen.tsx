@@ -1,72 +1,62 @@
-import { readTyped } from '@pfra/core/entry/typed';
-import { formatTenths } from '@pfra/core/format';
-import { SCORE_LIMIT } from '@pfra/core/scoring/limits';
-import { isWalked, scoreTest } from '@pfra/core/scoring/score';
+import { GOAL_DRAFT, type GoalForm } from '@pfra/core/entry/goal-draft';
+import { formOf } from '@pfra/core/training/goal-form';
 import { useState, type ReactElement } from 'react';
-import { useOwnTest } from '../../state/draft/use-own-test';
-import { Checkbox, Segmented, type Option } from '../../ui/controls/choices';
-import { Chip } from '../../ui/controls/chip';
-import { Panel } from '../../ui/controls/layout';
-import { Notice } from '../../ui/controls/notice';
-import { NumberField } from '../../ui/controls/number-field';
+import { useSingle } from '../../state/storage/use-single';
+import { useNextTest } from '../../state/training/use-next-test';
+import { useTrainee } from '../../state/training/use-trainee';
+import { Loading } from '../../ui/controls/empty-state';
+import { useNav, useParams } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
-import { Plan } from './plan';
-
-const SOURCES = { typed: 'Now', saved: 'Your last test', rescored: 'Last test, on today’s charts' };
+import { KeptGoal } from './kept-goal';
+import { Planner } from './planner';
+import { useKeptGoal } from './use-kept-goal';
+import { useSource } from './use-source';
 
 export function GoalScreen(): ReactElement {
-  const { input, source } = useOwnTest();
-  const { passTenths, excellentTenths, maxTenths } = input.edition;
-  const goals: Option<number | 'other'>[] = [
-    { value: passTenths, label: `Pass: ${passTenths / 10}` },
-    { value: excellentTenths, label: `Excellent: ${excellentTenths / 10}` },
-    { value: 'other', label: 'Other' },
-  ];
-  const score = scoreTest(input);
-  const [picked, setPicked] = useState<number | 'other' | null>(null);
-  const [other, setOther] = useState('');
-  const [waistFixed, setWaistFixed] = useState(false);
-  const goal =
-    picked ??
-    (score.category === 'Unsatisfactory' || score.category === 'Pending' ? passTenths : excellentTenths);
-  const typed = readTyped(SCORE_LIMIT, other).value;
-  const goalTenths = goal !== 'other' ? goal : typed === null ? null : Math.round(typed * 10);
+  const navigation = useNav();
+  const trainee = useTrainee();
+  const source = useSource(trainee, useParams<'Goal'>()?.from === 'form');
+  const next = useNextTest();
+  const { goal, change, replace } = useKeptGoal();
+  const [drafts, changeDrafts] = useSingle(GOAL_DRAFT);
+  const [guestForm, setGuestForm] = useState<GoalForm>({});
+  if (!trainee || !source || !drafts || goal === undefined || next === undefined) {
+    return (
+      <Screen title="Goal">
+        <Loading />
+      </Screen>
+    );
+  }
+  if (source.kind === 'guest')
+    return <Planner source={source} form={guestForm} onChange={setGuestForm} next={null} />;
 
+  const { kind } = source;
+  const form = drafts[kind];
+  const setForm = (value: GoalForm | null): void => changeDrafts({ [kind]: value });
+  if (goal && kind === 'latest' && !form) {
+    return (
+      <KeptGoal
+        goal={goal}
+        trainee={trainee}
+        onTrade={change}
+        onEdit={(afresh) => setForm(afresh ? {} : formOf(goal, source.on(goal.date), trainee.today))}
+        onRemove={() => replace(null)}
+      />
+    );
+  }
   return (
-    <Screen title="Goal">
-      <Panel
-        title="Aim for"
-        actions={
-          score.compositeTenths !== null && (
-            <Chip label={SOURCES[source]} value={formatTenths(score.compositeTenths)} />
-          )
-        }
-      >
-        <Segmented label="Goal" options={goals} value={goal} onChange={setPicked} />
-        {goal === 'other' && (
-          <NumberField
-            autoFocus
-            label="Target composite"
-            testID="goal"
-            limit={SCORE_LIMIT}
-            value={other}
-            onChangeText={setOther}
-          />
-        )}
-        {score.body && score.body.tenths < maxTenths.bodyComp && (
-          <Checkbox label="Leave my waist as it is" checked={waistFixed} onChange={setWaistFixed} />
-        )}
-      </Panel>
-      {isWalked(input) && (goalTenths ?? 0) >= excellentTenths && (
-        <Notice
-          kind="warning"
-          title="Excellent cannot be reached with the walk"
-          text="The composite can, but the category stays Satisfactory."
-        />
-      )}
-      {goalTenths !== null && (
-        <Plan input={input} goalTenths={goalTenths} fixed={waistFixed ? ['bodyComp'] : []} />
-      )}
-    </Screen>
+    <Planner
+      source={source}
+      form={form ?? {}}
+      next={next}
+      kept={goal}
+      onChange={setForm}
+      onCancel={goal && kind === 'latest' ? () => setForm(null) : undefined}
+      onKeep={(planned) => {
+        replace(planned);
+        changeDrafts({ latest: null, typed: null });
+        navigation.setParams({ from: undefined });
+      }}
+    />
   );
 }

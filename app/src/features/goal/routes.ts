@@ -2,7 +2,8 @@ import type { ScreenRoute } from '../../ui/navigation/routes';
 
 declare module '../../ui/navigation/routes' {
   interface Routes {
-    Goal: undefined;
+    /** With `from`, it plans from the test on Calculate. Otherwise from the member's latest results. */
+    Goal: { from?: 'form' } | undefined;
   }
 }
 

@@ -9,15 +9,14 @@ import { useTests } from '../tests/use-tests';
 
 export interface OwnTest {
   input: TestInput;
-  source: 'typed' | 'saved' | 'rescored';
+  source: 'typed' | 'saved';
   /** What is set on Calculate, whatever was saved: its chart, altitude and events. Only a blank sex, age or height is filled in. */
   form: TestInput;
 }
 
 /**
  * The test on Calculate as it stood when this screen came into view, so that typing there does not redraw this
- * one. With no result typed, the member's last saved test fills in, on the form's edition: 'rescored' where
- * that is not the one it was saved under.
+ * one. With no result typed, the member's last saved test fills in, on the form's edition.
  */
 export function useOwnTest(): OwnTest {
   const { today } = useApp();
@@ -39,7 +38,7 @@ export function useOwnTest(): OwnTest {
     heightIn: input.heightIn ?? last.heightIn,
   };
   return {
-    source: last.edition === edition ? 'saved' : 'rescored',
+    source: 'saved',
     input: { ...last, edition, ...person },
     form: { ...input, ...person },
   };

@@ -13,7 +13,7 @@ import { themedStyles } from '../controls/theme';
 import { RADIUS, SPACE } from '../controls/tokens';
 import { MostRoom, mostRoomLine } from './most-room';
 
-/** "Run 14:36". It never says "or faster": after Tier 2, a better result can give a lower composite. */
+/** "Run 14:36". */
 function targetOf(input: TestInput, { component, to }: Change): string {
   if (component === 'bodyComp') return `Waist ${formatHalves(to)}`;
   const event = input[`${component}Event`];
@@ -77,7 +77,7 @@ export function AdvicePanel({ facts, input }: AdvicePanelProps): ReactElement {
   const styles = useStyles();
   const advice = useMemo(() => adviceFor(input), [input]);
   if (!advice) return <MostRoom facts={facts} />;
-  const { mends, easiest, alone } = advice;
+  const { mends, easiest, alone, tier2, leavesTier2 } = advice;
   const [figure, words] = headlineOf(advice);
   const [other] = alone?.changes ?? [];
   return (
@@ -115,6 +115,17 @@ export function AdvicePanel({ facts, input }: AdvicePanelProps): ReactElement {
           {alone &&
             other &&
             ` Or${mends.length > 0 ? ', after the minimum,' : ''} one change: ${targetOf(input, other)}, ${gainOf(input, other, mends)}, makes ${totalOf(alone)}.`}
+        </Text>
+      )}
+      {tier2 && (
+        <Text variant="small" testID="advice-tier2">
+          {`Or Tier 2: ${mends.length > 0 ? 'with every minimum met and ' : 'with '}body fat at or under ${tier2.maxBodyFatPct}%, this test passes at ${formatTenths(tier2.compositeTenths)}.`}
+        </Text>
+      )}
+      {leavesTier2 && (
+        <Text variant="small" testID="advice-tier2">
+          This does not count on Tier 2, which ends once you pass without it. On the way, a better result can
+          give a lower total.
         </Text>
       )}
       <Text variant="small" tone="muted" testID="most-room">
