@@ -1,5 +1,6 @@
 import { DRAFT } from '../entry/draft';
 import { PAST_DRAFT } from '../entry/past-draft';
+import { PRACTICE_CORRECTION, PRACTICE_DRAFT } from '../entry/practice-draft';
 import { GROUP, MEMBER } from '../groups/kinds';
 import { GOAL } from '../training/goal';
 import { PRACTICE } from '../training/practice';
@@ -18,6 +19,8 @@ export const KINDS: AnyKind[] = [
   GROUP,
   MEMBER,
   PRACTICE,
+  PRACTICE_DRAFT,
+  PRACTICE_CORRECTION,
   SCHEDULE,
   GOAL,
   PROGRAMME,

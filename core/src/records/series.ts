@@ -1,6 +1,6 @@
 import { at } from '../at';
 import { formatDate, type CalendarDate } from '../dates';
-import { plural } from '../format';
+import { listOf, plural } from '../format';
 import { EVENT_COMPONENTS, EVENTS, type Component } from '../terms';
 import { canBeBest, comparable, verdictOf } from './compare';
 import { predatesStandards, recordedTenths } from './facts';
@@ -18,6 +18,9 @@ export interface Point {
   mayBeBest: boolean;
   test: TestFacts;
 }
+
+/** A test's point, or a result from the practice log, which belongs to no test. */
+export type Plotted = Omit<Point, 'test'> & Partial<Pick<Point, 'test'>>;
 
 function valueIn(test: TestFacts, measure: Measure): number | null {
   if (measure === 'waist') return test.waistIn;
@@ -48,8 +51,8 @@ export function seriesOf(tests: readonly TestFacts[], measure: Measure): Point[]
 }
 
 /** The first time that the best value was reached. Undefined when every test failed. */
-export function bestOf(series: readonly Point[], scale: Scale): Point | undefined {
-  let best: Point | undefined;
+export function bestOf<P extends Plotted>(series: readonly P[], scale: Scale): P | undefined {
+  let best: P | undefined;
   for (const point of series)
     if (point.mayBeBest && (!best || improvement(scale, best.value, point.value) > 0)) best = point;
   return best;
@@ -97,11 +100,17 @@ export function directionOf(before: Point, latest: Point): Direction {
 }
 
 /** The chart in words. */
-export function describeSeries(name: string, series: readonly Point[], measure: Measure): string {
+export function describeSeries(name: string, series: readonly Plotted[], measure: Measure): string {
   const scale = scaleOf(measure);
   const [first, last, best] = [at(series, 0), at(series, -1), bestOf(series, scale)];
-  const on = ({ value, date, failed, estimate }: Point): string =>
+  const on = ({ value, date, failed, estimate }: Plotted): string =>
     `${scale.format(value)}${failed ? ' (failed test)' : estimate ? ' (estimate)' : ''} on ${formatDate(date, 'long')}`;
   const trend = `${describeChange(scale, first.value, last.value)}, from ${on(first)} to ${on(last)}`;
-  return `${name}, ${plural(series.length, 'test')}: ${trend}.${best ? ` Best: ${on(best)}.` : ''}`;
+  const tests = series.filter(({ test }) => test).length;
+  const logged = series.length - tests;
+  const counts = listOf([
+    tests > 0 && plural(tests, 'test'),
+    logged > 0 && plural(logged, 'practice result'),
+  ]);
+  return `${name}, ${counts}: ${trend}.${best ? ` Best: ${on(best)}.` : ''}`;
 }

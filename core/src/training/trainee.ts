@@ -2,7 +2,7 @@ import { ageOn, type CalendarDate } from '../dates';
 import { inputOf } from '../records/facts';
 import { isTaken } from '../records/history';
 import type { Profile } from '../records/profile';
-import type { SavedTest } from '../records/types';
+import type { SavedTest, TestResult } from '../records/types';
 import type { TestInput } from '../scoring/types';
 import { editionOn } from '../standards/editions';
 import { COMPONENTS, EVENT_COMPONENTS, type AltitudeGroup, type Component } from '../terms';
@@ -28,7 +28,7 @@ export interface Trainee {
   form: TestInput;
 }
 
-function resultsIn(test: SavedTest): Result[] {
+export function resultsIn(test: TestResult): Result[] {
   const { date, createdAt, waistIn } = test;
   const marks = EVENT_COMPONENTS.flatMap((component): Mark[] => {
     const [exercise, value] = [test[`${component}Event`], test[`${component}Value`]];

@@ -1,6 +1,7 @@
 import { standingOf } from '@pfra/core/planning/standing';
 import { inputOf } from '@pfra/core/records/facts';
 import type { SavedTest } from '@pfra/core/records/types';
+import { isPartial } from '@pfra/core/training/partial-test';
 import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
@@ -19,6 +20,7 @@ import { Report, ReportBoard } from '../../ui/score/report';
 import { Screen } from '../../ui/navigation/screen';
 import { HiddenTests } from '../../ui/score/hidden-tests';
 import { BirthDateOffer } from './birth-date-offer';
+import { MoveToPractice } from './move-to-practice';
 import { SafeCopyPrompt } from './safe-copy';
 import { SavedLabels } from './saved-labels';
 import { useDelete } from './use-delete';
@@ -96,6 +98,7 @@ function SavedResult({
       <SafeCopyPrompt record={record} />
       <Report
         facts={record}
+        lead={isPartial(record) && <MoveToPractice record={record} />}
         before={standingOf(record, all, today, record).before}
         advice={
           <>

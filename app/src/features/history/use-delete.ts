@@ -4,6 +4,7 @@ import { useApp } from '../../state/app';
 import { onNextOwner } from '../../state/storage/hooks';
 import { deletionsFor } from '../../state/tests/deletions';
 import { useToast } from '../../ui/controls/toast';
+import { undoAction } from '../../ui/controls/undo-action';
 import { messageOf } from '../../ui/controls/use-action';
 import { deletedMessage } from './words';
 
@@ -15,16 +16,10 @@ export function useDelete(): (record: SavedTest) => Promise<boolean> {
     async (record) => {
       try {
         const deletion = await deletionsFor(app).remove(record);
-        const undo = (): void =>
-          void deletion
-            ?.undo()
-            .catch((error: unknown) =>
-              toast({ message: messageOf(error), action: { label: 'Try again', onPress: undo } }),
-            );
         if (deletion)
           toast({
-            message: deletedMessage(deletion.tests),
-            action: { label: 'Undo', onPress: undo },
+            message: deletedMessage(deletion.gone),
+            action: undoAction(toast, deletion.undo),
             until: (withdraw) => onNextOwner(app, withdraw),
           });
         return true;

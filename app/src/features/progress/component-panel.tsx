@@ -1,9 +1,10 @@
 import { isEvent, scaleOf, type Measure } from '@pfra/core/records/measures';
 import { recordedTenths } from '@pfra/core/records/facts';
-import { resultsOf } from '@pfra/core/records/series';
 import type { SavedTest } from '@pfra/core/records/types';
 import { COMPONENT_NAMES, EVENT_INFO, type Component } from '@pfra/core/terms';
-import { memo, useState, type ReactElement } from 'react';
+import type { Practice } from '@pfra/core/training/practice';
+import { chartedIn } from '@pfra/core/training/practice-series';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { Segmented, type Option } from '../../ui/controls/choices';
 import { TrendPanel } from './trend-panel';
 
@@ -12,6 +13,8 @@ interface ComponentPanelProps {
   /** A result means the same on any chart, so these may be more than the tests whose points compare. */
   withResults: SavedTest[];
   withPoints: SavedTest[];
+  /** Newest first. It is charted as results, never as points. */
+  practice: Practice[];
 }
 
 /** One of a component's events, or its points. It opens on the event that was taken last. */
@@ -19,9 +22,13 @@ export const ComponentPanel = memo(function ComponentPanel({
   component,
   withResults,
   withPoints,
+  practice,
 }: ComponentPanelProps): ReactElement {
   const [picked, setPicked] = useState<Measure | null>(null);
-  const { taken, latest } = resultsOf(withResults, component);
+  const { taken, latest } = useMemo(
+    () => chartedIn(component, withResults, practice),
+    [component, withResults, practice],
+  );
   const options: Option<Measure>[] = taken.map((value) => ({
     value,
     label: isEvent(value) ? EVENT_INFO[value].shortName : scaleOf(value).name,
@@ -35,6 +42,7 @@ export const ComponentPanel = memo(function ComponentPanel({
       title={title}
       testID={`trend-${component}`}
       tests={measure === component ? withPoints : withResults}
+      practice={practice}
       measure={measure}
     >
       {options.length > 1 && (

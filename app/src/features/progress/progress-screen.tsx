@@ -4,10 +4,13 @@ import { isTaken } from '@pfra/core/records/history';
 import { comparableSets, setName } from '@pfra/core/records/series';
 import { TAG_NAMES, TAGS, type SavedTest, type Tag } from '@pfra/core/records/types';
 import { COMPONENTS, type Component } from '@pfra/core/terms';
+import type { Practice } from '@pfra/core/training/practice';
+import { takenNewestFirst } from '@pfra/core/training/practice-series';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { useTests } from '../../state/tests/use-tests';
+import { usePractice } from '../../state/training/practice';
 import { Button } from '../../ui/controls/button';
 import { Segmented, type Option } from '../../ui/controls/choices';
 import { EmptyState, Loading } from '../../ui/controls/empty-state';
@@ -30,38 +33,47 @@ interface Charted {
   main: SavedTest[];
   others: SavedTest[][];
   withResults: SavedTest[];
+  practice: Practice[];
 }
 
-/** Null with fewer than two scored tests. */
-function chartedOf(tests: SavedTest[]): Charted | null {
+/** Null with fewer than two scored tests and no practice. */
+function chartedOf(tests: SavedTest[], practice: Practice[]): Charted | null {
   const scored = tests.filter(({ composite }) => composite !== null);
-  const [main, ...others] = comparableSets(scored);
-  if (!main || scored.length < 2) return null;
-  return { main, others, withResults: tests.filter((test) => !predatesStandards(test)) };
+  const [main = [], ...others] = comparableSets(scored);
+  if (scored.length < 2 && practice.length === 0) return null;
+  return { main, others, practice, withResults: tests.filter((test) => !predatesStandards(test)) };
 }
 
 function Charts({ charted }: { charted: Charted }): ReactElement {
   const { main, others } = charted;
   // The composite is drawn first, and all else follows.
   const rest = useDeferredValue<Charted | null>(charted, null);
-  const newest = at(main, 0);
+  const [newest] = main;
   const detailed = main.find((test) => COMPONENTS.some((part) => recordedTenths(test, part) !== null));
-  const isUsual = !predatesStandards(newest) && newest.chart !== 'specwar-eod';
+  const isUsual = newest && !predatesStandards(newest) && newest.chart !== 'specwar-eod';
   const components = (parts: Component[]): ReactElement[] | null =>
     rest &&
     parts.map((part) => (
-      <ComponentPanel key={part} component={part} withResults={rest.withResults} withPoints={rest.main} />
+      <ComponentPanel
+        key={part}
+        component={part}
+        withResults={rest.withResults}
+        withPoints={rest.main}
+        practice={rest.practice}
+      />
     ));
   return (
     <>
       <Columns>
         <>
-          <TrendPanel
-            title={isUsual ? 'Composite' : setName(newest)}
-            testID="trend-composite"
-            tests={main}
-            measure="composite"
-          />
+          {newest && (
+            <TrendPanel
+              title={isUsual ? 'Composite' : setName(newest)}
+              testID="trend-composite"
+              tests={main}
+              measure="composite"
+            />
+          )}
           {detailed && <MostRoom facts={detailed} />}
           {components(['cardio'])}
         </>
@@ -82,10 +94,17 @@ export function ProgressScreen(): ReactElement {
   const navigation = useNav();
   const today = useApp().today();
   const all = useTests();
+  const logged = usePractice();
   const [tag, setTag] = useState<Tag | null>(null);
   const charted = useMemo(
-    () => chartedOf(all?.filter((test) => isTaken(test, today) && (tag === null || test.tag === tag)) ?? []),
-    [all, tag, today],
+    () =>
+      all &&
+      logged &&
+      chartedOf(
+        all.filter((test) => isTaken(test, today) && (tag === null || test.tag === tag)),
+        tag === null ? takenNewestFirst(logged, today) : [],
+      ),
+    [all, logged, tag, today],
   );
 
   return (
@@ -99,7 +118,7 @@ export function ProgressScreen(): ReactElement {
         </>
       }
     >
-      {!all ? (
+      {!all || !logged ? (
         <Loading />
       ) : charted ? (
         <Charts charted={charted} />
@@ -110,7 +129,7 @@ export function ProgressScreen(): ReactElement {
           text={
             tag
               ? `Tag tests as ${TAG_NAMES[tag]} to see them here.`
-              : 'Your score, times, reps and waist will be charted here.'
+              : 'Your score, times, reps and waist will be charted here, with what you log as practice.'
           }
         >
           {tag ? (

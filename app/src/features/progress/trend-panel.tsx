@@ -2,9 +2,11 @@ import { at } from '@pfra/core/at';
 import { formatDate } from '@pfra/core/dates';
 import { editionOf } from '@pfra/core/records/facts';
 import { describeChange, scaleOf, type Measure } from '@pfra/core/records/measures';
-import { bestOf, describeSeries, seriesOf, type Point } from '@pfra/core/records/series';
+import { bestOf, describeSeries, seriesOf } from '@pfra/core/records/series';
 import type { SavedTest } from '@pfra/core/records/types';
 import { EVENTS } from '@pfra/core/terms';
+import type { Practice } from '@pfra/core/training/practice';
+import { withPractice, type PlottedResult } from '@pfra/core/training/practice-series';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { DatedChart } from '../../ui/charts/dated-chart';
 import type { Mark } from '../../ui/charts/plot';
@@ -14,14 +16,19 @@ import { Text } from '../../ui/controls/text';
 import { rulesOf } from '../../ui/score/chart-rules';
 
 const MEANINGS = { cross: 'In a failed test', diamond: 'Estimate' };
+const WITH_PRACTICE = { dot: 'Test', ring: 'Practice log', ...MEANINGS };
 
-const markOf = ({ failed, estimate }: Point): Mark => (failed ? 'cross' : estimate ? 'diamond' : 'dot');
+const markOf = ({ failed, estimate, test }: PlottedResult): Mark =>
+  !test ? 'ring' : failed ? 'cross' : estimate ? 'diamond' : 'dot';
 
-function notesOn({ failed, estimate, test }: Point, measure: Measure): string[] {
-  const atAltitude = Boolean(test.altitudeGroup) && EVENTS.cardio.some((event) => event === measure);
-  return [failed && 'Failed test', estimate && 'Estimate', atAltitude && 'At altitude'].filter(
-    (note) => note !== false,
-  );
+function notesOn({ failed, estimate, test, altitudeGroup }: PlottedResult, measure: Measure): string[] {
+  const atAltitude = Boolean(altitudeGroup) && EVENTS.cardio.some((event) => event === measure);
+  return [
+    !test && 'Practice log',
+    failed && 'Failed test',
+    estimate && 'Estimate',
+    atAltitude && 'At altitude',
+  ].filter((note) => note !== false);
 }
 
 interface TrendPanelProps {
@@ -29,6 +36,8 @@ interface TrendPanelProps {
   testID: string;
   /** Newest first. */
   tests: SavedTest[];
+  /** Newest first. Those of this measure join the line. */
+  practice?: Practice[];
   measure: Measure;
   /** Stands above the chart. */
   children?: ReactNode;
@@ -38,17 +47,21 @@ export const TrendPanel = memo(function TrendPanel({
   title,
   testID,
   tests,
+  practice,
   measure,
   children,
 }: TrendPanelProps): ReactElement | null {
   const { series, scale, rules } = useMemo(
     () => ({
-      series: seriesOf(tests, measure).map((point) => ({ ...point, mark: markOf(point) })),
+      series: withPractice(seriesOf(tests, measure), practice ?? [], measure).map((point) => ({
+        ...point,
+        mark: markOf(point),
+      })),
       scale: scaleOf(measure),
       // The newest test sets the lines. An older one may stand above that edition's maximum.
       rules: rulesOf(measure, tests[0] && editionOf(tests[0])),
     }),
-    [tests, measure],
+    [tests, practice, measure],
   );
   if (series.length === 0) return null;
 
@@ -72,7 +85,7 @@ export const TrendPanel = memo(function TrendPanel({
       {!isComposite && (
         <Text variant="label">
           {first === last
-            ? `${scale.name}: one test so far`
+            ? `${scale.name}: one ${first.test ? 'test' : 'result'} so far`
             : `${scale.name}: ${describeChange(scale, first.value, last.value)} since ${formatDate(first.date)}`}
         </Text>
       )}
@@ -82,7 +95,7 @@ export const TrendPanel = memo(function TrendPanel({
         rules={rules}
         height={isComposite ? 190 : 130}
         label={describeSeries(isComposite ? title : scale.name, series, measure)}
-        meanings={MEANINGS}
+        meanings={series.some(({ test }) => !test) ? WITH_PRACTICE : MEANINGS}
         notesOn={(point) => notesOn(point, measure)}
       />
     </Panel>

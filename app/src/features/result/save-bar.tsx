@@ -18,10 +18,12 @@ interface SaveBarProps {
   draft: ReadDraft;
   /** Asks the screen to keep showing this draft, or to follow the form again. */
   onHold(on: boolean): void;
+  /** Another button is the screen's main action. */
+  second?: boolean;
 }
 
 /** Save, and what can come of it. The state is its own, so that saving redraws nothing else. */
-export function SaveBar({ draft, onHold }: SaveBarProps): ReactElement {
+export function SaveBar({ draft, onHold, second }: SaveBarProps): ReactElement {
   const app = useApp();
   const navigation = useNav();
   const toast = useToast();
@@ -59,8 +61,8 @@ export function SaveBar({ draft, onHold }: SaveBarProps): ReactElement {
     <>
       {save.error && tried === draft && <Notice kind="error" title="Not saved" text={save.error} />}
       <Button
-        kind="primary"
-        label={draft.mode === 'correction' ? 'Save correction' : 'Save'}
+        kind={second ? 'secondary' : 'primary'}
+        label={draft.mode === 'correction' ? 'Save correction' : second ? 'Save to History' : 'Save'}
         testID="save"
         disabled={!hasResults(draft.input)}
         busy={save.busy || savedId !== null}

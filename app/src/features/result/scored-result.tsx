@@ -3,7 +3,9 @@ import { standingOf } from '@pfra/core/planning/standing';
 import { factsOf } from '@pfra/core/records/facts';
 import { isWhatIf } from '@pfra/core/records/scorable';
 import type { SavedTest } from '@pfra/core/records/types';
+import { blanksOf, isPartial, listComponents } from '@pfra/core/training/partial-test';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Target from 'lucide-react-native/icons/target';
@@ -23,6 +25,7 @@ import { NoteField, TagField } from '../../ui/score/label-fields';
 import { Moment } from '../../ui/score/moment';
 import { Report, ReportBoard } from '../../ui/score/report';
 import { useBodyFatTyping } from '../../ui/score/use-body-fat-typing';
+import { LogBar } from './log-bar';
 import { SaveBar } from './save-bar';
 import { Tier2Fields } from './tier2-fields';
 
@@ -54,6 +57,15 @@ export const ScoredResult = memo(function ScoredResult({
   const labels = { tag: saved?.tag ?? null, note: saved?.note ?? '', ...draft.labels };
   const { before, beaten } = standingOf(facts, mode === 'guest' ? [] : (tests ?? []), today, original);
 
+  const blanks = blanksOf(facts);
+  const asPractice = mode === 'own' && !whatIf && isPartial(facts);
+  // A correction that has a tag keeps the choice, so that the tag can be taken off.
+  const untagged = blanks.length > 0 && !saved?.tag;
+  const toSave = useMemo(
+    () => (untagged ? { ...draft, labels: { ...draft.labels, tag: null } } : draft),
+    [draft, untagged],
+  );
+
   const edit = (): void => openTab(navigation, 'Calculate');
   function nextPerson(): void {
     onHold(true);
@@ -75,8 +87,9 @@ export const ScoredResult = memo(function ScoredResult({
       <Button kind="primary" label="Change the date to save" onPress={edit} />
     ) : (
       <>
-        <TagField labels={labels} onChange={actions.edit} />
-        <SaveBar draft={draft} onHold={holdToSave} />
+        {!untagged && <TagField labels={labels} onChange={actions.edit} />}
+        {asPractice && <LogBar draft={draft} onHold={holdToSave} />}
+        <SaveBar draft={toSave} second={asPractice} onHold={holdToSave} />
       </>
     );
 
@@ -115,6 +128,16 @@ export const ScoredResult = memo(function ScoredResult({
               title="A what-if"
               text={`This is what these results would score on ${formatDate(date, 'long')}. A test with a future date cannot be saved.`}
             />
+          ) : asPractice ? (
+            <Notice
+              kind="warning"
+              icon={CircleDashed}
+              testID="still-missing"
+              title={`Still missing: ${listComponents(blanks)}`}
+              text="Only a whole test has a score. Log these results as practice, and they count towards your bests without taking a place in History."
+            >
+              <Button kind="link" icon={Pencil} label="Enter the rest" onPress={edit} />
+            </Notice>
           ) : (
             <Moment facts={facts} beaten={beaten} />
           )

@@ -2,21 +2,21 @@ import type { ScreenRoute } from '../../ui/navigation/routes';
 
 declare module '../../ui/navigation/routes' {
   interface Routes {
-    Practice: undefined;
+    Timers: undefined;
     Timer: { event: string };
   }
 }
 
 export const ROUTES: ScreenRoute[] = [
   {
-    name: 'Practice',
-    path: 'practice',
+    name: 'Timers',
+    path: 'timers',
     title: 'Train',
     load: async () => (await import('./timers-screen')).TimersScreen,
   },
   {
     name: 'Timer',
-    path: 'practice/:event',
+    path: 'timers/:event',
     title: 'Practice timer',
     load: async () => (await import('./timer-screen')).TimerScreen,
   },

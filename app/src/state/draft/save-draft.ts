@@ -6,6 +6,7 @@ import { singleOf } from '@pfra/core/records/kind';
 import { PROFILE } from '@pfra/core/records/profile';
 import { saveRefusal } from '@pfra/core/records/scorable';
 import { TEST } from '@pfra/core/records/schema';
+import type { TestFacts } from '@pfra/core/records/types';
 import { newId } from '../../platform/ids';
 import type { App } from '../app';
 import { spaceOf, type Space } from '../storage/space';
@@ -15,9 +16,16 @@ import { addsTo, correctTest, putTest } from '../tests/tests';
 import { draftFor, withoutAll } from './draft';
 import { type ReadDraft } from './read-draft';
 
-async function storedValues(space: Space, kind: { name: string }): Promise<Record<string, unknown>> {
+export async function storedValues(space: Space, kind: { name: string }): Promise<Record<string, unknown>> {
   const record = await space.get(singleOf(kind));
   return isLive(record) ? valuesOf(record) : {};
+}
+
+/** Gives the profile the sex and height that it lacks. */
+export async function fillProfile(space: Space, facts: TestFacts): Promise<void> {
+  const { sex = facts.sex, heightIn = facts.heightIn } = await storedValues(space, PROFILE);
+  // With the oldest stamp that it can have: a guess must not beat a value in a backup that is still on its way.
+  await spaceOf(space.tx, space.owner, 0).patch(PROFILE, PROFILE.name, { sex, heightIn });
 }
 
 /**
@@ -45,9 +53,7 @@ export async function saveDraft(
     const twin = testId === undefined ? undefined : await space.get({ kind: TEST.name, id: testId });
     // Another tab has saved this very draft.
     if (isLive(twin) && !addsTo(flatten(twin), facts)) return twin.id;
-    const { sex = facts.sex, heightIn = facts.heightIn } = await storedValues(space, PROFILE);
-    // With the oldest stamp that it can have: a guess must not beat a value in a backup that is still on its way.
-    await spaceOf(space.tx, space.owner, 0).patch(PROFILE, PROFILE.name, { sex, heightIn });
+    await fillProfile(space, facts);
     const fresh = (twin ? undefined : testId) ?? newId();
     await putTest(space, fresh, { ...facts, tag: null, note: '', ...draft.labels });
 

@@ -1,5 +1,4 @@
 import { formatCount } from '@pfra/core/format';
-import { restored } from '@pfra/core/records/changes';
 import { isLive } from '@pfra/core/records/envelope';
 import { newestFirst, savedTestOf } from '@pfra/core/records/flat-test';
 import { sameContent } from '@pfra/core/records/merge';
@@ -9,6 +8,7 @@ import { MAX_TESTS, type SavedTest, type TestFacts, type TestLabels } from '@pfr
 import { newId } from '../../platform/ids';
 import { perApp, type App } from '../app';
 import { createRowCache } from '../storage/row-cache';
+import { restore } from '../storage/restore';
 import type { Space } from '../storage/space';
 import { Refusal } from '../storage/storage-error';
 import { protect } from './safe-copy';
@@ -86,10 +86,5 @@ export async function deleteTest({ database }: App, id: string): Promise<(() => 
   const owner = database.owner();
   const copy = await database.update((space) => space.remove(TEST, id));
   if (!copy) return null;
-  return () =>
-    database.update(async (space) => {
-      const held = await space.get(copy);
-      const record = restored(held, copy, space.nowMs);
-      if (record !== held) await space.put(record, held, TEST.synced);
-    }, owner);
+  return () => database.update((space) => restore(space, TEST, copy), owner);
 }

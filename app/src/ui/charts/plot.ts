@@ -2,7 +2,7 @@ import { at } from '@pfra/core/at';
 import { dayNumber, type CalendarDate } from '@pfra/core/dates';
 import type { Scale } from '@pfra/core/records/measures';
 
-export type Mark = 'dot' | 'cross' | 'diamond';
+export type Mark = 'dot' | 'ring' | 'cross' | 'diamond';
 
 export interface DatedValue {
   date: CalendarDate;
