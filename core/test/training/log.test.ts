@@ -1,10 +1,9 @@
 import { expect, test } from 'vitest';
 import { afterLogging, draftOfEntry, practiceFormOf, readPractice } from '../../src/entry/practice-form';
 import { factsOf, legacyFacts } from '../../src/records/facts';
-import { seriesOf } from '../../src/records/series';
 import { againstBest, bestsOf, howOld, scoreMark } from '../../src/training/log';
 import { blanksOf, isPartial } from '../../src/training/partial-test';
-import { chartedIn, withPractice } from '../../src/training/practice-series';
+import { chartedIn, seriesWithPractice } from '../../src/training/practice-series';
 import { testedToday } from '../../src/training/tested-today';
 import { traineeOf } from '../../src/training/trainee';
 import { exemptFrom, recordWith, testWith } from '../support';
@@ -118,9 +117,9 @@ test('the form opens on the usual event, reads back an entry, and refuses the fu
 test('practice joins the line of its own event, in date order', () => {
   const [tests, practice] = [
     [saved()],
-    [entry('hamr', 50), entry('run2mi', 1000, '2026-12-09'), entry('run2mi', 1100, '2026-11-01')],
+    [entry('hamr', 50), entry('run2mi', 1000, '2026-12-01'), entry('run2mi', 1100, '2026-11-01')],
   ];
-  const line = withPractice(seriesOf(tests, 'run2mi'), practice, 'run2mi');
+  const line = seriesWithPractice(tests, practice, 'run2mi');
   expect(line.map(({ value, test }) => [value, Boolean(test)])).toEqual([
     [1100, false],
     [1024, true],

@@ -43,10 +43,7 @@ function Log({ trainee }: { trainee: Trainee }): ReactElement {
           text="Nothing was erased. Importing an export, or syncing, brings back a good copy."
         />
       )}
-      {log?.entries.length === 0 && (
-        <Notice text="Log one event or your waist whenever you practise. It never takes a place in History." />
-      )}
-      {log && log.entries.length > 0 && (
+      {log && (
         <Stack style={styles.heading}>
           <Heading>{`Entries (${formatCount(log.entries.length)})`}</Heading>
           <Button
@@ -56,6 +53,9 @@ function Log({ trainee }: { trainee: Trainee }): ReactElement {
             onPress={() => openTab(navigation, 'Progress')}
           />
         </Stack>
+      )}
+      {log?.entries.length === 0 && (
+        <Notice text="Log one event or your waist at any time. It never takes a place in History." />
       )}
     </Stack>
   );

@@ -66,7 +66,7 @@ function Charts({ charted }: { charted: Charted }): ReactElement {
     <>
       <Columns>
         <>
-          {newest && (
+          {newest && main.length + others.length > 1 && (
             <TrendPanel
               title={isUsual ? 'Composite' : setName(newest)}
               testID="trend-composite"

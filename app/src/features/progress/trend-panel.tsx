@@ -2,11 +2,11 @@ import { at } from '@pfra/core/at';
 import { formatDate } from '@pfra/core/dates';
 import { editionOf } from '@pfra/core/records/facts';
 import { describeChange, scaleOf, type Measure } from '@pfra/core/records/measures';
-import { bestOf, describeSeries, seriesOf } from '@pfra/core/records/series';
+import { bestOf, describeSeries } from '@pfra/core/records/series';
 import type { SavedTest } from '@pfra/core/records/types';
 import { EVENTS } from '@pfra/core/terms';
 import type { Practice } from '@pfra/core/training/practice';
-import { withPractice, type PlottedResult } from '@pfra/core/training/practice-series';
+import { seriesWithPractice, type PlottedResult } from '@pfra/core/training/practice-series';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { DatedChart } from '../../ui/charts/dated-chart';
 import type { Mark } from '../../ui/charts/plot';
@@ -53,7 +53,7 @@ export const TrendPanel = memo(function TrendPanel({
 }: TrendPanelProps): ReactElement | null {
   const { series, scale, rules } = useMemo(
     () => ({
-      series: withPractice(seriesOf(tests, measure), practice ?? [], measure).map((point) => ({
+      series: seriesWithPractice(tests, practice ?? [], measure).map((point) => ({
         ...point,
         mark: markOf(point),
       })),

@@ -19,7 +19,7 @@ function noteOn({ facts, saved, used, missing, lacks }: TestedToday): string {
     `Estimate from ${source}${facts.prorated ? ', prorated' : ''}`,
     missing.length > 0 && `Still missing: ${listComponents(missing)}`,
     lacks.length > 0 && `Needs your ${listOf(lacks)}`,
-    facts.tier2Flag && 'Body fat (Tier 2) could change this',
+    facts.tier2Flag && facts.minimumsMet && 'Body fat (Tier 2) could change this',
   ]
     .filter(Boolean)
     .join('\n');
@@ -39,6 +39,7 @@ export const TodayBoard = memo(function TodayBoard({ trainee }: { trainee: Train
         edition={editionOf(facts)}
         tenths={recordedTenths(facts, 'composite')}
         category={facts.category === 'Pending' ? null : facts.category}
+        past={facts.composite === null}
         failure={failureLine(facts)}
         note={noteOn(today)}
       />
