@@ -33,10 +33,18 @@ symlinkSync(`${ROOT}node_modules`, `${ROOT}${WORK}/project/node_modules`);
 run('npx expo prebuild --no-install', `${WORK}/project`, { EXPO_NO_GIT_STATUS: '1' });
 
 const manifest = read('project/android/app/src/main/AndroidManifest.xml');
-const permissions = [
-  ...manifest.matchAll(/<uses-permission android:name="([^"]+)"(?![^>]*tools:node="remove")/g),
-].map((match) => match[1]?.split('.').pop());
-assert.deepEqual(permissions.sort(), ['BILLING', 'INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE']);
+const permissionsIn = (xml: string): unknown[] =>
+  [...xml.matchAll(/<uses-permission android:name="([^"]+)"(?![^>]*tools:node="remove")/g)]
+    .map((match) => match[1]?.split('.').pop())
+    .sort();
+assert.deepEqual(permissionsIn(manifest), ['BILLING', 'INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE']);
+// Reminders are local. These come from the push and badge libraries inside expo-notifications.
+for (const unused of ['c2dm.permission.RECEIVE', 'READ_APP_BADGE'])
+  assert(manifest.includes(`${unused}" tools:node="remove"`), `${unused} is not removed`);
+assert.match(manifest, /expo\.modules\.notifications\.default_notification_icon/);
+// Gradle adds the module's own permissions later: to show a reminder, and to set it again after a restart.
+const notifications = read('project/node_modules/expo-notifications/android/src/main/AndroidManifest.xml');
+assert.deepEqual(permissionsIn(notifications), ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED']);
 assert.match(manifest, /android:allowBackup="false"/);
 assert.match(read('project/android/app/src/main/res/values/styles.xml'), /windowSplashScreenAnimatedIcon/);
 assert(read('project/android/app/src/main/res/mipmap-xxxhdpi/ic_launcher_foreground.webp').length > 0);

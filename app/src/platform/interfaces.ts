@@ -53,6 +53,23 @@ export interface Speaker {
   close(): void;
 }
 
+export interface Reminder {
+  id: string;
+  atMs: number;
+  title: string;
+  body: string;
+}
+
+/** Notifications that the phone itself shows at a set time. */
+export interface Notifier {
+  /** It never asks. */
+  isAllowed(): Promise<boolean>;
+  /** Asks for permission where the system still lets it, and says whether it is given. */
+  ask(): Promise<boolean>;
+  /** These, soonest first, take the place of all that were set before. */
+  replace(reminders: Reminder[]): Promise<void>;
+}
+
 /** Call it on each press. It says whether the press counts. */
 export type TapGuard = (event?: GestureResponderEvent) => boolean;
 
@@ -181,6 +198,7 @@ export type Pairs = [
     typeof import('./quiet.web'),
     { whenQuiet: () => Promise<void>; MAKES_TABS_AHEAD: boolean }
   >,
+  Pair<typeof import('./reminders'), typeof import('./reminders.web'), { notifier: Notifier | null }>,
   Pair<
     typeof import('./second-tap'),
     typeof import('./second-tap.web'),

@@ -1,6 +1,7 @@
 import { plural } from '@pfra/core/format';
 import { TEST } from '@pfra/core/records/schema';
 import { onWake } from '../platform/lifecycle';
+import { notifier } from '../platform/reminders';
 import { watchForUpdates } from '../platform/updates';
 import type { App } from '../state/app';
 import { keepCurrent } from '../state/account/keep-current';
@@ -17,6 +18,7 @@ export async function startBackground(app: App, toast: (toast: Toast) => void): 
   wake();
   void app.database.load(TEST);
   protect(app, false);
+  if (notifier) void import('../state/training/reminders').then(({ keepReminders }) => keepReminders(app));
   watchForUpdates((apply) =>
     toast({ message: 'A new version is ready', action: { label: 'Update', onPress: apply } }),
   );

@@ -9,6 +9,7 @@ import { ROUTES as nextTest } from '../features/next-test/routes';
 import { ROUTES as paywall } from '../features/paywall/routes';
 import { ROUTES as timers } from '../features/timers/routes';
 import { ROUTES as result } from '../features/result/routes';
+import { ROUTES as sessions } from '../features/sessions/routes';
 import { ROUTES as share } from '../features/share/routes';
 import { ROUTES as transfer } from '../features/transfer/routes';
 import { lazyScreen } from '../ui/navigation/lazy';
@@ -26,6 +27,7 @@ export const SCREENS = [
   paywall,
   timers,
   result,
+  sessions,
   share,
   transfer,
 ]

@@ -40,6 +40,20 @@ jest.mock('expo-audio', () => {
     createAudioPlayer: () => ({ play, seekTo: async () => undefined, remove: jest.fn() }),
   };
 });
+jest.mock('expo-notifications', () => {
+  const phone = { scheduled: new Map(), granted: false, agrees: true };
+  return {
+    phone,
+    AndroidImportance: { DEFAULT: 5 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => null),
+    getPermissionsAsync: async () => ({ granted: phone.granted }),
+    requestPermissionsAsync: jest.fn(async () => ({ granted: (phone.granted = phone.agrees) })),
+    scheduleNotificationAsync: async (request) => void phone.scheduled.set(request.identifier, request),
+    cancelAllScheduledNotificationsAsync: async () => phone.scheduled.clear(),
+  };
+});
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

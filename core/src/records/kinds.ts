@@ -3,7 +3,7 @@ import { PAST_DRAFT } from '../entry/past-draft';
 import { GROUP, MEMBER } from '../groups/kinds';
 import { GOAL } from '../training/goal';
 import { PRACTICE } from '../training/practice';
-import { PROGRAMME, SESSION } from '../training/programme';
+import { PROGRAMME, REMINDERS, SESSION } from '../training/programme';
 import { SCHEDULE } from '../training/schedule';
 import { asEnvelope, type Envelope } from './envelope';
 import { isValid, type AnyKind } from './kind';
@@ -22,6 +22,7 @@ export const KINDS: AnyKind[] = [
   GOAL,
   PROGRAMME,
   SESSION,
+  REMINDERS,
 ];
 
 /** Undefined for a kind that a later version added. */

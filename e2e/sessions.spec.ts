@@ -1,0 +1,108 @@
+import axe from 'axe-core';
+import { addDays } from '../core/src/dates';
+import { LEVELS } from '../core/src/training/programme';
+import { trainingOf } from '../core/src/training/sessions/plan';
+import { planPage } from '../core/src/training/sessions/printout';
+import { traineeOf } from '../core/src/training/trainee';
+import { recordWith, testWith } from '../core/test/support';
+import { expect, test } from './support/app';
+
+async function expectAccessible(page) {
+  await page.evaluate(axe.source);
+  expect((await page.evaluate('axe.run()')).violations).toEqual([]);
+}
+
+test('a member starts the sessions, ticks them off over a week, and takes the plan away', async ({
+  app,
+  page,
+}) => {
+  const openOn = async (day) => {
+    await app.written();
+    await page.clock.setFixedTime(new Date(2027, 0, day, 12));
+    await page.goto('/sessions');
+  };
+  await app.save();
+  await openOn(6);
+  await app.choose('Level 2');
+  await expect(app.text(/Split squats 10–15/)).toBeVisible();
+  await expectAccessible(page);
+  await app.press('Start week 1 today');
+  await expect(app.id('sessions-today')).toHaveText('Today: Bodyweight day');
+  await expect(app.id('reminder')).toHaveCount(0);
+  await expectAccessible(page);
+
+  await app.id('session-1').click();
+  await expect(app.id('own-events')).toHaveText('For your test: Push-ups');
+  await expectAccessible(page);
+  await app.press('Time the running');
+  await expect(app.text(/Jog 1 of 7/)).toBeVisible();
+  await app.press('Back');
+  await app.press('Mark as done');
+  await expect(app.id('session-done')).toHaveText('Done on Wed 6 Jan');
+
+  await openOn(7);
+  await expect(app.id('sessions-today')).toHaveText('Rest day');
+  await app.choose('HAMR');
+  await expect(app.id('session-1')).toContainText('Track repeats');
+  await expect(app.id('other-event')).toContainText('2-mile run');
+  await expect(app.id('sessions-done')).toHaveText('1/3');
+  await app.press('Bodyweight day done', 'checkbox');
+  await expect(app.id('sessions-done')).toHaveText('0/3');
+  await app.choose('2-mile run');
+  await app.press('Bodyweight day done', 'checkbox');
+  await expect(app.id('sessions-done')).toHaveText('1/3');
+
+  await openOn(13);
+  await expect(app.id('sessions-board')).toContainText('Week 2 of');
+  await expect(app.id('sessions-done')).toHaveText('0/3');
+  await app.press('Earlier week');
+  await expect(page.getByRole('checkbox', { name: 'Bodyweight day done' })).toBeChecked();
+  expect(String(await app.download('Add to calendar'))).toContain('DTSTART;VALUE=DATE:20270113');
+  await app.press('Print the plan');
+  await expect(page.frameLocator('#printout').locator('body')).toContainText('85.5');
+
+  await app.press('I am on a medical profile', 'checkbox');
+  await expect(app.text("Follow your provider's plan")).toBeVisible();
+  await expect(app.id('week')).toHaveCount(0);
+  await app.press('My profile has ended');
+  await expect(app.id('sessions-board')).toContainText('Week 2 of');
+});
+
+test('the fullest plan prints on one Letter page at every level', async ({ page }) => {
+  const today = '2027-01-06';
+  const marks = {
+    bodyComp: ['waist', 34],
+    strength: ['hrpushup2m', 40],
+    core: ['clrc2m', 45],
+    cardio: ['hamr', 55],
+  };
+  const targets = Object.fromEntries(
+    Object.entries(marks).map(([component, [exercise, value]]) => [component, { exercise, value }]),
+  );
+  const practice = Object.values(targets).map((mark) => ({ ...mark, date: today, createdAt: '' }));
+  const trainee = traineeOf({ today, profile: {}, tests: [recordWith()], practice, form: testWith() });
+  for (const level of LEVELS)
+    for (const running of ['run2mi', 'hamr'])
+      for (const weeks of [12, 30]) {
+        const goal = { date: addDays(today, weeks * 7), tenths: 900, targets };
+        const checkpoints = Array.from({ length: weeks + 1 }, (_, week) => ({
+          date: addDays(today, week * 7),
+          text: 'Waist 34.5 in, Hand-release 38 reps, Crunches 44 reps, HAMR 52 shuttles',
+        }));
+        const training = trainingOf({ today, goal, programme: { level, running, startedOn: today } });
+        await page.setContent(
+          planPage({
+            ...training,
+            trainee,
+            goal,
+            checkpoints,
+            ticks: new Map(),
+            test: { date: goal.date, booked: true },
+          }),
+        );
+        const pdf = await page.pdf({ format: 'Letter' });
+        expect(pdf.toString('latin1').match(/\/Type \/Page\b/g), `${level} ${running} ${weeks}`).toHaveLength(
+          1,
+        );
+      }
+});
