@@ -123,6 +123,6 @@ test('these screens and their sounds load only when opened', async ({ app, page 
   expect(await loaded()).not.toMatch(
     /goal-screen|practice|timer-screen|body-fat|next-test-screen|\.wav|workbook/,
   );
-  await page.goto('/practice/plank');
+  await page.goto('/timers/plank');
   await expect.poll(loaded).toMatch(/timer-screen.*\.wav/);
 });

@@ -42,7 +42,7 @@ test.describe(() => {
     const manifest = await (await context.newCDPSession(page)).send('Page.getAppManifest');
     expect([manifest.errors, JSON.parse(manifest.data).display]).toEqual([[], 'standalone']);
     await context.setOffline(true);
-    await page.goto('/practice/hamr');
+    await page.goto('/timers/hamr');
     await expect(app.id('clock')).toHaveText('0');
     await page.goto('/');
     await app.save();

@@ -50,7 +50,8 @@ export interface Speaker {
   wake(): void;
   /** The sound, and a buzz with it. */
   play(sound: Sound): void;
-  close(): void;
+  /** Whether the browser holds sound back until the next tap. */
+  isSilenced(): boolean;
 }
 
 /** Call it on each press. It says whether the press counts. */

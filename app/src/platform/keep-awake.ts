@@ -1,7 +1,10 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
+let holds = 0;
+
 /** Keeps the screen on until the returned function is called. */
 export function keepAwake(): () => void {
-  void activateKeepAwakeAsync('timer');
-  return () => void deactivateKeepAwake('timer');
+  const tag = `timer-${(holds += 1)}`;
+  void activateKeepAwakeAsync(tag);
+  return () => void deactivateKeepAwake(tag);
 }

@@ -15,6 +15,6 @@ export function openSpeaker(): Speaker {
         ? impactAsync(ImpactFeedbackStyle.Heavy)
         : notificationAsync(NotificationFeedbackType.Success));
     },
-    close: () => Object.values(players).forEach((player) => player.remove()),
+    isSilenced: () => false,
   };
 }

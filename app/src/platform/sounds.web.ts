@@ -7,16 +7,22 @@ export function openSpeaker(): Speaker {
   const load = async (url: string): Promise<AudioBuffer> =>
     context.decodeAudioData(await (await fetch(url)).arrayBuffer());
   const buffers = { beep: load(beep).catch(() => null), signal: load(signal).catch(() => null) };
+  const wake = (): void => void context.resume();
+  // After a reload, a browser allows no sound until the next tap.
+  document.addEventListener('click', wake, true);
   return {
-    wake: () => void context.resume(),
+    wake,
     play(sound) {
-      void buffers[sound].then((buffer) => {
+      const dueMs = performance.now();
+      void Promise.all([buffers[sound], context.resume()]).then(([buffer]) => {
+        // Sounds that were held back would otherwise all play at that tap.
+        if (performance.now() - dueMs > 500) return;
         const source = new AudioBufferSourceNode(context, { buffer });
         source.connect(context.destination);
         source.start();
       });
       navigator.vibrate?.(sound === 'beep' ? 80 : [120, 60, 240]);
     },
-    close: () => void context.close(),
+    isSilenced: () => context.state !== 'running',
   };
 }

@@ -1,10 +1,12 @@
 import { DRAFT } from '../entry/draft';
 import { PAST_DRAFT } from '../entry/past-draft';
 import { GROUP, MEMBER } from '../groups/kinds';
+import { CLOCKS } from '../training/clock';
 import { GOAL } from '../training/goal';
 import { PRACTICE } from '../training/practice';
 import { PROGRAMME, SESSION } from '../training/programme';
 import { SCHEDULE } from '../training/schedule';
+import { TIMER_DRAFT } from '../training/timer-draft';
 import { asEnvelope, type Envelope } from './envelope';
 import { isValid, type AnyKind } from './kind';
 import { PROFILE } from './profile';
@@ -15,6 +17,8 @@ export const KINDS: AnyKind[] = [
   PROFILE,
   DRAFT,
   PAST_DRAFT,
+  CLOCKS,
+  TIMER_DRAFT,
   GROUP,
   MEMBER,
   PRACTICE,

@@ -2,22 +2,29 @@ import type { ScreenRoute } from '../../ui/navigation/routes';
 
 declare module '../../ui/navigation/routes' {
   interface Routes {
-    Practice: undefined;
+    Timers: undefined;
+    Intervals: undefined;
     Timer: { event: string };
   }
 }
 
 export const ROUTES: ScreenRoute[] = [
   {
-    name: 'Practice',
-    path: 'practice',
-    title: 'Train',
+    name: 'Timers',
+    path: 'timers',
+    title: 'Timers',
     load: async () => (await import('./timers-screen')).TimersScreen,
   },
   {
     name: 'Timer',
-    path: 'practice/:event',
-    title: 'Practice timer',
+    path: 'timers/:event',
+    title: 'Timer',
     load: async () => (await import('./timer-screen')).TimerScreen,
+  },
+  {
+    name: 'Intervals',
+    path: 'intervals',
+    title: 'Intervals',
+    load: async () => (await import('./intervals-screen')).IntervalsScreen,
   },
 ];

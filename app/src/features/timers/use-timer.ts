@@ -27,7 +27,6 @@ export function useTimer(next: Program): Timer {
   useEffect(() => {
     const opened = openSpeaker();
     speaker.current = opened;
-    return opened.close;
   }, []);
 
   useEffect(() => {
