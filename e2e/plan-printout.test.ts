@@ -1,6 +1,7 @@
 import { chromium } from '@playwright/test';
 import { expect, onTestFinished, test } from 'vitest';
 import { addDays } from '../core/src/dates';
+import { factsOf } from '../core/src/records/facts';
 import { LEVELS } from '../core/src/training/programme';
 import { trainingOf } from '../core/src/training/sessions/plan';
 import { planPage } from '../core/src/training/sessions/printout';
@@ -23,7 +24,13 @@ test('the fullest plan prints on one Letter page at every level', async () => {
     Object.entries(marks).map(([component, [exercise, value]]) => [component, { exercise, value }]),
   );
   const practice = Object.values(targets).map((mark) => ({ ...mark, date: today, createdAt: '' }));
-  const trainee = traineeOf({ today, profile: {}, tests: [recordWith()], practice, form: testWith() });
+  const trainee = traineeOf({
+    today,
+    profile: {},
+    tests: [recordWith(factsOf(testWith({ strengthValue: 5, coreValue: 5 }), '2026-12-20'))],
+    practice,
+    form: testWith(),
+  });
   for (const level of LEVELS)
     for (const running of ['run2mi', 'hamr'])
       for (const weeks of [12, 30]) {

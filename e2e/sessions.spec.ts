@@ -18,7 +18,7 @@ test('a member starts the sessions, ticks them off over a week, and takes the pl
   await app.save();
   await openOn(6);
   await app.choose('Level 2');
-  await expect(app.text(/Split squats 10–15/)).toBeVisible();
+  await expect(app.text(/Split squats 10–15 reps/)).toBeVisible();
   await expectAccessible(page);
   await app.press('Start week 1 today');
   await expect(app.id('sessions-today')).toHaveText('Today: Bodyweight day');
@@ -29,6 +29,8 @@ test('a member starts the sessions, ticks them off over a week, and takes the pl
   await expect(app.id('own-events')).toHaveText('For your test: Push-ups');
   await expectAccessible(page);
   await app.press('Time the running');
+  await expect(app.text('Get ready')).toBeVisible();
+  await page.clock.setFixedTime(new Date(2027, 0, 6, 12, 1));
   await expect(app.text(/Jog 1 of 7/)).toBeVisible();
   await app.press('Back');
   await app.press('Mark as done');
@@ -60,4 +62,10 @@ test('a member starts the sessions, ticks them off over a week, and takes the pl
   await expect(app.id('week')).toHaveCount(0);
   await app.press('My profile has ended');
   await expect(app.id('sessions-board')).toContainText('Week 2 of');
+
+  await openOn(6 + 12 * 7);
+  await expect(app.text('This plan has ended')).toBeVisible();
+  await app.press('Start a new plan');
+  await app.press('Start week 1 today');
+  await expect(app.id('sessions-board')).toContainText('Week 1 of 12 · Level 2');
 });

@@ -1,7 +1,7 @@
 import { PROGRAMME } from '@pfra/core/training/programme';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useSingle } from '../../state/storage/use-single';
 import { useSessions } from '../../state/training/sessions';
 import { Button } from '../../ui/controls/button';
@@ -14,7 +14,9 @@ import { WeekView } from './week-view';
 export function SessionsScreen(): ReactElement {
   const navigation = useNav();
   const sessions = useSessions();
-  const [, change] = useSingle(PROGRAMME);
+  const [programme, change] = useSingle(PROGRAMME);
+  // The plan that has ended stays as it is until another is started.
+  const [replacing, setReplacing] = useState<string>();
   if (!sessions)
     return (
       <Screen title="Sessions">
@@ -22,7 +24,8 @@ export function SessionsScreen(): ReactElement {
       </Screen>
     );
   const { training, today, goal } = sessions;
-  if (training.kind === 'unset') return <SetUp goal={goal} />;
+  if (training.kind === 'unset' || (training.kind === 'over' && replacing === programme?.startedOn))
+    return <SetUp goal={goal} />;
   if (training.kind === 'active')
     return <WeekView {...sessions} plan={training.plan} current={training.week} />;
   return (
@@ -33,7 +36,11 @@ export function SessionsScreen(): ReactElement {
           title={today.title}
           text={`${today.detail}. Start again from week 1, or carry on by setting a later date.`}
         >
-          <Button kind="primary" label="Start a new plan" onPress={() => change({ startedOn: null })} />
+          <Button
+            kind="primary"
+            label="Start a new plan"
+            onPress={() => setReplacing(programme?.startedOn)}
+          />
           {training.plan.target?.of === 'goal' ? (
             <Button label="Change the goal" onPress={() => navigation.navigate('Goal')} />
           ) : (

@@ -47,17 +47,17 @@ const each = (amount: string, ...names: string[]): Line[] => names.map((name) =>
 const BASICS = ['Air squats', 'Glute bridge', 'Push-ups', 'Inverted row'];
 const BODYWEIGHT: Record<Level, Line[]> = {
   beginner: [
-    ...each('8–12', ...BASICS),
+    ...each('8–12 reps', ...BASICS),
     line('Hollow body rock', '15–20 s'),
     line('Side planks', '15–20 s each'),
   ],
   intermediate: [
-    ...each('10–15', ...BASICS),
+    ...each('10–15 reps', ...BASICS),
     ...each('25–30 s', 'Hollow body rock', 'Side planks'),
-    ...each('10–15', 'Hand-release push-ups', 'Split squats'),
+    ...each('10–15 reps', 'Hand-release push-ups', 'Split squats'),
   ],
   advanced: each(
-    '15–20',
+    '15–20 reps',
     ...BASICS,
     'Side planks',
     'Hand-release push-ups',

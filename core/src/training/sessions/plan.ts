@@ -41,7 +41,7 @@ export interface Circumstances {
   programme: Programme;
   goal: Goal | undefined;
   status: Schedule['status'];
-  testDate: CalendarDate | undefined;
+  testDate: CalendarDate | null | undefined;
 }
 
 export type Training =

@@ -25,7 +25,7 @@ export interface Handout {
   week: Week;
   ticks: Ticks;
   goal: Goal | undefined;
-  test: { date: CalendarDate; booked: boolean } | null;
+  test: { date: CalendarDate | null; booked: boolean } | null;
   checkpoints?: Checkpoint[];
 }
 
@@ -34,8 +34,8 @@ const MOST_WEEKS = 14;
 
 const STYLE = `@page{size:letter;margin:.45in}body{margin:0;font:7.5pt/1.2 system-ui,sans-serif;color:#000}h1{margin:0;font-size:15pt}p{margin:3pt 0}
 table{width:100%;margin:5pt 0;border-collapse:collapse}tr{break-inside:avoid}thead th{border-bottom:1.5px solid #000}
-th,td{padding:1.5pt 4pt 1.5pt 0;border-bottom:1px solid #999;text-align:left;vertical-align:top}td{overflow-wrap:anywhere}tbody th{white-space:nowrap}
-.lead{font-size:9pt}.weeks{table-layout:fixed;font-size:7pt}.weeks th:first-child{width:44pt}.sign{margin-top:12pt}`;
+th,td{padding:1.5pt 7pt 1.5pt 0;border-bottom:1px solid #999;text-align:left;vertical-align:top}td{overflow-wrap:anywhere;white-space:pre-line}tbody th{white-space:nowrap}
+.lead{font-size:9pt}.standing td:last-child{width:20%}.weeks{font-size:7pt}.sign{margin-top:12pt}`;
 
 function table(name: string, [headings = [], ...rows]: string[][]): string {
   const row = ([first = '', ...cells]: string[]): string =>
@@ -67,7 +67,7 @@ function standing({ trainee: { tests, latest, today }, goal }: Handout): string[
     ]);
   const practised = COMPONENTS.map((component) => {
     const result = latest[component];
-    return result?.from === 'practice' ? `${markText(result)} (${formatDate(result.date)})` : '';
+    return result?.from === 'practice' ? `${markText(result)},\n${formatDate(result.date)}` : '';
   });
   if (practised.some(Boolean)) rows.push(['Latest practice', ...practised, '']);
   if (goal)
@@ -81,10 +81,8 @@ function standing({ trainee: { tests, latest, today }, goal }: Handout): string[
 
 function weekRows({ plan, ticks, checkpoints = [] }: Handout, weeks: Week[]): string[][] {
   const extra = (text: string): string[] => (checkpoints.length > 0 ? [text] : []);
-  const circuits = DAYS.map((day) => circuitOf(plan.level, day));
   return [
     ['Week', ...DAY_NAMES, ...extra('Checkpoint')],
-    ['Circuit', ...circuits.map((block) => `${blockText(block)}. ${block.note ?? ''}`), ...extra('')],
     ...weeks.map((week) => [
       `${week.number} · ${formatDate(week.from).slice(0, -5)}`,
       ...DAYS.map((day) => {
@@ -96,14 +94,14 @@ function weekRows({ plan, ticks, checkpoints = [] }: Handout, weeks: Week[]): st
       }),
       ...extra(
         checkpoints
-          // The plan's last day is the day before its date, and a checkpoint can fall on the date itself.
+          // A week shows its last one, which in the last week can fall on the plan's date itself.
           .filter(
             ({ date }) =>
               date >= week.from &&
               (date < addDays(week.from, 7) || (week === plan.weeks.at(-1) && date <= plan.endsOn)),
           )
           .map(({ date, text }) => `${formatDate(date).slice(0, -5)}: ${text}`)
-          .join(' '),
+          .at(-1) ?? '',
       ),
     ]),
   ];
@@ -115,17 +113,22 @@ export function planPage(handout: Handout): string {
   const first = Math.max(Math.min(week.number - 1, plan.weeks.length - MOST_WEEKS), 0);
   const weeks = plan.weeks.slice(first, first + MOST_WEEKS);
   const rows = standing({ ...handout, goal: goal && goal.date >= trainee.today ? goal : undefined });
-  const when = test
+  const when = test?.date
     ? `${test.booked ? 'booked for' : 'due by'} ${formatDate(test.date, 'long')}`
     : '________________';
   const part =
     weeks.length < plan.weeks.length ? ` This page has weeks ${first + 1} to ${first + weeks.length}.` : '';
   const days = DAYS.map((day) => formatDay(addDays(week.from, day * 2)).slice(0, 3)).join(', ');
+  const circuits = DAYS.map((day) => {
+    const block = circuitOf(plan.level, day);
+    return `<p><b>${DAY_NAMES[day]} circuit.</b> ${blockText(block)}. ${block.note ?? ''}</p>`;
+  });
   return `<!doctype html><html lang="en"><meta charset="utf-8"><title>Fitness training plan</title><style>${STYLE}</style>
 <h1>Fitness training plan</h1>
 <p class="lead"><b>Next test ${when}</b> · ${levelName(plan.level)} · ${days} · Printed ${formatDate(trainee.today, 'long')}</p>
 ${rows.length > 1 ? table('standing', rows) : ''}
-<p>${escapeHtml(howFitted(plan) + part)} Each session is the warm-up, that day's circuit, ${plan.running === 'none' ? '' : "the week's running, "}and the cool-down.</p>
+<p>${escapeHtml(howFitted(plan) + part)} Each session is the warm-up, that day's circuit, ${plan.running === 'none' ? '' : 'the running in the table, '}and the cool-down.</p>
+${circuits.join('')}
 ${table('weeks', weekRows(handout, weeks))}
 <p><b>Warm-up.</b> ${WARM_UP.brief}: ${WARM_UP.drills.join('; ')}. <b>Cool-down.</b> ${COOL_DOWN.brief}: ${COOL_DOWN.drills.join('; ')}.</p>
 <p class="sign">Name ______________________________ Signature ______________________________ Date ______________</p>

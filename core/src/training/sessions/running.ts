@@ -1,7 +1,8 @@
 // The Warfighter's Fitness Playbook 2.0: the 12-week programme's running (pages A2 to A4) and the HAMR programme (C1).
 import { at } from '../../at';
 import { formatTime } from '../../format';
-import { times, type Block, type Day, type Line, type Step } from './workout';
+import type { Step } from '../programs';
+import { times, type Block, type Day, type Line } from './workout';
 
 export const RUN_WEEKS = 12;
 export const HAMR_WEEKS = 6;

@@ -1,9 +1,5 @@
 import type { EventId } from '../../terms';
-
-export interface Step {
-  label: string;
-  seconds: number;
-}
+import type { Step } from '../programs';
 
 export interface Line {
   name: string;
