@@ -50,7 +50,25 @@ export interface Speaker {
   wake(): void;
   /** The sound, and a buzz with it. */
   play(sound: Sound): void;
-  close(): void;
+  /** Whether the browser holds sound back until the next tap. */
+  isSilenced(): boolean;
+}
+
+export interface Reminder {
+  id: string;
+  atMs: number;
+  title: string;
+  body: string;
+}
+
+/** Notifications that the phone itself shows at a set time. */
+export interface Notifier {
+  /** It never asks. */
+  isAllowed(): Promise<boolean>;
+  /** Asks for permission where the system still lets it, and says whether it is given. */
+  ask(): Promise<boolean>;
+  /** These, soonest first, take the place of all that were set before. */
+  replace(reminders: Reminder[]): Promise<void>;
 }
 
 /** Call it on each press. It says whether the press counts. */
@@ -181,6 +199,7 @@ export type Pairs = [
     typeof import('./quiet.web'),
     { whenQuiet: () => Promise<void>; MAKES_TABS_AHEAD: boolean }
   >,
+  Pair<typeof import('./reminders'), typeof import('./reminders.web'), { notifier: Notifier | null }>,
   Pair<
     typeof import('./second-tap'),
     typeof import('./second-tap.web'),

@@ -10,6 +10,7 @@ import { ROUTES as paywall } from '../features/paywall/routes';
 import { ROUTES as practice } from '../features/practice/routes';
 import { ROUTES as timers } from '../features/timers/routes';
 import { ROUTES as result } from '../features/result/routes';
+import { ROUTES as sessions } from '../features/sessions/routes';
 import { ROUTES as share } from '../features/share/routes';
 import { ROUTES as transfer } from '../features/transfer/routes';
 import { ROUTES as whatCounts } from '../features/what-counts/routes';
@@ -29,6 +30,7 @@ export const SCREENS = [
   practice,
   timers,
   result,
+  sessions,
   share,
   transfer,
   whatCounts,

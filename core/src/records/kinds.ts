@@ -3,10 +3,12 @@ import { GOAL_DRAFT } from '../entry/goal-draft';
 import { PAST_DRAFT } from '../entry/past-draft';
 import { PRACTICE_CORRECTION, PRACTICE_DRAFT } from '../entry/practice-draft';
 import { GROUP, MEMBER } from '../groups/kinds';
+import { CLOCKS } from '../training/clock';
 import { GOAL } from '../training/goal';
 import { PRACTICE } from '../training/practice';
-import { PROGRAMME, SESSION } from '../training/programme';
+import { PROGRAMME, REMINDERS, SESSION } from '../training/programme';
 import { SCHEDULE } from '../training/schedule';
+import { TIMER_DRAFT } from '../training/timer-draft';
 import { asEnvelope, type Envelope } from './envelope';
 import { isValid, type AnyKind } from './kind';
 import { PROFILE } from './profile';
@@ -17,6 +19,8 @@ export const KINDS: AnyKind[] = [
   PROFILE,
   DRAFT,
   PAST_DRAFT,
+  CLOCKS,
+  TIMER_DRAFT,
   GROUP,
   MEMBER,
   PRACTICE,
@@ -27,6 +31,7 @@ export const KINDS: AnyKind[] = [
   GOAL_DRAFT,
   PROGRAMME,
   SESSION,
+  REMINDERS,
 ];
 
 /** Undefined for a kind that a later version added. */
