@@ -12,6 +12,7 @@ import { ROUTES as timers } from '../features/timers/routes';
 import { ROUTES as result } from '../features/result/routes';
 import { ROUTES as sessions } from '../features/sessions/routes';
 import { ROUTES as share } from '../features/share/routes';
+import { ROUTES as train } from '../features/train/routes';
 import { ROUTES as transfer } from '../features/transfer/routes';
 import { ROUTES as whatCounts } from '../features/what-counts/routes';
 import { lazyScreen } from '../ui/navigation/lazy';
@@ -32,6 +33,7 @@ export const SCREENS = [
   result,
   sessions,
   share,
+  train,
   transfer,
   whatCounts,
 ]

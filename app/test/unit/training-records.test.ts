@@ -53,7 +53,7 @@ test('the practice file restores the log, lists an edited row, and names a bad o
   const found = await read(csv.replace(',1010,', ',990,').replace(',37.5,', ',375,'));
   expect(found.leftOut).toEqual([expect.stringMatching(/Line 3.*Waist must be 20 to 70/)]);
   const [{ differences }] = (await previewImport(app, found)).updates;
-  expect(differences).toEqual([{ label: 'Result', from: '2-mile run 16:50', to: '2-mile run 16:30' }]);
+  expect(differences).toEqual([{ label: 'Result', from: 'Run, 16:50', to: 'Run, 16:30' }]);
   await applyImport(app, found);
   expect(await fileOf(app, 'practice')).toContain(',990,');
 });

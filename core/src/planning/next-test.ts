@@ -6,6 +6,7 @@ import type { SavedTest } from '../records/types';
 import { ageBandFor } from '../standards/bands';
 import type { Standards } from '../standards/types';
 import { monthEnd } from './months';
+import { calendarFile } from '../training/calendar';
 
 /** 3.4, 3.10 and 3.8.2. */
 const CYCLES: Record<Service, { months: number; diagnostics: number }> = {
@@ -77,26 +78,16 @@ export function chartChange(
 }
 
 /** An all-day iCalendar event on the due date or the booked day, with a reminder 30 days before. */
-export function dueEvent(due: { by: CalendarDate; booked?: boolean }, nowMs: number): string {
-  const compact = (text: string): string => text.replace(/[-:]|\.\d+/g, '');
-  return [
-    'BEGIN:VCALENDAR',
-    'VERSION:2.0',
-    'PRODID:-//PFRA Calculator//EN',
-    'BEGIN:VEVENT',
-    `UID:pfra-${due.booked ? 'booked' : 'due'}-${due.by}`,
-    `DTSTAMP:${compact(new Date(nowMs).toISOString())}`,
-    `DTSTART;VALUE=DATE:${compact(due.by)}`,
-    `DTEND;VALUE=DATE:${compact(addDays(due.by, 1))}`,
-    `SUMMARY:${due.booked ? 'PFRA test day' : 'PFRA due by today'}`,
-    'DESCRIPTION:myFitness has your official due date.',
-    'BEGIN:VALARM',
-    'ACTION:DISPLAY',
-    'DESCRIPTION:PFRA in 30 days',
-    'TRIGGER:-P30D',
-    'END:VALARM',
-    'END:VEVENT',
-    'END:VCALENDAR',
-    '',
-  ].join('\r\n');
-}
+export const dueEvent = ({ by, booked }: { by: CalendarDate; booked?: boolean }, nowMs: number): string =>
+  calendarFile(
+    [
+      {
+        uid: `pfra-${booked ? 'booked' : 'due'}-${by}`,
+        date: by,
+        title: booked ? 'PFRA test day' : 'PFRA due by today',
+        description: 'myFitness has your official due date.',
+        remindDaysBefore: 30,
+      },
+    ],
+    nowMs,
+  );

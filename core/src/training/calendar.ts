@@ -7,6 +7,7 @@ export interface CalendarEvent {
   date: CalendarDate;
   title: string;
   description?: string;
+  remindDaysBefore?: number;
 }
 
 const LINE_BYTES = 75;
@@ -36,7 +37,7 @@ function fold(line: string): string {
 const compact = (time: string): string => time.replace(/[-:]|\.\d+/g, '');
 
 export function calendarFile(events: CalendarEvent[], nowMs: number): string {
-  const lines = events.flatMap(({ uid, date, title, description }) => [
+  const lines = events.flatMap(({ uid, date, title, description, remindDaysBefore: days }) => [
     'BEGIN:VEVENT',
     `UID:${escapeText(uid)}`,
     `DTSTAMP:${compact(new Date(nowMs).toISOString())}`,
@@ -47,6 +48,15 @@ export function calendarFile(events: CalendarEvent[], nowMs: number): string {
     `SUMMARY:${escapeText(title)}`,
     ...(description ? [`DESCRIPTION:${escapeText(description)}`] : []),
     'TRANSP:TRANSPARENT',
+    ...(days
+      ? [
+          'BEGIN:VALARM',
+          'ACTION:DISPLAY',
+          `DESCRIPTION:${escapeText(title)}`,
+          `TRIGGER:-P${days}D`,
+          'END:VALARM',
+        ]
+      : []),
     'END:VEVENT',
   ]);
   return ['BEGIN:VCALENDAR', 'VERSION:2.0', 'PRODID:-//PFRA Calculator//EN', ...lines, 'END:VCALENDAR']

@@ -12,11 +12,8 @@ export const STATUS_NAMES: Record<GoalStatus, string> = {
   'no plan': 'Needs a new plan',
 };
 
-export const exerciseName = (exercise: Exercise): string =>
-  exercise === 'waist' ? 'Waist' : EVENT_INFO[exercise].shortName;
-
 /** "15:30", "48", "34.5". */
-export const formatMark = ({ exercise, value }: Mark): string =>
+export const formatBareMark = ({ exercise, value }: Mark): string =>
   exercise === 'waist' ? value.toFixed(1) : formatValue(exercise, value);
 
 /** "1.5 reps a week", "8 s a week", "0.2 inch a week". */

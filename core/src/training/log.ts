@@ -5,8 +5,8 @@ import { describeChange, improvement, scaleOf } from '../records/measures';
 import { limitError, LIMITS } from '../scoring/limits';
 import { scoreTest } from '../scoring/score';
 import type { ComponentScore } from '../scoring/types';
-import { EVENT_COMPONENTS, EVENT_INFO, EVENTS, type Component } from '../terms';
-import { componentOf, EXERCISES, type Exercise, type Mark, type Practice } from './practice';
+import { EVENT_COMPONENTS, EVENTS, type Component } from '../terms';
+import { componentOf, exerciseName, EXERCISES, type Exercise, type Mark, type Practice } from './practice';
 import { testOn, withMarks, type Result, type Trainee } from './trainee';
 
 /** A result with what its points depend on. */
@@ -14,9 +14,6 @@ export type DatedMark = Pick<Result, 'exercise' | 'value' | 'date' | 'altitudeGr
 
 export const exercisesOf = (component: Component): readonly Exercise[] =>
   component === 'bodyComp' ? ['waist'] : EVENTS[component];
-
-export const exerciseName = (exercise: Exercise): string =>
-  exercise === 'waist' ? 'Waist' : EVENT_INFO[exercise].shortName;
 
 /** "48 reps", "15:30" or "34.5 in". */
 export const formatMark = ({ exercise, value }: Mark): string => scaleOf(exercise).format(value);

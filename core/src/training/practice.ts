@@ -6,6 +6,7 @@ import { limitError, LIMITS } from '../scoring/limits';
 import {
   ALTITUDE_GROUPS,
   EVENT_COMPONENTS,
+  EVENT_INFO,
   EVENTS,
   type AltitudeGroup,
   type Component,
@@ -19,6 +20,9 @@ export const EXERCISES = ['waist', ...EVENTS.strength, ...EVENTS.core, ...EVENTS
 export const componentOf = (exercise: Exercise): Component =>
   EVENT_COMPONENTS.find((component) => (EVENTS[component] as readonly string[]).includes(exercise)) ??
   'bodyComp';
+
+export const exerciseName = (exercise: Exercise): string =>
+  exercise === 'waist' ? 'Waist' : EVENT_INFO[exercise].shortName;
 
 /** A result in seconds, reps, shuttles, or inches of waist. */
 export interface Mark {

@@ -36,7 +36,7 @@ function Entrances({ mode }: Pick<Draft, 'mode'>): ReactElement {
   }
   return (
     <>
-      <Button kind="quiet" label="Train" icon={Dumbbell} onPress={() => navigation.navigate('Timers')} />
+      <Button kind="quiet" label="Train" icon={Dumbbell} onPress={() => navigation.navigate('Train')} />
       <Button kind="quiet" label="Group test" icon={Users} onPress={() => navigation.navigate('Groups')} />
     </>
   );

@@ -1,7 +1,8 @@
 import { dateParts, monthName, type CalendarDate } from '@pfra/core/dates';
 import { checkpointsOf, type Leg } from '@pfra/core/training/course';
 import type { Goal } from '@pfra/core/training/goal';
-import { exerciseName, formatMark } from '@pfra/core/training/goal-words';
+import { formatBareMark } from '@pfra/core/training/goal-words';
+import { exerciseName } from '@pfra/core/training/practice';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/controls/button';
@@ -27,7 +28,7 @@ export function CheckpointsPanel({ span, legs, today }: CheckpointsProps): React
   const rows = (whole ? all : all.slice(first, first + FIRST_ROWS)).map(({ week, date, marks }): TableRow => {
     const { day, month } = dateParts(date);
     return {
-      cells: [`${day} ${monthName(month, 'short')}`, ...Object.values(marks).map(formatMark)],
+      cells: [`${day} ${monthName(month, 'short')}`, ...Object.values(marks).map(formatBareMark)],
       mark: week === next?.week ? 'Next' : undefined,
     };
   });

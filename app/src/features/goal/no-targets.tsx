@@ -1,7 +1,7 @@
 import { formatTenths, listOf } from '@pfra/core/format';
 import { valueIn } from '@pfra/core/planning/effort';
 import { ceilingOf, countedIn, exerciseIn, lackingIn, type Aim } from '@pfra/core/training/targets';
-import { exerciseName } from '@pfra/core/training/goal-words';
+import { exerciseName } from '@pfra/core/training/practice';
 import { scoreTest } from '@pfra/core/scoring/score';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';

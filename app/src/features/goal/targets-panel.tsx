@@ -7,7 +7,8 @@ import { scoreTest } from '@pfra/core/scoring/score';
 import type { TestInput } from '@pfra/core/scoring/types';
 import { COMPONENT_NAMES, COMPONENTS, EVENT_INFO } from '@pfra/core/terms';
 import { changeAWeek, gainIn, type Leg, type Pace } from '@pfra/core/training/course';
-import { exerciseName, formatMark, formatWeekly, STATUS_NAMES } from '@pfra/core/training/goal-words';
+import { formatBareMark, formatWeekly, STATUS_NAMES } from '@pfra/core/training/goal-words';
+import { exerciseName } from '@pfra/core/training/practice';
 import { canTrade, trade, type Aim } from '@pfra/core/training/targets';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -81,14 +82,14 @@ function TargetRow({ leg, ...props }: TargetsProps & { leg: PacedLeg }): ReactEl
             >{`  ${STATUS_NAMES[pace]}`}</Text>
           )}
           <Text variant="small" tone={today.status === 'missed' ? 'bad' : 'muted'} style={styles.plain}>
-            {now === null ? '' : `\nToday ${formatMark({ exercise, value: now })}`}
+            {now === null ? '' : `\nToday ${formatBareMark({ exercise, value: now })}`}
             {today.status === 'missed' && ', minimum missed'}
           </Text>
         </Text>
         <View style={LAYOUT.row}>
           {moves && stepper(-1)}
           <Text variant="number" aria-live="polite" testID={`target-${component}-value`} style={styles.value}>
-            {formatMark({ exercise, value: target })}
+            {formatBareMark({ exercise, value: target })}
           </Text>
           {moves && stepper(1)}
         </View>

@@ -1,5 +1,6 @@
 import { formatDate } from '@pfra/core/dates';
-import { exerciseName, formatMark, type Bests } from '@pfra/core/training/log';
+import { formatMark, type Bests } from '@pfra/core/training/log';
+import { exerciseName } from '@pfra/core/training/practice';
 import { EXERCISES } from '@pfra/core/training/practice';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';

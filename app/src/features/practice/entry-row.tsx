@@ -1,5 +1,6 @@
 import { formatDate } from '@pfra/core/dates';
-import { describeScore, exerciseName, formatMark, scoreMark } from '@pfra/core/training/log';
+import { describeScore, formatMark, scoreMark } from '@pfra/core/training/log';
+import { exerciseName } from '@pfra/core/training/practice';
 import type { Practice } from '@pfra/core/training/practice';
 import type { Trainee } from '@pfra/core/training/trainee';
 import Pencil from 'lucide-react-native/icons/pencil';

@@ -3,7 +3,8 @@ import { chooseExercise, exerciseIn, type PracticeForm } from '@pfra/core/entry/
 import { usesHamrLevels } from '@pfra/core/entry/test-form';
 import type { Standards } from '@pfra/core/standards/types';
 import { COMPONENT_NAMES, COMPONENTS, type Component } from '@pfra/core/terms';
-import { exerciseName, exercisesOf } from '@pfra/core/training/log';
+import { exercisesOf } from '@pfra/core/training/log';
+import { exerciseName } from '@pfra/core/training/practice';
 import type { Exercise } from '@pfra/core/training/practice';
 import type { ReactElement } from 'react';
 import { Segmented, type Option } from '../../ui/controls/choices';

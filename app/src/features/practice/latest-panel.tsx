@@ -1,7 +1,8 @@
 import { listOf } from '@pfra/core/format';
 import { summarize } from '@pfra/core/records/summary';
 import { COMPONENT_NAMES, COMPONENTS } from '@pfra/core/terms';
-import { describeScore, exerciseName, formatMark, howOld, usualExercise } from '@pfra/core/training/log';
+import { describeScore, formatMark, howOld, usualExercise } from '@pfra/core/training/log';
+import { exerciseName } from '@pfra/core/training/practice';
 import { testedToday } from '@pfra/core/training/tested-today';
 import type { Trainee } from '@pfra/core/training/trainee';
 import Plus from 'lucide-react-native/icons/plus';

@@ -4,10 +4,10 @@ import {
   againstBest,
   describeMark,
   describeScore,
-  exerciseName,
   formatMark,
   type MarkScore,
 } from '@pfra/core/training/log';
+import { exerciseName } from '@pfra/core/training/practice';
 import type { Exercise, Mark } from '@pfra/core/training/practice';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';

@@ -155,7 +155,7 @@ export const ScoredResult = memo(function ScoredResult({
             icon={Target}
             title="Plan a goal"
             detail="Every way to a score of your choice"
-            onPress={() => navigation.navigate('Goal')}
+            onPress={() => navigation.navigate('Goal', { from: 'form' })}
           />
         </Panel>
       </Report>

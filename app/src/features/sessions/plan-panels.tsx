@@ -1,4 +1,7 @@
 import { calendarFile } from '@pfra/core/training/calendar';
+import { goalCheckpoints } from '@pfra/core/training/course';
+import { formatBareMark } from '@pfra/core/training/goal-words';
+import { exerciseName } from '@pfra/core/training/practice';
 import { PROGRAMME } from '@pfra/core/training/programme';
 import { eventsOf, runningFor } from '@pfra/core/training/sessions/events';
 import { howFitted, SOURCE } from '@pfra/core/training/sessions/plan';
@@ -30,7 +33,16 @@ export function PlanPanels(props: Omit<Handout, 'trainee' | 'test'>): ReactEleme
   const test = useNextTest() ?? null;
   const own = trainee && (goal || trainee.latest.cardio) ? runningFor(eventsOf(trainee, goal)) : plan.running;
 
-  const print = useAction(async () => trainee && printHtml(planPage({ ...props, trainee, test })));
+  const print = useAction(async () => {
+    if (!trainee) return;
+    const checkpoints = (goal ? goalCheckpoints(goal, trainee) : []).map(({ date, marks }) => ({
+      date,
+      text: Object.values(marks)
+        .map((mark) => `${exerciseName(mark.exercise)} ${formatBareMark(mark)}`)
+        .join(', '),
+    }));
+    await printHtml(planPage({ ...props, trainee, test, checkpoints }));
+  });
   const send = useAction(() =>
     sendFile({
       name: 'pfra-sessions.ics',

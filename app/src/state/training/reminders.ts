@@ -1,5 +1,5 @@
 import { dateParts } from '@pfra/core/dates';
-import { nextDue } from '@pfra/core/planning/next-test';
+import { nextTestIn, outlookOf } from '@pfra/core/planning/outlook';
 import type { AnyKind, Kind } from '@pfra/core/records/kind';
 import { PROFILE } from '@pfra/core/records/profile';
 import { TEST } from '@pfra/core/records/schema';
@@ -39,7 +39,9 @@ async function wanted(app: App): Promise<Reminder[]> {
     programme: single(app, PROGRAMME),
     goal: single(app, GOAL).goal,
     status: schedule.status,
-    testDate: nextDue(testsFor(app).all(), single(app, PROFILE).service ?? 'regular', today)?.by,
+    testDate:
+      nextTestIn(outlookOf(testsFor(app).all(), single(app, PROFILE).service ?? 'regular', schedule, today))
+        ?.date ?? undefined,
   });
   if (training.kind !== 'active') return [];
   return upcoming(training.plan, new Map(ticksFor(app).all()), today)

@@ -41,7 +41,7 @@ export function useSessions(): Sessions | null {
   const [[programme], [kept], [schedule]] = [useSingle(PROGRAMME), useSingle(GOAL), useSingle(SCHEDULE)];
   const ticked = useRowsInView(SESSION, ticksFor(app));
   const test = useNextTest();
-  const [known, testDate] = [test !== undefined, test?.date];
+  const [known, testDate] = [test !== undefined, test?.date ?? undefined];
   return useMemo(() => {
     if (!programme || !kept || !schedule || !ticked || !known) return null;
     const training = trainingOf({ today, programme, goal: kept.goal, status: schedule.status, testDate });

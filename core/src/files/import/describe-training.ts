@@ -1,20 +1,15 @@
 // What an import would change in the records of training, in the words of the app's screens.
 import { formatDate, type CalendarDate } from '../../dates';
 import { formatTenths } from '../../format';
-import { scaleOf } from '../../records/measures';
 import { COMPONENT_NAMES, COMPONENTS } from '../../terms';
 import type { Goal } from '../../training/goal';
-import type { Mark, PracticeResult } from '../../training/practice';
+import { describeMark } from '../../training/log';
+import type { PracticeResult } from '../../training/practice';
 import type { Programme } from '../../training/programme';
 import type { Schedule } from '../../training/schedule';
 import type { Described } from '../updates';
 
 const day = (date: CalendarDate | undefined): string | undefined => date && formatDate(date, 'long');
-
-function describeMark({ exercise, value }: Mark): string {
-  const { name, format } = scaleOf(exercise);
-  return `${name} ${format(value)}`;
-}
 
 export const describePractice = ({ result }: { result?: PracticeResult }): Described => ({
   Date: day(result?.date),
