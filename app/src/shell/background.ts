@@ -1,5 +1,6 @@
 import { plural } from '@pfra/core/format';
 import { TEST } from '@pfra/core/records/schema';
+import { CLOCKS } from '@pfra/core/training/clock';
 import { onWake } from '../platform/lifecycle';
 import { watchForUpdates } from '../platform/updates';
 import type { App } from '../state/app';
@@ -7,6 +8,13 @@ import { keepCurrent } from '../state/account/keep-current';
 import { importLegacyOnce } from '../state/tests/legacy-import';
 import { protect } from '../state/tests/safe-copy';
 import type { Toast } from '../ui/controls/toast';
+
+/** A clock that was running when the app closed beeps on, without its screen being opened. */
+async function soundClocks(app: App): Promise<void> {
+  await app.database.load(CLOCKS);
+  if (Object.keys(app.database.values(CLOCKS, CLOCKS.name).clocks ?? {}).length > 0)
+    (await import('../state/training/clocks')).clocksFor(app);
+}
 
 /** The work that has no screen. It starts once Calculate is usable. */
 export async function startBackground(app: App, toast: (toast: Toast) => void): Promise<void> {
@@ -17,6 +25,7 @@ export async function startBackground(app: App, toast: (toast: Toast) => void): 
   wake();
   void app.database.load(TEST);
   protect(app, false);
+  soundClocks(app).catch(() => undefined);
   watchForUpdates((apply) =>
     toast({ message: 'A new version is ready', action: { label: 'Update', onPress: apply } }),
   );

@@ -7,6 +7,7 @@ import { ROUTES as legal } from '../features/legal/routes';
 import { ROUTES as measure } from '../features/measure/routes';
 import { ROUTES as nextTest } from '../features/next-test/routes';
 import { ROUTES as paywall } from '../features/paywall/routes';
+import { ROUTES as testDay } from '../features/test-day/routes';
 import { ROUTES as timers } from '../features/timers/routes';
 import { ROUTES as result } from '../features/result/routes';
 import { ROUTES as share } from '../features/share/routes';
@@ -24,6 +25,7 @@ export const SCREENS = [
   measure,
   nextTest,
   paywall,
+  testDay,
   timers,
   result,
   share,

@@ -25,3 +25,9 @@ export function hamrPosition(total: number, { hamrLevels }: Standards): HamrPosi
   }
   return { level, shuttle };
 }
+
+/** "Level 5, shuttle 8". */
+export function describePosition(total: number, edition: Standards): string {
+  const { level, shuttle } = hamrPosition(total, edition);
+  return `Level ${level}, shuttle ${shuttle}`;
+}

@@ -13,12 +13,14 @@ export interface Clock {
   lapsMs: number[];
 }
 
+export const STEPS = z.array(z.object({ label: z.string(), seconds: z.number() }));
+
 const program = z.object({
   leadInMs: z.number(),
   endsAtMs: z.number(),
   openEnded: z.optional(z.boolean()),
   cues: z.array(z.object({ atMs: z.number(), sound: z.enum(['beep', 'signal']) })),
-  steps: z.optional(z.array(z.object({ label: z.string(), seconds: z.number() }))),
+  steps: z.optional(STEPS),
 });
 
 /** This device's clocks, each under an id of its own, so that starting one never touches another. */

@@ -1,6 +1,7 @@
 import { LIMITS } from '../scoring/limits';
 import type { Standards } from '../standards/types';
 import { EVENT_INFO, type EventId } from '../terms';
+import { hasLaps } from './course';
 
 /** A beep marks a step; a signal marks the start, the end and a new level. */
 export type Sound = 'beep' | 'signal';
@@ -32,8 +33,6 @@ const COUNTDOWN_SECONDS: Partial<Record<EventId, number>> = {
   hrpushup2m: 120,
   clrc2m: 120,
 };
-const METRES: Partial<Record<EventId, number>> = { run2mi: 3218.688, walk2km: 2000 };
-const LAP_METRES = 400;
 const SHUTTLE_METRES = 20;
 
 const beepsAt = (...seconds: number[]): Cue[] =>
@@ -61,7 +60,7 @@ function shuttleEnds({ hamrLevels }: Standards): Cue[] {
 
 /** `markSeconds` are the plank's point steps or the lap targets. */
 export function programFor(event: EventId, markSeconds: number[], edition: Standards): Program {
-  if (event in METRES)
+  if (hasLaps(event))
     return {
       leadInMs: 0,
       endsAtMs: LIMITS[event].max * 1000,
@@ -111,12 +110,4 @@ export function resultAt(event: EventId, elapsedMs: number, edition: Standards):
   if (isCountdown(event)) return null;
   if (event === 'hamr') return shuttleEnds(edition).filter(({ atMs }) => atMs <= elapsedMs).length;
   return Math.max(0, (EVENT_INFO[event].lowerIsBetter ? Math.ceil : Math.floor)(elapsedMs / 1000));
-}
-
-/** The clock at each whole 400 m lap, at an even pace. Two miles is 19 m more than eight laps. */
-export function lapTargets(event: EventId, goalSeconds: number): number[] {
-  const metres = METRES[event] ?? 0;
-  return Array.from({ length: Math.floor(metres / LAP_METRES) }, (_, lap) =>
-    Math.floor((goalSeconds * (lap + 1) * LAP_METRES) / metres),
-  );
 }

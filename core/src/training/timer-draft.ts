@@ -1,29 +1,42 @@
 import * as z from 'zod/mini';
 import type { Kind } from '../records/kind';
+import { ALTITUDE_GROUPS, type AltitudeGroup } from '../terms';
+import { STEPS } from './clock';
 import type { Step } from './programs';
 
-/** What has been typed or done on one event's timer. */
-export interface TimerNotes {
+/** What an event's timer is started with. */
+export interface Setup {
   /** The time or the shuttles to aim for, as typed. */
   goal?: string;
-  /** The goal was worked out for someone else, so the result is not the member's. */
+  /** It is for the guest on Calculate, so the result is not the member's. */
   forGuest?: boolean;
+}
+
+/** What goes with an event's clock. Its setup is fixed at the start. */
+export interface Attempt extends Setup {
+  trackMetres: number;
+  altitudeGroup: AltitudeGroup;
   /** The result as typed, in place of the clock's. */
   corrected?: string;
-  /** The values that went to the practice log and to Calculate. */
-  logged?: number;
-  used?: number;
+  /** Whether the result, as it now stands, has gone to the practice log, and to Calculate. */
+  logged?: boolean;
+  used?: boolean;
 }
 
 export interface TimerDraft {
-  events?: Record<string, TimerNotes>;
-  /** Intervals that were asked for, and wait until the ones under way have been ended. */
+  /** Both are by event. */
+  setups?: Record<string, Setup>;
+  attempts?: Record<string, Attempt>;
+  /** Intervals that were asked for while others were under way. */
   waiting?: { title: string; steps: Step[] };
-  /** The length of a lap, as typed. */
+  /** The length of an unusual lap, as typed. */
   track?: string;
 }
 
-const [text, number] = [z.optional(z.string()), z.optional(z.number())];
+export const isKept = (attempt: Attempt | undefined): boolean => Boolean(attempt?.logged || attempt?.used);
+
+const [text, flag] = [z.optional(z.string()), z.optional(z.boolean())];
+const SETUP = { goal: text, forGuest: flag };
 
 export const TIMER_DRAFT: Kind<TimerDraft> = {
   name: 'timer-draft',
@@ -31,20 +44,19 @@ export const TIMER_DRAFT: Kind<TimerDraft> = {
   single: true,
   passing: true,
   fields: {
-    events: z.record(
+    setups: z.record(z.string(), z.object(SETUP)),
+    attempts: z.record(
       z.string(),
       z.object({
-        goal: text,
-        forGuest: z.optional(z.boolean()),
+        ...SETUP,
+        trackMetres: z.number().check(z.gt(0)),
+        altitudeGroup: z.literal(ALTITUDE_GROUPS),
         corrected: text,
-        logged: number,
-        used: number,
+        logged: flag,
+        used: flag,
       }),
     ),
-    waiting: z.object({
-      title: z.string(),
-      steps: z.array(z.object({ label: z.string(), seconds: z.number() })),
-    }),
+    waiting: z.object({ title: z.string(), steps: STEPS }),
     track: z.string(),
   },
 };

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { chartChange, diagnosticsUsed, dueEvent, nextDue } from '../../src/planning/next-test';
-import { lapTargets, programFor, resultAt } from '../../src/training/programs';
+import { programFor, resultAt } from '../../src/training/programs';
 import { bodyFatByEquation, bodyFatByTape } from '../../src/scoring/body-fat';
 import { EDITION, readTable, recordWith } from '../support';
 
@@ -106,12 +106,5 @@ describe('practice', () => {
       resultAt('plank', 89_900, EDITION),
       resultAt('pushup1m', 60_000, EDITION),
     ]).toEqual([931, 89, null]);
-  });
-
-  test('lap targets allow for the 19 m past eight laps', () => {
-    expect([lapTargets('run2mi', 960).at(-1), lapTargets('walk2km', 1000)]).toEqual([
-      954,
-      [200, 400, 600, 800, 1000],
-    ]);
   });
 });

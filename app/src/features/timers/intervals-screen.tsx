@@ -20,7 +20,7 @@ import { useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
 import { LiveFace } from './live-face';
 import { OtherClocks } from './other-clocks';
-import { useReset } from './use-reset';
+import { useUndoableSet } from './use-undoable-set';
 
 function faceAt(steps: Step[], elapsedMs: number): Face {
   const { index, leftMs } = stepAt(steps, elapsedMs);
@@ -39,7 +39,7 @@ export function IntervalsScreen(): ReactElement {
   const navigation = useNav();
   const clocks = useClocks();
   const [draft, changeDraft] = useSingle(TIMER_DRAFT);
-  const reset = useReset(INTERVALS);
+  const setClock = useUndoableSet(INTERVALS);
   const clock = clocks?.[INTERVALS];
   const steps = clock?.program.steps ?? [];
   if (!clock || steps.length === 0)
@@ -104,7 +104,7 @@ export function IntervalsScreen(): ReactElement {
         kind={paused ? 'secondary' : 'primary'}
         label={paused ? 'End intervals' : 'Done'}
         onPress={() => {
-          reset(paused ? `${clock.title} ended` : null);
+          setClock(null, paused ? `${clock.title} ended` : null);
           changeDraft({ waiting: null });
           navigation.goBack();
         }}

@@ -1,8 +1,9 @@
 import { isCountdown } from '@pfra/core/training/programs';
 import { COMPONENT_NAMES, EVENT_COMPONENTS, EVENT_INFO, EVENTS, type EventId } from '@pfra/core/terms';
-import Target from 'lucide-react-native/icons/target';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
+import { useOpenClocks } from '../../state/training/use-open-clocks';
 import { Panel } from '../../ui/controls/layout';
 import { ListRow } from '../../ui/controls/list-row';
 import { useNav } from '../../ui/navigation/routes';
@@ -12,22 +13,27 @@ import { Screen } from '../../ui/navigation/screen';
 function kindOf(event: EventId): string {
   if (isCountdown(event)) return 'Countdown';
   if (event === 'hamr') return 'Beeps, with level and shuttle';
-  return event === 'plank' ? 'Timer that shows points as you earn them' : 'Stopwatch with 400 m lap targets';
+  return event === 'plank' ? 'Timer that shows points as you earn them' : 'Pacer, with a target for each lap';
 }
 
 export function TimersScreen(): ReactElement {
   const navigation = useNav();
+  const open = useOpenClocks();
   return (
-    <Screen title="Train">
-      <Panel flush>
-        <ListRow
-          first
-          icon={Target}
-          title="Goal"
-          detail="What it takes to reach a score"
-          onPress={() => navigation.navigate('Goal')}
-        />
-      </Panel>
+    <Screen title="Timers">
+      {open.length > 0 && (
+        <Panel flush title="Under way" testID="open-clocks">
+          {open.map(({ id, title, status, route }) => (
+            <ListRow
+              key={id}
+              icon={Hourglass}
+              title={title}
+              detail={status}
+              onPress={() => navigation.navigate(...route)}
+            />
+          ))}
+        </Panel>
+      )}
       {EVENT_COMPONENTS.map((component) => (
         <Panel key={component} flush title={COMPONENT_NAMES[component]}>
           {EVENTS[component].map((event) => (

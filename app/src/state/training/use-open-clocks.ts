@@ -1,5 +1,5 @@
 import { phaseOf } from '@pfra/core/training/clock';
-import { TIMER_DRAFT } from '@pfra/core/training/timer-draft';
+import { isKept, TIMER_DRAFT } from '@pfra/core/training/timer-draft';
 import { useApp } from '../app';
 import { useSingle } from '../storage/use-single';
 import { useClocks } from './clocks';
@@ -27,8 +27,7 @@ export function useOpenClocks(): OpenClock[] {
       const phase = phaseOf(clock, nowMs);
       const running = phase === 'running';
       const status = running ? 'Running' : id === INTERVALS ? 'Paused' : 'Result not saved yet';
-      const notes = draft.events?.[id];
-      const settled = id === INTERVALS ? phase === 'finished' : (notes?.logged ?? notes?.used) !== undefined;
+      const settled = id === INTERVALS ? phase === 'finished' : isKept(draft.attempts?.[id]);
       if (settled && !running) return [];
       return [
         {

@@ -1,0 +1,92 @@
+import { limitOf, typedResult, type TypedField } from '@pfra/core/entry/test-form';
+import { canContinue } from '@pfra/core/entry/typed';
+import { altitudeRange } from '@pfra/core/standards/bands';
+import { CHART_NAMES, SEX_NAMES } from '@pfra/core/terms';
+import { testDay, type TestDay } from '@pfra/core/training/test-day';
+import { useState, type ReactElement } from 'react';
+import { useApp } from '../../state/app';
+import { readDraft, useDraft, type ReadDraft } from '../../state/draft/read-draft';
+import { preparePacer } from '../../state/training/attempts';
+import { Button } from '../../ui/controls/button';
+import { LAYOUT, Row } from '../../ui/controls/layout';
+import { Notice } from '../../ui/controls/notice';
+import { useNav } from '../../ui/navigation/routes';
+import { Screen } from '../../ui/navigation/screen';
+import { CardioPanel, type Aim } from './cardio-panel';
+import { NeedBoard } from './need-board';
+import { ResultsSoFar } from './results-so-far';
+import { figureOf, scoreName, statementsOf, tier2Words } from './words';
+
+function aimsOf({ input: { edition } }: ReadDraft, day: TestDay): Aim[] {
+  if (day.kind !== 'needs' || day.component !== 'cardio') return [];
+  const { pass, excellent, tier2 } = day;
+  return [
+    { name: `For ${scoreName(edition.passTenths)}`, value: pass },
+    { name: `For ${scoreName(edition.excellentTenths)}`, value: excellent },
+    { name: 'With Tier 2', value: pass === null ? (tier2?.otherwise ?? null) : null },
+  ].filter((aim): aim is Aim => aim.value !== null);
+}
+
+const WHOSE = { own: 'Your test', guest: "The guest's test", correction: 'The test being corrected' };
+
+function sourceOf({ mode, input: { sex, age, chart, altitudeGroup, edition } }: ReadDraft): string {
+  const facts = [
+    sex && SEX_NAMES[sex].toLowerCase(),
+    age,
+    chart !== 'standard' && `${CHART_NAMES[chart]} chart`,
+    altitudeGroup > 0 && altitudeRange(altitudeGroup, edition),
+  ].filter(Boolean);
+  return `${WHOSE[mode]} on Calculate${facts.length > 0 ? ` (${facts.join(', ')})` : ''}. What you type here shows there too.`;
+}
+
+export function TestDayScreen(): ReactElement {
+  const app = useApp();
+  const navigation = useNav();
+  const draft = useDraft();
+  const { form, mode } = draft;
+  const [typing, setTyping] = useState<TypedField | null>(null);
+  // The 5 on the way to 50 is not a missed minimum yet.
+  const midway = typing !== null && canContinue(limitOf(form, typing, draft.input.edition), form[typing]);
+  const { input } = midway ? readDraft({ ...draft, form: { ...form, [typing]: '' } }, app.today()) : draft;
+  const day = testDay(input);
+  // Fixed when the screen opens, so that no field moves while it is typed in.
+  const [answered] = useState(day.kind === 'needs');
+  const aims = aimsOf(draft, day);
+  const tier2 = day.kind === 'needs' && tier2Words(input, day);
+
+  async function pace(value: number): Promise<void> {
+    const event = form.cardioEvent;
+    await preparePacer(app, event, { goal: typedResult(event, value), forGuest: mode === 'guest' });
+    navigation.navigate('Timer', { event });
+  }
+
+  const results = <ResultsSoFar draft={draft} onTyping={setTyping} />;
+  return (
+    <Screen
+      title={mode === 'guest' ? 'Test day: guest' : 'Test day'}
+      board={<NeedBoard statements={statementsOf(input, day)} />}
+      footer={
+        aims.length > 0 && (
+          <Row wrap>
+            {aims.map(({ name, value }, index) => (
+              <Button
+                key={name}
+                kind={index === 0 ? 'primary' : 'secondary'}
+                label={`Pace ${figureOf(input, 'cardio', value)}`}
+                style={LAYOUT.grow}
+                onPress={() => void pace(value)}
+              />
+            ))}
+          </Row>
+        )
+      }
+    >
+      {draft.errors.date && <Notice kind="error" text={draft.errors.date} />}
+      {!answered && results}
+      {tier2 && <Notice kind="warning" title="Tier 2" testID="day-tier2" text={tier2} />}
+      {!form.exempt.cardio && <CardioPanel form={form} aims={aims} />}
+      {answered && results}
+      <Notice text={sourceOf(draft)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import type { TestInput } from '@pfra/core/scoring/types';
+import { ageAt, traineeOf } from '@pfra/core/training/trainee';
+import { useApp } from '../../state/app';
+import { useDraftActions } from '../../state/draft/draft';
+import { useProfile } from '../../state/draft/profile';
+import { draftOf, readDraft } from '../../state/draft/read-draft';
+import { useTests } from '../../state/tests/use-tests';
+
+/** Whose chart a timer scores on, today. It reads no practice, so a long log does not slow a timer. */
+export function useRunner(forGuest: boolean): TestInput {
+  const today = useApp().today();
+  const [profile, tests] = [useProfile(), useTests() ?? []];
+  const { current, values } = useDraftActions();
+  if (forGuest) {
+    const { mode, input } = readDraft(current(), today);
+    return mode === 'guest' ? input : { ...input, chart: 'standard', sex: null, age: null };
+  }
+  const own = draftOf({ ...values(), front: undefined, date: undefined, scoredOn: undefined }, profile);
+  const { input: form } = readDraft(own, today);
+  if (form.sex !== null && form.age !== null) return form;
+  const trainee = traineeOf({ today, profile, tests, practice: [], form });
+  const sex = form.sex ?? trainee.tests.find((test) => test.sex !== null)?.sex ?? null;
+  return { ...form, sex, age: form.age ?? ageAt(trainee, today) };
+}
