@@ -1,18 +1,21 @@
 import { expect, test } from './support/app';
 
-test('test day gives the time to run, and the pacer keeps to it through a reload and a slip', async ({ app, page }) => {
+test('test day gives the time to run, and the pacer keeps to it through a reload and a slip', async ({
+  app,
+  page,
+}) => {
   await page.clock.install();
   await page.goto('/test-day');
   await expect(app.id('need-pass')).toContainText('sex, age, height, waist, push-ups and sit-ups');
   await app.choose('Male');
-  const typed = { age: '27', height: '70', waist: '36', coreValue: '45', strengthValue: '5' };
+  const typed = { age: '27', height: '70', waist: '34', coreValue: '50', strengthValue: '5' };
   for (const [field, text] of Object.entries(typed)) await app.id(`day-${field}`).fill(text);
   await expect(app.id('need-pass')).toContainText('Still to enter: push-ups');
   await page.keyboard.press('Enter');
   await expect(app.id('need-pass')).toContainText('Minimum missed');
-  await app.id('day-strengthValue').fill('45');
-  await expect(app.id('need-pass')).toContainText('Need PASS');
-  await expect(app.id('need-excellent')).toContainText('Need EXC');
+  await app.id('day-strengthValue').fill('55');
+  await expect(app.id('need-pass')).toContainText('Need 19:55');
+  await expect(app.id('need-excellent')).toContainText('Need 15:10');
   await app.choose('HAMR');
   await expect(app.id('need-pass')).toContainText(/Need \d+Level \d+, shuttle \d+/);
   await app.choose('Walk');
@@ -22,21 +25,21 @@ test('test day gives the time to run, and the pacer keeps to it through a reload
   await app.id('track-length').fill('1500');
   await expect(app.id('course')).toHaveText('2 laps of 1500 m, then 219 m more');
 
-  await app.press('Pace PASS');
-  await expect(app.id('clock-headline')).toHaveText('Goal PASS');
+  await app.press('Pace 19:55');
+  await expect(app.id('clock-headline')).toHaveText('Goal 19:55');
   const startMs = Date.now() + 600_000;
   const at = (seconds) => page.clock.setFixedTime(startMs + seconds * 1000);
   await at(0);
   await app.press('Start');
-  await at(LAP1 - 4);
+  await at(556 - 4);
   await app.press('Lap');
-  await at(LAP1 - 3);
+  await at(556 - 3);
   await app.press('Lap');
   await expect(app.id('clock-headline')).toHaveText('4 s ahead');
   await page.reload();
   await expect(app.id('clock-above')).toHaveText('Lap 2 of 2');
   await app.press('Stop');
-  await at(LAP2 + 7);
+  await at(1113 + 7);
   await app.press('Resume');
   await app.press('Lap');
   await expect(app.id('clock-headline')).toHaveText('7 s behind');
@@ -48,10 +51,13 @@ test('test day gives the time to run, and the pacer keeps to it through a reload
   await app.press('Undo');
   await app.press('Use in Calculate');
   await expect(app.id('cardio-value')).toHaveValue('20:00');
-  await expect(app.id('strength-value')).toHaveValue('45');
+  await expect(app.id('strength-value')).toHaveValue('55');
 });
 
-test('a second timer leaves the first alone, a result can be taken back from Calculate, and a forgotten clock says so', async ({ app, page }) => {
+test('a second timer leaves the first alone, a result can be taken back from Calculate, and a forgotten clock says so', async ({
+  app,
+  page,
+}) => {
   await app.enter({ 'strength-value': '52' });
   await page.clock.install();
   await page.goto('/timers');
@@ -77,10 +83,11 @@ test('a second timer leaves the first alone, a result can be taken back from Cal
 
 test("a guest's pacer scores the guest, and stays out of the member's log", async ({ app, page }) => {
   await app.enter({ 'cardio-value': null });
-  await app.press(/someone else/i);
+  await page.getByLabel('Don’t save: score someone else').click();
+  await app.id('sex-female').click();
+  await app.written();
   await page.clock.install();
   await page.goto('/test-day');
-  await app.choose('Female');
   await app.press(/^Pace /);
   await app.press('Start');
   await page.clock.fastForward(900_000);

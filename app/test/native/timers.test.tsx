@@ -10,7 +10,12 @@ import { enter, launch, pass, press, sees, shows, type } from './drive';
 
 /** The same storage, without a screen. */
 async function behind(name) {
-  const app = createApp({ storage: createStorage(name), secrets, now: () => Date.now(), loadServices: jest.fn() });
+  const app = createApp({
+    storage: createStorage(name),
+    secrets,
+    now: () => Date.now(),
+    loadServices: jest.fn(),
+  });
   await pass(100);
   return app;
 }
@@ -68,7 +73,10 @@ test('a run outlives a restart, beeps behind Calculate, and is logged once for t
 test('intervals run step by step and pause, and other intervals do not replace them unasked', async () => {
   const name = randomUUID();
   const app = await behind(name);
-  const steps = [{ label: 'Run hard', seconds: 60 }, { label: 'Walk', seconds: 90 }];
+  const steps = [
+    { label: 'Run hard', seconds: 60 },
+    { label: 'Walk', seconds: 90 },
+  ];
   startIntervals(app, 'Tuesday', steps);
   await pass(100);
   startIntervals(app, 'Thursday', steps);

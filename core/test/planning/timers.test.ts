@@ -3,7 +3,15 @@ import { EMPTY_FORM } from '../../src/entry/test-form';
 import { timedResult } from '../../src/entry/timed-result';
 import { scoreTest } from '../../src/scoring/score';
 import { continued, elapsedOf, lapped, phaseOf, resumed, started, stopped } from '../../src/training/clock';
-import { courseOf, describeCourse, describePace, isTooSoon, splitTargets, trackOf, TRACKS } from '../../src/training/course';
+import {
+  courseOf,
+  describeCourse,
+  describePace,
+  isTooSoon,
+  splitTargets,
+  trackOf,
+  TRACKS,
+} from '../../src/training/course';
 import { intervalProgram, programFor, stepAt } from '../../src/training/programs';
 import { testDay } from '../../src/training/test-day';
 import { EDITION, exemptFrom, testWith } from '../support';
@@ -13,19 +21,36 @@ describe('a clock', () => {
 
   test('resumes as if it had not been stopped, and continues from a pause', () => {
     const halted = stopped(lapped(run, 121_000), 201_000);
-    expect([halted, resumed(halted), continued(halted, 230_000)].map((clock) => elapsedOf(clock, 231_000))).toEqual([200_000, 230_000, 201_000]);
+    expect(
+      [halted, resumed(halted), continued(halted, 230_000)].map((clock) => elapsedOf(clock, 231_000)),
+    ).toEqual([200_000, 230_000, 201_000]);
     expect(resumed(halted).lapsMs).toEqual([120_000]);
   });
 
   test('a run that is never stopped is forgotten, and a countdown is finished', () => {
     const countdown = started('Push-ups', programFor('pushup1m', [], EDITION), 1000);
-    expect([run, stopped(run, 9e6), countdown].map((clock) => phaseOf(clock, 9e6))).toEqual(['forgotten', 'forgotten', 'finished']);
+    expect([run, stopped(run, 9e6), countdown].map((clock) => phaseOf(clock, 9e6))).toEqual([
+      'forgotten',
+      'forgotten',
+      'finished',
+    ]);
   });
 
   test('intervals signal the end of each step', () => {
-    const steps = [{ label: 'Run', seconds: 30 }, { label: 'Turn', seconds: 2 }];
-    expect(intervalProgram(steps).cues.map(({ atMs, sound }) => atMs / 1000 + sound[0]).join(' ')).toBe('-3b -2b -1b 0s 27b 28b 29b 30s 32s');
-    expect([-500, 30_000, 40_000].map((ms) => Object.values(stepAt(steps, ms)))).toEqual([[0, 30_000], [1, 2000], [1, 0]]);
+    const steps = [
+      { label: 'Run', seconds: 30 },
+      { label: 'Turn', seconds: 2 },
+    ];
+    expect(
+      intervalProgram(steps)
+        .cues.map(({ atMs, sound }) => atMs / 1000 + sound[0])
+        .join(' '),
+    ).toBe('-3b -2b -1b 0s 27b 28b 29b 30s 32s');
+    expect([-500, 30_000, 40_000].map((ms) => Object.values(stepAt(steps, ms)))).toEqual([
+      [0, 30_000],
+      [1, 2000],
+      [1, 0],
+    ]);
   });
 });
 
@@ -45,7 +70,10 @@ describe('a course', () => {
   test('a second tap is no lap, but a finish a few strides on counts', () => {
     const course = courseOf('run2mi', 402);
     const laps = Array.from({ length: 8 }, (_, lap) => (lap + 1) * 120_000);
-    expect([isTooSoon(course, laps.slice(0, 1), 121_500), isTooSoon(course, laps, 960_900)]).toEqual([true, false]);
+    expect([isTooSoon(course, laps.slice(0, 1), 121_500), isTooSoon(course, laps, 960_900)]).toEqual([
+      true,
+      false,
+    ]);
   });
 
   test('pace is said in words, and an impossible track is not used', () => {
@@ -55,20 +83,34 @@ describe('a course', () => {
 });
 
 describe('test day', () => {
-  const member = (changes = {}) => testWith({ age: 27, waistIn: 36, strengthValue: 45, coreValue: 45, cardioValue: null, ...changes });
+  const member = (changes = {}) =>
+    testWith({ age: 27, waistIn: 34, strengthValue: 55, coreValue: 50, cardioValue: null, ...changes });
 
-  test.each([['run2mi', 1], ['hamr', -1]])('what the %s needs is exact', (cardioEvent, worse) => {
+  test.each([
+    ['run2mi', 1],
+    ['hamr', -1],
+  ])('what the %s needs is exact', (cardioEvent, worse) => {
     const input = member({ cardioEvent });
     const { pass, excellent } = testDay(input);
-    expect([pass, pass + worse, excellent, excellent + worse].map((cardioValue) => scoreTest({ ...input, cardioValue }).category)).toEqual(['Satisfactory', 'Unsatisfactory', 'Excellent', 'Satisfactory']);
+    expect(
+      [pass, pass + worse, excellent, excellent + worse].map(
+        (cardioValue) => scoreTest({ ...input, cardioValue }).category,
+      ),
+    ).toEqual(['Satisfactory', 'Unsatisfactory', 'Excellent', 'Satisfactory']);
   });
 
   test('a walker gets the limit, unless the rest falls short', () => {
     const input = member({ cardioEvent: 'walk2km' });
     const { pass, excellent } = testDay(input);
-    expect([pass, pass + 1].map((cardioValue) => scoreTest({ ...input, cardioValue }).category)).toEqual(['Satisfactory', 'Unsatisfactory']);
+    expect([pass, pass + 1].map((cardioValue) => scoreTest({ ...input, cardioValue }).category)).toEqual([
+      'Satisfactory',
+      'Unsatisfactory',
+    ]);
     expect(excellent).toBeNull();
-    expect(testDay({ ...input, strengthValue: 30, coreValue: 33 })).toMatchObject({ pass: null, tier2: null });
+    expect(testDay({ ...input, strengthValue: 30, coreValue: 33 })).toMatchObject({
+      pass: null,
+      tier2: null,
+    });
   });
 
   test('Tier 2 is offered before body fat is known, and named once it is counted on', () => {
@@ -76,13 +118,23 @@ describe('test day', () => {
     const [before, after] = [input, { ...input, bodyFatPct: 24 }].map(testDay);
     expect(before.tier2).toEqual({ measured: false, maxPct: 26, otherwise: after.pass });
     expect(after.tier2).toEqual({ measured: true, maxPct: 26, otherwise: before.pass });
-    expect(scoreTest({ ...input, bodyFatPct: 24, cardioValue: after.pass })).toMatchObject({ tier2: 'met', category: 'Satisfactory' });
+    expect(scoreTest({ ...input, bodyFatPct: 24, cardioValue: after.pass })).toMatchObject({
+      tier2: 'met',
+      category: 'Satisfactory',
+    });
     expect(testDay({ ...input, bodyFatPct: 30 }).pass).toBe(before.pass);
   });
 
   test('it says what is lacking or already lost, and follows whichever component is last', () => {
-    expect(testDay(member({ age: null, coreValue: null }))).toEqual({ kind: 'waiting', lacking: ['age', 'core'] });
-    expect(testDay(member({ strengthValue: 5, coreValue: null }))).toEqual({ kind: 'failed', component: 'strength', finished: true });
+    expect(testDay(member({ age: null, coreValue: null }))).toEqual({
+      kind: 'waiting',
+      lacking: ['age', 'core'],
+    });
+    expect(testDay(member({ strengthValue: 5, coreValue: null }))).toEqual({
+      kind: 'failed',
+      component: 'strength',
+      finished: true,
+    });
     expect(testDay(member({ coreValue: null, cardioValue: 900 })).component).toBe('core');
     expect(testDay(member({ exempt: exemptFrom('cardio') })).component).toBe('core');
   });
@@ -90,10 +142,14 @@ describe('test day', () => {
 
 test("a timer's result names what it replaces on the form, and keeps another event's", () => {
   const form = { ...EMPTY_FORM, cardioValue: '1530' };
-  const put = (from, event, value) => timedResult(from, { today: '2027-01-06', birthDate: null }, ['cardio', event], value);
+  const put = (from, event, value) =>
+    timedResult(from, { today: '2027-01-06', birthDate: null }, ['cardio', event], value);
   const run = put(form, 'run2mi', 960);
   expect([run.replaces, { ...form, ...run.edits, ...run.undo }]).toEqual(['15:30', form]);
-  expect(put(form, 'hamr', 40)).toMatchObject({ replaces: null, edits: { cardioValue: '40', setAside: { run2mi: '1530' } } });
+  expect(put(form, 'hamr', 40)).toMatchObject({
+    replaces: null,
+    edits: { cardioValue: '40', setAside: { run2mi: '1530' } },
+  });
   const byLevel = { ...EMPTY_FORM, cardioEvent: 'hamr', hamrByLevel: true, hamrLevel: '2', hamrShuttle: '3' };
   expect(put(byLevel, 'hamr', 40).replaces).toBe('10');
 });

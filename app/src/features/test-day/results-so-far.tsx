@@ -1,7 +1,7 @@
 import { chooseEvent } from '@pfra/core/entry/choose-event';
 import { limitOf, type TypedField } from '@pfra/core/entry/test-form';
 import { COMPONENT_NAMES, EVENT_INFO, type EventComponent } from '@pfra/core/terms';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useDraftActions } from '../../state/draft/draft';
 import type { ReadDraft } from '../../state/draft/read-draft';
@@ -19,6 +19,9 @@ interface ResultsSoFarProps {
   onTyping(field: TypedField | null): void;
 }
 
+/** A verdict moves what is under it, so it waits for the end of the tap that left the field. */
+const TAP_MS = 300;
+
 const BEFORE_CARDIO = ['strength', 'core'] as const;
 
 /** The fields of Calculate's form that come before cardio. */
@@ -26,6 +29,7 @@ export function ResultsSoFar({ draft, onTyping }: ResultsSoFarProps): ReactEleme
   const { edit } = useDraftActions();
   const { form, input, errors, birthDate } = draft;
   const [asksWho] = useState(input.sex === null || input.age === null);
+  const leaving = useRef<ReturnType<typeof setTimeout>>(undefined);
   const counts = (component: EventComponent): boolean =>
     !form.exempt[component] && !form.didNotFinish[component];
   const chain = useFieldChain<TypedField>({
@@ -35,6 +39,7 @@ export function ResultsSoFar({ draft, onTyping }: ResultsSoFarProps): ReactEleme
       ...BEFORE_CARDIO.filter(counts).map((component) => `${component}Value` as const),
     ],
     onChange(name, text) {
+      clearTimeout(leaving.current);
       onTyping(name);
       edit({ [name]: text });
     },
@@ -52,7 +57,7 @@ export function ResultsSoFar({ draft, onTyping }: ResultsSoFarProps): ReactEleme
       value={form[name]}
       error={errors[name]}
       style={LAYOUT.half}
-      onBlur={() => onTyping(null)}
+      onBlur={() => (leaving.current = setTimeout(() => onTyping(null), TAP_MS))}
     />
   );
   const marked = (name: string, exempt: boolean): ReactElement => (

@@ -3,15 +3,16 @@ import { canContinue } from '@pfra/core/entry/typed';
 import { altitudeRange } from '@pfra/core/standards/bands';
 import { CHART_NAMES, SEX_NAMES } from '@pfra/core/terms';
 import { testDay, type TestDay } from '@pfra/core/training/test-day';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { readDraft, useDraft, type ReadDraft } from '../../state/draft/read-draft';
 import { preparePacer } from '../../state/training/attempts';
+import { BoardScreen } from '../../ui/clock/board-screen';
 import { Button } from '../../ui/controls/button';
 import { LAYOUT, Row } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
 import { useNav } from '../../ui/navigation/routes';
-import { Screen } from '../../ui/navigation/screen';
 import { CardioPanel, type Aim } from './cardio-panel';
 import { NeedBoard } from './need-board';
 import { ResultsSoFar } from './results-so-far';
@@ -46,11 +47,13 @@ export function TestDayScreen(): ReactElement {
   const { form, mode } = draft;
   const [typing, setTyping] = useState<TypedField | null>(null);
   // The 5 on the way to 50 is not a missed minimum yet.
-  const midway = typing !== null && canContinue(limitOf(form, typing, draft.input.edition), form[typing]);
+  const midway =
+    typing !== null &&
+    typing.endsWith('Value') &&
+    canContinue(limitOf(form, typing, draft.input.edition), form[typing]);
   const { input } = midway ? readDraft({ ...draft, form: { ...form, [typing]: '' } }, app.today()) : draft;
   const day = testDay(input);
-  // Fixed when the screen opens, so that no field moves while it is typed in.
-  const [answered] = useState(day.kind === 'needs');
+  const [editing, setEditing] = useState(day.kind !== 'needs');
   const aims = aimsOf(draft, day);
   const tier2 = day.kind === 'needs' && tier2Words(input, day);
 
@@ -60,9 +63,8 @@ export function TestDayScreen(): ReactElement {
     navigation.navigate('Timer', { event });
   }
 
-  const results = <ResultsSoFar draft={draft} onTyping={setTyping} />;
   return (
-    <Screen
+    <BoardScreen
       title={mode === 'guest' ? 'Test day: guest' : 'Test day'}
       board={<NeedBoard statements={statementsOf(input, day)} />}
       footer={
@@ -82,11 +84,14 @@ export function TestDayScreen(): ReactElement {
       }
     >
       {draft.errors.date && <Notice kind="error" text={draft.errors.date} />}
-      {!answered && results}
+      {editing || day.kind !== 'needs' ? (
+        <ResultsSoFar draft={draft} onTyping={setTyping} />
+      ) : (
+        <Button label="Change the results so far" icon={Pencil} onPress={() => setEditing(true)} />
+      )}
       {tier2 && <Notice kind="warning" title="Tier 2" testID="day-tier2" text={tier2} />}
       {!form.exempt.cardio && <CardioPanel form={form} aims={aims} />}
-      {answered && results}
       <Notice text={sourceOf(draft)} />
-    </Screen>
+    </BoardScreen>
   );
 }

@@ -21,6 +21,13 @@ export const figureOf = (input: TestInput, component: Component, value: number):
 /** "75", not "75.0". */
 export const scoreName = (tenths: number): string => String(tenths / 10);
 
+const UNKNOWN = 'Need –:––';
+
+const captionsOf = ({ edition }: TestInput): [string, string] => [
+  `For ${scoreName(edition.passTenths)}, a pass`,
+  `For ${scoreName(edition.excellentTenths)}, Excellent`,
+];
+
 function detailOf(input: TestInput, component: Component, value: number): string {
   if (component === 'bodyComp') return 'or less, at the waist';
   const event = input[`${component}Event`];
@@ -33,20 +40,18 @@ function needStatements(
   input: TestInput,
   { component, pass, excellent, bestTenths, tier2 }: Needs,
 ): Statement[] {
-  const { passTenths, excellentTenths } = input.edition;
+  const [passCaption, caption] = captionsOf(input);
   const best = bestTenths === null ? '' : `The best result here gives ${formatTenths(bestTenths)}.`;
-  const need = (caption: string, value: number | null): Statement =>
+  const need = (title: string, value: number | null): Statement =>
     value === null
-      ? { caption, verdict: 'Out of reach', detail: best }
+      ? { caption: title, verdict: 'Out of reach', detail: best }
       : {
-          caption,
+          caption: title,
           figure: `Need ${figureOf(input, component, value)}`,
           detail: detailOf(input, component, value),
         };
-  const toPass = need(`For ${scoreName(passTenths)}, a pass`, pass);
-  if (pass === null)
-    return [tier2 ? { ...toPass, verdict: 'Only through Tier 2' } : { ...toPass, bad: true }];
-  const caption = `For ${scoreName(excellentTenths)}, Excellent`;
+  const toPass = need(passCaption, pass);
+  if (pass === null) return [tier2 ? { ...toPass, verdict: 'Only by Tier 2' } : { ...toPass, bad: true }];
   if (!isWalked(input)) return [toPass, need(caption, excellent)];
   return [
     toPass,
@@ -65,12 +70,11 @@ export function statementsOf(input: TestInput, day: TestDay): Statement[] {
       return needStatements(input, day);
     case 'waiting': {
       const lacking = listOf(day.lacking.map((part) => nameOf(input, part).toLowerCase()));
+      const [toPass, toExcel] = captionsOf(input);
+      // As tall as the answer, so that the fields under it hardly move.
       return [
-        {
-          caption: 'What the last event must be',
-          figure: 'Need –:––',
-          detail: `Still to enter: ${lacking}.`,
-        },
+        { caption: toPass, figure: UNKNOWN, detail: `Still to enter: ${lacking}.` },
+        { caption: toExcel, figure: UNKNOWN, detail: 'Both show once three components are in.' },
       ];
     }
     case 'failed':

@@ -8,6 +8,7 @@ import { useApp } from '../../state/app';
 import { useSingle } from '../../state/storage/use-single';
 import { clocksFor, useClocks } from '../../state/training/clocks';
 import { INTERVALS, replaceIntervals } from '../../state/training/intervals';
+import { BoardScreen } from '../../ui/clock/board-screen';
 import { ClockFace, type Face } from '../../ui/clock/clock-face';
 import { ClockKeys, ClockPlaque } from '../../ui/clock/clock-keys';
 import { RunningScreen } from '../../ui/clock/running-screen';
@@ -17,7 +18,6 @@ import { Panel } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
 import { Table } from '../../ui/controls/table';
 import { useNav } from '../../ui/navigation/routes';
-import { Screen } from '../../ui/navigation/screen';
 import { LiveFace } from './live-face';
 import { OtherClocks } from './other-clocks';
 import { useUndoableSet } from './use-undoable-set';
@@ -44,7 +44,7 @@ export function IntervalsScreen(): ReactElement {
   const steps = clock?.program.steps ?? [];
   if (!clock || steps.length === 0)
     return (
-      <Screen title="Intervals">
+      <BoardScreen title="Intervals">
         {clocks ? (
           <Notice
             title="No intervals are running"
@@ -53,7 +53,7 @@ export function IntervalsScreen(): ReactElement {
         ) : (
           <Loading />
         )}
-      </Screen>
+      </BoardScreen>
     );
 
   const { change, wake } = clocksFor(app);
@@ -85,7 +85,7 @@ export function IntervalsScreen(): ReactElement {
   const now = paused ? stepAt(steps, elapsedMs).index : null;
   const total = formatTime(Math.round(clock.program.endsAtMs / 1000));
   return (
-    <Screen
+    <BoardScreen
       title={clock.title}
       board={<ClockFace {...(paused ? faceAt(steps, elapsedMs) : { figure: total, headline: 'All done' })} />}
       footer={
@@ -119,6 +119,6 @@ export function IntervalsScreen(): ReactElement {
           }))}
         />
       </Panel>
-    </Screen>
+    </BoardScreen>
   );
 }

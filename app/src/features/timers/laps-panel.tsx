@@ -1,3 +1,4 @@
+import { at } from '@pfra/core/at';
 import { formatTime } from '@pfra/core/format';
 import { describePace, splitNames } from '@pfra/core/training/course';
 import type { ReactElement } from 'react';
@@ -5,25 +6,22 @@ import { Panel } from '../../ui/controls/layout';
 import { Table } from '../../ui/controls/table';
 import type { Timed } from './timed';
 
-const time = (seconds: number | undefined): string => (seconds === undefined ? '–' : formatTime(seconds));
-
-/** The targets, the clock at each split that was `marked`, or both. */
+/** The clock at each split that was `marked`. With none, the targets. */
 export function LapsPanel({ timed, marked }: { timed: Timed; marked: number[] }): ReactElement | null {
   const { course, targets } = timed;
   const [aimed, ran] = [targets.length > 0, marked.length > 0];
   if (!course || (!aimed && !ran)) return null;
   const rows = splitNames(course)
-    .slice(0, aimed ? undefined : marked.length)
+    .slice(0, ran ? marked.length : undefined)
     .map((name, index) => {
-      const [target, actual] = [targets[index], marked[index]];
-      const pace = target === undefined || actual === undefined ? '–' : describePace(target - actual);
-      const cells = [name, aimed && time(target), ran && time(actual), aimed && ran && pace];
-      return { cells: cells.filter((cell) => cell !== false) };
+      const seconds = at(ran ? marked : targets, index);
+      const pace = aimed && ran ? [describePace(at(targets, index) - seconds)] : [];
+      return { cells: [name, formatTime(seconds), ...pace] };
     });
-  const columns = ['Lap', aimed && 'Target', ran && 'Clock', aimed && ran && 'Pace'];
+  const columns = ['Lap', ran ? 'Clock' : 'Target', ...(aimed && ran ? ['Pace'] : [])];
   return (
     <Panel flush title="Laps">
-      <Table label="Laps" columns={columns.filter((column) => column !== false)} rows={rows} />
+      <Table label="Laps" columns={columns} rows={rows} />
     </Panel>
   );
 }

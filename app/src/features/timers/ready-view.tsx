@@ -13,6 +13,7 @@ import { useApp } from '../../state/app';
 import { setAttempt, setSetup } from '../../state/training/attempts';
 import { clocksFor } from '../../state/training/clocks';
 import type { Track } from '../../state/training/use-track';
+import { BoardScreen } from '../../ui/clock/board-screen';
 import { ClockFace } from '../../ui/clock/clock-face';
 import { ClockKeys } from '../../ui/clock/clock-keys';
 import { TrackField } from '../../ui/clock/track-field';
@@ -21,7 +22,6 @@ import { Panel } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
 import { NumberField } from '../../ui/controls/number-field';
 import { Text } from '../../ui/controls/text';
-import { Screen } from '../../ui/navigation/screen';
 import { LapsPanel } from './laps-panel';
 import { OtherClocks } from './other-clocks';
 import { goalLimit, type Timed } from './timed';
@@ -51,7 +51,7 @@ export function ReadyView({ timed, setup, track }: ReadyViewProps): ReactElement
 
   const bounds = describeBounds({ ...runner, [`${component}Event`]: event }, component);
   return (
-    <Screen
+    <BoardScreen
       title={name}
       board={
         <ClockFace
@@ -97,6 +97,6 @@ export function ReadyView({ timed, setup, track }: ReadyViewProps): ReactElement
         title={course ? 'It starts at once' : `It counts you in for ${program.leadInMs / 1000} seconds`}
         text={`For practice only: ${event === 'hamr' ? 'these beeps are not the official recording' : 'a phone is not an official timer'}. The clock goes on if you leave, but it beeps only while the app is open.`}
       />
-    </Screen>
+    </BoardScreen>
   );
 }

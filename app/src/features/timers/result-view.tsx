@@ -14,6 +14,7 @@ import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { changeAttempt, setAttempt } from '../../state/training/attempts';
 import { clocksFor } from '../../state/training/clocks';
+import { BoardScreen } from '../../ui/clock/board-screen';
 import { ClockFace } from '../../ui/clock/clock-face';
 import { ClockPlaque } from '../../ui/clock/clock-keys';
 import { Button } from '../../ui/controls/button';
@@ -21,7 +22,6 @@ import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
 import { NumberField } from '../../ui/controls/number-field';
 import { useToast } from '../../ui/controls/toast';
-import { Screen } from '../../ui/navigation/screen';
 import { resultFace, wholeSeconds } from './faces';
 import { KeepButtons } from './keep-buttons';
 import { LapsPanel } from './laps-panel';
@@ -64,7 +64,7 @@ export function ResultView({ timed, clock, attempt, next }: ResultViewProps): Re
   const day = localDate(clock.startMs);
   const when = day === app.today() ? '' : `Timed on ${formatDate(day)}. `;
   return (
-    <Screen
+    <BoardScreen
       title={clock.title}
       board={<ClockFace {...face} />}
       footer={
@@ -122,6 +122,6 @@ export function ResultView({ timed, clock, attempt, next }: ResultViewProps): Re
         />
       </Row>
       <LapsPanel timed={timed} marked={marked} />
-    </Screen>
+    </BoardScreen>
   );
 }
