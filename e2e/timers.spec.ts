@@ -97,3 +97,23 @@ test("a guest's pacer scores the guest, and stays out of the member's log", asyn
   await app.press("Use in the guest's test");
   await expect(app.id('cardio-value')).toHaveValue(/^15:0/);
 });
+
+test('HAMR beeps fall on their times, also behind another screen', async ({ app, page }) => {
+  await page.clock.install();
+  await page.addInitScript(() => {
+    window.buzzes = [];
+    navigator.vibrate = () => window.buzzes.push(Date.now());
+  });
+  await page.goto('/timers');
+  await app.press(/HAMR/);
+  await expect(app.id('clock')).toHaveText('0');
+  await page.clock.pauseAt(Date.now() + 600_000);
+  await app.press('Start');
+  await page.clock.runFor(5000 + 20_000);
+  await expect(app.id('clock-above')).toHaveText('Level 1, shuttle 3');
+  await app.press('Back');
+  await page.clock.runFor(51_000);
+  expect(await page.evaluate(() => window.buzzes.map((time) => (time - window.buzzes[3]) / 1000))).toEqual([
+    -3, -2, -1, 0, 9, 18, 27, 36, 45, 54, 63, 71,
+  ]);
+});

@@ -1,5 +1,6 @@
 import { limitOf, typedResult, type TypedField } from '@pfra/core/entry/test-form';
 import { canContinue } from '@pfra/core/entry/typed';
+import { formatResult } from '@pfra/core/format';
 import { altitudeRange } from '@pfra/core/standards/bands';
 import { CHART_NAMES, SEX_NAMES } from '@pfra/core/terms';
 import { testDay, type TestDay } from '@pfra/core/training/test-day';
@@ -16,7 +17,7 @@ import { useNav } from '../../ui/navigation/routes';
 import { CardioPanel, type Aim } from './cardio-panel';
 import { NeedBoard } from './need-board';
 import { ResultsSoFar } from './results-so-far';
-import { figureOf, scoreName, statementsOf, tier2Words } from './words';
+import { scoreName, statementsOf, tier2Words } from './words';
 
 function aimsOf({ input: { edition } }: ReadDraft, day: TestDay): Aim[] {
   if (day.kind !== 'needs' || day.component !== 'cardio') return [];
@@ -74,7 +75,7 @@ export function TestDayScreen(): ReactElement {
               <Button
                 key={name}
                 kind={index === 0 ? 'primary' : 'secondary'}
-                label={`Pace ${figureOf(input, 'cardio', value)}`}
+                label={`Pace ${formatResult(form.cardioEvent, value)}`}
                 style={LAYOUT.grow}
                 onPress={() => void pace(value)}
               />
@@ -85,7 +86,13 @@ export function TestDayScreen(): ReactElement {
     >
       {draft.errors.date && <Notice kind="error" text={draft.errors.date} />}
       {editing || day.kind !== 'needs' ? (
-        <ResultsSoFar draft={draft} onTyping={setTyping} />
+        <ResultsSoFar
+          draft={draft}
+          onTyping={(field) => {
+            setEditing(true);
+            setTyping(field);
+          }}
+        />
       ) : (
         <Button label="Change the results so far" icon={Pencil} onPress={() => setEditing(true)} />
       )}

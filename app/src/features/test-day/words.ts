@@ -15,7 +15,7 @@ export interface Statement {
   detail: string;
 }
 
-export const figureOf = (input: TestInput, component: Component, value: number): string =>
+const figureOf = (input: TestInput, component: Component, value: number): string =>
   component === 'bodyComp' ? formatHalves(value) : formatValue(input[`${component}Event`], value);
 
 /** "75", not "75.0". */

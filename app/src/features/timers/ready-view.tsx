@@ -1,5 +1,4 @@
 import { formatTime, formatValue } from '@pfra/core/format';
-import { describeBounds } from '@pfra/core/planning/bounds';
 import { eventLadder } from '@pfra/core/scoring/targets';
 import { describePosition } from '@pfra/core/standards/hamr-levels';
 import { EVENT_INFO } from '@pfra/core/terms';
@@ -24,7 +23,7 @@ import { NumberField } from '../../ui/controls/number-field';
 import { Text } from '../../ui/controls/text';
 import { LapsPanel } from './laps-panel';
 import { OtherClocks } from './other-clocks';
-import { goalLimit, type Timed } from './timed';
+import { boundsLine, goalLimit, type Timed } from './timed';
 
 interface ReadyViewProps {
   timed: Timed;
@@ -34,7 +33,7 @@ interface ReadyViewProps {
 
 export function ReadyView({ timed, setup, track }: ReadyViewProps): ReactElement {
   const app = useApp();
-  const { component, event, runner, goal, course, targets } = timed;
+  const { event, runner, goal, course, targets } = timed;
   const { name } = EVENT_INFO[event];
   const pointSteps =
     event === 'plank' ? (eventLadder(event, runner) ?? []).map(({ value }) => value).reverse() : [];
@@ -49,7 +48,6 @@ export function ReadyView({ timed, setup, track }: ReadyViewProps): ReactElement
     if (setup.forGuest) setSetup(app, event, {});
   }
 
-  const bounds = describeBounds({ ...runner, [`${component}Event`]: event }, component);
   return (
     <BoardScreen
       title={name}
@@ -57,7 +55,7 @@ export function ReadyView({ timed, setup, track }: ReadyViewProps): ReactElement
         <ClockFace
           figure={isCountdown(event) ? formatTime(program.endsAtMs / 1000) : formatValue(event, 0)}
           headline={goal.value === null ? 'Ready' : `Goal ${formatValue(event, goal.value)}`}
-          line={bounds || 'Enter sex and age on Calculate to see points.'}
+          line={boundsLine(timed)}
         />
       }
       footer={<ClockKeys label="Start" onPress={start} />}

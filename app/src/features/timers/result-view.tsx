@@ -25,7 +25,7 @@ import { useToast } from '../../ui/controls/toast';
 import { resultFace, wholeSeconds } from './faces';
 import { KeepButtons } from './keep-buttons';
 import { LapsPanel } from './laps-panel';
-import type { Timed } from './timed';
+import { boundsLine, type Timed } from './timed';
 import { useUndoableSet } from './use-undoable-set';
 
 interface ResultViewProps {
@@ -66,7 +66,7 @@ export function ResultView({ timed, clock, attempt, next }: ResultViewProps): Re
   return (
     <BoardScreen
       title={clock.title}
-      board={<ClockFace {...face} />}
+      board={<ClockFace headline={shortName} line={boundsLine(timed)} {...face} />}
       footer={
         <ClockPlaque
           title={

@@ -1,4 +1,5 @@
 import { readTyped, type Reading } from '@pfra/core/entry/typed';
+import { describeBounds } from '@pfra/core/planning/bounds';
 import { LIMITS, type Limit } from '@pfra/core/scoring/limits';
 import type { TestInput } from '@pfra/core/scoring/types';
 import type { EventComponent, EventId } from '@pfra/core/terms';
@@ -21,6 +22,11 @@ export const goalLimit = (event: EventId): Limit => ({
   ...LIMITS[event],
   name: hasLaps(event) ? 'Goal time' : 'Goal',
 });
+
+/** The runner's minimum and maximum, or what they wait for. */
+export const boundsLine = ({ component, event, runner }: Timed): string =>
+  describeBounds({ ...runner, [`${component}Event`]: event }, component) ||
+  'Enter sex and age on Calculate to see points.';
 
 export function timedOf(
   given: Pick<Timed, 'component' | 'event' | 'runner'>,

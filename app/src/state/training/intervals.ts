@@ -8,7 +8,7 @@ import { clocksFor } from './clocks';
 /** The id of the clock that runs intervals. */
 export const INTERVALS = 'intervals';
 
-export const isUnderWay = (clock: Clock | undefined, nowMs: number): clock is Clock =>
+const isUnderWay = (clock: Clock | undefined, nowMs: number): clock is Clock =>
   clock !== undefined && phaseOf(clock, nowMs) !== 'finished';
 
 /** Starts these steps in place of any that are under way. */
