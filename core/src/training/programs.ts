@@ -1,7 +1,7 @@
 import { LIMITS } from '../scoring/limits';
 import type { Standards } from '../standards/types';
 import { EVENT_INFO, type EventId } from '../terms';
-import { hasLaps } from './course';
+import { hasLaps } from './laps';
 
 /** A beep marks a step; a signal marks the start, the end and a new level. */
 export type Sound = 'beep' | 'signal';

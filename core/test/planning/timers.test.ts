@@ -11,7 +11,7 @@ import {
   splitTargets,
   trackOf,
   TRACKS,
-} from '../../src/training/course';
+} from '../../src/training/laps';
 import { intervalProgram, programFor, stepAt } from '../../src/training/programs';
 import { testDay } from '../../src/training/test-day';
 import { EDITION, exemptFrom, testWith } from '../support';

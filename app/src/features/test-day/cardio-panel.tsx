@@ -2,7 +2,7 @@ import { at } from '@pfra/core/at';
 import { chooseEvent } from '@pfra/core/entry/choose-event';
 import type { TestForm } from '@pfra/core/entry/test-form';
 import { formatTime } from '@pfra/core/format';
-import { courseOf, describeCourse, hasLaps, splitNames, splitTargets } from '@pfra/core/training/course';
+import { courseOf, describeCourse, hasLaps, splitNames, splitTargets } from '@pfra/core/training/laps';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useDraftActions } from '../../state/draft/draft';
 import { useTrack } from '../../state/training/use-track';

@@ -6,7 +6,7 @@ import { LIMITS } from '@pfra/core/scoring/limits';
 import { describePosition } from '@pfra/core/standards/hamr-levels';
 import { EVENT_INFO } from '@pfra/core/terms';
 import type { Clock } from '@pfra/core/training/clock';
-import { describeCourse, describePace, type Course } from '@pfra/core/training/course';
+import { describeCourse, describePace, type Course } from '@pfra/core/training/laps';
 import { resultAt } from '@pfra/core/training/programs';
 import type { Face } from '../../ui/clock/clock-face';
 import type { Timed } from './timed';

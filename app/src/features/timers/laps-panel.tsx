@@ -1,6 +1,6 @@
 import { at } from '@pfra/core/at';
 import { formatTime } from '@pfra/core/format';
-import { describePace, splitNames } from '@pfra/core/training/course';
+import { describePace, splitNames } from '@pfra/core/training/laps';
 import type { ReactElement } from 'react';
 import { Panel } from '../../ui/controls/layout';
 import { Table } from '../../ui/controls/table';

@@ -3,7 +3,7 @@ import { eventLadder } from '@pfra/core/scoring/targets';
 import { describePosition } from '@pfra/core/standards/hamr-levels';
 import { EVENT_INFO } from '@pfra/core/terms';
 import { started } from '@pfra/core/training/clock';
-import { describeCourse } from '@pfra/core/training/course';
+import { describeCourse } from '@pfra/core/training/laps';
 import { isCountdown, programFor } from '@pfra/core/training/programs';
 import type { Setup } from '@pfra/core/training/timer-draft';
 import type { ReactElement } from 'react';

@@ -5,7 +5,7 @@ import { formatTime } from '@pfra/core/format';
 import { LIMITS } from '@pfra/core/scoring/limits';
 import { EVENT_INFO } from '@pfra/core/terms';
 import { elapsedOf, hasTimeLeft, phaseOf, resumed, type Clock } from '@pfra/core/training/clock';
-import { splitNames } from '@pfra/core/training/course';
+import { splitNames } from '@pfra/core/training/laps';
 import { isCountdown, resultAt } from '@pfra/core/training/programs';
 import { type Attempt, type Setup } from '@pfra/core/training/timer-draft';
 import Play from 'lucide-react-native/icons/play';

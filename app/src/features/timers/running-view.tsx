@@ -1,5 +1,5 @@
 import { elapsedOf, lapped, stopped, withoutLastLap, type Clock } from '@pfra/core/training/clock';
-import { isTooSoon, splitNames } from '@pfra/core/training/course';
+import { isTooSoon, splitNames } from '@pfra/core/training/laps';
 import type { ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { clocksFor } from '../../state/training/clocks';

@@ -3,7 +3,7 @@ import { describeBounds } from '@pfra/core/planning/bounds';
 import { LIMITS, type Limit } from '@pfra/core/scoring/limits';
 import type { TestInput } from '@pfra/core/scoring/types';
 import type { EventComponent, EventId } from '@pfra/core/terms';
-import { courseOf, hasLaps, splitTargets, type Course } from '@pfra/core/training/course';
+import { courseOf, hasLaps, splitTargets, type Course } from '@pfra/core/training/laps';
 import type { Setup } from '@pfra/core/training/timer-draft';
 
 /** One event's timer, with whom it scores and what it aims for. */

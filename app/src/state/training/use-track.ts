@@ -1,5 +1,5 @@
 import { readTyped } from '@pfra/core/entry/typed';
-import { TRACK_LIMIT, trackOf, TRACKS } from '@pfra/core/training/course';
+import { TRACK_LIMIT, trackOf, TRACKS } from '@pfra/core/training/laps';
 import { PROGRAMME } from '@pfra/core/training/programme';
 import { TIMER_DRAFT } from '@pfra/core/training/timer-draft';
 import { useSingle } from '../storage/use-single';

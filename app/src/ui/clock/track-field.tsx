@@ -1,4 +1,4 @@
-import { TRACK_LIMIT, TRACKS } from '@pfra/core/training/course';
+import { TRACK_LIMIT, TRACKS } from '@pfra/core/training/laps';
 import type { ReactElement } from 'react';
 import { Segmented } from '../controls/choices';
 import { NumberField } from '../controls/number-field';
