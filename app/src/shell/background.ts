@@ -1,5 +1,6 @@
 import { plural } from '@pfra/core/format';
 import { TEST } from '@pfra/core/records/schema';
+import { CLOCKS } from '@pfra/core/training/clock';
 import { onWake } from '../platform/lifecycle';
 import { notifier } from '../platform/reminders';
 import { watchForUpdates } from '../platform/updates';
@@ -8,6 +9,13 @@ import { keepCurrent } from '../state/account/keep-current';
 import { importLegacyOnce } from '../state/tests/legacy-import';
 import { protect } from '../state/tests/safe-copy';
 import type { Toast } from '../ui/controls/toast';
+
+/** A clock that was running when the app closed beeps on, without its screen being opened. */
+async function soundClocks(app: App): Promise<void> {
+  await app.database.load(CLOCKS);
+  if (Object.keys(app.database.values(CLOCKS, CLOCKS.name).clocks ?? {}).length > 0)
+    (await import('../state/training/clocks')).clocksFor(app);
+}
 
 /** The work that has no screen. It starts once Calculate is usable. */
 export async function startBackground(app: App, toast: (toast: Toast) => void): Promise<void> {
@@ -19,6 +27,7 @@ export async function startBackground(app: App, toast: (toast: Toast) => void): 
   void app.database.load(TEST);
   protect(app, false);
   if (notifier) void import('../state/training/reminders').then(({ keepReminders }) => keepReminders(app));
+  soundClocks(app).catch(() => undefined);
   watchForUpdates((apply) =>
     toast({ message: 'A new version is ready', action: { label: 'Update', onPress: apply } }),
   );

@@ -8,6 +8,7 @@ import { ROUTES as measure } from '../features/measure/routes';
 import { ROUTES as nextTest } from '../features/next-test/routes';
 import { ROUTES as paywall } from '../features/paywall/routes';
 import { ROUTES as practice } from '../features/practice/routes';
+import { ROUTES as testDay } from '../features/test-day/routes';
 import { ROUTES as timers } from '../features/timers/routes';
 import { ROUTES as result } from '../features/result/routes';
 import { ROUTES as sessions } from '../features/sessions/routes';
@@ -29,6 +30,7 @@ export const SCREENS = [
   nextTest,
   paywall,
   practice,
+  testDay,
   timers,
   result,
   sessions,
