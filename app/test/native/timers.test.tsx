@@ -29,6 +29,7 @@ async function restart(name) {
 
 async function openTimer(name) {
   await press('Train');
+  await press(/^Timers/);
   await press(name);
 }
 

@@ -1,4 +1,4 @@
-import { neededIn, onlyBlank, reaches, withResult, ladderOf } from '../planning/needed';
+import { neededIn, onlyBlank, withResult, ladderOf } from '../planning/needed';
 import { walkLimit } from '../scoring/event';
 import { isWalked, scoreTest } from '../scoring/score';
 import type { TestInput } from '../scoring/types';
@@ -35,12 +35,7 @@ function bestIn(input: TestInput, component: Component): number | null {
   return ladderOf(input, component)?.[0]?.value ?? null;
 }
 
-function needed(input: TestInput, component: Component, goalTenths: number): number | null {
-  if (component !== 'cardio' || !isWalked(input))
-    return neededIn(input, component, goalTenths)?.value ?? null;
-  const limit = walkLimit(input);
-  return limit !== null && reaches(scoreTest(withResult(input, component, limit)), goalTenths) ? limit : null;
-}
+const needed = (...asked: Parameters<typeof neededIn>): number | null => neededIn(...asked)?.value ?? null;
 
 function lackingIn(input: TestInput, last: Component): Lacking[] {
   const { exempt, chart } = input;

@@ -1,14 +1,18 @@
 import { usesHamrLevels } from '@pfra/core/entry/test-form';
 import { plural } from '@pfra/core/format';
 import { boundNames, boundsOf } from '@pfra/core/planning/bounds';
+import { onlyBlank } from '@pfra/core/planning/needed';
 import { altitudeGap, describeGap } from '@pfra/core/scoring/altitude-gap';
 import { EVENT_INFO, type EventComponent, type EventId } from '@pfra/core/terms';
+import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FROM_STORE } from '../../platform/first-paint';
+import { IconButton } from '../../ui/controls/button';
 import { Chip } from '../../ui/controls/chip';
 import { Notice } from '../../ui/controls/notice';
 import { Text } from '../../ui/controls/text';
+import { useNav } from '../../ui/navigation/routes';
 import { EntryField } from './entry-field';
 import { hintFor } from './guidance';
 import { fieldsOf, useLiveTest } from './live-test';
@@ -28,8 +32,37 @@ interface RowProps {
   event: EventId;
 }
 
-function LivePoints({ component }: Pick<RowProps, 'component'>): ReactElement {
-  const { score, input, midway } = useLiveTest();
+const TestDayButton = memo(function TestDayButton(): ReactElement {
+  const navigation = useNav();
+  return (
+    <IconButton
+      captioned
+      icon={Flag}
+      tone="accentText"
+      label="Test day"
+      style={[useRowStyles().points, BARE]}
+      onPress={() => navigation.navigate('TestDay')}
+    />
+  );
+});
+const BARE = { paddingHorizontal: 0 };
+
+/** Cardio's place leads to Test day while it alone is still to be done. */
+function LivePoints({ component, event }: RowProps): ReactElement {
+  const { score, input, midway, form } = useLiveTest();
+  const { right, points } = useRowStyles();
+  if (
+    component === 'cardio' &&
+    onlyBlank(score) === component &&
+    fieldsOf(form, component).every((field) => form[field] === '')
+  )
+    return <TestDayButton />;
+  if (event === 'walk2km')
+    return (
+      <Text variant="caption" tone="muted" style={[points, right]}>
+        Pass or fail
+      </Text>
+    );
   const { status, tenths } = score.components[component];
   const missed = status === 'missed';
   const early = missed && component === midway;
@@ -114,13 +147,7 @@ const Layout = memo(function Layout({
         ) : (
           <EntryField name={`${component}Value`} label={name} caption={CAPTIONS[unit]} style={styles.field} />
         )}
-        {event === 'walk2km' ? (
-          <Text variant="caption" tone="muted" style={[styles.points, styles.right]}>
-            Pass or fail
-          </Text>
-        ) : (
-          <LivePoints component={component} />
-        )}
+        <LivePoints {...row} />
       </View>
       <View style={[styles.chips, FROM_STORE]}>
         <LiveChips {...row} />

@@ -6,6 +6,7 @@ import { started } from '@pfra/core/training/clock';
 import { describeCourse } from '@pfra/core/training/laps';
 import { isCountdown, programFor } from '@pfra/core/training/programs';
 import type { Setup } from '@pfra/core/training/timer-draft';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useApp } from '../../state/app';
@@ -20,6 +21,7 @@ import { Button } from '../../ui/controls/button';
 import { Panel } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
 import { NumberField } from '../../ui/controls/number-field';
+import { useNav } from '../../ui/navigation/routes';
 import { Text } from '../../ui/controls/text';
 import { LapsPanel } from './laps-panel';
 import { OtherClocks } from './other-clocks';
@@ -33,6 +35,7 @@ interface ReadyViewProps {
 
 export function ReadyView({ timed, setup, track }: ReadyViewProps): ReactElement {
   const app = useApp();
+  const navigation = useNav();
   const { event, runner, goal, course, targets } = timed;
   const { name } = EVENT_INFO[event];
   const pointSteps =
@@ -91,6 +94,12 @@ export function ReadyView({ timed, setup, track }: ReadyViewProps): ReactElement
         </Panel>
       )}
       <LapsPanel timed={timed} marked={[]} />
+      <Button
+        kind="link"
+        icon={PersonStanding}
+        label="What counts"
+        onPress={() => navigation.navigate('WhatCounts', { event })}
+      />
       <Notice
         title={course ? 'It starts at once' : `It counts you in for ${program.leadInMs / 1000} seconds`}
         text={`For practice only: ${event === 'hamr' ? 'these beeps are not the official recording' : 'a phone is not an official timer'}. The clock goes on if you leave, but it beeps only while the app is open.`}
