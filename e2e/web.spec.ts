@@ -22,9 +22,8 @@ test('Back, reload and links to tabs work', async ({ app, page }) => {
 
 test('a screen that fails shows a way back and a way to export', async ({ app, page }) => {
   await app.save();
-  await page.route(/goal-screen/, (route) => route.abort());
-  await app.press('Train');
-  await app.press(/^Goal/);
+  await page.route(/groups-screen/, (route) => route.abort());
+  await app.press('Group test');
   expect(JSON.parse(await app.download('Export my tests')).tests).toHaveLength(1);
   await app.press('Back to Calculate');
   await expect(app.id('age')).toBeVisible();

@@ -4,17 +4,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { showStored } from '../platform/first-paint';
 import { KeyboardProvider } from '../platform/keyboard';
 import { onLeave } from '../platform/leaving';
-import { afterPaint } from '../platform/paint';
-import { whenQuiet } from '../platform/quiet';
 import { AppContext, type App } from '../state/app';
-import { isPro } from '../state/account/entitlement';
 import { DraftForm } from '../state/draft/draft-form';
 import { useDatabaseStatus } from '../state/storage/hooks';
 import { ThemeProvider } from '../ui/controls/theme';
-import { ToastProvider, useToast, type Toast } from '../ui/controls/toast';
+import { ToastProvider, useToast } from '../ui/controls/toast';
 import { Navigator } from './navigator';
-import { SCREENS } from './routes';
-import { tabScreens } from './tabs';
+import { afterFirstScreen } from './warm-up';
 
 /** How long the first screen waits for the profile and the draft. A stuck store must not block scoring. */
 const STORE_WAIT_MS = 1500;
@@ -24,20 +20,6 @@ const UNMEASURED = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
   frame: { x: 0, y: 0, width: 0, height: 0 },
 };
-
-async function afterFirstScreen(app: App, toast: (toast: Toast) => void): Promise<void> {
-  await new Promise<void>(afterPaint);
-  void (await import('./background')).startBackground(app, toast);
-  const results = SCREENS.filter(({ name }) => name === 'Result' || name === 'SavedTest').map(
-    ({ Component }) => Component,
-  );
-  for (const screen of [...results, ...tabScreens(isPro(app))]) {
-    // A screen that cannot load now says so when it is opened.
-    await screen.preload().catch(() => undefined);
-    await whenQuiet();
-  }
-  app.database.store.setValue('warm', true);
-}
 
 interface RootProps {
   app: App;
