@@ -81,3 +81,6 @@ export function formatDate(date: CalendarDate, style: 'short' | 'long' = 'short'
   const { year, month, day } = dateParts(date);
   return `${day} ${monthName(month, style)} ${year}`;
 }
+
+/** "6 Jan". */
+export const formatDayAndMonth = (date: CalendarDate): string => formatDate(date).slice(0, -5);

@@ -82,7 +82,7 @@ export const dueEvent = ({ by, booked }: { by: CalendarDate; booked?: boolean },
   calendarFile(
     [
       {
-        uid: `pfra-${booked ? 'booked' : 'due'}-${by}`,
+        uid: 'pfra-next-test',
         date: by,
         title: booked ? 'PFRA test day' : 'PFRA due by today',
         description: 'myFitness has your official due date.',

@@ -25,7 +25,7 @@ export interface Course {
   oddMetres: number;
 }
 
-export function courseOf(event: EventId, trackMetres: number): Course {
+export function lapsOf(event: EventId, trackMetres: number): Course {
   const metres = METRES[event] ?? 0;
   const laps = Math.floor((metres + 0.5) / trackMetres);
   return { metres, trackMetres, laps, oddMetres: Math.max(Math.round(metres - laps * trackMetres), 0) };

@@ -50,3 +50,9 @@ export const REMINDERS: Kind<{ daily?: { hour: number; owner: string } }> = {
   passing: true,
   fields: { daily: z.object({ hour: z.int().check(z.gte(0), z.lte(23)), owner: z.string() }) },
 };
+
+export const RUNNING_NAMES: Record<Running, string> = {
+  run2mi: '2-mile run',
+  hamr: 'HAMR',
+  none: 'No running',
+};

@@ -3,12 +3,12 @@ import { factsOf } from '../records/facts';
 import { canBeLatest } from '../records/history';
 import type { SavedTest, TestFacts } from '../records/types';
 import { COMPONENTS, type Component } from '../terms';
-import { testOn, type Result, type Trainee } from './trainee';
+import { order, testOn, type Result, type Trainee } from './trainee';
 
 export interface TestedToday {
   /** The saved test's own, or the latest results scored on today's chart. */
   facts: TestFacts;
-  /** Set when there is nothing to add to this one test, so that its figures are shown as saved. */
+  /** Set when there is no result later than the last test, so that its figures are shown as saved. */
   saved: SavedTest | undefined;
   /** The result that stands for each component. An exempt one has none. */
   used: Partial<Record<Component, Result>>;
@@ -25,13 +25,8 @@ export function testedToday(trainee: Trainee): TestedToday {
   const counted = COMPONENTS.filter((component) => !input.exempt[component]);
   const results = counted.flatMap((component) => latest[component] ?? []);
   const used = Object.fromEntries(counted.map((component) => [component, latest[component]]));
-  const saved = tests.find(
-    (test) =>
-      canBeLatest(test, today) &&
-      results.every(
-        ({ from, date, createdAt }) => from === 'test' && date === test.date && createdAt === test.createdAt,
-      ),
-  );
+  const newest = tests.find((test) => canBeLatest(test, today));
+  const saved = newest && results.every((result) => order(result) <= order(newest)) ? newest : undefined;
   return {
     facts: saved ?? factsOf(input, today),
     saved,

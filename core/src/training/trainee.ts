@@ -28,6 +28,9 @@ export interface Trainee {
   form: TestInput;
 }
 
+/** Later is greater. */
+export const order = ({ date, createdAt }: Pick<Result, 'date' | 'createdAt'>): string => date + createdAt;
+
 export function resultsIn(test: TestResult): Result[] {
   const { date, createdAt, waistIn } = test;
   const marks = EVENT_COMPONENTS.flatMap((component): Mark[] => {
@@ -50,21 +53,32 @@ export function traineeOf(
   const { today, profile, form } = given;
   const tests = given.tests.filter((test) => isTaken(test, today));
   const logged = given.practice.filter((entry) => isTaken(entry, today));
-  const order = ({ date, createdAt }: Result): string => date + createdAt;
   const results = [
     ...tests.flatMap(resultsIn),
     ...logged.map((entry): Result => ({ ...entry, from: 'practice' })),
   ].sort((a, b) => (order(a) < order(b) ? 1 : order(a) > order(b) ? -1 : 0));
   const latest: Trainee['latest'] = {};
   for (const result of results) latest[componentOf(result.exercise)] ??= result;
+  // An event that was not finished leaves no result, and none from before it stands in.
+  for (const component of EVENT_COMPONENTS) {
+    const [stopped, result] = [tests.find(({ didNotFinish }) => didNotFinish[component]), latest[component]];
+    if (stopped && result && order(result) < order(stopped)) latest[component] = undefined;
+  }
   return { today, profile, form, tests, results, latest };
 }
 
-/** From the birth date. Otherwise from the last age given and the whole years since, which can be one too low. */
-export function ageAt({ profile, tests, form }: Trainee, date: CalendarDate): number | null {
+/** An age that was given on one day, with the whole years until another. It can be one too low. */
+export const ageFrom = (age: number, givenOn: CalendarDate, date: CalendarDate): number =>
+  age + Math.max(ageOn(givenOn, date), 0);
+
+/** From the birth date. Otherwise from the last test's, unless the age typed on Calculate shows a birthday since. */
+export function ageAt({ profile, tests, form, today }: Trainee, date: CalendarDate): number | null {
   if (profile.birthDate) return ageOn(profile.birthDate, date);
   const last = tests.find(({ ageAtTest }) => ageAtTest !== null);
-  return last ? Number(last.ageAtTest) + Math.max(ageOn(last.date, date), 0) : form.age;
+  const since = (day: CalendarDate): number | null =>
+    last ? ageFrom(Number(last.ageAtTest), last.date, day) : null;
+  const typed = form.age !== null && (!last || form.age - 1 === since(today));
+  return typed ? ageFrom(Number(form.age), today, date) : since(date);
 }
 
 /** The test with these results in place of its own. */
@@ -89,9 +103,7 @@ export function testOn(trainee: Trainee, date: CalendarDate): TestInput {
   const last = lastTest && inputOf(lastTest);
   const current = Object.entries(latest).filter(
     ([component, result]) =>
-      !lastTest?.exempt[component as Component] ||
-      result.date > lastTest.date ||
-      (result.date === lastTest.date && result.from === 'practice'),
+      result && (!lastTest?.exempt[component as Component] || order(result) > order(lastTest)),
   );
   return withMarks(
     {
@@ -99,6 +111,7 @@ export function testOn(trainee: Trainee, date: CalendarDate): TestInput {
       edition: editionOn(date),
       sex: profile.sex ?? last?.sex ?? form.sex,
       age: ageAt(trainee, date),
+      chart: profile.chart ?? (last ?? form).chart,
       heightIn: tests.find(({ heightIn }) => heightIn !== null)?.heightIn ?? form.heightIn,
       altitudeGroup: latest.cardio?.altitudeGroup ?? form.altitudeGroup,
       waistIn: null,

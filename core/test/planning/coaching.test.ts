@@ -79,7 +79,7 @@ describe('the next test', () => {
 
   test('is an all-day calendar event', () => {
     expect(dueEvent(nextDue([official()], 'regular', '2027-01-06'), 0)).toContain(
-      'DTSTAMP:19700101T000000Z\r\nDTSTART;VALUE=DATE:20270228\r\nDTEND;VALUE=DATE:20270301\r\n',
+      'DTSTAMP:19700101T000000Z\r\nSEQUENCE:0\r\nDTSTART;VALUE=DATE:20270228\r\nDTEND;VALUE=DATE:20270301\r\n',
     );
   });
 });

@@ -4,7 +4,7 @@ import { timedResult } from '../../src/entry/timed-result';
 import { scoreTest } from '../../src/scoring/score';
 import { continued, elapsedOf, lapped, phaseOf, resumed, started, stopped } from '../../src/training/clock';
 import {
-  courseOf,
+  lapsOf,
   describeCourse,
   describePace,
   isTooSoon,
@@ -63,12 +63,12 @@ describe('a course', () => {
     ['run2mi', 1609.4, '2 laps of 1609.4 m', [480, 960]],
     ['walk2km', 5000, '2,000 m, which is less than one lap', [960]],
   ])('%s on laps of %d m is %s', (event, metres, words, targets) => {
-    const course = courseOf(event, metres);
+    const course = lapsOf(event, metres);
     expect([describeCourse(course), splitTargets(course, 960)]).toEqual([words, targets]);
   });
 
   test('a second tap is no lap, but a finish a few strides on counts', () => {
-    const course = courseOf('run2mi', 402);
+    const course = lapsOf('run2mi', 402);
     const laps = Array.from({ length: 8 }, (_, lap) => (lap + 1) * 120_000);
     expect([isTooSoon(course, laps.slice(0, 1), 121_500), isTooSoon(course, laps, 960_900)]).toEqual([
       true,

@@ -127,3 +127,20 @@ test('practice joins the line of its own event, in date order', () => {
   ]);
   expect(chartedIn('cardio', tests, practice)).toEqual({ taken: ['run2mi', 'hamr'], latest: 'hamr' });
 });
+
+test('an older run does not stand in for one that was not finished', () => {
+  const tests = [saved({ cardioValue: 'DNF' }), saved({ cardioValue: 840 }, '2026-06-01')];
+  expect(testedToday(member(tests)).facts.category).toBe('Unsatisfactory');
+  expect(testedToday(member(tests, [entry('pushup1m', 55)])).missing).toEqual(['cardio']);
+  expect(testedToday(member(tests, [entry('run2mi', 840)])).facts.category).toBe('Satisfactory');
+});
+
+test('the last test is the newest one, also if it has only a score', () => {
+  const past = recordWith({ ...legacyFacts('2026-12-20'), composite: 72 });
+  expect(testedToday(member([past, saved({ cardioValue: 840 })])).facts.composite).toBe(72);
+});
+
+test('the profile’s chart outranks the last test’s', () => {
+  const trainee = member([saved()], [entry('pushup1m', 55)], { chart: 'specwar-eod' });
+  expect(testedToday(trainee).facts.chart).toBe('specwar-eod');
+});

@@ -1,3 +1,4 @@
+import { formatDate } from '@pfra/core/dates';
 import { courseOf } from '@pfra/core/training/course';
 import type { Goal } from '@pfra/core/training/goal';
 import { marksIn } from '@pfra/core/training/targets';
@@ -5,6 +6,7 @@ import type { Trainee } from '@pfra/core/training/trainee';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useMemo, type ReactElement } from 'react';
+import { useNextTest } from '../../state/training/use-next-test';
 import { Button, IconButton } from '../../ui/controls/button';
 import { Columns } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
@@ -28,6 +30,7 @@ interface KeptGoalProps {
 export function KeptGoal({ goal, trainee, onTrade, onEdit, onRemove }: KeptGoalProps): ReactElement {
   const { aim, status, targets, refitted, legs } = useMemo(() => courseOf(goal, trainee), [goal, trainee]);
   const { today } = trainee;
+  const testDate = useNextTest()?.date;
   const reached = status === 'reached';
   return (
     <Screen
@@ -56,6 +59,15 @@ export function KeptGoal({ goal, trainee, onTrade, onEdit, onRemove }: KeptGoalP
           title="Your latest results reach your goal"
           text={`They are scored together on ${chartOf(aim.today)}. Only an official test counts.`}
         />
+      )}
+      {!reached && testDate && testDate >= today && testDate < goal.date && (
+        <Notice
+          kind="warning"
+          title="Your test comes first"
+          text={`It is due by ${formatDate(testDate, 'long')}, before this goal’s date.`}
+        >
+          <Button kind="link" label="Move the goal’s date" onPress={() => onEdit(false)} />
+        </Notice>
       )}
       {targets ? (
         <Columns>

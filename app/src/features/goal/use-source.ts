@@ -6,7 +6,7 @@ import type { TestInput } from '@pfra/core/scoring/types';
 import { editionOn } from '@pfra/core/standards/editions';
 import { restsOnTyped, testForGoal } from '@pfra/core/training/course';
 import { GOAL } from '@pfra/core/training/goal';
-import { testOn, type Trainee } from '@pfra/core/training/trainee';
+import { ageFrom, testOn, type Trainee } from '@pfra/core/training/trainee';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useDraftActions } from '../../state/draft/draft';
@@ -42,7 +42,7 @@ export function useSource(trainee: Trainee | null, fromForm: boolean): Source | 
     const { input, birthDate } = draft;
     const ageAt = (date: CalendarDate): number | null => {
       if (birthDate) return ageOn(birthDate, date);
-      return input.age === null ? null : input.age + Math.max(ageOn(draft.date, date), 0);
+      return input.age === null ? null : ageFrom(input.age, draft.date, date);
     };
     return {
       kind: draft.mode === 'guest' ? 'guest' : 'typed',

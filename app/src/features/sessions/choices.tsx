@@ -1,13 +1,7 @@
-import { LEVELS, RUNNING, type Level, type Running } from '@pfra/core/training/programme';
+import { LEVELS, RUNNING, RUNNING_NAMES, type Level, type Running } from '@pfra/core/training/programme';
 import { levelName } from '@pfra/core/training/sessions/circuits';
 import type { ReactElement } from 'react';
 import { Checkbox, Segmented } from '../../ui/controls/choices';
-
-export const RUNNING_NAMES: Record<Running, string> = {
-  run2mi: '2-mile run',
-  hamr: 'HAMR',
-  none: 'No running',
-};
 
 interface ChoicesProps {
   level: Level;

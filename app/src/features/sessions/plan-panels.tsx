@@ -2,7 +2,7 @@ import { calendarFile } from '@pfra/core/training/calendar';
 import { goalCheckpoints } from '@pfra/core/training/course';
 import { formatBareMark } from '@pfra/core/training/goal-words';
 import { exerciseName } from '@pfra/core/training/practice';
-import { PROGRAMME } from '@pfra/core/training/programme';
+import { PROGRAMME, RUNNING_NAMES } from '@pfra/core/training/programme';
 import { eventsOf, runningFor } from '@pfra/core/training/sessions/events';
 import { howFitted, SOURCE } from '@pfra/core/training/sessions/plan';
 import { planEvents } from '@pfra/core/training/sessions/plan-events';
@@ -22,7 +22,7 @@ import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
 import { Text } from '../../ui/controls/text';
 import { useAction } from '../../ui/controls/use-action';
-import { Choices, RUNNING_NAMES } from './choices';
+import { Choices } from './choices';
 import { ReminderField } from './reminder-field';
 
 export function PlanPanels(props: Omit<Handout, 'trainee' | 'test'>): ReactElement {

@@ -2,7 +2,7 @@ import { at } from '@pfra/core/at';
 import { chooseEvent } from '@pfra/core/entry/choose-event';
 import type { TestForm } from '@pfra/core/entry/test-form';
 import { formatTime } from '@pfra/core/format';
-import { courseOf, describeCourse, hasLaps, splitNames, splitTargets } from '@pfra/core/training/laps';
+import { lapsOf, describeCourse, hasLaps, splitNames, splitTargets } from '@pfra/core/training/laps';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useDraftActions } from '../../state/draft/draft';
 import { useTrack } from '../../state/training/use-track';
@@ -25,7 +25,7 @@ export function CardioPanel({ form, aims }: { form: TestForm; aims: Aim[] }): Re
   const track = useTrack();
   const drawn = useDeferredValue(true, false);
   const event = form.cardioEvent;
-  const course = track && hasLaps(event) ? courseOf(event, track.metres) : null;
+  const course = track && hasLaps(event) ? lapsOf(event, track.metres) : null;
   const columns = course ? aims.map(({ value }) => splitTargets(course, value).map(formatTime)) : [];
   return (
     <>

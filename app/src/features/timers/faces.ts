@@ -7,6 +7,7 @@ import { describePosition } from '@pfra/core/standards/hamr-levels';
 import { EVENT_INFO } from '@pfra/core/terms';
 import type { Clock } from '@pfra/core/training/clock';
 import { describeCourse, describePace, type Course } from '@pfra/core/training/laps';
+import { describeScore } from '@pfra/core/training/log';
 import { resultAt } from '@pfra/core/training/programs';
 import type { Face } from '../../ui/clock/clock-face';
 import type { Timed } from './timed';
@@ -15,15 +16,9 @@ export const wholeSeconds = (ms: number): number => Math.floor(ms / 1000);
 
 /** Nothing where the runner's chart is not known. */
 function verdictOf({ event, runner }: Timed, value: number): Pick<Face, 'headline' | 'tone'> {
-  const { status, tenths } = scoreEvent(event, value, runner);
-  if (status === 'blank') return {};
-  if (tenths === null)
-    return status === 'met'
-      ? { headline: 'Within the limit', tone: 'good' }
-      : { headline: 'Over the limit', tone: 'bad' };
-  return status === 'met'
-    ? { headline: `${formatTenths(tenths)} points` }
-    : { headline: 'Below the minimum', tone: 'bad' };
+  const score = scoreEvent(event, value, runner);
+  const tone = score.status === 'missed' ? 'bad' : score.tenths === null ? 'good' : undefined;
+  return { headline: describeScore(event, score) ?? undefined, tone };
 }
 
 function pacerFace({ goal, targets }: Timed, course: Course, { lapsMs }: Clock, elapsedMs: number): Face {

@@ -48,7 +48,6 @@ export function ReadyView({ timed, setup, track }: ReadyViewProps): ReactElement
     clocks.wake();
     setAttempt(app, event, { ...setup, trackMetres: track.metres, altitudeGroup: runner.altitudeGroup });
     clocks.set(event, started(name, program, app.now()));
-    if (setup.forGuest) setSetup(app, event, {});
   }
 
   return (

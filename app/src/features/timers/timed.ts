@@ -3,7 +3,7 @@ import { describeBounds } from '@pfra/core/planning/bounds';
 import { LIMITS, type Limit } from '@pfra/core/scoring/limits';
 import type { TestInput } from '@pfra/core/scoring/types';
 import type { EventComponent, EventId } from '@pfra/core/terms';
-import { courseOf, hasLaps, splitTargets, type Course } from '@pfra/core/training/laps';
+import { lapsOf, hasLaps, splitTargets, type Course } from '@pfra/core/training/laps';
 import type { Setup } from '@pfra/core/training/timer-draft';
 
 /** One event's timer, with whom it scores and what it aims for. */
@@ -34,7 +34,7 @@ export function timedOf(
   trackMetres: number,
 ): Timed {
   const goal = readTyped(goalLimit(given.event), setup.goal ?? '');
-  const course = hasLaps(given.event) ? courseOf(given.event, trackMetres) : null;
+  const course = hasLaps(given.event) ? lapsOf(given.event, trackMetres) : null;
   return {
     ...given,
     goal,

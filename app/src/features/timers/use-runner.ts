@@ -1,5 +1,5 @@
 import type { TestInput } from '@pfra/core/scoring/types';
-import { ageAt, traineeOf } from '@pfra/core/training/trainee';
+import { testOn, traineeOf } from '@pfra/core/training/trainee';
 import { useApp } from '../../state/app';
 import { useDraftActions } from '../../state/draft/draft';
 import { useProfile } from '../../state/draft/profile';
@@ -18,7 +18,6 @@ export function useRunner(forGuest: boolean): TestInput {
   const own = draftOf({ ...values(), front: undefined, date: undefined, scoredOn: undefined }, profile);
   const { input: form } = readDraft(own, today);
   if (form.sex !== null && form.age !== null) return form;
-  const trainee = traineeOf({ today, profile, tests, practice: [], form });
-  const sex = form.sex ?? trainee.tests.find((test) => test.sex !== null)?.sex ?? null;
-  return { ...form, sex, age: form.age ?? ageAt(trainee, today) };
+  const { sex, age, chart } = testOn(traineeOf({ today, profile, tests, practice: [], form }), today);
+  return { ...form, sex: form.sex ?? sex, age, chart };
 }

@@ -23,7 +23,7 @@ export interface Logged {
   undo(): Promise<void>;
 }
 
-/** With the id of their draft, two tabs that log it make the same entries. */
+/** With the id of their draft or test, two tabs or devices that log it make the same entries. */
 const entriesIn = (test: TestResult, draftId?: string): Entry[] =>
   resultsIn(test).map((result) => {
     const component = componentOf(result.exercise);
@@ -74,7 +74,7 @@ export async function moveToPractice(app: App, id: string): Promise<Logged> {
   const { copy, ids } = await database.update(async (space) => {
     const held = await space.remove(TEST, id);
     if (!held) throw new Refusal('This test has been deleted.');
-    return { copy: held, ids: await putPractice(space, entriesIn(flatten(held))) };
+    return { copy: held, ids: await putPractice(space, entriesIn(flatten(held), id)) };
   });
   return {
     count: ids.length,

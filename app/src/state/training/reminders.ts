@@ -1,12 +1,11 @@
 import { dateParts } from '@pfra/core/dates';
-import { nextTestIn, outlookOf } from '@pfra/core/planning/outlook';
+import { outlookOf } from '@pfra/core/planning/outlook';
 import type { AnyKind, Kind } from '@pfra/core/records/kind';
 import { PROFILE } from '@pfra/core/records/profile';
 import { TEST } from '@pfra/core/records/schema';
 import { GOAL } from '@pfra/core/training/goal';
 import { PROGRAMME, REMINDERS, SESSION } from '@pfra/core/training/programme';
 import { SCHEDULE } from '@pfra/core/training/schedule';
-import { trainingOf } from '@pfra/core/training/sessions/plan';
 import { briefOf, upcoming } from '@pfra/core/training/sessions/today';
 import type { Reminder } from '../../platform/interfaces';
 import { onWake } from '../../platform/lifecycle';
@@ -16,7 +15,7 @@ import { useStoreValue } from '../storage/hooks';
 import { createLock } from '../storage/lock';
 import { useSingle } from '../storage/use-single';
 import { testsFor } from '../tests/tests';
-import { ticksFor } from './sessions';
+import { ticksFor, trainingIn } from './sessions';
 
 /** The records that decide the plan. */
 const SOURCES = [PROGRAMME, SESSION, GOAL, SCHEDULE, TEST, PROFILE] as AnyKind[];
@@ -33,16 +32,13 @@ async function wanted(app: App): Promise<Reminder[]> {
   if (daily?.owner !== database.owner()) return [];
   await Promise.all(SOURCES.map(database.load));
   const today = app.today();
-  const schedule = single(app, SCHEDULE);
-  const training = trainingOf({
+  const outlook = outlookOf(
+    testsFor(app).all(),
+    single(app, PROFILE).service ?? 'regular',
+    single(app, SCHEDULE),
     today,
-    programme: single(app, PROGRAMME),
-    goal: single(app, GOAL).goal,
-    status: schedule.status,
-    testDate:
-      nextTestIn(outlookOf(testsFor(app).all(), single(app, PROFILE).service ?? 'regular', schedule, today))
-        ?.date ?? undefined,
-  });
+  );
+  const training = trainingIn(outlook, single(app, PROGRAMME), single(app, GOAL).goal);
   if (training.kind !== 'active') return [];
   return upcoming(training.plan, new Map(ticksFor(app).all()), today)
     .map(({ week, session }): Reminder => {

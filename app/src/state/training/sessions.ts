@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@pfra/core/dates';
+import { nextTestIn, type Outlook } from '@pfra/core/planning/outlook';
 import { GOAL, type Goal } from '@pfra/core/training/goal';
-import { PROGRAMME, SESSION } from '@pfra/core/training/programme';
-import { SCHEDULE } from '@pfra/core/training/schedule';
+import { PROGRAMME, SESSION, type Programme } from '@pfra/core/training/programme';
 import { trainingOf, type Training } from '@pfra/core/training/sessions/plan';
 import { todayOf, type Ticks, type Today } from '@pfra/core/training/sessions/today';
 import { useMemo } from 'react';
@@ -9,7 +9,7 @@ import { perApp, useApp, type App } from '../app';
 import { createRowCache } from '../storage/row-cache';
 import { useSingle } from '../storage/use-single';
 import { useRowsInView } from '../storage/use-table-in-view';
-import { useNextTest } from './use-next-test';
+import { useOutlook } from './use-next-test';
 
 export const ticksFor = perApp(({ database }) =>
   createRowCache(
@@ -27,6 +27,16 @@ export async function tickSession(app: App, id: string, done: boolean): Promise<
   });
 }
 
+/** The plan under what still holds of the next test. */
+export const trainingIn = (outlook: Outlook, programme: Programme, goal: Goal | undefined): Training =>
+  trainingOf({
+    today: outlook.today,
+    programme,
+    goal,
+    status: outlook.said.status,
+    testDate: nextTestIn(outlook)?.date ?? undefined,
+  });
+
 export interface Sessions {
   training: Training;
   ticks: Ticks;
@@ -38,16 +48,14 @@ export interface Sessions {
 export function useSessions(): Sessions | null {
   const app = useApp();
   const today = app.today();
-  const [[programme], [kept], [schedule]] = [useSingle(PROGRAMME), useSingle(GOAL), useSingle(SCHEDULE)];
+  const [[programme], [kept], outlook] = [useSingle(PROGRAMME), useSingle(GOAL), useOutlook()];
   const ticked = useRowsInView(SESSION, ticksFor(app));
-  const test = useNextTest();
-  const [known, testDate] = [test !== undefined, test?.date ?? undefined];
   return useMemo(() => {
-    if (!programme || !kept || !schedule || !ticked || !known) return null;
-    const training = trainingOf({ today, programme, goal: kept.goal, status: schedule.status, testDate });
+    if (!programme || !kept || !outlook || !ticked) return null;
+    const training = trainingIn(outlook, programme, kept.goal);
     const ticks = new Map(ticked);
     return { training, ticks, today: todayOf(training, ticks, today), goal: kept.goal };
-  }, [today, programme, kept, schedule, ticked, known, testDate]);
+  }, [today, programme, kept, outlook, ticked]);
 }
 
 /** What to do today. `tick` marks its session done or not done, and does nothing where there is none. */

@@ -5,7 +5,9 @@ import { COMPONENT_NAMES, COMPONENTS } from '../../terms';
 import type { Goal } from '../../training/goal';
 import { describeMark } from '../../training/log';
 import type { PracticeResult } from '../../training/practice';
-import type { Programme } from '../../training/programme';
+import { STATUS_INFO } from '../../planning/statuses';
+import { levelName } from '../../training/sessions/circuits';
+import { RUNNING_NAMES, type Programme } from '../../training/programme';
 import type { Schedule } from '../../training/schedule';
 import type { Described } from '../updates';
 
@@ -30,11 +32,18 @@ export const describeGoal = ({ goal }: { goal?: Goal }): Described => ({
 export const describeSchedule = ({ month, booked, status }: Schedule): Described => ({
   'Due by': day(month?.by),
   'Booked for': day(booked?.on),
-  Status: status && `${status.kind}, ${day(status.date)}`,
+  Status: status && `${STATUS_INFO[status.kind].name}, ${day(status.date)}`,
 });
 
-export const describeProgramme = ({ level, startedOn, medical, trackMetres }: Programme): Described => ({
-  Level: level,
+export const describeProgramme = ({
+  level,
+  running,
+  startedOn,
+  medical,
+  trackMetres,
+}: Programme): Described => ({
+  Level: level && levelName(level),
+  Running: running && RUNNING_NAMES[running],
   Started: day(startedOn),
   'Medical profile': medical === undefined ? undefined : medical ? 'Yes' : 'No',
   Lap: trackMetres && `${trackMetres} m`,

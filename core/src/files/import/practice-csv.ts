@@ -43,7 +43,7 @@ export function practiceRowReader(
     };
     const updatedAt = row.read('updatedAt', readStamp);
     if (updatedAt === null || row.problems.length > 0) return null;
-    const address = { kind: PRACTICE.name, id: row.text('id').toLowerCase() };
+    const address = { kind: PRACTICE.name, id: row.text('id') };
     const record = checkedEnvelope(liveWith(address, { result: { value: result, updatedAt } }));
     return isLive(record) ? record : row.report(null, 'its id or its altitude group is not valid');
   };

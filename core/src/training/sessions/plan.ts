@@ -86,12 +86,14 @@ export function trainingOf({ today, programme, goal, status, testDate }: Circums
   if (programme.medical) return { kind: 'medical', until: null };
   const { level, startedOn, running = 'run2mi' } = programme;
   if (!level || !startedOn) return { kind: 'unset' };
-  const target: Plan['target'] =
-    goal && goal.date > startedOn
-      ? { date: goal.date, of: 'goal' }
-      : testDate && testDate > startedOn
-        ? { date: testDate, of: 'test' }
-        : null;
+  const dates: Plan['target'][] = [
+    goal ? { date: goal.date, of: 'goal' } : null,
+    testDate ? { date: testDate, of: 'test' } : null,
+  ];
+  const [first, second] = dates.filter((given) => given && given.date > startedOn);
+  // A test that comes before the goal's date ends the plan, unless its day has gone by.
+  const target =
+    (second && first && second.date < first.date && second.date >= today ? second : first) ?? null;
   const endsOn = target?.date ?? addDays(startedOn, RUN_WEEKS * 7);
   const plan = { level, running, target, endsOn, weeks: weeksOf(startedOn, endsOn, running) };
   // It can have been started on a device whose day is ahead of this one's.

@@ -1,4 +1,4 @@
-import { addDays, formatDate, type CalendarDate } from '../../dates';
+import { addDays, formatDate, formatDayAndMonth, type CalendarDate } from '../../dates';
 import { formatInches, formatResult, formatTenths } from '../../format';
 import { escapeHtml } from '../../html';
 import { canBeLatest } from '../../records/history';
@@ -35,7 +35,7 @@ const MOST_WEEKS = 14;
 const STYLE = `@page{size:letter;margin:.45in}body{margin:0;font:7.5pt/1.2 system-ui,sans-serif;color:#000}h1{margin:0;font-size:15pt}p{margin:3pt 0}
 table{width:100%;margin:5pt 0;border-collapse:collapse}tr{break-inside:avoid}thead th{border-bottom:1.5px solid #000}
 th,td{padding:1.5pt 7pt 1.5pt 0;border-bottom:1px solid #999;text-align:left;vertical-align:top}td{overflow-wrap:anywhere;white-space:pre-line}tbody th{white-space:nowrap}
-.lead{font-size:9pt}.standing td:last-child{width:20%}.weeks{font-size:7pt}.sign{margin-top:12pt}`;
+.lead{font-size:9pt}.standing td:last-child{width:20%}.weeks{font-size:7pt}.sign{margin:9pt 0 0}`;
 
 function table(name: string, [headings = [], ...rows]: string[][]): string {
   const row = ([first = '', ...cells]: string[]): string =>
@@ -84,7 +84,7 @@ function weekRows({ plan, ticks, checkpoints = [] }: Handout, weeks: Week[]): st
   return [
     ['Week', ...DAY_NAMES, ...extra('Checkpoint')],
     ...weeks.map((week) => [
-      `${week.number} · ${formatDate(week.from).slice(0, -5)}`,
+      `${week.number} · ${formatDayAndMonth(week.from)}`,
       ...DAYS.map((day) => {
         const session = week.sessions.find((each) => each.day === day);
         const running = runningIn(plan, week, day);
@@ -100,7 +100,7 @@ function weekRows({ plan, ticks, checkpoints = [] }: Handout, weeks: Week[]): st
               date >= week.from &&
               (date < addDays(week.from, 7) || (week === plan.weeks.at(-1) && date <= plan.endsOn)),
           )
-          .map(({ date, text }) => `${formatDate(date).slice(0, -5)}: ${text}`)
+          .map(({ date, text }) => `${formatDayAndMonth(date)}: ${text}`)
           .at(-1) ?? '',
       ),
     ]),
@@ -131,6 +131,7 @@ ${rows.length > 1 ? table('standing', rows) : ''}
 ${circuits.join('')}
 ${table('weeks', weekRows(handout, weeks))}
 <p><b>Warm-up.</b> ${WARM_UP.brief}: ${WARM_UP.drills.join('; ')}. <b>Cool-down.</b> ${COOL_DOWN.brief}: ${COOL_DOWN.drills.join('; ')}.</p>
+<p class="sign">Time of day ______________________________ Place ______________________________________________</p>
 <p class="sign">Name ______________________________ Signature ______________________________ Date ______________</p>
 <p>Figures from ${SOURCE}. ${UNOFFICIAL} ${NOT_AFFILIATED}</p></html>`;
 }

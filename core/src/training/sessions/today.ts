@@ -1,4 +1,4 @@
-import { dayNumber, formatDate, type CalendarDate } from '../../dates';
+import { dayNumber, formatDate, formatDayAndMonth, type CalendarDate } from '../../dates';
 import { blocksOf, type Plan, type Session, type Training, type Week } from './plan';
 
 /** The day on which each ticked session was done, by its id. */
@@ -14,7 +14,7 @@ const WEEKDAYS = ['Thu', 'Fri', 'Sat', 'Sun', 'Mon', 'Tue', 'Wed'];
 
 /** "Wed 6 Jan". */
 export const formatDay = (date: CalendarDate): string =>
-  `${WEEKDAYS[dayNumber(date) % 7]} ${formatDate(date).slice(0, -5)}`;
+  `${WEEKDAYS[dayNumber(date) % 7]} ${formatDayAndMonth(date)}`;
 
 /** The running, which is what changes from week to week, or else the circuit. */
 export const briefOf = (plan: Plan, week: Week, { day }: Session): string =>
