@@ -6,9 +6,9 @@ import { Text } from '../../ui/controls/text';
 
 const PRIVACY = {
   'On your device':
-    'Your tests, profile and groups are stored on this device and left out of its cloud backup. There are no ads, no analytics and no tracking.',
+    'Your tests, training, profile and groups are stored on this device and left out of its cloud backup. There are no ads, no analytics and no tracking.',
   'With an account':
-    'The server keeps your email address and a hash of your password. With PFRA Pro it also keeps your tests and profile, to sync them. Groups are never uploaded. Nothing is sold or shared.',
+    'The server keeps your email address and a hash of your password. With PFRA Pro it also keeps your tests, profile and training, to sync them. Training includes any status that you set, such as a medical hold or a birth. Groups are never uploaded. Nothing is sold or shared.',
   'With a subscription':
     'The server sends your receipt to Apple or Google to check it, and keeps its reference and status. It never sees your payment details.',
   'Taking it back':
