@@ -82,8 +82,12 @@ test('a member goes from a failed test to a pass in ten weeks, with a second dev
   await inStep('today', /If you tested today.*Satisfactory/s);
   await inStep('train-today', /done/i);
 
+  await page.goto('/');
+  await app.enter({ ...FAILED, 'strength-value': '60', 'cardio-value': null });
   await on(TEST_DAY);
   await app.press('Open Test day');
+  await expect(app.id('day-stale')).toContainText('typed on 15 Mar 2027');
+  await app.press('Start afresh');
   for (const [name, text] of Object.entries({ age: '27', waist: '38', strengthValue: '50', coreValue: '48' }))
     await app.id(`day-${name}`).fill(text);
   await app.id('day-coreValue').press('Enter');

@@ -3,7 +3,7 @@ import type { CalendarDate } from '@pfra/core/dates';
 import type { Sound } from '@pfra/core/training/programs';
 import type { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode, Ref } from 'react';
+import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 import type {
   GestureResponderEvent,
   PressableProps as NativePressableProps,
@@ -30,6 +30,17 @@ export interface DatePickerProps {
 export interface PressableProps extends Omit<NativePressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+}
+
+export interface LongListProps<T> {
+  items: readonly T[];
+  keyOf(item: T): string;
+  row(item: T, index: number): ReactElement;
+  /** How many rows the first frame has. */
+  first: number;
+  header: ReactElement;
+  footer?: ReactElement;
+  style: StyleProp<ViewStyle>;
 }
 
 export interface OutgoingFile {
@@ -78,6 +89,8 @@ export type TapGuard = (event?: GestureResponderEvent) => boolean;
 export interface Scheme<P> {
   usePalette(): P;
   declaration: ReactNode;
+  /** Where one palette serves both schemes, so that its styles can be made ahead. */
+  only?: P;
 }
 
 type Stop = () => void;
@@ -157,6 +170,11 @@ export type Pairs = [
     typeof import('./legacy-store'),
     typeof import('./legacy-store.web'),
     { readLegacyStores: () => Promise<(string | Uint8Array)[]> }
+  >,
+  Pair<
+    typeof import('./long-list'),
+    typeof import('./long-list.web'),
+    { LongList: <T>(props: LongListProps<T>) => ReactElement }
   >,
   Pair<
     typeof import('./navigators'),

@@ -9,6 +9,7 @@ const declare = (palette: object): string =>
 export function followScheme<P extends object>(light: P, dark: P): Scheme<P> {
   const variables = Object.fromEntries(Object.keys(light).map((name) => [name, `var(--${name})`])) as P;
   return {
+    only: variables,
     usePalette: () => variables,
     declaration: <style>{`${declare(light)}@media (prefers-color-scheme:dark){${declare(dark)}}`}</style>,
   };

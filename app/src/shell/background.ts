@@ -1,10 +1,5 @@
 import { plural } from '@pfra/core/format';
-import type { AnyKind } from '@pfra/core/records/kind';
 import { TEST } from '@pfra/core/records/schema';
-import { GOAL } from '@pfra/core/training/goal';
-import { PRACTICE } from '@pfra/core/training/practice';
-import { PROGRAMME, SESSION } from '@pfra/core/training/programme';
-import { SCHEDULE } from '@pfra/core/training/schedule';
 import { CLOCKS } from '@pfra/core/training/clock';
 import { onWake } from '../platform/lifecycle';
 import { notifier } from '../platform/reminders';
@@ -43,8 +38,4 @@ export async function startBackground(app: App, toast: (toast: Toast) => void): 
     problem && `Not all of an earlier app's data could be read. ${problem}`,
   ];
   if (added > 0 || problem) toast({ message: message.filter(Boolean).join(' ') });
-}
-
-export async function loadTraining({ database }: App): Promise<void> {
-  for (const kind of [SCHEDULE, GOAL, PROGRAMME, SESSION, PRACTICE] as AnyKind[]) await database.load(kind);
 }

@@ -22,8 +22,7 @@ async function preload(screens: Lazy[]): Promise<void> {
 /** Once Calculate is usable, starts the background work and loads what is likely to be opened next, between keys. */
 export async function afterFirstScreen(app: App, toast: (toast: Toast) => void): Promise<void> {
   await new Promise<void>(afterPaint);
-  const { startBackground, loadTraining } = await import('./background');
-  void startBackground(app, toast);
+  void (await import('./background')).startBackground(app, toast);
   await preload([...named('Result', 'SavedTest'), ...tabScreens(isPro(app))]);
   app.database.store.setValue('warm', true);
   await preload(
@@ -39,5 +38,5 @@ export async function afterFirstScreen(app: App, toast: (toast: Toast) => void):
       'WhatCounts',
     ),
   );
-  await loadTraining(app);
+  await (await import('../state/training/load').catch(() => null))?.loadTraining(app);
 }

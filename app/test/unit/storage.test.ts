@@ -233,7 +233,7 @@ describe.each([
       const file = await readImport((await exportFile(app, { format })).content, { today: app.today() });
       expect([file.tests.length, await applyImport(app, file)]).toEqual([
         1,
-        { tests: 0, groups: 0, updates: 0, profile: false },
+        { tests: 0, groups: 0, updates: 0, profile: false, practice: 0, training: false },
       ]);
     }
   });

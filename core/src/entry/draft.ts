@@ -51,6 +51,8 @@ export interface DraftFields extends FormEdits {
   tag?: Tag;
   /** As typed, so it may be too long to save. */
   note?: string;
+  /** The day on which a result was last typed in the member's own test. */
+  typedOn?: CalendarDate;
   front?: Front;
   /** What was typed before storage opened. Only then is it known whose test is on the form, and in which events. */
   early?: Partial<TestForm & TestLabels>;
@@ -77,6 +79,7 @@ export const DRAFT: Kind<DraftFields> = {
     note: text,
     testId: text,
     scoredOn: z.iso.date(),
+    typedOn: z.iso.date(),
     early,
     front,
   },

@@ -20,8 +20,8 @@ import {
 
 export type PracticeForm = TestForm & { component: Component };
 
-/** An earlier year is a slip of the keys. */
-const FIRST_YEAR = 2000;
+/** An older date is taken for a mistyped year. */
+const MOST_YEARS_AGO = 5;
 
 /** What was typed, over the member's usual events and the place where they last ran. */
 export function practiceFormOf(trainee: Trainee, draft: PracticeDraft): PracticeForm {
@@ -96,7 +96,8 @@ export interface PracticeReading {
 }
 
 function dateError(date: CalendarDate, today: CalendarDate): string | undefined {
-  if (!isCalendarDate(date) || dateParts(date).year < FIRST_YEAR) return 'Check the year';
+  if (!isCalendarDate(date) || dateParts(date).year < dateParts(today).year - MOST_YEARS_AGO)
+    return 'Check the year';
   return date > today ? 'Practice cannot have a future date' : undefined;
 }
 

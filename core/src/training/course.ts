@@ -180,8 +180,26 @@ function overall(today: TestInput, legs: Course['legs'], due: Marks): Pace {
   return madeUp ? 'on course' : 'behind';
 }
 
+/** A minimum missed in an event that the goal did not start with has no checkpoint to be short of. */
+const missesAnew = (today: TestInput, { component, exercise }: Leg, { start }: Goal): boolean =>
+  start[component]?.exercise !== exercise && scoreTest(today).components[component].status === 'missed';
+
+/** One try at another event is not a change of event. A test in it is, or a second try in a row. */
+function inOwnEvents({ targets }: Goal, trainee: Trainee): Trainee {
+  const latest = { ...trainee.latest };
+  for (const component of COMPONENTS) {
+    const [newest, target] = [latest[component], targets[component]];
+    if (newest?.from !== 'practice' || !target || newest.exercise === target.exercise) continue;
+    const before = trainee.results.find(
+      (result) => result !== newest && componentOf(result.exercise) === component,
+    );
+    if (before?.exercise === target.exercise) latest[component] = before;
+  }
+  return { ...trainee, latest };
+}
+
 export function courseOf(goal: Goal, trainee: Trainee): Course {
-  const today = testForGoal(goal, trainee);
+  const today = testForGoal(goal, inOwnEvents(goal, trainee));
   const aim = { today, tenths: goal.tenths, waistFixed: goal.waistFixed ?? false };
   const charted = countedIn(today).every((component) => rungsOf(today, component).length > 0);
   const targets = charted ? fittedTargets(aim, goal.targets) : null;
@@ -195,6 +213,7 @@ export function courseOf(goal: Goal, trainee: Trainee): Course {
     .map((leg) => ({ ...leg, pace: paceOf(leg, last, next, goal) }));
 
   let status: GoalStatus = targets ? overall(today, legs, marksOn(legs, last, goal.date)) : 'no plan';
+  if (status === 'on course' && legs.some((leg) => missesAnew(today, leg, goal))) status = 'behind';
   if (trainee.today > goal.date) status = 'date passed';
   if (reaches(scoreTest(today), goal.tenths)) status = 'reached';
   const refitted =

@@ -17,9 +17,11 @@ import {
 export type Exercise = EventId | 'waist';
 export const EXERCISES = ['waist', ...EVENTS.strength, ...EVENTS.core, ...EVENTS.cardio] as const;
 
-export const componentOf = (exercise: Exercise): Component =>
-  EVENT_COMPONENTS.find((component) => (EVENTS[component] as readonly string[]).includes(exercise)) ??
-  'bodyComp';
+const COMPONENT_OF = new Map<Exercise, Component>(
+  EVENT_COMPONENTS.flatMap((component) => EVENTS[component].map((event) => [event, component] as const)),
+);
+
+export const componentOf = (exercise: Exercise): Component => COMPONENT_OF.get(exercise) ?? 'bodyComp';
 
 export const exerciseName = (exercise: Exercise): string =>
   exercise === 'waist' ? 'Waist' : EVENT_INFO[exercise].shortName;

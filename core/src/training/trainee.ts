@@ -47,16 +47,33 @@ export function resultsIn(test: TestResult): Result[] {
   }));
 }
 
+/** The results last worked out for a log. Years of it take a while to sort, and every screen of Train asks. */
+const sorted = new WeakMap<
+  readonly Practice[],
+  { tests: SavedTest[]; today: CalendarDate; results: Result[] }
+>();
+
+export function resultsOf(tests: SavedTest[], practice: readonly Practice[], today: CalendarDate): Result[] {
+  const known = sorted.get(practice);
+  if (known?.tests === tests && known.today === today) return known.results;
+  const results = [
+    ...tests.flatMap(resultsIn),
+    ...practice.map((entry): Result => ({ ...entry, from: 'practice' })),
+  ]
+    .filter((result) => isTaken(result, today))
+    .map((result) => [order(result), result] as const)
+    .sort(([a], [b]) => (a < b ? 1 : a > b ? -1 : 0))
+    .map(([, result]) => result);
+  sorted.set(practice, { tests, today, results });
+  return results;
+}
+
 export function traineeOf(
   given: Pick<Trainee, 'today' | 'profile' | 'tests' | 'form'> & { practice: readonly Practice[] },
 ): Trainee {
   const { today, profile, form } = given;
   const tests = given.tests.filter((test) => isTaken(test, today));
-  const logged = given.practice.filter((entry) => isTaken(entry, today));
-  const results = [
-    ...tests.flatMap(resultsIn),
-    ...logged.map((entry): Result => ({ ...entry, from: 'practice' })),
-  ].sort((a, b) => (order(a) < order(b) ? 1 : order(a) > order(b) ? -1 : 0));
+  const results = resultsOf(given.tests, given.practice, today);
   const latest: Trainee['latest'] = {};
   for (const result of results) latest[componentOf(result.exercise)] ??= result;
   // An event that was not finished leaves no result, and none from before it stands in.

@@ -105,11 +105,11 @@ test('a goal is planned on its date’s chart', () => {
 });
 
 test.each([
-  ['event', { practice: [logged(3, 'hamr', 40)] }],
+  ['event', { practice: [logged(2, 'hamr', 38), logged(3, 'hamr', 40)] }],
   ['height', { tests: [saved({ heightIn: 66 }, day(3))] }],
   ['birth date', { profile: { birthDate: '2005-01-01' } }],
   ['exemption', { tests: [saved({ exempt: exemptFrom('cardio') }, day(3))] }],
-  ['walk', { practice: [logged(3, 'walk2km', 1100)] }],
+  ['walk', { practice: [logged(2, 'walk2km', 1110), logged(3, 'walk2km', 1100)] }],
 ])('after a change of %s the targets still reach the goal', (_, changes) => {
   const goal = keep();
   expect(courseOf(goal, member(3)).refitted).toBe(false);
@@ -118,6 +118,12 @@ test.each([
   expect(Object.keys(marksIn(targets))).toEqual(countedIn(aim.today));
   expect(targets.cardioEvent).toBe(aim.today.cardioEvent);
   expect(reaches(scoreTest(withMarks(aim.today, marksIn(targets))), 750)).toBe(true);
+});
+
+test('one try at another event leaves the goal alone, and a change to one with its minimum missed is behind', () => {
+  const [goal, tried] = [keep(), [logged(1, 'plank', 30)]];
+  expect(courseOf(goal, member(1, { practice: tried }))).toMatchObject({ refitted: false });
+  expect(courseOf(goal, member(2, { practice: [...tried, logged(2, 'plank', 31)] })).status).toBe('behind');
 });
 
 test('a new event keeps its points, and starts from its first result', () => {

@@ -5,7 +5,6 @@ import type { Score } from '@pfra/core/scoring/types';
 import { EVENT_COMPONENTS, type EventComponent } from '@pfra/core/terms';
 import { createContext, useContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useApp } from '../../state/app';
 import { useDraftActions } from '../../state/draft/draft';
 import { useDraft, type ReadDraft } from '../../state/draft/read-draft';
 import { problemsOf, useSubmission, type Problems } from '../../state/draft/draft-form';
@@ -53,7 +52,6 @@ export function LiveTestProvider({ children }: { children: ReactNode }): ReactEl
   const navigation = useNav();
   const draft = useDraft();
   const { edit, scored } = useDraftActions();
-  const { today } = useApp();
   const { submit, refused } = useSubmission();
   const [typing, setTyping] = useState<TypedField | null>(null);
   const { form, input } = draft;
@@ -62,11 +60,11 @@ export function LiveTestProvider({ children }: { children: ReactNode }): ReactEl
     () => async (): Promise<void> => {
       setTyping(null);
       if (!(await submit())) return;
-      scored(today());
+      scored();
       Keyboard.dismiss();
       navigation.navigate('Result');
     },
-    [navigation, submit, scored, today],
+    [navigation, submit, scored],
   );
   const chain = useFieldChain<TypedField>({
     order: typingOrder(draft),

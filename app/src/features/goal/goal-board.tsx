@@ -42,9 +42,12 @@ interface GoalBoardProps {
 export function GoalBoard({ tenths, date, today, status, label }: GoalBoardProps): ReactElement {
   return (
     <Row wrap gap="lg" testID="goal-board">
-      <Text variant="display" tone="accentText">
-        {tenths === null ? '--.-' : formatTenths(tenths)}
-      </Text>
+      <View>
+        <Text variant="overline" tone="muted">
+          Aiming for
+        </Text>
+        <Text variant="display">{tenths === null ? '--.-' : formatTenths(tenths)}</Text>
+      </View>
       <View style={styles.words}>
         <Row gap="xs">
           {status && <Icon {...LOOKS[status]} size={20} />}

@@ -37,7 +37,7 @@ function changeOf(leg: Leg, { aim, span }: TargetsProps): string {
   const { component, exercise, now, target } = leg;
   if (now === null) return 'No result yet';
   const gain = gainIn(exercise, now, target);
-  if (gain <= 0) return 'Today’s is enough';
+  if (gain <= 0) return exercise === 'waist' ? 'Stay at or under this' : 'Already enough';
   const whole = describeGain(aim.today, component, exercise === 'waist' ? gain * 2 : gain);
   const weekly = span && changeAWeek(leg, ...span);
   return weekly ? `${whole}: ${formatWeekly(exercise, weekly)}` : whole;

@@ -7,6 +7,7 @@ import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { LongList } from '../../platform/long-list';
 import { useApp } from '../../state/app';
 import { useDatabaseStatus, useUnreadable } from '../../state/storage/hooks';
 import { FREE_TESTS, useVisibleTests, type VisibleTests } from '../../state/tests/use-tests';
@@ -22,7 +23,7 @@ import { HiddenTests } from '../../ui/score/hidden-tests';
 import { HistoryBoard } from './history-board';
 import { SafeCopyRow } from './safe-copy';
 import { SyncLine } from './sync-line';
-import { TestList } from './test-list';
+import { TestRow } from './test-row';
 
 /** Whether the tests are safe, and whether any are missing from the list. */
 function Header(): ReactElement {
@@ -102,9 +103,22 @@ export function HistoryScreen(): ReactElement {
       }
     >
       {!tests && opened && <Loading />}
-      {tests && <TestList entries={entries} header={<Header />} footer={<Footer {...tests} />} />}
+      {tests && (
+        <LongList
+          first={5}
+          items={entries}
+          keyOf={({ test }) => test.id}
+          row={(entry) => <TestRow {...entry} />}
+          header={<Header />}
+          footer={<Footer {...tests} />}
+          style={styles.content}
+        />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ footer: { paddingTop: SPACE.sm } });
+const styles = StyleSheet.create({
+  content: { padding: SPACE.sm, paddingBottom: SPACE.xl },
+  footer: { paddingTop: SPACE.sm },
+});

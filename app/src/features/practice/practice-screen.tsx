@@ -5,7 +5,8 @@ import type { Trainee } from '@pfra/core/training/trainee';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { LongList } from '../../platform/long-list';
 import { useUnreadable } from '../../state/storage/hooks';
 import { useTrainee } from '../../state/training/use-trainee';
 import { Button } from '../../ui/controls/button';
@@ -60,12 +61,13 @@ function Log({ trainee }: { trainee: Trainee }): ReactElement {
     </Stack>
   );
   return (
-    <FlatList
-      windowSize={3}
-      initialNumToRender={4}
-      data={log?.entries}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => (
+    <LongList
+      first={1}
+      items={log?.entries ?? []}
+      keyOf={keyOf}
+      header={header}
+      style={styles.content}
+      row={(item, index) => (
         <EntryRow
           trainee={trainee}
           entry={item}
@@ -74,8 +76,6 @@ function Log({ trainee }: { trainee: Trainee }): ReactElement {
           last={index + 1 === log?.entries.length}
         />
       )}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={header}
     />
   );
 }

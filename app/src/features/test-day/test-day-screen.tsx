@@ -1,18 +1,24 @@
+import { formatDate } from '@pfra/core/dates';
 import { limitOf, typedResult, type TypedField } from '@pfra/core/entry/test-form';
 import { canContinue } from '@pfra/core/entry/typed';
 import { formatResult } from '@pfra/core/format';
 import { altitudeRange } from '@pfra/core/standards/bands';
 import { CHART_NAMES, SEX_NAMES } from '@pfra/core/terms';
+import { describeMark } from '@pfra/core/training/log';
+import { marksIn } from '@pfra/core/training/targets';
 import { testDay, type TestDay } from '@pfra/core/training/test-day';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
+import { useDraftActions } from '../../state/draft/draft';
 import { readDraft, useDraft, type ReadDraft } from '../../state/draft/read-draft';
 import { preparePacer } from '../../state/training/attempts';
 import { BoardScreen } from '../../ui/clock/board-screen';
 import { Button } from '../../ui/controls/button';
-import { LAYOUT, Row } from '../../ui/controls/layout';
+import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
+import { ListRow } from '../../ui/controls/list-row';
 import { Notice } from '../../ui/controls/notice';
+import { useToast } from '../../ui/controls/toast';
 import { useNav } from '../../ui/navigation/routes';
 import { CardioPanel, type Aim } from './cardio-panel';
 import { NeedBoard } from './need-board';
@@ -55,6 +61,15 @@ export function TestDayScreen(): ReactElement {
   const { input } = midway ? readDraft({ ...draft, form: { ...form, [typing]: '' } }, app.today()) : draft;
   const day = testDay(input);
   const [editing, setEditing] = useState(day.kind !== 'needs');
+  const { typedOn } = draft;
+  const stale = typedOn !== undefined && typedOn < app.today();
+  const [actions, toast] = [useDraftActions(), useToast()];
+  const startAfresh = (): void =>
+    toast({
+      message: 'The earlier results were cleared',
+      action: { label: 'Undo', onPress: actions.clear() },
+      until: actions.onNextEdit,
+    });
   const aims = aimsOf(draft, day);
   const tier2 = day.kind === 'needs' && tier2Words(input, day);
 
@@ -85,7 +100,17 @@ export function TestDayScreen(): ReactElement {
       }
     >
       {draft.errors.date && <Notice kind="error" text={draft.errors.date} />}
-      {editing || day.kind !== 'needs' ? (
+      {stale && (
+        <Notice
+          kind="warning"
+          testID="day-stale"
+          title={`These results were typed on ${formatDate(typedOn)}`}
+          text="What you need is right only for today’s results."
+        >
+          <Button label="Start afresh" onPress={startAfresh} />
+        </Notice>
+      )}
+      {stale || editing || day.kind !== 'needs' ? (
         <ResultsSoFar
           draft={draft}
           onTyping={(field) => {
@@ -94,7 +119,15 @@ export function TestDayScreen(): ReactElement {
           }}
         />
       ) : (
-        <Button label="Change the results so far" icon={Pencil} onPress={() => setEditing(true)} />
+        <Panel flush>
+          <ListRow
+            first
+            icon={Pencil}
+            title="Change the results so far"
+            detail={Object.values(marksIn(input)).map(describeMark).join(' · ')}
+            onPress={() => setEditing(true)}
+          />
+        </Panel>
       )}
       {tier2 && <Notice kind="warning" title="Tier 2" testID="day-tier2" text={tier2} />}
       {!form.exempt.cardio && <CardioPanel form={form} aims={aims} />}

@@ -90,7 +90,7 @@ export function ResultView({ timed, clock, attempt, next }: ResultViewProps): Re
       {next.goal && next.goal !== attempt.goal ? (
         <Notice
           kind="warning"
-          text={`This result came first. Reset to start with the goal of ${next.goal}.`}
+          text={`Save or Reset this result first. The next start has the goal of ${next.goal}.`}
         />
       ) : null}
       <Panel>

@@ -13,7 +13,15 @@ import { LiveFace } from './live-face';
 import { OtherClocks } from './other-clocks';
 import type { Timed } from './timed';
 
-export function RunningView({ timed, clock }: { timed: Timed; clock: Clock }): ReactElement {
+export function RunningView({
+  timed,
+  clock,
+  newGoal,
+}: {
+  timed: Timed;
+  clock: Clock;
+  newGoal?: string;
+}): ReactElement {
   const { event, course } = timed;
   const { change } = clocksFor(useApp());
   // In the count-in there is no result to keep.
@@ -42,6 +50,13 @@ export function RunningView({ timed, clock }: { timed: Timed; clock: Clock }): R
   return (
     <RunningScreen title={clock.title} keys={keys}>
       <LiveFace clock={clock} faceAt={(elapsedMs) => runningFace(timed, clock, elapsedMs)} />
+      {newGoal ? (
+        <Text
+          variant="label"
+          tone="accentText"
+          style={LAYOUT.centred}
+        >{`This clock was already running. Stop and Reset it to pace ${newGoal}.`}</Text>
+      ) : null}
       <OtherClocks except={event} />
       {event === 'hamr' && (
         <Text variant="small" tone="muted" style={LAYOUT.centred}>

@@ -42,7 +42,10 @@ function EventTimer({ component, event }: { component: EventComponent; event: Ev
     );
   const { altitudeGroup, trackMetres } = attempt;
   const timed = timedOf({ component, event, runner: { ...runner, altitudeGroup } }, attempt, trackMetres);
-  if (phaseOf(clock, app.now()) === 'running') return <RunningView {...{ timed, clock }} />;
+  if (phaseOf(clock, app.now()) === 'running')
+    return (
+      <RunningView {...{ timed, clock }} newGoal={setup.goal === attempt.goal ? undefined : setup.goal} />
+    );
   return <ResultView {...{ timed, clock, attempt }} next={setup} />;
 }
 

@@ -50,13 +50,14 @@ export function WhenTile(): ReactElement {
         : days === 0
           ? 'Today'
           : plural(days, 'day');
+  const until = days !== null && days > 0 && !next?.booked ? ', by its last day' : '';
   return (
     <Tile
-      name="Next test"
+      name="When"
       testID="train-when"
       figure={next === undefined ? '' : count}
       tone={next?.overdue ? 'bad' : next === null ? 'accentText' : 'text'}
-      detail={next === null ? 'A month, or a booked day' : (next?.phrase ?? '')}
+      detail={next === null ? 'A month, or a booked day' : `${next?.phrase ?? ''}${until}`}
       onPress={() => navigation.navigate('NextTest')}
     />
   );

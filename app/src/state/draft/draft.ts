@@ -1,4 +1,3 @@
-import type { CalendarDate } from '@pfra/core/dates';
 import { DRAFT, type DraftFields, type Front } from '@pfra/core/entry/draft';
 import { nextPersonForm } from '@pfra/core/entry/form-defaults';
 import { EMPTY_FORM, formFromInput, type TestForm } from '@pfra/core/entry/test-form';
@@ -33,7 +32,7 @@ export interface Holder {
 /** Puts back what an action took away. */
 export type Undo = () => void;
 
-export const draftFor = perApp(({ database }) => {
+export const draftFor = perApp(({ database, today }) => {
   const { store } = database;
   const stored = (): DraftFields => database.values(DRAFT, DRAFT.name);
   let first = stored();
@@ -91,7 +90,12 @@ export const draftFor = perApp(({ database }) => {
       form[`${component}Event`],
     ]);
     const undated = Object.keys(changes).some((name) => /^(date|waist|hamr.+|.+Value)$/.test(name));
-    change({ ...Object.fromEntries(events), ...changes, testId, ...(undated && { scoredOn: null }) });
+    change({
+      ...Object.fromEntries(events),
+      ...changes,
+      testId,
+      ...(undated && { scoredOn: null, typedOn: today() }),
+    });
   }
 
   let onEdit: (() => void) | undefined;
@@ -117,9 +121,9 @@ export const draftFor = perApp(({ database }) => {
       settle();
     },
     /** The member's own test keeps this day, if it is saved after midnight. */
-    scored(today: CalendarDate): void {
+    scored(): void {
       const { front, testId, scoredOn } = holder.get();
-      if (!front && testId && !scoredOn) change({ scoredOn: today });
+      if (!front && testId && !scoredOn) change({ scoredOn: today() });
     },
     /** Empties the form. Someone else's keeps its events. */
     clear(): Undo {
@@ -134,7 +138,7 @@ export const draftFor = perApp(({ database }) => {
     scoreSomeoneElse(): Undo | null {
       const [before, blank] = [holder.get(), nextGuest()];
       if (claimed !== undefined && claimed === before.testId) return (start({ front: blank }), null);
-      const own = { testId: null, tag: null, note: null, scoredOn: null, early: null };
+      const own = { testId: null, tag: null, note: null, scoredOn: null, typedOn: null, early: null };
       const typed = given<Front['edits']>({ ...before, ...before.early, ...own } as object);
       start({ ...withoutAll(before), front: { edits: { ...blank.edits, ...typed } } });
       const restore = restoring(before);

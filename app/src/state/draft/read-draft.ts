@@ -18,9 +18,13 @@ export type Draft = Pick<FormContext, 'birthDate'> & {
   form: TestForm;
   /** A correction holds only the labels that were changed in it. */
   labels: Partial<TestLabels>;
+  typedOn?: DraftFields['typedOn'];
 } & ({ mode: 'own'; testId?: string } | { mode: 'guest' } | { mode: 'correction'; original: SavedTest });
 
-export function draftOf({ front, testId, scoredOn, early, ...own }: DraftFields, profile: Profile): Draft {
+export function draftOf(
+  { front, testId, scoredOn, typedOn, early, ...own }: DraftFields,
+  profile: Profile,
+): Draft {
   const { tag, note, ...edits } = front?.edits ?? { ...own, ...early };
   const labels = { ...(tag !== undefined && { tag }), ...(typeof note === 'string' && { note }) };
   const form = {
@@ -28,7 +32,7 @@ export function draftOf({ front, testId, scoredOn, early, ...own }: DraftFields,
     ...edits,
   } as TestForm;
   const birthDate = profile.birthDate ?? null;
-  if (!front) return { mode: 'own', testId, labels, form, birthDate };
+  if (!front) return { mode: 'own', testId, typedOn, labels, form, birthDate };
   const { original } = front;
   if (!original) return { mode: 'guest', labels, form, birthDate: null };
   // Where the birth date gave the saved age, the age follows a corrected date as a fresh entry's would.

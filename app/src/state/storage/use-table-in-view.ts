@@ -10,8 +10,7 @@ import type { RowCache } from './row-cache';
 export function useTableInView(table: string): number {
   const navigation = useNavigation();
   const [draws, redraw] = useReducer((count: number) => count + 1, 0);
-  // A tab that is made ahead is drawn in slices, and could miss a change before it listens.
-  const missed = useMemo(() => ({ change: !navigation.isFocused() }), [navigation]);
+  const missed = useMemo(() => ({ change: false }), []);
   useTableListener(
     table,
     () => {
@@ -37,5 +36,10 @@ export function useTableInView(table: string): number {
 export function useRowsInView<V, T>(kind: Kind<V>, cache: Pick<RowCache<T>, 'all'>): T[] | null {
   const draws = useTableInView(kind.name);
   const loaded = useLoaded(kind);
-  return useMemo(() => (loaded && draws >= 0 ? cache.all() : null), [cache, loaded, draws]);
+  const [late, catchUp] = useReducer((count: number) => count + 1, 0);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the two counts stand for the rows
+  const rows = useMemo(() => (loaded ? cache.all() : null), [cache, loaded, draws, late]);
+  // A screen that is drawn in slices can miss a change before it listens.
+  useEffect(() => void (rows && rows !== cache.all() && catchUp()), [cache, rows]);
+  return rows;
 }

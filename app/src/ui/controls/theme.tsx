@@ -7,7 +7,7 @@ const ThemeContext = createContext<Palette>(LIGHT);
 
 export const useTheme = (): Palette => useContext(ThemeContext);
 
-const { usePalette, declaration } = followScheme(LIGHT, DARK);
+const { usePalette, declaration, only } = followScheme(LIGHT, DARK);
 
 /** Follows the system's setting, unless a palette is given. */
 export function ThemeProvider({
@@ -33,7 +33,7 @@ export function OnSlab({ children }: { children: ReactNode }): ReactElement {
 
 /** A hook for styles that depend on the palette. Each palette's styles are made once. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(make: (palette: Palette) => T): () => T {
-  const made = new Map<Palette, T>();
+  const made = new Map<Palette, T>(only && [[only, StyleSheet.create(make(only))]]);
   return function useStyles() {
     const palette = useTheme();
     const styles = made.get(palette) ?? StyleSheet.create(make(palette));

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import type { LongListProps } from './interfaces';
+
+export function LongList<T>({
+  items,
+  keyOf,
+  row,
+  header,
+  footer,
+  style,
+  first,
+}: LongListProps<T>): ReactElement {
+  return (
+    <FlatList
+      windowSize={5}
+      initialNumToRender={first}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => row(item, index)}
+      contentContainerStyle={style}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+    />
+  );
+}
