@@ -109,13 +109,17 @@ body {
   box-shadow: inset 0 0 0 2px var(--accent);
 }
 
-/* Icons and the numerals' font would take a quarter of the first frame, so they follow it. */
+/* The first frame has the board and the first field. The other rows, icons and the numerals' font come in the next. */
 .first-frame #root * {
   font-family: inherit;
 }
 
-.first-frame svg {
+.first-frame :is(svg, [role='tab'], [role='group']) {
   content-visibility: hidden;
+}
+
+.first-frame [role='group'] {
+  contain-intrinsic-size: auto 92px;
 }
 
 svg {

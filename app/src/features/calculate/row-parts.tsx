@@ -3,7 +3,8 @@ import { formatTenths } from '@pfra/core/format';
 import { COMPONENT_NAMES, type Component } from '@pfra/core/terms';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { CONTAINED } from '../../platform/containment';
 import { FROM_STORE } from '../../platform/first-paint';
 import { scalable } from '../../platform/fonts';
 import { Icon } from '../../ui/controls/icon';
@@ -87,16 +88,18 @@ export const RowPoints = memo(function RowPoints({
 }): ReactElement {
   const styles = useRowStyles();
   return (
-    <View style={[styles.points, FROM_STORE]}>
-      <Text
-        variant="number"
-        tone={missed ? 'bad' : tenths === null ? 'muted' : 'text'}
-        testID={`${component}-points`}
-        style={styles.right}
-      >
-        {tenths === null ? '–' : formatTenths(tenths)}
-      </Text>
-      <Text variant="caption" tone="muted" style={styles.right}>{`of ${maxTenths / 10}`}</Text>
+    <View style={[styles.points, styles.tall, FROM_STORE]}>
+      <View style={styles.contained}>
+        <Text
+          variant="number"
+          tone={missed ? 'bad' : tenths === null ? 'muted' : 'text'}
+          testID={`${component}-points`}
+          style={styles.right}
+        >
+          {tenths === null ? '–' : formatTenths(tenths)}
+        </Text>
+        <Text variant="caption" tone="muted" style={styles.right}>{`of ${maxTenths / 10}`}</Text>
+      </View>
     </View>
   );
 });
@@ -149,6 +152,8 @@ export const useRowStyles = themedStyles((palette) => ({
   field: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(118) },
   narrowField: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(68) },
   points: { width: scalable(54) },
+  tall: { height: scalable(44) },
+  contained: { ...StyleSheet.absoluteFill, ...CONTAINED },
   right: { textAlign: 'right' },
   mark: {
     flexGrow: 3,

@@ -35,6 +35,7 @@ export function KeptGoal({ goal, trainee, onTrade, onEdit, onRemove }: KeptGoalP
   return (
     <Screen
       wide
+      boardFirst
       title="Goal"
       board={<GoalBoard tenths={goal.tenths} date={goal.date} today={today} status={status} />}
       actions={

@@ -79,7 +79,8 @@ export function HistoryScreen(): ReactElement {
   const today = useApp().today();
   const tests = useVisibleTests();
   const opened = useDatabaseStatus() === 'ready';
-  const entries = useMemo(() => historyOf(tests?.listed ?? [], today), [tests, today]);
+  const listed = tests?.listed;
+  const entries = useMemo(() => historyOf(listed ?? [], today), [listed, today]);
   return (
     <Screen
       list

@@ -86,6 +86,7 @@ export function PracticeScreen(): ReactElement {
   return (
     <Screen
       list
+      boardFirst
       title="Practice log"
       board={trainee && <TodayBoard trainee={trainee} />}
       footer={

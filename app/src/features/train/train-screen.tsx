@@ -6,7 +6,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Plus from 'lucide-react-native/icons/plus';
 import Timer from 'lucide-react-native/icons/timer';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOpenClocks } from '../../state/training/use-open-clocks';
 import { useTrainee } from '../../state/training/use-trainee';
@@ -75,10 +75,10 @@ const BOARD = { minHeight: 97 };
 export function TrainScreen(): ReactElement {
   const navigation = useNav();
   const trainee = useTrainee();
-  const rest = useDeferredValue(true, false);
   return (
     <Screen
       wide
+      boardFirst
       title="Train"
       actions={
         <Button
@@ -99,7 +99,7 @@ export function TrainScreen(): ReactElement {
           </Row>
           <TodayPanel />
         </>
-        <>{rest && <Places trainee={trainee} />}</>
+        <Places trainee={trainee} />
       </Columns>
     </Screen>
   );

@@ -3,7 +3,9 @@ import type { SavedTest } from '@pfra/core/records/types';
 import { useMemo } from 'react';
 import { useIsPro } from '../account/entitlement';
 import { useApp } from '../app';
-import { useNote } from '../storage/hooks';
+import { useValues } from '../storage/hooks';
+import type { Notes } from '../storage/space';
+import { NOTES } from '../storage/tables';
 import { useRowsInView } from '../storage/use-table-in-view';
 import { testsFor } from './tests';
 
@@ -28,11 +30,12 @@ export interface VisibleTests {
 export function useVisibleTests(): VisibleTests | null {
   const all = useTests();
   const isPro = useIsPro();
-  const { id } = useNote('lastSaved');
+  const listed = useMemo(() => (isPro ? all : all?.slice(0, FREE_TESTS)), [all, isPro]);
+  // Only a hidden test matters, so a save draws nothing again where none is hidden.
+  const { id } = useValues<Notes['lastSaved']>(NOTES, listed?.length === all?.length ? '' : 'lastSaved');
   return useMemo(() => {
-    if (!all) return null;
-    const listed = isPro ? all : all.slice(0, FREE_TESTS);
+    if (!all || !listed) return null;
     const lastSaved = all.slice(listed.length).find((test) => test.id === id);
     return { all, listed, lastSaved, visible: lastSaved ? [...listed, lastSaved] : listed };
-  }, [all, isPro, id]);
+  }, [all, listed, id]);
 }

@@ -1,5 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { createContext, useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '../../platform/keyboard';
@@ -30,6 +38,8 @@ export interface ScreenProps {
   list?: boolean;
   /** It is made to fit a phone without scrolling, so it leaves little room at its foot. */
   snug?: boolean;
+  /** The board is drawn a frame before the rest, which is long. */
+  boardFirst?: boolean;
   /** Each change of it scrolls back to the top. */
   restart?: number;
   children?: ReactNode;
@@ -43,8 +53,9 @@ export function Screen({
   wide,
   list,
   snug,
+  boardFirst,
   restart,
-  children,
+  children: given,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const navigation = useNav();
@@ -54,6 +65,7 @@ export function Screen({
   useEffect(() => {
     if (restart) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [restart]);
+  const children = useDeferredValue(true, !boardFirst) && given;
   const page = [styles.page, wide && styles.widePage];
   return (
     <View role="main" style={[styles.screen, !isTab && !footer && list && { paddingBottom: insets.bottom }]}>
