@@ -38,5 +38,5 @@ test('training is not in the first load, and sounds and workbooks load only when
   await app.tab('Settings');
   await expect(app.text('Usual events')).toBeVisible();
   const loaded = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
-  expect(loaded.join()).not.toMatch(/body-fat|\.wav|workbook/);
+  expect(loaded.join()).not.toMatch(/tape-form|\.wav|workbook/);
 });

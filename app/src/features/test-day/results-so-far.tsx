@@ -28,7 +28,9 @@ const BEFORE_CARDIO = ['strength', 'core'] as const;
 export function ResultsSoFar({ draft, onTyping }: ResultsSoFarProps): ReactElement {
   const { edit } = useDraftActions();
   const { form, input, errors, birthDate } = draft;
-  const [asksWho] = useState(input.sex === null || input.age === null);
+  // Once asked, they stay, so that a slip can be put right.
+  const [asksWho, setAsksWho] = useState(false);
+  if (!asksWho && (input.sex === null || input.age === null)) setAsksWho(true);
   const leaving = useRef<ReturnType<typeof setTimeout>>(undefined);
   const counts = (component: EventComponent): boolean =>
     !form.exempt[component] && !form.didNotFinish[component];

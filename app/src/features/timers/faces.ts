@@ -1,6 +1,6 @@
 import { at } from '@pfra/core/at';
 import { readTyped, typedSeconds } from '@pfra/core/entry/typed';
-import { formatTenths, formatTime, formatValue, plural } from '@pfra/core/format';
+import { formatTime, formatValue, plural } from '@pfra/core/format';
 import { scoreEvent } from '@pfra/core/scoring/event';
 import { LIMITS } from '@pfra/core/scoring/limits';
 import { describePosition } from '@pfra/core/standards/hamr-levels';

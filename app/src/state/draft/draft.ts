@@ -35,7 +35,8 @@ export type Undo = () => void;
 export const draftFor = perApp(({ database, today }) => {
   const { store } = database;
   const stored = (): DraftFields => database.values(DRAFT, DRAFT.name);
-  let first = stored();
+  // Until Formik holds the form. It starts empty, as the page was drawn, if storage has not opened.
+  let first: DraftFields = store.getValue('status') === 'opening' ? {} : stored();
   let holder: Holder = { get: () => first, set: (values) => (first = values) };
   const profile = (): Profile => valuesIn(store.getRow(PROFILE.name, PROFILE.name));
   const current = (): Draft => draftOf(holder.get(), profile());
@@ -115,9 +116,8 @@ export const draftFor = perApp(({ database, today }) => {
     onNextEdit: (listener: () => void): void => void (onEdit = listener),
     values: (): DraftFields => holder.get(),
     holdIn(next: Holder): void {
-      const values = holder.get();
       [holder, first] = [next, {}];
-      follow(values);
+      follow(stored());
       settle();
     },
     /** The member's own test keeps this day, if it is saved after midnight. */
