@@ -109,17 +109,13 @@ body {
   box-shadow: inset 0 0 0 2px var(--accent);
 }
 
-/* The first frame has the board and the first field. The other rows, icons and the numerals' font come in the next. */
+/* Icons and the numerals' font would take a quarter of the first frame, so they follow it. */
 .first-frame #root * {
   font-family: inherit;
 }
 
-.first-frame :is(svg, [role='tab'], [role='group']) {
+.first-frame svg {
   content-visibility: hidden;
-}
-
-.first-frame [role='group'] {
-  contain-intrinsic-size: auto 92px;
 }
 
 svg {
