@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type TextStyle } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Text } from './text';
@@ -22,6 +22,20 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   busy?: boolean;
 }
 
+/** Whether something has been so for a moment. Work that is over at once shows no spinner. */
+function useLasting(on: boolean): boolean {
+  const [lasted, setLasted] = useState(false);
+  useEffect(() => {
+    if (!on) return;
+    const timer = setTimeout(() => setLasted(true), 200);
+    return () => {
+      clearTimeout(timer);
+      setLasted(false);
+    };
+  }, [on]);
+  return on && lasted;
+}
+
 export function Button({
   label,
   kind = 'secondary',
@@ -34,6 +48,7 @@ export function Button({
   const styles = useStyles();
   const tone = TONES[kind];
   const palette = useTheme();
+  const slow = useLasting(busy ?? false);
   return (
     <Touchable
       aria-busy={busy}
@@ -41,7 +56,7 @@ export function Button({
       style={[styles.button, styles[kind], style]}
       {...props}
     >
-      {busy ? (
+      {slow ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />
       ) : (
         icon && <Icon glyph={icon} tone={tone} size={18} />

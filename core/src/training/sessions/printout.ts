@@ -131,7 +131,6 @@ ${rows.length > 1 ? table('standing', rows) : ''}
 ${circuits.join('')}
 ${table('weeks', weekRows(handout, weeks))}
 <p><b>Warm-up.</b> ${WARM_UP.brief}: ${WARM_UP.drills.join('; ')}. <b>Cool-down.</b> ${COOL_DOWN.brief}: ${COOL_DOWN.drills.join('; ')}.</p>
-<p class="sign">Time of day ______________________________ Place ______________________________________________</p>
-<p class="sign">Name ______________________________ Signature ______________________________ Date ______________</p>
+<p class="sign">Time of day __________ Place ________________ Name __________________ Signature __________________ Date _________</p>
 <p>Figures from ${SOURCE}. ${UNOFFICIAL} ${NOT_AFFILIATED}</p></html>`;
 }
