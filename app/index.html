@@ -13,10 +13,13 @@
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="stylesheet" href="./web/page.css" />
+    <!-- A frame of half the form would only put off the whole one. -->
+    <link rel="expect" href="#end" blocking="render" />
   </head>
   <body>
     <noscript>This calculator needs JavaScript.</noscript>
     <div id="root"></div>
+    <template id="end"></template>
     <script type="module" src="./index.web.ts"></script>
   </body>
 </html>

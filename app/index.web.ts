@@ -1,13 +1,10 @@
 import { PATHS, type HostConfig } from '@pfra/core/api/contract';
-import { createElement } from 'react';
-import { flushSync } from 'react-dom';
-import { createRoot, hydrateRoot } from 'react-dom/client';
+import { afterPaint } from './src/platform/paint';
 import { secrets } from './src/platform/secrets';
 import { createStorage } from './src/platform/storage';
 import type { Services } from './src/services/services';
-import { Root } from './src/shell/root';
 import { createApp } from './src/state/app';
-import { isDrawn, takeOver } from './web/take-over';
+import { isDrawn, scoreDrawnForm } from './web/drawn-form';
 
 const HOST = 'host';
 
@@ -39,11 +36,19 @@ async function loadServices(): Promise<Services> {
 
 const app = createApp({ storage: createStorage(), secrets, loadServices, now: () => Date.now() });
 
-const root = document.getElementById('root') as HTMLElement;
-if (isDrawn())
-  takeOver(app, () => flushSync(() => hydrateRoot(root, createElement(Root, { app, drawn: true }))));
-else {
-  root.replaceChildren();
-  document.documentElement.classList.remove('undrawn');
-  createRoot(root).render(createElement(Root, { app }));
+/** A stuck store must not hold the screens back. */
+const STORE_WAIT_MS = 300;
+
+/** The screens are most of the code. The drawn form shows its score before they run. */
+async function start(): Promise<void> {
+  if (!isDrawn()) return (await import('./web/screens')).drawAfresh(app);
+  const handOver = scoreDrawnForm(app);
+  await new Promise<void>((resume) => {
+    setTimeout(resume, STORE_WAIT_MS);
+    app.database.store.addValueListener('status', () => afterPaint(resume));
+  });
+  const { adoptDrawnForm } = await import('./web/screens');
+  // Keys that came while that code ran have their turn first.
+  setTimeout(() => adoptDrawnForm(app, handOver));
 }
+void start();

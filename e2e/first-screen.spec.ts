@@ -1,9 +1,9 @@
 import { expect, test } from './support/app';
 
 /** Loads an address with the app's code held back, and returns the function that lets it through. */
-async function loadWithoutCode(page, path = '/') {
+async function loadWithoutCode(page, path = '/', held = /assets\/.*\.js/) {
   const { promise, resolve } = withResolvers();
-  await page.route(/assets\/.*\.js/, (route) => promise.then(() => route.continue()));
+  await page.route(held, (route) => promise.then(() => route.continue()));
   await page.goto(path, { waitUntil: 'commit' });
   await page.locator('#root > *').first().waitFor({ state: 'attached' });
   return resolve;
@@ -13,6 +13,8 @@ function withResolvers() {
   let resolve;
   return { promise: new Promise((given) => (resolve = given)), resolve };
 }
+
+const loadWithoutScreens = (page) => loadWithoutCode(page, '/', /assets\/screens-.*\.js/);
 
 const asNew = (page) => page.addInitScript(() => localStorage.clear());
 
@@ -92,4 +94,76 @@ test('the page is in the system’s theme before the code, and another address s
   await expect(app.id('age')).toHaveCount(0);
   arrive();
   await expect(app.text('No tests yet')).toBeVisible();
+});
+
+test('the drawn form scores before the screens’ code has come, and React adopts it as it stands', async ({
+  app,
+  page,
+}) => {
+  const arrive = await loadWithoutScreens(page);
+  await app.enter({ 'core-value': null });
+  await app.id('core-value').fill('2');
+  await expect(app.text('Type on, or press Next')).toBeVisible();
+  await page.keyboard.type('1\n');
+  await expect(app.id('category')).toHaveText('Unsatisfactory');
+  await expect(app.text('Minimum missed: Sit-ups')).toBeVisible();
+  arrive();
+  await expect(page.locator('html.drawn')).toHaveCount(0);
+  await expect(app.id('composite')).toHaveText('74.5');
+  await expect(app.id('sex-male')).toBeChecked();
+  await app.id('core-value').fill('48');
+  await expect(app.id('category')).toHaveText('Satisfactory');
+  await expect(app.text('Minimum missed')).toHaveCount(0);
+});
+
+test('the drawn form scores by what is stored, and shows no score that a waiting tap would change', async ({
+  app,
+  page,
+}) => {
+  await app.pick('strength', 'hand-release');
+  await app.enter({ age: '45' });
+  const score = await app.id('composite').textContent();
+  await app.written();
+  const arrive = await loadWithoutScreens(page);
+  await expect(app.id('composite')).toHaveText(score);
+  await expect(app.id('age')).toHaveValue('45');
+  await page.getByTestId('specwar').dispatchEvent('click');
+  await expect(app.id('composite')).toHaveCount(0);
+  arrive();
+  await expect(app.id('specwar')).toBeChecked();
+  await expect(app.id('composite')).not.toHaveText(score);
+});
+
+test('keys between the scorer and the screens do not rewrite a correction that was left open', async ({
+  app,
+  page,
+}) => {
+  await app.save();
+  await app.tab('History');
+  await app.id('history-row').click();
+  await app.press(/^Correct/);
+  await app.written();
+  const arrive = await loadWithoutScreens(page);
+  await page.waitForLoadState('load');
+  await app.written();
+  await app.id('waist').fill('40');
+  await app.id('sex-female').click();
+  await expect(app.id('composite')).toHaveCount(0);
+  arrive();
+  await expect(app.id('composite')).toHaveText('85.5');
+});
+
+test('a line that wraps makes room for itself', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 844 });
+  const foot = async (id) =>
+    app
+      .id(id)
+      .boundingBox()
+      .then(({ y, height }) => y + height);
+  await app.enter({ 'strength-value': '1', 'core-value': '1', 'cardio-value': '1599' });
+  await page.keyboard.press('Enter');
+  await expect(app.id('cardio-hint')).toContainText('then seconds from 00 to 59');
+  await expect
+    .poll(async () => (await foot('cardio-panel')) - (await foot('cardio-hint')))
+    .toBeGreaterThan(0);
 });

@@ -1,4 +1,4 @@
-import { readFile, rm, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 import { build } from 'esbuild';
 import { policyOf } from '../server/src/http/content-policy';
@@ -18,13 +18,6 @@ export async function drawFirstScreen(output: string): Promise<void> {
   });
   const { draw } = (await import(pathToFileURL(`${DRAWER}/draw.mjs`).href)) as { draw(): Drawing };
   const { html, sheet } = draw();
-  const early = await build({
-    entryPoints: [`${ROOT}app/web/early.ts`],
-    bundle: true,
-    minify: true,
-    write: false,
-  });
-
   let page = await readFile(`${output}/index.html`, 'utf8');
   /** Takes a tag out of the page, and returns the address in it. */
   function take(tag: RegExp): string {
@@ -35,9 +28,17 @@ export async function drawFirstScreen(output: string): Promise<void> {
   }
   const code = take(/<script type="module"[^>]* src="([^"]+)"><\/script>/);
   const styles = output + take(/<link rel="stylesheet"[^>]* href="([^"]+)">/);
+  const assets = await readdir(`${output}/assets`);
+  const screens = assets.filter((name) => name.startsWith('screens-')).map((name) => `/assets/${name}`);
+  const early = await build({
+    entryPoints: [`${ROOT}app/web/early.ts`],
+    define: { CODE: JSON.stringify([code, ...screens]) },
+    bundle: true,
+    minify: true,
+    write: false,
+  });
   const head = [
     `<script>${early.outputFiles[0]?.text.trim()}</script>`,
-    `<link id="code" rel="modulepreload" crossorigin href="${code}">`,
     `<style>${await readFile(styles, 'utf8')}</style>`,
     `<style id="${sheet.id}">${sheet.textContent}</style>`,
   ].join('');

@@ -1,14 +1,18 @@
-// The build puts this in the page's head. It looks after the drawn form until take-over.ts runs.
+// The build puts this in the page's head. It looks after the drawn form until React adopts it, and starts the code.
 import { WIDE_FROM } from '../src/ui/controls/tokens';
 
 const { classList } = document.documentElement;
 const drawn = location.pathname === '/' && !matchMedia(`(min-width:${WIDE_FROM}px)`).matches;
-classList.add(drawn ? 'drawn' : 'undrawn', 'first-frame');
-try {
-  // Every visit leaves the host's settings there.
-  if (localStorage.length > 0) classList.add('visited', 'opening');
-} catch {
-  // A browser that blocks storage has nothing stored.
+classList.add(drawn ? 'drawn' : 'undrawn', 'first-frame', 'visited', 'opening');
+
+/** Every visit leaves the host's settings in local storage. Opening that blocks the page, so it waits for the first frame. */
+function hasVisited(): boolean {
+  try {
+    return localStorage.length > 0;
+  } catch {
+    // A browser that blocks storage has nothing stored.
+    return false;
+  }
 }
 
 const inputs = (): HTMLInputElement[] => [...document.querySelectorAll('input')];
@@ -24,26 +28,41 @@ function mark(control: Element | null | undefined): void {
   if (kind === 'radio' && inputs()[0]?.value === '') inputs()[0]?.focus();
 }
 
-addEventListener('click', ({ target }) => {
-  if (!classList.contains('drawn')) return;
+/** Listens while the form is as it was drawn. */
+function whileDrawn<K extends 'click' | 'keydown'>(
+  type: K,
+  listener: (event: WindowEventMap[K]) => void,
+): void {
+  addEventListener(type, function heard(event) {
+    if (classList.contains('drawn')) listener(event);
+    else removeEventListener(type, heard);
+  });
+}
+
+whileDrawn('click', ({ target }) => {
   if (target instanceof HTMLInputElement) target.select();
   else mark((target as Element).closest('button'));
 });
-addEventListener('keydown', ({ key, target }) => {
-  if (!classList.contains('drawn') || key !== 'Enter' || !(target instanceof HTMLInputElement)) return;
+whileDrawn('keydown', ({ key, target }) => {
+  if (key !== 'Enter' || !(target instanceof HTMLInputElement)) return;
   const next = inputs()[inputs().indexOf(target) + 1];
   next?.focus();
   next?.select();
   if (!next) mark(document.querySelector('[data-testid=score]'));
 });
 
-/** The code downloads meanwhile, but running it first would hold the form back. */
+/** The build gives the entry's address, then those of the code that it and the screens need. */
+declare const CODE: string[];
+
+/** Even downloading and compiling the code would hold the form's first frame back. */
 function start(): void {
   classList.remove('first-frame');
-  const script = document.createElement('script');
-  script.type = 'module';
-  script.src = (document.getElementById('code') as HTMLLinkElement).href;
-  document.head.append(script);
+  const [src, ...rest] = CODE;
+  document.head.append(
+    Object.assign(document.createElement('script'), { type: 'module', src }),
+    ...rest.map((href) => Object.assign(document.createElement('link'), { rel: 'modulepreload', href })),
+  );
+  if (!hasVisited()) classList.remove('visited', 'opening');
 }
 addEventListener('DOMContentLoaded', () =>
   drawn && !document.hidden ? requestAnimationFrame(() => setTimeout(start)) : start(),

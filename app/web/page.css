@@ -16,7 +16,8 @@ body,
 }
 
 body {
-  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+  /* Each name that a device lacks is a look-up before the first frame. */
+  font-family: -apple-system, sans-serif;
   overflow: hidden;
   overscroll-behavior: none;
 }
@@ -47,6 +48,10 @@ body {
   min-height: 0;
 }
 
+:where(.one-layer .view) {
+  position: static;
+}
+
 :where(.text) {
   font-size: 14px;
   text-align: start;
@@ -57,6 +62,7 @@ body {
 :where(.control) {
   margin: 0;
   padding: 0;
+  appearance: none;
   background: none;
   font: inherit;
   cursor: pointer;
@@ -93,7 +99,7 @@ body {
   }
 }
 
-/* The page arrives with Calculate drawn for a new member on a phone. web/early.ts sets these classes. */
+/* The page arrives with Calculate drawn for a new member on a phone. early.ts and drawn-form.ts set these classes. */
 .undrawn #root > * {
   display: none;
 }
@@ -103,6 +109,10 @@ body {
   visibility: hidden;
 }
 
+.drawn.scoring .from-scorer {
+  visibility: visible;
+}
+
 .drawn input:focus,
 [data-tapped] {
   border-radius: 5px;
@@ -110,8 +120,14 @@ body {
 }
 
 /* Icons and the numerals' font would take a quarter of the first frame, so they follow it. */
-.first-frame #root * {
+.first-frame #root [data-slot] {
   font-family: inherit;
+}
+
+/* Each size of type is a font to load. These hold only a dash or nothing yet, and their lines keep their height. */
+.first-frame #root :is(input, [data-slot='composite'], [data-slot$='-points'], [data-slot$='-reading']) {
+  font-size: 0.875rem;
+  -webkit-text-fill-color: transparent;
 }
 
 .first-frame svg {
@@ -120,6 +136,11 @@ body {
 
 svg {
   flex: none;
+}
+
+/* A clip for each icon would make every frame slower. */
+.lucide {
+  overflow: visible;
 }
 
 /* Room for the hint or error under a field that focus scrolls into view. */

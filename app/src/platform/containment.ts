@@ -1,1 +1,4 @@
+export { View as Contained } from 'react-native';
+
 export const CONTAINED = {};
+export const ONE_LAYER = {};

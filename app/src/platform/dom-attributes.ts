@@ -16,6 +16,9 @@ export function attributesOf(base: string, { style, testID, ...rest }: Props): o
   return { ...rest, className: `${base} ${classes}`, style: inline, 'data-testid': testID };
 }
 
+/** A class of web/page.css, as a style. */
+export const classed = (name: string): object => ({ $$css: true, [name]: name });
+
 const PLAIN = /^(style|children|testID|role|allowFontScaling|aria-.+)$/;
 
 /** Whether a View or Text uses no ref, gesture or measuring. */

@@ -15,6 +15,7 @@ import type {
   View,
   ViewStyle,
 } from 'react-native';
+import type { Feed, LiveTextProps, LiveViewProps } from './live-types';
 import type { Secrets, Storage } from './storage-types';
 
 export interface DatePickerProps {
@@ -93,6 +94,16 @@ export interface Scheme<P> {
   only?: P;
 }
 
+export interface ContainedProps {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export type FieldRef = (input: TextInput | null) => void;
+
+/** The props that make a TextInput show a slot's text. */
+export type LiveValue = Pick<TextInputProps, 'value'> & { ref: Ref<TextInput> };
+
 type Stop = () => void;
 
 /** Callers are checked against the native sibling alone, so an export that is not declared is an error too. */
@@ -115,8 +126,17 @@ export type Pairs = [
   Pair<
     typeof import('./containment'),
     typeof import('./containment.web'),
-    /** For an absolutely placed box whose size is given: a change inside it lays nothing else out. */
-    { CONTAINED: object }
+    {
+      /** For an absolutely placed box whose size is given: a change inside it lays nothing else out. */
+      CONTAINED: object;
+      /** The same for a box as high as its content, except when that height changes. */
+      Contained: ComponentType<ContainedProps>;
+      /**
+       * The views inside are painted together, which is quicker. So there the parent of an absolutely placed
+       * view, and a sibling that lies over it, must themselves say `position: 'relative'`.
+       */
+      ONE_LAYER: object;
+    }
   >,
   Pair<
     typeof import('./date-picker'),
@@ -134,6 +154,8 @@ export type Pairs = [
     {
       /** For what depends on stored data. It is unseen until `showStored`, unless nothing can be stored yet. */
       FROM_STORE: Pick<ViewStyle, 'opacity'>;
+      /** Added to either style, for what is seen sooner once the drawn form shows a score. */
+      FROM_SCORER: Pick<ViewStyle, 'opacity'>;
       /** For what is true only of a member with nothing stored. */
       ON_FIRST_VISIT: Pick<ViewStyle, 'opacity'>;
       showStored: () => void;
@@ -170,6 +192,15 @@ export type Pairs = [
     typeof import('./legacy-store'),
     typeof import('./legacy-store.web'),
     { readLegacyStores: () => Promise<(string | Uint8Array)[]> }
+  >,
+  Pair<
+    typeof import('./live'),
+    typeof import('./live.web'),
+    {
+      LiveText: ComponentType<LiveTextProps>;
+      LiveView: ComponentType<LiveViewProps>;
+      useLiveValue: (feed: Feed, slot: string, ref: FieldRef) => LiveValue;
+    }
   >,
   Pair<
     typeof import('./long-list'),

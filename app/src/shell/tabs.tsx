@@ -142,5 +142,5 @@ const useStyles = themedStyles((palette) => ({
   },
   selected: { borderColor: palette.accent },
   // Five labels must fit 320 px, so they keep their size as the platforms' own tab bars do.
-  label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+  label: { fontSize: 11, lineHeight: 14, fontWeight: '700' },
 }));

@@ -19,7 +19,8 @@ export interface Surroundings {
   afterPaint?: typeof afterPaint;
 }
 
-export interface App extends Pick<Surroundings, 'secrets' | 'now'>, Pick<Storage, 'isPersistent'> {
+export interface App
+  extends Required<Pick<Surroundings, 'secrets' | 'now' | 'afterPaint'>>, Pick<Storage, 'isPersistent'> {
   services(): Promise<Services>;
   database: Database;
   today(): CalendarDate;
@@ -40,6 +41,7 @@ export function createApp(surroundings: Surroundings): App {
     secrets,
     services,
     now,
+    afterPaint: surroundings.afterPaint ?? afterPaint,
     isPersistent: storage.isPersistent,
     today: () => localDate(now()),
   };

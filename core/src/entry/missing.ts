@@ -1,5 +1,6 @@
 import { missingForChart } from '../scoring/missing';
 import type { TestInput } from '../scoring/types';
+import type { FormErrors, FormReading } from './test-form';
 
 export type Missing = Partial<Record<'sex' | 'age' | 'height', string>>;
 
@@ -11,4 +12,13 @@ export function missingIn(input: TestInput): Missing {
     ...(missing.includes('age') && { age: 'Enter the age' }),
     ...(input.waistIn !== null && input.heightIn === null && { height: 'Enter the height' }),
   };
+}
+
+export type Problems = FormErrors & Missing;
+
+/** Body fat is entered on Result, so its error must not bar the way there. */
+export function problemsOf({ errors, input }: FormReading, withMissing: boolean): Problems {
+  const problems: Problems = { ...(withMissing && missingIn(input)), ...errors };
+  delete problems.bodyFat;
+  return problems;
 }

@@ -130,6 +130,14 @@ export function testDateError(date: CalendarDate): string | null {
 
 export const usesHamrLevels = (form: TestForm): boolean => form.cardioEvent === 'hamr' && form.hamrByLevel;
 
+/** The fields that take a component's result. It has none while it is exempt or was not finished. */
+export function fieldsOf(form: TestForm, component: EventComponent): TypedField[] {
+  if (form.exempt[component] || form.didNotFinish[component]) return [];
+  return component === 'cardio' && usesHamrLevels(form)
+    ? ['hamrLevel', 'hamrShuttle']
+    : [`${component}Value`];
+}
+
 /** Fields that do not count, such as those of an exempt component, are not read and have no error. */
 export function readForm(form: TestForm, { today, birthDate, saved }: FormContext): FormReading {
   const date = form.date ?? today;

@@ -1,9 +1,8 @@
 import { inchesFromCentimetres } from '@pfra/core/entry/centimetres';
-import { formatRatio } from '@pfra/core/format';
-import { boundsOf } from '@pfra/core/planning/bounds';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Contained } from '../../platform/containment';
 import { FROM_STORE } from '../../platform/first-paint';
 import { scalable } from '../../platform/fonts';
 import { useDraftActions } from '../../state/draft/draft';
@@ -11,69 +10,45 @@ import { Button, IconButton } from '../../ui/controls/button';
 import { Chip } from '../../ui/controls/chip';
 import { useNav } from '../../ui/navigation/routes';
 import { EntryField } from './entry-field';
-import { hintFor } from './guidance';
-import { useLiveTest } from './live-test';
 import { ComponentRow, Hint, Mark, Picker, RowPoints, useRowStyles } from './row-parts';
+import { useLive } from './use-live';
 
 const FIELDS = ['height', 'waist'] as const;
 
-function LivePoints(): ReactElement {
-  const { score, input } = useLiveTest();
-  const { tenths } = score.components.bodyComp;
-  return <RowPoints component="bodyComp" tenths={tenths} maxTenths={input.edition.maxTenths.bodyComp} />;
-}
-
-const Chips = memo(function Chips({
-  full,
-  max,
-  ratio,
-}: {
-  full: number;
-  max: string;
-  ratio: string;
-}): ReactElement {
-  return (
-    <View style={[useRowStyles().chips, FROM_STORE]}>
-      <Chip label={`Waist for ${full}`} value={max} testID="waist-max" />
-      <Chip label="Ratio" value={ratio} testID="ratio" />
-    </View>
-  );
-});
-
-function LiveNotes(): ReactElement {
+function Notes(): ReactElement {
   const { edit } = useDraftActions();
-  const { form, input, score, problems } = useLiveTest();
-  for (const field of FIELDS) {
-    const inches = inchesFromCentimetres(field, form[field]);
-    if (inches !== null)
-      return (
-        <Button
-          kind="link"
-          label={`${form[field].trim()} cm? Use ${inches} in for the ${field}`}
-          onPress={() => edit({ [field]: String(inches) })}
-        />
-      );
+  const { chips } = useRowStyles();
+  const { field, typed, full } = useLive(({ form, input }) => {
+    const metric = FIELDS.find((name) => inchesFromCentimetres(name, form[name]) !== null);
+    return {
+      field: metric,
+      typed: metric && form[metric].trim(),
+      full: input.edition.maxTenths.bodyComp / 10,
+    };
+  });
+  if (field && typed) {
+    const inches = String(inchesFromCentimetres(field, typed));
+    return (
+      <Button
+        kind="link"
+        label={`${typed} cm? Use ${inches} in for the ${field}`}
+        onPress={() => edit({ [field]: inches })}
+      />
+    );
   }
-  const { body, components } = score;
-  const hint =
-    components.bodyComp.status === 'exempt' ? 'Exempt: Tier 2 met' : hintFor(input, score, 'bodyComp');
   return (
     <>
-      <Chips
-        full={input.edition.maxTenths.bodyComp / 10}
-        max={boundsOf(input, 'bodyComp').max ?? '–'}
-        ratio={body ? formatRatio(body.hundredths) : '–'}
-      />
-      <Hint
-        text={[body && `${body.risk} risk`, hint].filter(Boolean).join(' · ') || 'Waist-to-height ratio'}
-        problem={problems.height ?? problems.waist}
-        testID="bodyComp-hint"
-      />
+      <Contained style={[chips, FROM_STORE]}>
+        <Chip label={`Waist for ${full}`} slot="waist-max" testID="waist-max" />
+        <Chip label="Ratio" slot="ratio" testID="ratio" />
+      </Contained>
+      <Hint component="bodyComp" />
     </>
   );
 }
 
-const Layout = memo(function Layout({ exempt }: { exempt: boolean }): ReactElement {
+export function BodyRow(): ReactElement {
+  const { exempt } = useLive(({ form }) => ({ exempt: form.exempt.bodyComp }));
   const rows = useRowStyles();
   const navigation = useNav();
   return (
@@ -86,16 +61,16 @@ const Layout = memo(function Layout({ exempt }: { exempt: boolean }): ReactEleme
           <>
             <EntryField name="height" label="Height" caption="Height, in" style={rows.narrowField} />
             <EntryField name="waist" label="Waist" caption="Waist, in" style={rows.narrowField} />
-            <LivePoints />
+            <RowPoints component="bodyComp" />
           </>
         )}
       </View>
       {exempt ? (
-        <Hint text="Left out of the composite" />
+        <Hint component="bodyComp" />
       ) : (
         <View style={styles.foot}>
           <View style={styles.notes}>
-            <LiveNotes />
+            <Notes />
           </View>
           <IconButton
             captioned
@@ -109,10 +84,6 @@ const Layout = memo(function Layout({ exempt }: { exempt: boolean }): ReactEleme
       )}
     </ComponentRow>
   );
-});
-
-export function BodyRow(): ReactElement {
-  return <Layout exempt={useLiveTest().form.exempt.bodyComp} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,11 @@
 import { NOT_AFFILIATED, PFRA_HOLD, sourceLine } from '@pfra/core/standards/notices';
-import type { Standards } from '@pfra/core/standards/types';
 import { EVENT_COMPONENTS } from '@pfra/core/terms';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FROM_STORE } from '../../platform/first-paint';
+import { ONE_LAYER } from '../../platform/containment';
 import { useDraftActions, useDraftStarts } from '../../state/draft/draft';
 import { type Draft } from '../../state/draft/read-draft';
 import { Button } from '../../ui/controls/button';
@@ -16,11 +15,12 @@ import { Text } from '../../ui/controls/text';
 import { openTab, useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
 import { BodyRow } from './body-row';
+import { ControlsProvider, useControls } from './controls';
 import { EventRow } from './event-row';
 import { LiveBoard } from './live-board';
-import { LiveTestProvider, useControls, useLiveTest } from './live-test';
 import { MemberRow } from './member-row';
 import { OptionBar } from './option-bar';
+import { useLive } from './use-live';
 
 const TITLES = { own: 'PFRA', guest: 'Someone else', correction: 'Correct a saved test' };
 
@@ -42,25 +42,13 @@ function Entrances({ mode }: Pick<Draft, 'mode'>): ReactElement {
   );
 }
 
-function DateProblem(): ReactElement | null {
-  const { date } = useLiveTest().problems;
-  return date ? <Notice kind="error" text={date} /> : null;
-}
-
-function HoldNote(): ReactElement | false {
-  return (
-    Object.values(useLiveTest().form.exempt).includes(true) && (
-      <Text variant="hint" tone="muted" style={LAYOUT.centred}>
-        {PFRA_HOLD}
-      </Text>
-    )
-  );
-}
-
-const Layout = memo(function Layout({
-  mode,
-  edition,
-}: Pick<Draft, 'mode'> & { edition: Standards }): ReactElement {
+function Layout(): ReactElement {
+  const { mode, edition, dateProblem, exempt } = useLive(({ mode, input, form, problems }) => ({
+    mode,
+    edition: input.edition,
+    dateProblem: problems.date,
+    exempt: Object.values(form.exempt).includes(true),
+  }));
   return (
     <Screen
       wide
@@ -68,14 +56,10 @@ const Layout = memo(function Layout({
       restart={useDraftStarts()}
       title={TITLES[mode]}
       actions={<Entrances mode={mode} />}
-      board={
-        <View style={FROM_STORE}>
-          <LiveBoard />
-        </View>
-      }
+      board={<LiveBoard />}
     >
       <OptionBar />
-      <DateProblem />
+      {dateProblem && <Notice kind="error" text={dateProblem} />}
       <Columns>
         <Panel flush>
           <MemberRow />
@@ -90,24 +74,25 @@ const Layout = memo(function Layout({
           <Button kind="primary" label="Score" testID="score" onPress={useControls().score} />
         </>
       </Columns>
-      <HoldNote />
+      {exempt && (
+        <Text variant="hint" tone="muted" style={LAYOUT.centred}>
+          {PFRA_HOLD}
+        </Text>
+      )}
       <Text variant="caption" tone="muted" style={LAYOUT.centred}>
         {`${NOT_AFFILIATED}\n${sourceLine(edition)}`}
       </Text>
     </Screen>
   );
-});
-
-function LiveLayout(): ReactElement {
-  const { mode, input } = useLiveTest();
-  return <Layout mode={mode} edition={input.edition} />;
 }
 
-/** Each `Live` part reads the test and hands plain values to a memoized one, so a key changes a few texts. */
+/** A key changes a few texts in fixed places, through the feeds. A part is drawn again only when its shape changes. */
 export function CalculateScreen(): ReactElement {
   return (
-    <LiveTestProvider>
-      <LiveLayout />
-    </LiveTestProvider>
+    <View style={[LAYOUT.fill, ONE_LAYER]}>
+      <ControlsProvider>
+        <Layout />
+      </ControlsProvider>
+    </View>
   );
 }

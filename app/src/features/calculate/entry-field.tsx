@@ -1,10 +1,15 @@
 import { limitOf, type TypedField } from '@pfra/core/entry/test-form';
-import type { Limit } from '@pfra/core/scoring/limits';
-import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { InsetCaption } from '../../ui/controls/field';
-import { NumberField } from '../../ui/controls/number-field';
-import { useControls, useLiveTest } from './live-test';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { CONTAINED } from '../../platform/containment';
+import { scalable } from '../../platform/fonts';
+import { useLiveValue } from '../../platform/live';
+import { InsetCaption, TextField } from '../../ui/controls/field';
+import { FeedContext, LiveText } from '../../ui/controls/live';
+import { numberPad } from '../../ui/controls/number-field';
+import { SPACE } from '../../ui/controls/tokens';
+import { useControls } from './controls';
+import { useLive } from './use-live';
 
 const TEST_IDS: Partial<Record<TypedField, string>> = {
   strengthValue: 'strength-value',
@@ -18,34 +23,46 @@ interface EntryFieldProps {
   name: TypedField;
   label: string;
   caption: string;
-  /** Takes the place of a time's reading. */
+  /** Stands after a value that is no time. A time shows how it is read. */
   suffix?: ReactNode;
   style: StyleProp<ViewStyle>;
 }
 
-const Input = memo(function Input({
-  name,
-  caption,
-  suffix,
-  ...props
-}: EntryFieldProps & { value: string; limit: Limit; error?: string }): ReactElement {
-  const inset = useMemo(() => <InsetCaption>{caption}</InsetCaption>, [caption]);
+/** One of the form's fields. */
+export function EntryField({ name, caption, suffix, ...props }: EntryFieldProps): ReactElement {
+  const { kind, error } = useLive(({ form, input, problems }) => ({
+    kind: limitOf(form, name, input.edition).kind,
+    error: problems[name],
+  }));
+  const { link, leave } = useControls();
+  const reading = (
+    <View style={styles.reading}>
+      <LiveText slot={`${name}-reading`} variant="figure" />
+    </View>
+  );
   return (
-    <NumberField
-      inset={inset}
+    <TextField
+      inset={<InsetCaption>{caption}</InsetCaption>}
+      suffix={kind === 'time' ? reading : suffix}
       testID={TEST_IDS[name] ?? name}
-      {...(suffix !== undefined && { suffix })}
+      error={error}
+      onBlur={leave}
+      {...numberPad(kind)}
       {...props}
-      {...useControls().field(name)}
+      {...link(name)}
+      {...useLiveValue(useContext(FeedContext), name, link(name).ref)}
     />
   );
-});
-
-/** One of the form's fields. It is drawn again only when its own text or error changes. */
-export function EntryField(props: EntryFieldProps): ReactElement {
-  const { form, input, problems } = useLiveTest();
-  const { name } = props;
-  return (
-    <Input {...props} value={form[name]} limit={limitOf(form, name, input.edition)} error={problems[name]} />
-  );
 }
+
+const styles = StyleSheet.create({
+  reading: {
+    ...StyleSheet.absoluteFill,
+    ...CONTAINED,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingTop: scalable(16),
+    paddingRight: SPACE.sm,
+    pointerEvents: 'none',
+  },
+});

@@ -1,11 +1,10 @@
-import { usesHamrLevels } from '@pfra/core/entry/test-form';
-import { plural } from '@pfra/core/format';
-import { boundNames, boundsOf } from '@pfra/core/planning/bounds';
+import { fieldsOf, usesHamrLevels } from '@pfra/core/entry/test-form';
+import { boundNames } from '@pfra/core/planning/bounds';
 import { onlyBlank } from '@pfra/core/planning/needed';
 import { altitudeGap, describeGap } from '@pfra/core/scoring/altitude-gap';
 import { EVENT_INFO, type EventComponent, type EventId } from '@pfra/core/terms';
 import Flag from 'lucide-react-native/icons/flag';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FROM_STORE } from '../../platform/first-paint';
 import { IconButton } from '../../ui/controls/button';
@@ -14,25 +13,18 @@ import { Notice } from '../../ui/controls/notice';
 import { Text } from '../../ui/controls/text';
 import { useNav } from '../../ui/navigation/routes';
 import { EntryField } from './entry-field';
-import { hintFor } from './guidance';
-import { fieldsOf, useLiveTest } from './live-test';
+import type { LiveTest } from './live-test';
 import { ComponentRow, Hint, Mark, Picker, RowPoints, useRowStyles } from './row-parts';
+import { useLive } from './use-live';
 
 const CAPTIONS = { reps: 'Reps', shuttles: 'Shuttles', seconds: 'Time' };
-
-function describe(event: EventId): string {
-  const { name, unit } = EVENT_INFO[event];
-  return unit === 'seconds'
-    ? `${name} · type ${event === 'plank' ? '230 for 2:30' : '1530 for 15:30'}`
-    : name;
-}
 
 interface RowProps {
   component: EventComponent;
   event: EventId;
 }
 
-const TestDayButton = memo(function TestDayButton(): ReactElement {
+function TestDayButton(): ReactElement {
   const navigation = useNav();
   return (
     <IconButton
@@ -44,80 +36,48 @@ const TestDayButton = memo(function TestDayButton(): ReactElement {
       onPress={() => navigation.navigate('TestDay')}
     />
   );
-});
+}
 const BARE = { paddingHorizontal: 0 };
 
-/** Cardio's place leads to Test day while it alone is still to be done. */
-function LivePoints({ component, event }: RowProps): ReactElement {
-  const { score, input, midway, form } = useLiveTest();
+function Points({ component, event }: RowProps): ReactElement {
   const { right, points } = useRowStyles();
-  if (
-    component === 'cardio' &&
-    onlyBlank(score) === component &&
-    fieldsOf(form, component).every((field) => form[field] === '')
-  )
-    return <TestDayButton />;
-  if (event === 'walk2km')
-    return (
-      <Text variant="caption" tone="muted" style={[points, right]}>
-        Pass or fail
-      </Text>
-    );
-  const { status, tenths } = score.components[component];
-  const missed = status === 'missed';
-  const early = missed && component === midway;
-  return (
-    <RowPoints
-      component={component}
-      tenths={early ? null : tenths}
-      maxTenths={input.edition.maxTenths[component]}
-      missed={missed && !early}
-    />
+  return event === 'walk2km' ? (
+    <Text variant="caption" tone="muted" style={[points, right]}>
+      Pass or fail
+    </Text>
+  ) : (
+    <RowPoints component={component} />
   );
 }
 
-function LiveChips({ component, event }: RowProps): ReactElement {
-  const { min, max } = boundsOf(useLiveTest().input, component);
-  const names = boundNames(event);
-  return (
-    <>
-      <Chip label={names.min} value={min ?? '–'} testID={`${component}-min`} />
-      {event !== 'walk2km' && <Chip label={names.max} value={max ?? '–'} testID={`${component}-max`} />}
-    </>
-  );
+/** Cardio's place leads to Test day while it alone is still to be done. */
+function CardioPoints(row: RowProps): ReactElement {
+  const { last } = useLive(({ score, form }) => ({
+    last: onlyBlank(score) === 'cardio' && fieldsOf(form, 'cardio').every((field) => form[field] === ''),
+  }));
+  return last ? <TestDayButton /> : <Points {...row} />;
 }
 
-function LiveHint({ component, event }: RowProps): ReactElement {
-  const { form, input, score, problems, midway } = useLiveTest();
-  const missed = score.components[component].status === 'missed';
-  const early = missed && component === midway;
-  const value = input[`${component}Value`];
-  const total =
-    component === 'cardio' && usesHamrLevels(form) && typeof value === 'number' && plural(value, 'shuttle');
-  const gap = event === 'run2mi' && typeof value === 'number' ? altitudeGap(value, input) : null;
-  return (
-    <>
-      <Hint
-        text={
-          [total, !early && hintFor(input, score, component)].filter(Boolean).join(' · ') || describe(event)
-        }
-        problem={fieldsOf(form, component)
-          .map((field) => problems[field])
-          .find(Boolean)}
-        bad={missed && !early}
-        testID={`${component}-hint`}
-      />
-      {gap && <Notice kind="warning" text={describeGap(gap)} />}
-    </>
-  );
+function GapNotice(): ReactElement | null {
+  const { text } = useLive(({ input }) => {
+    const gap = typeof input.cardioValue === 'number' ? altitudeGap(input.cardioValue, input) : null;
+    return { text: gap && describeGap(gap) };
+  });
+  return text ? <Notice kind="warning" text={text} /> : null;
 }
 
-const Layout = memo(function Layout({
-  entry,
-  ...row
-}: RowProps & { entry: 'value' | 'levels' | 'exempt' | 'stopped' }): ReactElement {
+function entryOf({ form }: LiveTest, component: EventComponent): 'value' | 'levels' | 'exempt' | 'stopped' {
+  if (form.exempt[component]) return 'exempt';
+  if (form.didNotFinish[component]) return 'stopped';
+  return component === 'cardio' && usesHamrLevels(form) ? 'levels' : 'value';
+}
+
+export function EventRow({ component }: Pick<RowProps, 'component'>): ReactElement {
   const styles = useRowStyles();
-  const { component, event } = row;
+  const { event, entry } = useLive((test) => ({
+    event: test.form[`${component}Event`],
+    entry: entryOf(test, component),
+  }));
   const { name, shortName, unit } = EVENT_INFO[event];
   const picker = <Picker component={component} name={shortName} narrow={entry === 'levels'} />;
   const first = component === 'strength';
@@ -128,13 +88,13 @@ const Layout = memo(function Layout({
           {picker}
           {entry === 'exempt' ? <Mark text="Exempt" /> : <Mark bad text="Did not finish" />}
         </View>
-        <Hint
-          text={
-            entry === 'exempt' ? 'Left out of the composite' : 'A test that is not finished is Unsatisfactory'
-          }
-        />
+        <Hint component={component} />
       </ComponentRow>
     );
+  const Figure = component === 'cardio' ? CardioPoints : Points;
+  const chip = (end: 'min' | 'max'): ReactElement => (
+    <Chip label={boundNames(event)[end]} slot={`${component}-${end}`} testID={`${component}-${end}`} />
+  );
   return (
     <ComponentRow component={component} first={first}>
       <View style={styles.line}>
@@ -147,19 +107,14 @@ const Layout = memo(function Layout({
         ) : (
           <EntryField name={`${component}Value`} label={name} caption={CAPTIONS[unit]} style={styles.field} />
         )}
-        <LivePoints {...row} />
+        <Figure component={component} event={event} />
       </View>
       <View style={[styles.chips, FROM_STORE]}>
-        <LiveChips {...row} />
+        {chip('min')}
+        {event !== 'walk2km' && chip('max')}
       </View>
-      <LiveHint {...row} />
+      <Hint component={component} />
+      {event === 'run2mi' && <GapNotice />}
     </ComponentRow>
   );
-});
-
-export function EventRow({ component }: Pick<RowProps, 'component'>): ReactElement {
-  const { form } = useLiveTest();
-  const typed = component === 'cardio' && usesHamrLevels(form) ? 'levels' : 'value';
-  const entry = form.exempt[component] ? 'exempt' : form.didNotFinish[component] ? 'stopped' : typed;
-  return <Layout component={component} event={form[`${component}Event`]} entry={entry} />;
 }

@@ -71,4 +71,4 @@ export function LastAge(): ReactElement | null {
   );
 }
 
-const OFFER = { paddingHorizontal: SPACE.md };
+const OFFER = { position: 'relative', paddingHorizontal: SPACE.md } as const;

@@ -1,19 +1,19 @@
 import { ageOn } from '@pfra/core/dates';
 import type { Sex } from '@pfra/core/terms';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FROM_STORE } from '../../platform/first-paint';
 import { scalable } from '../../platform/fonts';
 import { useDraftActions } from '../../state/draft/draft';
-import { useDatabaseStatus } from '../../state/storage/hooks';
 import { Segmented } from '../../ui/controls/choices';
 import { Text } from '../../ui/controls/text';
 import { SPACE } from '../../ui/controls/tokens';
 import { lazy } from '../../ui/navigation/lazy';
 import { SEX_OPTIONS } from '../../ui/score/options';
+import { useControls } from './controls';
 import { EntryField } from './entry-field';
-import { useControls, useLiveTest } from './live-test';
-import { Hint, useRowStyles } from './row-parts';
+import { useRowStyles } from './row-parts';
+import { useLive } from './use-live';
 
 const SEXES = SEX_OPTIONS.map((option) => ({ ...option, testID: `sex-${option.value}` }));
 
@@ -23,19 +23,18 @@ const LastAge = lazy(
 );
 const LAST_AGE = <LastAge />;
 
-interface LayoutProps {
-  sex: Sex | null;
-  /** The age on the test date, when the birth date is known. */
-  knownAge: number | null;
-  offerAge: boolean;
-  problem: string | undefined;
-}
-
-const Layout = memo(function Layout({ sex, knownAge, offerAge, problem }: LayoutProps): ReactElement {
+export function MemberRow(): ReactElement {
+  const { sex, knownAge, offerAge, problem } = useLive(
+    ({ mode, form, date, birthDate, problems, status }) => ({
+      sex: form.sex,
+      knownAge: birthDate === null ? null : ageOn(birthDate, date),
+      offerAge: mode === 'own' && form.age === '' && status === 'ready',
+      problem: problems.sex ?? problems.age,
+    }),
+  );
   const rows = useRowStyles();
   const { current, edit } = useDraftActions();
   const { focus } = useControls();
-  const ready = useDatabaseStatus() === 'ready';
   function choose(value: Sex): void {
     edit({ sex: value });
     if (current().form.age === '') focus('age');
@@ -51,7 +50,7 @@ const Layout = memo(function Layout({ sex, knownAge, offerAge, problem }: Layout
             name="age"
             label="Age"
             caption="Age"
-            suffix={offerAge && ready ? LAST_AGE : null}
+            suffix={offerAge ? LAST_AGE : null}
             style={styles.half}
           />
         ) : (
@@ -65,20 +64,12 @@ const Layout = memo(function Layout({ sex, knownAge, offerAge, problem }: Layout
           </View>
         )}
       </View>
-      {problem && <Hint text="" problem={problem} />}
+      {problem && (
+        <Text role="alert" variant="hint" tone="bad">
+          {problem}
+        </Text>
+      )}
     </View>
-  );
-});
-
-export function MemberRow(): ReactElement {
-  const { mode, form, date, birthDate, problems } = useLiveTest();
-  return (
-    <Layout
-      sex={form.sex}
-      knownAge={birthDate === null ? null : ageOn(birthDate, date)}
-      offerAge={mode === 'own' && form.age === ''}
-      problem={problems.sex ?? problems.age}
-    />
   );
 }
 

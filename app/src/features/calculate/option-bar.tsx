@@ -1,7 +1,5 @@
-import { formatDate, type CalendarDate } from '@pfra/core/dates';
-import type { TestForm } from '@pfra/core/entry/test-form';
+import { formatDate } from '@pfra/core/dates';
 import { altitudeRange } from '@pfra/core/standards/bands';
-import type { Standards } from '@pfra/core/standards/types';
 import { CHART_NAMES } from '@pfra/core/terms';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -9,13 +7,11 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import Shield from 'lucide-react-native/icons/shield';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FROM_STORE } from '../../platform/first-paint';
 import { scalable } from '../../platform/fonts';
-import { useApp } from '../../state/app';
 import { useDraftActions, type Undo } from '../../state/draft/draft';
-import { type Draft } from '../../state/draft/read-draft';
 import { IconButton, type IconButtonProps } from '../../ui/controls/button';
 import { themedStyles } from '../../ui/controls/theme';
 import { useToast } from '../../ui/controls/toast';
@@ -23,7 +19,7 @@ import { RADIUS } from '../../ui/controls/tokens';
 import { AltitudeSheet } from '../../ui/score/altitude-field';
 import { DateSheet } from './date-sheet';
 import { isUntouched } from './guidance';
-import { useLiveTest } from './live-test';
+import { useLive } from './use-live';
 
 /** A rare choice. It is amber while it is set. */
 function Tile({ set, ...button }: IconButtonProps & { set?: boolean }): ReactElement {
@@ -39,35 +35,27 @@ function Tile({ set, ...button }: IconButtonProps & { set?: boolean }): ReactEle
   );
 }
 
-const ClearTile = memo(function ClearTile({
-  undoes,
-  onPress,
-}: {
-  undoes: boolean;
-  onPress(): void;
-}): ReactElement {
-  return <Tile label={undoes ? 'Undo clear' : 'Clear'} icon={undoes ? UndoIcon : Eraser} onPress={onPress} />;
-});
-
 /** After clearing it turns into Undo, until the form changes again. */
 function Clear(): ReactElement {
-  useLiveTest();
   const draft = useDraftActions();
   const [cleared, setCleared] = useState<{ left: object; undo: Undo } | null>(null);
-  const [clear] = useState(() => (): void => {
-    const undo = draft.clear();
-    setCleared({ undo, left: draft.values() });
-  });
-  const undo = cleared?.left === draft.values() ? cleared.undo : null;
-  return <ClearTile undoes={undo !== null} onPress={undo ?? clear} />;
+  const { undo } = useLive(() => ({
+    undo: cleared && cleared.left === draft.values() ? cleared.undo : null,
+  }));
+  const clear = (): void => setCleared({ undo: draft.clear(), left: draft.values() });
+  return (
+    <Tile label={undo ? 'Undo clear' : 'Clear'} icon={undo ? UndoIcon : Eraser} onPress={undo ?? clear} />
+  );
 }
 
-interface TilesProps extends Pick<TestForm, 'chart' | 'altitudeGroup'>, Pick<Draft, 'mode'> {
-  edition: Standards;
-  date: CalendarDate | null;
-}
-
-const Tiles = memo(function Tiles({ mode, chart, altitudeGroup, date, edition }: TilesProps): ReactElement {
+function Tiles(): ReactElement {
+  const { mode, chart, altitudeGroup, date, edition } = useLive(({ mode, form, input, today }) => ({
+    mode,
+    chart: form.chart,
+    altitudeGroup: form.altitudeGroup,
+    date: form.date === today ? null : form.date,
+    edition: input.edition,
+  }));
   const draft = useDraftActions();
   const toast = useToast();
   const [sheet, setSheet] = useState<'date' | 'altitude' | null>(null);
@@ -149,19 +137,12 @@ const Tiles = memo(function Tiles({ mode, chart, altitudeGroup, date, edition }:
       )}
     </>
   );
-});
-
-function LiveTiles(): ReactElement {
-  const { mode, form, input } = useLiveTest();
-  const { chart, altitudeGroup } = form;
-  const date = form.date === useApp().today() ? null : form.date;
-  return <Tiles {...{ mode, chart, altitudeGroup, date }} edition={input.edition} />;
 }
 
 export function OptionBar(): ReactElement {
   return (
     <View style={[useStyles().bar, FROM_STORE]}>
-      <LiveTiles />
+      <Tiles />
     </View>
   );
 }

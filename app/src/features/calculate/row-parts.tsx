@@ -1,19 +1,20 @@
 // What the four components' rows have in common. Each part keeps its size whatever it says.
-import { formatTenths } from '@pfra/core/format';
 import { COMPONENT_NAMES, type Component } from '@pfra/core/terms';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CONTAINED } from '../../platform/containment';
+import { CONTAINED, Contained } from '../../platform/containment';
 import { FROM_STORE } from '../../platform/first-paint';
 import { scalable } from '../../platform/fonts';
 import { Icon } from '../../ui/controls/icon';
 import { LAYOUT } from '../../ui/controls/layout';
+import { LiveText } from '../../ui/controls/live';
 import { Text } from '../../ui/controls/text';
 import { themedStyles } from '../../ui/controls/theme';
 import { SPACE } from '../../ui/controls/tokens';
 import { Touchable } from '../../ui/controls/touchable';
 import { ComponentSheet } from './component-sheet';
+import { useLive } from './use-live';
 
 export function ComponentRow({
   component,
@@ -75,59 +76,28 @@ export const Picker = memo(function Picker({
   );
 });
 
-export const RowPoints = memo(function RowPoints({
-  component,
-  tenths,
-  maxTenths,
-  missed,
-}: {
-  component: Component;
-  tenths: number | null;
-  maxTenths: number;
-  missed?: boolean;
-}): ReactElement {
+export function RowPoints({ component }: { component: Component }): ReactElement {
   const styles = useRowStyles();
+  const { full } = useLive(({ input }) => ({ full: input.edition.maxTenths[component] / 10 }));
+  const slot = `${component}-points`;
   return (
     <View style={[styles.points, styles.tall, FROM_STORE]}>
       <View style={styles.contained}>
-        <Text
-          variant="number"
-          tone={missed ? 'bad' : tenths === null ? 'muted' : 'text'}
-          testID={`${component}-points`}
-          style={styles.right}
-        >
-          {tenths === null ? '–' : formatTenths(tenths)}
-        </Text>
-        <Text variant="caption" tone="muted" style={styles.right}>{`of ${maxTenths / 10}`}</Text>
+        <LiveText slot={slot} testID={slot} variant="number" style={styles.right} />
+        <Text variant="caption" tone="muted" style={styles.right}>{`of ${full}`}</Text>
       </View>
     </View>
   );
-});
+}
 
-/** The last line of a row: what is wrong with it, or else what to aim for. */
-export const Hint = memo(function Hint({
-  text,
-  problem,
-  bad,
-  testID,
-}: {
-  text: string;
-  problem?: string;
-  bad?: boolean;
-  testID?: string;
-}): ReactElement {
+export function Hint({ component }: { component: Component }): ReactElement {
+  const slot = `${component}-hint`;
   return (
-    <Text
-      role={problem ? 'alert' : undefined}
-      variant="hint"
-      tone={problem || bad ? 'bad' : 'muted'}
-      testID={testID}
-      style={FROM_STORE}
-    >
-      {problem ?? text}
-    </Text>
+    <Contained style={FROM_STORE}>
+      <LiveText slot={slot} testID={slot} variant="hint" />
+    </Contained>
   );
-});
+}
 
 /** Stands in place of a field: "Exempt", "Did not finish". */
 export function Mark({ text, bad }: { text: string; bad?: boolean }): ReactElement {
@@ -152,7 +122,7 @@ export const useRowStyles = themedStyles((palette) => ({
   field: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(118) },
   narrowField: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(68) },
   points: { width: scalable(54) },
-  tall: { height: scalable(44) },
+  tall: { position: 'relative', height: scalable(44) },
   contained: { ...StyleSheet.absoluteFill, ...CONTAINED },
   right: { textAlign: 'right' },
   mark: {

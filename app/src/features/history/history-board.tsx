@@ -1,6 +1,7 @@
 import { formatDate } from '@pfra/core/dates';
 import { formatChange } from '@pfra/core/format';
 import { changeIn } from '@pfra/core/records/compare';
+import { recordedTenths } from '@pfra/core/records/facts';
 import { canBeLatest, type HistoryEntry } from '@pfra/core/records/history';
 import { failureLine } from '@pfra/core/records/summary';
 import type { SavedTest } from '@pfra/core/records/types';
@@ -8,7 +9,6 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { scalable } from '../../platform/fonts';
 import { useApp } from '../../state/app';
 import { useNextTest } from '../../state/training/use-next-test';
 import { Icon } from '../../ui/controls/icon';
@@ -18,34 +18,26 @@ import { themedStyles } from '../../ui/controls/theme';
 import { RADIUS, SPACE } from '../../ui/controls/tokens';
 import { Touchable } from '../../ui/controls/touchable';
 import { useNav } from '../../ui/navigation/routes';
-import { Verdict } from '../../ui/score/verdict';
-import { scoreText } from './words';
+import { Scoreboard } from '../../ui/score/scoreboard';
 
 function Latest({ test, before }: HistoryEntry<SavedTest>): ReactElement {
-  const styles = useStyles();
-  const failure = failureLine(test);
   const change = before ? changeIn('composite', test, before) : null;
   return (
-    <View testID="latest" style={styles.latest}>
-      <Text variant="display" tone={test.category === 'Unsatisfactory' ? 'bad' : 'accentText'}>
-        {scoreText(test)}
-      </Text>
-      <View style={styles.words}>
-        {failure && (
-          <Text variant="label" tone="bad">
-            {failure}
-          </Text>
-        )}
-        {test.category && <Verdict category={test.category} variant="strong" />}
-        <Text variant="small" tone="muted">
-          {`${test.prorated ? 'Latest, an estimate' : 'Latest'} · ${formatDate(test.date)}`}
-        </Text>
+    <View testID="latest" style={useStyles().latest}>
+      <Scoreboard
+        idPrefix="latest-"
+        tenths={recordedTenths(test, 'composite')}
+        category={test.category}
+        failure={failureLine(test)}
+        note={`${test.prorated ? 'Latest, an estimate' : 'Latest'} · ${formatDate(test.date)}`}
+        foot={null}
+      >
         {before && change !== null && (
           <Text variant="small" tone="muted">
             <Text variant="figure">{formatChange(change)}</Text> since {formatDate(before.date)}
           </Text>
         )}
-      </View>
+      </Scoreboard>
     </View>
   );
 }
@@ -88,14 +80,7 @@ export function HistoryBoard({ entries }: BoardProps): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  latest: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACE.lg,
-    paddingBottom: SPACE.md,
-  },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(136) },
+  latest: { paddingBottom: SPACE.md },
   next: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,7 +3,7 @@ import { testOn, traineeOf } from '@pfra/core/training/trainee';
 import { useApp } from '../../state/app';
 import { useDraftActions } from '../../state/draft/draft';
 import { useProfile } from '../../state/draft/profile';
-import { draftOf, readDraft } from '../../state/draft/read-draft';
+import { ownInputOn, readDraft } from '../../state/draft/read-draft';
 import { useTests } from '../../state/tests/use-tests';
 
 /** Whose chart a timer scores on, today. It reads no practice, so a long log does not slow a timer. */
@@ -15,8 +15,7 @@ export function useRunner(forGuest: boolean): TestInput {
     const { mode, input } = readDraft(current(), today);
     return mode === 'guest' ? input : { ...input, chart: 'standard', sex: null, age: null };
   }
-  const own = draftOf({ ...values(), front: undefined, date: undefined, scoredOn: undefined }, profile);
-  const { input: form } = readDraft(own, today);
+  const form = ownInputOn(values(), profile, today);
   if (form.sex !== null && form.age !== null) return form;
   const { sex, age, chart } = testOn(traineeOf({ today, profile, tests, practice: [], form }), today);
   return { ...form, sex: form.sex ?? sex, age, chart };

@@ -1,9 +1,9 @@
 import type { DraftFields } from '@pfra/core/entry/draft';
-import { missingIn, type Missing } from '@pfra/core/entry/missing';
-import type { FormErrors } from '@pfra/core/entry/test-form';
+import { problemsOf, type Problems } from '@pfra/core/entry/missing';
 import { useFormik } from 'formik';
 import {
   createContext,
+  startTransition,
   useContext,
   useLayoutEffect,
   useMemo,
@@ -12,17 +12,8 @@ import {
 } from 'react';
 import { useApp } from '../app';
 import { useDraftActions } from './draft';
-import { DraftContext, draftOf, readDraft, type ReadDraft } from './read-draft';
+import { draftOf, readDraft } from './read-draft';
 import { useProfile } from './profile';
-
-export type Problems = FormErrors & Missing;
-
-/** Body fat is entered on Result, so its error must not bar the way there. */
-export function problemsOf({ errors, input }: ReadDraft, withMissing: boolean): Problems {
-  const problems: Problems = { ...(withMissing && missingIn(input)), ...errors };
-  delete problems.bodyFat;
-  return problems;
-}
 
 interface Submission {
   /** Resolves to whether the test can be scored. */
@@ -57,7 +48,8 @@ export function DraftForm({ children }: { children: ReactNode }): ReactElement {
           setFormikState((state) => ((latest = state.values), state));
           return latest;
         },
-        set: (next) => setFormikState((state) => ({ ...state, values: next })),
+        // Screens read the values through `get`, so Formik's own render can wait for the frame.
+        set: (next) => startTransition(() => setFormikState((state) => ({ ...state, values: next }))),
       }),
     [actions, setFormikState],
   );
@@ -68,14 +60,9 @@ export function DraftForm({ children }: { children: ReactNode }): ReactElement {
     if (mended) setErrors({});
   }, [mended, setErrors]);
 
-  const draft = useMemo(() => draftOf(values, profile), [values, profile]);
   const submission = useMemo(
     () => ({ refused, submit: async () => ((await submitForm()) as unknown) === true }),
     [refused, submitForm],
   );
-  return (
-    <SubmissionContext value={submission}>
-      <DraftContext value={draft}>{children}</DraftContext>
-    </SubmissionContext>
-  );
+  return <SubmissionContext value={submission}>{children}</SubmissionContext>;
 }

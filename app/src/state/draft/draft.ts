@@ -7,12 +7,13 @@ import { PROFILE, type Profile } from '@pfra/core/records/profile';
 import type { SavedTest, TestLabels } from '@pfra/core/records/types';
 import type { TestInput } from '@pfra/core/scoring/types';
 import { EVENT_COMPONENTS } from '@pfra/core/terms';
-import { startTransition } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { newId } from '../../platform/ids';
 import { perApp, useApp } from '../app';
+import { createSignal } from '../signal';
 import { valuesIn } from '../storage/cells';
 import { useStoreValue } from '../storage/hooks';
-import { draftOf, type Draft } from './read-draft';
+import { draftOf, readDraft, type Draft, type ReadDraft } from './read-draft';
 
 /** The patch that takes these values away. */
 export const withoutAll = (values: object): Patch<DraftFields> =>
@@ -32,39 +33,47 @@ export interface Holder {
 /** Puts back what an action took away. */
 export type Undo = () => void;
 
-export const draftFor = perApp(({ database, today }) => {
+export const draftFor = perApp(({ database, today, afterPaint }) => {
   const { store } = database;
   const stored = (): DraftFields => database.values(DRAFT, DRAFT.name);
-  // Until Formik holds the form. It starts empty, as the page was drawn, if storage has not opened.
-  let first: DraftFields = store.getValue('status') === 'opening' ? {} : stored();
+  // Until Formik holds the form.
+  let first = stored();
   let holder: Holder = { get: () => first, set: (values) => (first = values) };
-  const profile = (): Profile => valuesIn(store.getRow(PROFILE.name, PROFILE.name));
-  const current = (): Draft => draftOf(holder.get(), profile());
+  const storedProfile = (): Profile => valuesIn(store.getRow(PROFILE.name, PROFILE.name));
+  let profile = storedProfile();
+  const changed = createSignal();
+  const current = changed.derive((): Draft => draftOf(holder.get(), profile));
+  store.addRowListener(PROFILE.name, PROFILE.name, () => {
+    profile = storedProfile();
+    changed.send();
+  });
 
-  /** Takes what storage has: at the start, from another tab, for another owner, and after a save. */
+  // The form takes what storage has: at the start, from another tab, for another owner, and after a save.
   function follow(values: DraftFields = valuesIn(store.getRow(DRAFT.name, DRAFT.name))): void {
     if (sameContent(values, holder.get())) return;
-    // Nobody is typing these values, so "Saved" can be painted before the emptied form is.
-    if (store.getValue('status') === 'ready') startTransition(() => holder.set(values));
-    else holder.set(values);
+    holder.set(values);
+    // Nobody is typing these values, so they wait for "Saved", which can miss the first frame.
+    changed.send((tell) => afterPaint(() => afterPaint(tell)));
   }
   store.addRowListener(DRAFT.name, DRAFT.name, () => follow());
-  store.addValueListener('owner', () => follow());
+  store.addValueListener('owner', () => {
+    follow();
+    changed.send();
+  });
 
   /** Puts what was typed before storage opened where it belongs. */
   function settle(): void {
     const typed = holder.get().early;
     if (!typed || store.getValue('status') === 'opening') return;
     change({ early: null });
-    // It was typed into what looked like a new test, so it must not rewrite a saved one.
-    if (holder.get().front?.original) editOwn(typed);
-    else edit(typed);
+    editAsNew(typed);
   }
   store.addValueListener('status', settle);
 
   function change(patch: Patch<DraftFields>): void {
     database.keep(DRAFT, DRAFT.name, patch);
     holder.set(given({ ...holder.get(), ...patch }));
+    changed.send();
   }
   /** Another test, or an empty one, takes the form. */
   function start(patch: Patch<DraftFields>): void {
@@ -84,7 +93,7 @@ export const draftFor = perApp(({ database, today }) => {
 
   function editOwn(changes: Changes): void {
     const { testId = newId(), ...own } = holder.get();
-    const { form } = draftOf({ ...own, front: undefined }, profile());
+    const { form } = draftOf({ ...own, front: undefined }, profile);
     // A result stays with the event that it was typed for, whatever the profile's usual one becomes.
     const events = EVENT_COMPONENTS.filter((component) => `${component}Value` in changes).map((component) => [
       `${component}Event`,
@@ -105,19 +114,29 @@ export const draftFor = perApp(({ database, today }) => {
     onEdit = undefined;
     const { front } = holder.get();
     if (front) return change({ front: { ...front, edits: { ...front.edits, ...changes } } });
-    if (store.getValue('status') !== 'opening') return editOwn(changes);
-    change({ early: { ...holder.get().early, ...changes } });
+    if (store.getValue('status') === 'opening') editAsNew(changes);
+    else editOwn(changes);
+  }
+
+  /** For what was typed into what looked like a new test. It must not rewrite a saved one. */
+  function editAsNew(changes: Changes): void {
+    if (store.getValue('status') === 'opening') change({ early: { ...holder.get().early, ...changes } });
+    else if (holder.get().front?.original) editOwn(changes);
+    else edit(changes);
   }
 
   return {
+    /** The same object until the form or the profile changes. */
     current,
+    subscribe: changed.subscribe,
     edit,
+    editAsNew,
     /** Calls back once, when something is next typed or chosen. An Undo is withdrawn then, since it would erase that. */
     onNextEdit: (listener: () => void): void => void (onEdit = listener),
     values: (): DraftFields => holder.get(),
     holdIn(next: Holder): void {
+      next.set(holder.get());
       [holder, first] = [next, {}];
-      follow(stored());
       settle();
     },
     /** The member's own test keeps this day, if it is saved after midnight. */
@@ -175,6 +194,14 @@ export const draftFor = perApp(({ database, today }) => {
 export type DraftActions = ReturnType<typeof draftFor>;
 
 export const useDraftActions = (): DraftActions => draftFor(useApp());
+
+/** The test on Calculate. It renders again on every key typed there. */
+export function useDraft(): ReadDraft {
+  const { subscribe, current } = useDraftActions();
+  const draft = useSyncExternalStore(subscribe, current);
+  const today = useApp().today();
+  return useMemo(() => readDraft(draft, today), [draft, today]);
+}
 
 /** Counts the times that another test, or an empty one, has taken the form. */
 export const useDraftStarts = (): number => useStoreValue<number>('starts') ?? 0;

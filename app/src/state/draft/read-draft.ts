@@ -10,8 +10,7 @@ import {
 } from '@pfra/core/entry/test-form';
 import type { Profile } from '@pfra/core/records/profile';
 import type { SavedTest, TestLabels } from '@pfra/core/records/types';
-import { createContext, useContext, useMemo } from 'react';
-import { useApp } from '../app';
+import type { TestInput } from '@pfra/core/scoring/types';
 
 /** The test on Calculate. */
 export type Draft = Pick<FormContext, 'birthDate'> & {
@@ -47,11 +46,8 @@ export function readDraft(draft: Draft, today: FormContext['today']): ReadDraft 
   return { ...draft, ...readForm(draft.form, { today, birthDate: draft.birthDate, saved }) };
 }
 
-export const DraftContext = createContext<Draft | null>(null);
-
-/** The test on Calculate. It renders again on every key typed there. */
-export function useDraft(): ReadDraft {
-  const draft = useContext(DraftContext) as Draft;
-  const today = useApp().today();
-  return useMemo(() => readDraft(draft, today), [draft, today]);
+/** The member's own form as it reads today, whatever test stands in front of it and whatever date it has. */
+export function ownInputOn(values: DraftFields, profile: Profile, today: FormContext['today']): TestInput {
+  const own = { ...values, front: undefined, date: undefined, scoredOn: undefined };
+  return readDraft(draftOf(own, profile), today).input;
 }

@@ -50,14 +50,17 @@ export async function saveDraft(
   const testId = draft.mode === 'own' ? draft.testId : undefined;
   // One transaction, so that a restart finds either the draft or the test, never both or neither.
   const id = await app.database.update(async (space) => {
-    const twin = testId === undefined ? undefined : await space.get({ kind: TEST.name, id: testId });
+    const [twin, stored] = await Promise.all([
+      testId === undefined ? undefined : space.get({ kind: TEST.name, id: testId }),
+      storedValues(space, DRAFT),
+      space.get(singleOf(PROFILE)),
+    ]);
     // Another tab has saved this very draft.
     if (isLive(twin) && !addsTo(flatten(twin), facts)) return twin.id;
     await fillProfile(space, facts);
     const fresh = (twin ? undefined : testId) ?? newId();
     await putTest(space, fresh, { ...facts, tag: null, note: '', ...draft.labels });
 
-    const stored = await storedValues(space, DRAFT);
     if (stored.testId === testId) await space.patch(DRAFT, DRAFT.name, withoutAll(stored));
     return fresh;
   });

@@ -2,8 +2,8 @@ import type { CalendarDate } from '@pfra/core/dates';
 import { isTapeFigureStale, tapeFigureEdits } from '@pfra/core/entry/tier2-figure';
 import { useEffect, useMemo, useState } from 'react';
 import { perApp, useApp, type App } from '../app';
-import { draftFor } from './draft';
-import { readDraft, useDraft, type ReadDraft } from './read-draft';
+import { draftFor, useDraft } from './draft';
+import { readDraft, type ReadDraft } from './read-draft';
 
 const heldDayFor = perApp((): { day: CalendarDate | null } => ({ day: null }));
 

@@ -85,7 +85,9 @@ export function createDatabase({
     try {
       const [owner, tables] = await storage.read(async (reader) => {
         const { tx, owner: whose } = await begin(reader);
-        const names = mirror.tables(whose).filter((table) => whose !== mirror.owner() || wanted(table));
+        const names = mirror
+          .tables(whose)
+          .filter((table) => whose !== (mirror.owner() ?? whose) || wanted(table));
         return [
           whose,
           await Promise.all(names.map(async (name) => [name, await tx.getAll(name)] as const)),
@@ -176,9 +178,11 @@ export function createDatabase({
       void flush();
     },
     async open() {
-      await locked(() => refill(() => true));
+      // There can be a pending mark for every record, and the first screen needs none of them.
+      await locked(() => refill((table) => !table.endsWith(`/${PENDING}`)));
       // This stores a migration, and what was typed meanwhile.
-      await transact(() => undefined).catch(() => undefined);
+      const stored = transact(() => undefined).catch(() => undefined);
+      await Promise.all([stored, refresh((table) => table.endsWith(`/${PENDING}`))]);
     },
     load(kind) {
       mirror.follow(kind as AnyKind);

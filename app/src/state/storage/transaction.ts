@@ -12,6 +12,8 @@ export interface Transaction extends StorageReader {
 
 export function beginTransaction(reader: StorageReader): Transaction {
   const writes = new Map<string, Write>();
+  /** Each entry is fetched once: a request to storage costs far more than the work on its answer. */
+  const reads = new Map<string, Promise<string | undefined>>();
   const place = (table: string, key: string): string => `${table}\n${key}`;
   const write: Transaction['write'] = (table, key, value) =>
     void writes.set(place(table, key), { table, key, value });
@@ -21,8 +23,11 @@ export function beginTransaction(reader: StorageReader): Transaction {
   ];
   return {
     async get(table, key) {
-      const written = writes.get(place(table, key));
-      return written ? (written.value ?? undefined) : reader.get(table, key);
+      const at = place(table, key);
+      const written = writes.get(at);
+      if (written) return written.value ?? undefined;
+      if (!reads.has(at)) reads.set(at, reader.get(table, key));
+      return reads.get(at);
     },
     getAll: async (table) => withWrites(await reader.getAll(table), (name) => name === table),
     getAllUnder: async (prefix) =>

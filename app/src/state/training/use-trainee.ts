@@ -4,7 +4,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useApp } from '../app';
 import { useDraftActions } from '../draft/draft';
 import { useProfile } from '../draft/profile';
-import { draftOf, readDraft } from '../draft/read-draft';
+import { ownInputOn } from '../draft/read-draft';
 import { useTests } from '../tests/use-tests';
 import { usePractice } from './practice';
 
@@ -17,10 +17,7 @@ export function useTrainee(): Trainee | null {
   const [typed, setTyped] = useState(values);
   useFocusEffect(useCallback(() => setTyped(values()), [values]));
   return useMemo(() => {
-    const { input: form } = readDraft(
-      draftOf({ ...typed, front: undefined, date: undefined }, profile),
-      today,
-    );
+    const form = ownInputOn(typed, profile, today);
     return tests && practice && traineeOf({ today, profile, tests, practice, form });
   }, [today, profile, tests, practice, typed]);
 }

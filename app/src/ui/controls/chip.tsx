@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { scalable } from '../../platform/fonts';
+import { LiveText } from './live';
 import { Text } from './text';
 import { themedStyles } from './theme';
 
@@ -8,16 +9,20 @@ import { themedStyles } from './theme';
 export const Chip = memo(function Chip({
   label,
   value,
+  slot,
   testID,
 }: {
   label: string;
   value?: string;
+  /** The value follows this slot of the feed. */
+  slot?: string;
   testID?: string;
 }): ReactElement {
-  const variant = value === undefined ? 'caption' : 'hint';
+  const alone = (value ?? slot) === undefined;
   return (
-    <Text testID={testID} variant={variant} tone="muted" style={useStyles().chip}>
-      {value === undefined ? label : `${label}: `}
+    <Text testID={testID} variant={alone ? 'caption' : 'hint'} tone="muted" style={useStyles().chip}>
+      {alone ? label : `${label}: `}
+      {slot && <LiveText inline slot={slot} variant="figure" style={styles.value} />}
       {value !== undefined && (
         <Text variant="figure" style={styles.value}>
           {value}

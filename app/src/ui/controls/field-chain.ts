@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import type { FieldRef } from '../../platform/interfaces';
 import { selectAll } from '../../platform/selection';
 import type { NumberFieldProps } from './number-field';
 
@@ -15,9 +16,9 @@ export interface ChainSetup<F extends string> {
   onEnd(): void;
 }
 
-export type ChainedProps = Pick<
+export type ChainedProps = { ref: FieldRef } & Pick<
   NumberFieldProps,
-  'ref' | 'onChangeText' | 'onSubmitEditing' | 'enterKeyHint' | 'submitBehavior' | 'blurOnSubmit'
+  'onChangeText' | 'onSubmitEditing' | 'enterKeyHint' | 'submitBehavior' | 'blurOnSubmit'
 >;
 
 export interface FieldChain<F extends string> {

@@ -170,7 +170,7 @@ const useStyles = themedStyles((palette) => ({
   },
   numeric: { fontFamily: NUMERAL_FONT, fontSize: scalable(22), paddingRight: 0 },
   multiline: { minHeight: 88, paddingVertical: SPACE.md, textAlignVertical: 'top' },
-  insetBox: { justifyContent: 'flex-end', minHeight: scalable(48) },
+  insetBox: { position: 'relative', justifyContent: 'flex-end', minHeight: scalable(48) },
   underCaption: {
     ...StyleSheet.absoluteFill,
     ...CONTAINED,

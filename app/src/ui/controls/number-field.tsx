@@ -1,12 +1,11 @@
-import { canContinue, readTyped, typedSeconds } from '@pfra/core/entry/typed';
-import { formatTime } from '@pfra/core/format';
+import { canContinue, readTyped } from '@pfra/core/entry/typed';
 import type { Limit } from '@pfra/core/scoring/limits';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { scalable } from '../../platform/fonts';
 import { SELECT_ON_TAP } from '../../platform/selection';
 import { TextField, type TextFieldProps } from './field';
 import { Text } from './text';
+import { TIME_PATTERN, timeReading } from './time-reading';
 import { SPACE } from './tokens';
 
 export interface NumberFieldProps extends Omit<TextFieldProps, 'value'> {
@@ -16,42 +15,44 @@ export interface NumberFieldProps extends Omit<TextFieldProps, 'value'> {
   unit?: string;
 }
 
+/** The props that give a TextField the number pad for a limit. */
+export const numberPad = (kind: Limit['kind']): Partial<TextFieldProps> => ({
+  numeric: true,
+  inputMode: kind === 'decimal' ? 'decimal' : 'numeric',
+  enterKeyHint: 'done',
+  autoComplete: 'off',
+  autoCorrect: false,
+  ...SELECT_ON_TAP,
+});
+
 /**
  * A number or a time, kept as typed. A tap selects it. Its error waits until no further key could mend it, or
  * the focus leaves.
  */
 export function NumberField({ limit, value, unit, error, ...props }: NumberFieldProps): ReactElement {
   const problem = error ?? readTyped(limit, value).error;
-  const seconds = limit.kind === 'time' ? typedSeconds(limit, value.trim()) : null;
-  const after = seconds !== null ? formatTime(seconds) : limit.kind === 'time' ? 'mm:ss' : unit;
+  const reading = timeReading(limit, value);
+  const after = reading ?? (limit.kind === 'time' ? TIME_PATTERN : unit);
   return (
     <TextField
-      numeric
       value={value}
       error={problem}
       unfinished={Boolean(problem) && value !== '' && canContinue(limit, value)}
-      inputMode={limit.kind === 'decimal' ? 'decimal' : 'numeric'}
-      enterKeyHint="done"
-      autoComplete="off"
-      autoCorrect={false}
       suffix={
         after && (
           <Text
-            variant={seconds === null ? 'small' : 'figure'}
-            tone={seconds === null ? 'muted' : 'accentText'}
-            style={props.inset ? styles.besideInset : styles.suffix}
+            variant={reading ? 'figure' : 'small'}
+            tone={reading ? 'accentText' : 'muted'}
+            style={styles.suffix}
           >
             {after}
           </Text>
         )
       }
-      {...SELECT_ON_TAP}
+      {...numberPad(limit.kind)}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  suffix: { paddingLeft: SPACE.xs, paddingRight: SPACE.md },
-  besideInset: { paddingTop: scalable(16), paddingRight: SPACE.sm, pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ suffix: { paddingLeft: SPACE.xs, paddingRight: SPACE.md } });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
+  type StyleProp,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
@@ -40,14 +41,14 @@ export interface TextProps extends NativeTextProps {
   tone?: Tone;
 }
 
+/** The props that set text in a variant. */
+export const typeOf = (variant: keyof typeof TYPE, ...styles: StyleProp<TextStyle>[]): NativeTextProps => ({
+  allowFontScaling: variant !== 'display',
+  style: [TYPE[variant], ...styles],
+});
+
 export function Text({ variant = 'body', tone = 'text', style, ...props }: TextProps): ReactElement {
-  return (
-    <NativeText
-      allowFontScaling={variant !== 'display'}
-      style={[TYPE[variant], useTones()[tone], style]}
-      {...props}
-    />
-  );
+  return <NativeText {...typeOf(variant, useTones()[tone], style)} {...props} />;
 }
 
 /** A screen's title is level 1 and a panel's is level 2. */

@@ -1,13 +1,14 @@
-import { formatTenths } from '@pfra/core/format';
 import type { Standards } from '@pfra/core/standards/types';
-import type { Category } from '@pfra/core/terms';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { scalable } from '../../platform/fonts';
+import type { Feed } from '../../platform/live-types';
 import { Row, Stack } from '../controls/layout';
-import { PointsBar } from '../controls/points-bar';
+import { FeedContext, fixedFeed, LiveText } from '../controls/live';
+import { LiveBar } from '../controls/points-bar';
 import { Text } from '../controls/text';
-import { Verdict } from './verdict';
+import { boardReadout, type BoardFacts } from './board-readout';
+import { LiveVerdict } from './verdict';
 
 const Scale = memo(function Scale({ lines }: { lines: number[] }): ReactElement {
   return (
@@ -26,83 +27,65 @@ const Scale = memo(function Scale({ lines }: { lines: number[] }): ReactElement 
   );
 });
 
-interface ScoreboardProps {
+interface FaceProps {
   /** It places the categories on the bar, which has no marks without one. */
-  edition: Standards | undefined;
-  tenths: number | null;
-  category: Category | null;
-  /** What failed. It is said first. */
-  failure: string | null;
-  /** Such as "Estimate". */
-  note: string | null;
-  /** It is an earlier test's figure, so it is not amber. */
-  past?: boolean;
-  /** A line in place of the bar. */
-  foot?: string;
+  edition?: Standards;
+  /** A line in place of the bar, or null for neither. */
+  foot?: string | null;
   /** Ids for the composite and the category begin with this. */
   idPrefix?: string;
+  /** More lines under the note. */
+  children?: ReactNode;
 }
 
-/** The composite and its verdict, for a Screen's board. */
-export const Scoreboard = memo(function Scoreboard({
+/** A scoreboard whose feed gives a `boardReadout`. */
+export function FedScoreboard({
+  feed,
   edition,
-  tenths,
-  category,
-  failure,
-  note,
-  past,
   foot,
   idPrefix = '',
-}: ScoreboardProps): ReactElement {
+  children,
+}: FaceProps & { feed: Feed }): ReactElement {
   const lines = useMemo(
     () => (edition ? [edition.passTenths / 1000, edition.excellentTenths / 1000] : []),
     [edition],
   );
   return (
-    <Stack gap="xs">
-      <Row wrap style={styles.row}>
-        <Text
-          variant="display"
-          tone={
-            category === 'Pending'
-              ? 'muted'
-              : category === 'Unsatisfactory'
-                ? 'bad'
-                : past
-                  ? 'text'
-                  : 'accentText'
-          }
-          testID={`${idPrefix}composite`}
-          style={styles.composite}
-        >
-          {tenths === null ? '–' : formatTenths(tenths)}
-        </Text>
-        <View style={styles.words}>
-          {failure && (
-            <Text variant="label" tone="bad">
-              {failure}
-            </Text>
-          )}
-          {category && <Verdict category={category} variant="strong" testID={`${idPrefix}category`} />}
-          {note && (
-            <Text variant="small" tone="muted">
-              {note}
-            </Text>
-          )}
-        </View>
-      </Row>
-      {foot ? (
-        <Text variant="label" tone="accentText" style={styles.foot}>
-          {foot}
-        </Text>
-      ) : (
-        <>
-          <PointsBar share={(tenths ?? 0) / 1000} failed={category === 'Unsatisfactory'} notches={lines} />
-          <Scale lines={lines} />
-        </>
-      )}
-    </Stack>
+    <FeedContext value={feed}>
+      <Stack gap="xs">
+        <Row wrap style={styles.row}>
+          <LiveText
+            slot="composite"
+            variant="display"
+            testID={`${idPrefix}composite`}
+            style={styles.composite}
+          />
+          <View style={styles.words}>
+            <LiveText slot="failure" variant="label" />
+            <LiveVerdict testID={`${idPrefix}category`} />
+            <LiveText slot="note" variant="small" />
+            {children}
+          </View>
+        </Row>
+        {foot && (
+          <Text variant="label" tone="accentText" style={styles.foot}>
+            {foot}
+          </Text>
+        )}
+        {foot === undefined && (
+          <>
+            <LiveBar slot="bar" notches={lines} />
+            <Scale lines={lines} />
+          </>
+        )}
+      </Stack>
+    </FeedContext>
   );
+}
+
+/** The composite and its verdict, for a Screen's board. */
+export const Scoreboard = memo(function Scoreboard(props: FaceProps & BoardFacts): ReactElement {
+  return <FedScoreboard {...props} feed={fixedFeed(boardReadout(props))} />;
 });
 
 const styles = StyleSheet.create({
@@ -110,7 +93,7 @@ const styles = StyleSheet.create({
   composite: { minWidth: 124, textAlign: 'center' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(136) },
   foot: { marginBottom: -3 },
-  scale: { height: 6 },
+  scale: { position: 'relative', height: 6 },
   mark: {
     position: 'absolute',
     width: 24,
