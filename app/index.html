@@ -14,12 +14,14 @@
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="stylesheet" href="./web/page.css" />
     <!-- A frame of half the form would only put off the whole one. -->
-    <link rel="expect" href="#end" blocking="render" />
+    <link rel="expect" href="#unloaded" blocking="render" />
   </head>
   <body>
     <noscript>This calculator needs JavaScript.</noscript>
     <div id="root"></div>
-    <template id="end"></template>
+    <p id="unloaded" role="alert">
+      Part of the app could not be loaded. Check the connection, then <a href="">reload</a>.
+    </p>
     <script type="module" src="./index.web.ts"></script>
   </body>
 </html>

@@ -51,4 +51,4 @@ async function start(): Promise<void> {
   // Keys that came while that code ran have their turn first.
   setTimeout(() => adoptDrawnForm(app, handOver));
 }
-void start();
+start().catch(() => document.documentElement.classList.add('unloaded'));

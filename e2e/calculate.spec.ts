@@ -317,3 +317,12 @@ test('a double tap on Clear clears once, and that can be undone until something 
   await app.id('age').fill('30');
   await expect(page.getByRole('button', { name: 'Undo clear' })).toHaveCount(0);
 });
+
+test('Next in the same instant as the last key opens the result', async ({ app, page }) => {
+  await app.enter({ 'cardio-value': '153' });
+  await page.evaluate(() => {
+    document.execCommand('insertText', false, '0');
+    document.activeElement.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }));
+  });
+  await expect(app.id('result-composite')).toHaveText('85.5');
+});

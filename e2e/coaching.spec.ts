@@ -32,7 +32,8 @@ test('training is not in the first load, and sounds and workbooks load only when
   app,
   page,
 }) => {
-  const first = await (await page.request.get(await page.locator('#code').getAttribute('href'))).text();
+  const get = async (path) => (await page.request.get(path)).text();
+  const first = (await Promise.all((await get('/')).match(/\/assets\/[^"]+\.js/g).map(get))).join();
   expect(first).toContain('Start with sex and age');
   expect(first).not.toMatch(/If you tested today|Keep this goal|Bodyweight day|Undo lap|I have a day booked/);
   await app.tab('Settings');

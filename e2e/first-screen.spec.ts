@@ -146,11 +146,13 @@ test('keys between the scorer and the screens do not rewrite a correction that w
   const arrive = await loadWithoutScreens(page);
   await page.waitForLoadState('load');
   await app.written();
-  await app.id('waist').fill('40');
   await app.id('sex-female').click();
+  await app.id('strength-value').fill('4');
   await expect(app.id('composite')).toHaveCount(0);
   arrive();
   await expect(app.id('composite')).toHaveText('85.5');
+  await page.keyboard.type('0');
+  await expect(app.id('strength-value')).toHaveValue('50');
 });
 
 test('a line that wraps makes room for itself', async ({ app, page }) => {
@@ -166,4 +168,50 @@ test('a line that wraps makes room for itself', async ({ app, page }) => {
   await expect
     .poll(async () => (await foot('cardio-panel')) - (await foot('cardio-hint')))
     .toBeGreaterThan(0);
+});
+
+test('the drawn form gives no verdict while its captions are not the member’s events’', async ({
+  app,
+  page,
+}) => {
+  await app.pick('core', 'plank');
+  await app.enter({ 'core-value': null });
+  await app.written();
+  const arrive = await loadWithoutScreens(page);
+  await expect(app.id('waist')).toHaveValue('34.5');
+  await app.id('core-value').fill('48');
+  await page.keyboard.press('Enter');
+  await expect(app.id('category')).toHaveCount(0);
+  arrive();
+  await expect(app.text('Minimum missed: Plank')).toBeVisible();
+});
+
+test('a Clear that waits for the screens does not erase what is typed after it', async ({ app, page }) => {
+  await asNew(page);
+  const arrive = await loadWithoutScreens(page);
+  await app.press('Clear');
+  await app.enter();
+  arrive();
+  await expect(page.locator('html.drawn')).toHaveCount(0);
+  await app.written();
+  await expect(app.id('composite')).toHaveText('85.5');
+});
+
+test('a guest’s stored values are in sight in the drawn form', async ({ app, page }) => {
+  await app.id('dont-save').click();
+  await app.enter();
+  await app.written();
+  await loadWithoutScreens(page);
+  await expect(app.id('waist')).toHaveValue('34.5');
+});
+
+test('screens that fail to load say so, and a reload has what was typed', async ({ app, page }) => {
+  await page.route(/assets\/screens-/, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText('Check the connection');
+  await app.enter();
+  await page.unrouteAll();
+  await app.press('reload', 'link');
+  await expect(app.id('sex-male')).toBeChecked();
+  await expect(app.id('composite')).toHaveText('85.5');
 });

@@ -32,7 +32,7 @@ try {
 
     const server = await serve(['--data', join(cwd, 'data')], { bin });
     try {
-      const script = /href="(\/assets\/[^"]+\.js)"/.exec(await (await fetch(server.url)).text())?.[1];
+      const script = /"(\/assets\/[^"]+\.js)"/.exec(await (await fetch(server.url)).text())?.[1];
       for (const path of [script, '/health']) assert.equal((await fetch(server.url + path)).status, 200);
     } finally {
       await server.stop();

@@ -1,7 +1,7 @@
 // Scores the form that the build drew, until the screens' code has come and React adopts it.
-import type { TypedField } from '@pfra/core/entry/test-form';
-import { SEXES } from '@pfra/core/terms';
-import { liveTestFor } from '../src/features/calculate/live-test';
+import { fieldsOf, type TypedField } from '@pfra/core/entry/test-form';
+import { EVENT_COMPONENTS, EVENT_INFO, SEXES, type Sex } from '@pfra/core/terms';
+import { liveTestFor, type LiveTest } from '../src/features/calculate/live-test';
 import { isEmpty, readBoard } from '../src/features/calculate/read-board';
 import { readRows } from '../src/features/calculate/read-rows';
 import { onLeave } from '../src/platform/leaving';
@@ -17,27 +17,43 @@ const all = <E extends HTMLElement>(selector: string): E[] => [...document.query
 /** Whether the page arrived with the screen that is wanted. */
 export const isDrawn = (): boolean => classList.contains('drawn');
 
+/** Which fields a form has, and what their captions say. */
+const captionsOf = ({ form }: LiveTest): string =>
+  JSON.stringify([
+    form.exempt.bodyComp,
+    EVENT_COMPONENTS.map((part) => [fieldsOf(form, part), EVENT_INFO[form[`${part}Event`]].unit]),
+  ]);
+
+const choiceOf = (sex: Sex | null): HTMLElement | null => document.querySelector(`[data-testid=sex-${sex}]`);
+
 function createPainter(app: App): () => void {
   const live = liveTestFor(app);
-  const places = all('[data-slot]');
+  const [fields, places] = [all('input'), all('[data-slot]:not(input)')];
   const { only: colours = LIGHT } = followScheme(LIGHT, DARK);
   return () => {
     const test = live.read();
-    // The page is drawn as the member's own form, so it cannot show another.
-    const own = test.mode === 'own';
-    // What is stored may change the chart, and so may a tap that web/early.ts has marked to be pressed later.
+    // What is stored may change the chart, and so may a tick that web/early.ts has marked to be pressed later.
     const unread = test.status === 'opening' && classList.contains('visited');
-    const sure = own && !unread && !document.querySelector('[data-tapped=checkbox]');
+    const asDrawn = test.mode === 'own' && captionsOf(test) === captionsOf(live.blank);
+    const sure = asDrawn && !unread && !document.querySelector('[data-tapped=checkbox]');
     const [board, rows] = sure
       ? [live.board.read(), live.rows.read()]
       : [readBoard(live.blank), readRows(live.blank)];
     for (const place of places) {
       const { slot = '' } = place.dataset;
-      const shown =
-        place instanceof HTMLInputElement ? own && live.rows.read()[slot] : (board[slot] ?? rows[slot]);
-      if (shown) paintSlot(place, shown, slot in board ? SLAB : colours);
+      paintSlot(place, board[slot] ?? rows[slot] ?? {}, slot in board ? SLAB : colours);
     }
     classList.toggle('scoring', sure && !isEmpty(test));
+
+    // Keys do not go to an open correction, so its values stay out of the fields.
+    if (test.mode === 'correction') return;
+    for (const field of fields) {
+      const name = field.dataset.slot as TypedField;
+      paintSlot(field, live.rows.read()[name] ?? {}, colours);
+      field.toggleAttribute('data-invalid', sure && Boolean(test.problems[name]));
+    }
+    if (!document.querySelector('[data-tapped=radio]'))
+      choiceOf(test.form.sex)?.setAttribute('data-tapped', 'radio');
   };
 }
 
@@ -66,7 +82,7 @@ export function scoreDrawnForm(app: App): HandOver {
       live.type(field.dataset.slot as TypedField, field.value, editAsNew);
   }
   function chosen(): Parameters<typeof editAsNew>[0] {
-    const sex = SEXES[all('[role=radio]').findIndex(({ dataset }) => dataset.tapped)];
+    const sex = SEXES.find((one) => choiceOf(one)?.dataset.tapped);
     return sex ? { sex } : {};
   }
   const typed = all<HTMLInputElement>('input').filter(({ value }) => value !== '');
@@ -94,6 +110,8 @@ export function scoreDrawnForm(app: App): HandOver {
     listening.abort();
     stopPainting();
     stopKeeping();
+    // A correction's values are about to take the fields, and the next key must not join one of them.
+    if (live.read().mode === 'correction') (document.activeElement as HTMLElement).blur();
     const focused = document.activeElement;
     classList.remove('drawn', 'scoring');
     document.querySelector('[data-tapped=radio]')?.removeAttribute('data-tapped');

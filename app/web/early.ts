@@ -29,7 +29,7 @@ function mark(control: Element | null | undefined): void {
 }
 
 /** Listens while the form is as it was drawn. */
-function whileDrawn<K extends 'click' | 'keydown'>(
+function whileDrawn<K extends 'click' | 'input' | 'keydown'>(
   type: K,
   listener: (event: WindowEventMap[K]) => void,
 ): void {
@@ -42,6 +42,11 @@ function whileDrawn<K extends 'click' | 'keydown'>(
 whileDrawn('click', ({ target }) => {
   if (target instanceof HTMLInputElement) target.select();
   else mark((target as Element).closest('button'));
+});
+// A button that waited would act on what is typed after it.
+whileDrawn('input', () => {
+  for (const control of document.querySelectorAll('[data-tapped=button],[data-tapped=tab]'))
+    control.removeAttribute('data-tapped');
 });
 whileDrawn('keydown', ({ key, target }) => {
   if (key !== 'Enter' || !(target instanceof HTMLInputElement)) return;
@@ -59,7 +64,11 @@ function start(): void {
   classList.remove('first-frame');
   const [src, ...rest] = CODE;
   document.head.append(
-    Object.assign(document.createElement('script'), { type: 'module', src }),
+    Object.assign(document.createElement('script'), {
+      type: 'module',
+      src,
+      onerror: () => classList.add('unloaded'),
+    }),
     ...rest.map((href) => Object.assign(document.createElement('link'), { rel: 'modulepreload', href })),
   );
   if (!hasVisited()) classList.remove('visited', 'opening');

@@ -119,6 +119,26 @@ body {
   box-shadow: inset 0 0 0 2px var(--accent);
 }
 
+/* The screens' code draws the red outline, once it has come. */
+.drawn input[data-invalid] {
+  border-radius: 5px;
+  box-shadow: inset 0 0 0 2px var(--bad);
+}
+
+#unloaded {
+  position: fixed;
+  inset: auto 0 0;
+  display: none;
+  margin: 0;
+  padding: 16px;
+  background: var(--badSoft);
+  color: var(--text);
+}
+
+.unloaded #unloaded {
+  display: block;
+}
+
 /* Icons and the numerals' font would take a quarter of the first frame, so they follow it. */
 .first-frame #root [data-slot] {
   font-family: inherit;

@@ -6,10 +6,11 @@ import { Button } from '../ui/controls/button';
 import { EmptyState } from '../ui/controls/empty-state';
 import { openTab, useNav } from '../ui/navigation/routes';
 import { Notice } from '../ui/controls/notice';
+import { LoadFailure } from '../ui/navigation/lazy';
 import { Screen } from '../ui/navigation/screen';
 import { useAction } from '../ui/controls/use-action';
 
-function Crashed({ onReset }: { onReset(): void }): ReactElement {
+function Crashed({ error, onReset }: { error: unknown; onReset(): void }): ReactElement {
   const app = useApp();
   const navigation = useNav();
   const send = useAction(async () =>
@@ -24,7 +25,7 @@ function Crashed({ onReset }: { onReset(): void }): ReactElement {
       <EmptyState
         icon={TriangleAlert}
         title="This screen stopped working"
-        text="Your saved tests are safe."
+        text={`${error instanceof LoadFailure ? 'It could not be loaded. Check the connection, then try again. ' : ''}Your saved tests are safe.`}
       />
       <Button kind="primary" label="Back to Calculate" onPress={leave} />
       <Button label="Try again" onPress={() => reloadApp() || onReset()} />
@@ -34,17 +35,22 @@ function Crashed({ onReset }: { onReset(): void }): ReactElement {
   );
 }
 
-/** Keeps a crash to the screen that it happened in. */
-export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
-  override state = { crashed: false };
+interface Crash {
+  crashed: boolean;
+  error?: unknown;
+}
 
-  static getDerivedStateFromError(): { crashed: boolean } {
-    return { crashed: true };
+/** Keeps a crash to the screen that it happened in. */
+export class CrashBoundary extends Component<{ children: ReactNode }, Crash> {
+  override state: Crash = { crashed: false };
+
+  static getDerivedStateFromError(error: unknown): Crash {
+    return { crashed: true, error };
   }
 
   override render(): ReactNode {
     return this.state.crashed ? (
-      <Crashed onReset={() => this.setState({ crashed: false })} />
+      <Crashed error={this.state.error} onReset={() => this.setState({ crashed: false })} />
     ) : (
       this.props.children
     );

@@ -3,7 +3,7 @@ import { DRAFT } from '@pfra/core/entry/draft';
 import type { AnyKind } from '@pfra/core/records/kind';
 import { PROFILE } from '@pfra/core/records/profile';
 import { createContext, useContext } from 'react';
-import { afterPaint } from '../platform/paint';
+import { afterPaint as afterNextPaint } from '../platform/paint';
 import type { Secrets, Storage } from '../platform/storage-types';
 import type { Services } from '../services/services';
 import { createDatabase, type Database } from './storage/database';
@@ -16,7 +16,7 @@ export interface Surroundings {
   loadServices(): Promise<Services>;
   /** Milliseconds since 1970. */
   now(): number;
-  afterPaint?: typeof afterPaint;
+  afterPaint?: typeof afterNextPaint;
 }
 
 export interface App
@@ -27,8 +27,8 @@ export interface App
 }
 
 export function createApp(surroundings: Surroundings): App {
-  const { storage, secrets, loadServices, now } = surroundings;
-  const database = createDatabase({ afterPaint, ...surroundings, kinds: [PROFILE, DRAFT] as AnyKind[] });
+  const { storage, secrets, loadServices, now, afterPaint = afterNextPaint } = surroundings;
+  const database = createDatabase({ ...surroundings, afterPaint, kinds: [PROFILE, DRAFT] as AnyKind[] });
   void database.open();
   let loading: Promise<Services> | undefined;
   const services = (): Promise<Services> =>
@@ -41,7 +41,7 @@ export function createApp(surroundings: Surroundings): App {
     secrets,
     services,
     now,
-    afterPaint: surroundings.afterPaint ?? afterPaint,
+    afterPaint,
     isPersistent: storage.isPersistent,
     today: () => localDate(now()),
   };

@@ -35,7 +35,8 @@ export function DraftForm({ children }: { children: ReactNode }): ReactElement {
     problemsOf(readDraft(draftOf(values, profile), today()), true);
   const { values, errors, setFormikState, setErrors, submitForm } = useFormik<DraftFields>({
     initialValues: actions.values(),
-    validate: check,
+    // Formik would give the values of its last render, which can be a key behind.
+    validate: () => check(actions.values()),
     onSubmit: async () => true,
   });
 

@@ -179,10 +179,11 @@ export function createDatabase({
     },
     async open() {
       // There can be a pending mark for every record, and the first screen needs none of them.
-      await locked(() => refill((table) => !table.endsWith(`/${PENDING}`)));
+      const isMarks = (table: string): boolean => table.endsWith(`/${PENDING}`);
+      await locked(() => refill((table) => !isMarks(table)));
       // This stores a migration, and what was typed meanwhile.
       const stored = transact(() => undefined).catch(() => undefined);
-      await Promise.all([stored, refresh((table) => table.endsWith(`/${PENDING}`))]);
+      await Promise.all([stored, refresh(isMarks)]);
     },
     load(kind) {
       mirror.follow(kind as AnyKind);

@@ -35,8 +35,10 @@ export function lazy<P extends object>(
   return Object.assign(Part, { preload });
 }
 
+export class LoadFailure extends Error {}
+
 function LoadingScreen({ error }: { error?: unknown }): ReactElement {
-  if (error) throw error;
+  if (error) throw new LoadFailure('A screen’s code could not be loaded', { cause: error });
   return (
     <Screen title="Loading">
       <Loading />
