@@ -11,6 +11,8 @@ const UNTRANSPILED = [
   '@shopify/flash-list',
   'lucide-react-native',
   'uuid',
+  'qr/',
+  '@scure',
 ];
 
 function project(platform) {

@@ -37,7 +37,13 @@ const permissionsIn = (xml: string): unknown[] =>
   [...xml.matchAll(/<uses-permission android:name="([^"]+)"(?![^>]*tools:node="remove")/g)]
     .map((match) => match[1]?.split('.').pop())
     .sort();
-assert.deepEqual(permissionsIn(manifest), ['BILLING', 'INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE']);
+assert.deepEqual(permissionsIn(manifest), [
+  'BILLING',
+  'CAMERA',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'VIBRATE',
+]);
 // Reminders are local. These come from the push and badge libraries inside expo-notifications.
 for (const unused of ['c2dm.permission.RECEIVE', 'READ_APP_BADGE'])
   assert(manifest.includes(`${unused}" tools:node="remove"`), `${unused} is not removed`);
@@ -52,9 +58,10 @@ assert(read('project/android/app/src/main/res/mipmap-xxxhdpi/ic_launcher_foregro
 const ios = (name: string): string => read(`project/ios/PFRACalculator/${name}`);
 // The development client asks for the local network, and its own build phase removes that from a release.
 assert.doesNotMatch(
-  ios('Info.plist').replace('NSLocalNetworkUsageDescription', ''),
+  ios('Info.plist').replace(/NS(LocalNetwork|Camera)UsageDescription/g, ''),
   /UsageDescription|UIBackgroundModes/,
 );
+assert.match(ios('Info.plist'), /NSCameraUsageDescription<\/key>\s*<string>The camera reads a code/);
 assert.match(ios('Info.plist'), /ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/);
 assert.match(ios('Info.plist'), /ChivoMono_600SemiBold\.ttf/);
 assert.match(ios('PrivacyInfo.xcprivacy'), /NSPrivacyTracking<\/key>\s*<false\/>/);

@@ -94,6 +94,14 @@ export interface Scheme<P> {
   only?: P;
 }
 
+export type CameraFault = 'refused' | 'missing';
+
+export interface CameraProps {
+  /** Called for each QR code in each picture. */
+  onCode(text: string): void;
+  onFault(fault: CameraFault): void;
+}
+
 export interface ContainedProps {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -122,6 +130,12 @@ export type Pairs = [
     typeof import('./browser'),
     typeof import('./browser.web'),
     { openPage: (url: string) => Promise<void> }
+  >,
+  Pair<
+    typeof import('./camera'),
+    typeof import('./camera.web'),
+    /** It asks for the camera as it is mounted, and fills its parent. */
+    { Camera: ComponentType<CameraProps> }
   >,
   Pair<
     typeof import('./containment'),

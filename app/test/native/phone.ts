@@ -32,6 +32,10 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(),
 }));
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/tmp/card.png' }));
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  useCameraPermissions: jest.fn(() => [{ granted: true }]),
+}));
 jest.mock('expo-audio', () => {
   const play = jest.fn();
   return {

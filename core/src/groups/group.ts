@@ -27,6 +27,7 @@ export interface Group {
 export const editionOfGroup = (group: Group): Standards => editionFor(group.date, group);
 
 export interface GroupMember {
+  personId?: string;
   name: string;
   rank?: string;
   flight?: string;
@@ -41,6 +42,7 @@ export const NOBODY: GroupMember = { name: '', birthDate: null, form: {} };
 export type MemberChanges = Partial<GroupMember>;
 
 export function memberOf({
+  personId,
   name = '',
   rank,
   flight,
@@ -48,7 +50,7 @@ export function memberOf({
   ...fields
 }: Partial<MemberFields>): GroupMember {
   const form = Object.entries(fields).filter(([field]) => field !== 'groupId' && field !== 'position');
-  return { name, rank, flight, birthDate: birthDate ?? null, form: Object.fromEntries(form) };
+  return { personId, name, rank, flight, birthDate: birthDate ?? null, form: Object.fromEntries(form) };
 }
 
 export const fieldsOf = ({ form, ...person }: MemberChanges): Patch<MemberFields> => ({ ...form, ...person });
@@ -58,6 +60,7 @@ export function withChanges<T extends MemberChanges>(member: T, changes: MemberC
 }
 
 export interface ScoredMember extends FormReading {
+  personId?: string;
   name: string;
   rank: string;
   flight: string;
@@ -71,9 +74,9 @@ export function scoreMember(
 ): ScoredMember {
   const { date, altitudeGroup } = group;
   const form = { ...EMPTY_FORM, altitudeGroup, ...member.form, date: member.form.date ?? date };
-  const { name, rank = '', flight = '' } = member;
+  const { personId, name, rank = '', flight = '' } = member;
   const reading = readForm(form, { today: date, birthDate: member.birthDate, saved: group });
-  return { name, rank, flight, form, ...reading, score: scoreTest(reading.input) };
+  return { personId, name, rank, flight, form, ...reading, score: scoreTest(reading.input) };
 }
 
 /** The same person on another day: who they are and their events, without any result. */

@@ -1,4 +1,4 @@
-// Groups are other people's data, so neither kind is synced.
+// Groups are other people's data, so none of their kinds is synced.
 import * as z from 'zod/mini';
 import type { CalendarDate } from '../dates';
 import { FORM_FIELDS, type FormEdits } from '../entry/draft';
@@ -27,8 +27,38 @@ export const GROUP: Kind<GroupFields> = {
   required: ['name', 'date', 'altitudeGroup', 'standardsVersion'],
 };
 
+type Usual = 'sex' | 'chart' | 'height' | 'strengthEvent' | 'coreEvent' | 'cardioEvent' | 'exempt';
+
+export interface PersonFields extends Pick<FormEdits, Usual> {
+  name: string;
+  rank?: string;
+  flight?: string;
+  birthDate?: CalendarDate;
+  /** An age that was given without a birth date, and the day on which it was true. */
+  statedAge?: { years: number; on: CalendarDate };
+}
+
+const { sex, chart, height, strengthEvent, coreEvent, cardioEvent, exempt } = FORM_FIELDS;
+
+/** Someone on the leader's roster, as they are now. */
+export const PERSON: Kind<PersonFields> = {
+  name: 'person',
+  synced: false,
+  fields: {
+    ...{ sex, chart, height, strengthEvent, coreEvent, cardioEvent, exempt },
+    name: z.string(),
+    rank: z.string(),
+    flight: z.string(),
+    birthDate: z.iso.date(),
+    statedAge: z.object({ years: z.int(), on: z.iso.date() }),
+  },
+  required: ['name'],
+};
+
+/** One person's entry in one group test. It holds all that scores it, so no later change to the person alters it. */
 export interface MemberFields extends FormEdits {
   groupId: string;
+  personId?: string;
   /** Members stand in this order. */
   position?: number;
   name?: string;
@@ -43,6 +73,7 @@ export const MEMBER: Kind<MemberFields> = {
   fields: {
     ...FORM_FIELDS,
     groupId: z.string(),
+    personId: z.string(),
     position: z.number(),
     name: z.string(),
     rank: z.string(),

@@ -33,6 +33,15 @@ export function flagsOf({ input, date, errors, score }: ScoredMember): Flags {
 export const remarksOf = (member: ScoredMember): string =>
   Object.values(flagsOf(member)).filter(Boolean).join('. ');
 
+/** So near the pass line, in tenths of a point, a member is at risk. */
+export const NEAR_TENTHS = 50;
+
+/** A pass that is within 5 points of failing: 75.0 to 79.9. */
+export const isNearFailing = ({ score, input }: ScoredMember): boolean =>
+  score.category === 'Satisfactory' &&
+  score.compositeTenths !== null &&
+  score.compositeTenths < input.edition.passTenths + NEAR_TENTHS;
+
 export interface GroupSummary {
   counts: Record<Category, number>;
   /** Of the members who have a composite, to the nearest tenth. */

@@ -2,7 +2,8 @@ import { DRAFT } from '../entry/draft';
 import { GOAL_DRAFT } from '../entry/goal-draft';
 import { PAST_DRAFT } from '../entry/past-draft';
 import { PRACTICE_CORRECTION, PRACTICE_DRAFT } from '../entry/practice-draft';
-import { GROUP, MEMBER } from '../groups/kinds';
+import { HEAT } from '../groups/heat';
+import { GROUP, MEMBER, PERSON } from '../groups/kinds';
 import { CLOCKS } from '../training/clock';
 import { GOAL } from '../training/goal';
 import { PRACTICE } from '../training/practice';
@@ -23,6 +24,8 @@ export const KINDS: AnyKind[] = [
   TIMER_DRAFT,
   GROUP,
   MEMBER,
+  PERSON,
+  HEAT,
   PRACTICE,
   PRACTICE_DRAFT,
   PRACTICE_CORRECTION,

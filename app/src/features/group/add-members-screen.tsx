@@ -8,7 +8,7 @@ import { addedBy } from '@pfra/core/groups/plan-roster';
 import { useCallback, useState } from 'react';
 import { useApp } from '../../state/app';
 import { addRoster, previewRoster } from '../../state/groups/rosters';
-import { useGroupActions } from '../../state/groups/use-groups';
+import { useGroup, useGroupActions } from '../../state/groups/use-groups';
 import { Button } from '../../ui/controls/button';
 import { Panel } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
@@ -20,7 +20,7 @@ import { SheetInput } from '../../ui/sheets/sheet-input';
 import { useSheet, type SheetReader } from '../../ui/sheets/use-sheet';
 import { MemberFields } from './member-fields';
 import { RosterPreview, type FoundRoster } from './roster-preview';
-import { withGroup } from './with-group';
+import { withGroup } from '../../ui/group/with-group';
 
 const LIMITS: Limits = { megabytes: 10, rows: MAX_MEMBERS };
 
@@ -29,7 +29,7 @@ function actionFor(added: number, updated: number): string {
   return `Add ${plural(added, 'member')}${updated > 0 ? ` and update ${updated}` : ''}`;
 }
 
-export const AddMembersScreen = withGroup(function AddMembers({ group }) {
+export const AddMembersScreen = withGroup(useGroup, function AddMembers({ group }) {
   const app = useApp();
   const navigation = useNav();
   const groups = useGroupActions();

@@ -5,7 +5,7 @@ import { resultAt } from '@pfra/core/training/programs';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useApp } from '../../state/app';
-import { useGroupActions } from '../../state/groups/use-groups';
+import { useGroup, useGroupActions, useScoredMembers } from '../../state/groups/use-groups';
 import { useElapsed } from '../../state/training/use-elapsed';
 import { Button } from '../../ui/controls/button';
 import { Confirm } from '../../ui/controls/confirm';
@@ -15,7 +15,7 @@ import { Text } from '../../ui/controls/text';
 import { useToast } from '../../ui/controls/toast';
 import { StationRow } from './station-row';
 import { markAt, STATIONS } from './stations';
-import { useScoredMembers, withGroup } from './with-group';
+import { withGroup } from '../../ui/group/with-group';
 
 const CARDIO = at(STATIONS, -1);
 
@@ -33,7 +33,7 @@ function Clock({ startedAtMs }: { startedAtMs: number | null }): ReactElement {
   );
 }
 
-export const FinishLineScreen = withGroup(function FinishLine({ group }) {
+export const FinishLineScreen = withGroup(useGroup, function FinishLine({ group }) {
   const { now } = useApp();
   const groups = useGroupActions();
   const toast = useToast();

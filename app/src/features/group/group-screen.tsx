@@ -17,7 +17,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { sendFile } from '../../platform/files';
 import { printHtml } from '../../platform/print';
-import { useGroupActions } from '../../state/groups/use-groups';
+import { useGroup, useGroupActions, useScoredMembers } from '../../state/groups/use-groups';
 import { Button, IconButton } from '../../ui/controls/button';
 import { Confirm } from '../../ui/controls/confirm';
 import { Dialog } from '../../ui/controls/dialog';
@@ -30,7 +30,7 @@ import { Text } from '../../ui/controls/text';
 import { useAction } from '../../ui/controls/use-action';
 import { GroupFields, toStore, type GroupDetails } from './group-fields';
 import { isEntered, STATIONS } from './stations';
-import { useScoredMembers, withGroup, type GroupProps } from './with-group';
+import { withGroup, type GroupProps } from '../../ui/group/with-group';
 
 function EditDialog({ group, onClose }: GroupProps & { onClose(): void }): ReactElement {
   const groups = useGroupActions();
@@ -48,7 +48,7 @@ function EditDialog({ group, onClose }: GroupProps & { onClose(): void }): React
   );
 }
 
-export const GroupScreen = withGroup(function GroupOverview({ group }) {
+export const GroupScreen = withGroup(useGroup, function GroupOverview({ group }) {
   const navigation = useNav();
   const groups = useGroupActions();
   const members = useScoredMembers(group);

@@ -2,7 +2,7 @@ import type { MemberChanges } from '@pfra/core/groups/group';
 import { factsOf } from '@pfra/core/records/facts';
 import { LIMITS } from '@pfra/core/scoring/limits';
 import { useState } from 'react';
-import { useGroupActions, useMember } from '../../state/groups/use-groups';
+import { useGroup, useGroupActions, useMember, useScoredMember } from '../../state/groups/use-groups';
 import { Button } from '../../ui/controls/button';
 import { Confirm } from '../../ui/controls/confirm';
 import { TextField } from '../../ui/controls/field';
@@ -13,9 +13,9 @@ import { Report, ReportBoard } from '../../ui/score/report';
 import { useBodyFatTyping } from '../../ui/score/use-body-fat-typing';
 import { Screen } from '../../ui/navigation/screen';
 import { MemberFields } from './member-fields';
-import { useScoredMember, withGroup } from './with-group';
+import { withGroup } from '../../ui/group/with-group';
 
-export const GroupMemberScreen = withGroup(function GroupMemberResult({ group }) {
+export const GroupMemberScreen = withGroup(useGroup, function GroupMemberResult({ group }) {
   const navigation = useNav();
   const groups = useGroupActions();
   const { memberId } = useParams<'GroupMember'>();

@@ -10,8 +10,9 @@ import { Screen } from '../../ui/navigation/screen';
 import { Text } from '../../ui/controls/text';
 import { SPACE } from '../../ui/controls/tokens';
 import { Verdict } from '../../ui/score/verdict';
-import { MemberRow } from './member-row';
-import { useScoredMembers, withGroup } from './with-group';
+import { MemberRow } from '../../ui/group/member-row';
+import { useGroup, useScoredMembers } from '../../state/groups/use-groups';
+import { withGroup } from '../../ui/group/with-group';
 
 const FILTERS: [keyof Flags | null, string][] = [
   [null, 'All'],
@@ -20,7 +21,7 @@ const FILTERS: [keyof Flags | null, string][] = [
   ['incomplete', 'Incomplete'],
 ];
 
-export const GroupResultsScreen = withGroup(function GroupResults({ group }) {
+export const GroupResultsScreen = withGroup(useGroup, function GroupResults({ group }) {
   const navigation = useNav();
   const scored = useScoredMembers(group);
   const members = useMemo(() => scored.map((member) => ({ ...member, flags: flagsOf(member) })), [scored]);

@@ -3,7 +3,7 @@ import { limitOf, type TestForm } from '@pfra/core/entry/test-form';
 import { EVENT_INFO, type EventId } from '@pfra/core/terms';
 import type { ReactElement, RefObject } from 'react';
 import type { TextInput } from 'react-native';
-import { useGroupActions } from '../../state/groups/use-groups';
+import { useGroupActions, useScoredMember } from '../../state/groups/use-groups';
 import { Button } from '../../ui/controls/button';
 import { Checkbox, Segmented } from '../../ui/controls/choices';
 import type { ChainedProps } from '../../ui/controls/field-chain';
@@ -13,7 +13,7 @@ import { eventOptions } from '../../ui/score/options';
 import { Text } from '../../ui/controls/text';
 import { targetsAt } from './station-row';
 import { markAt, type Station } from './stations';
-import { useScoredMember, type GroupProps } from './with-group';
+import type { GroupProps } from '../../ui/group/with-group';
 
 interface StationPadProps extends GroupProps {
   id: string;

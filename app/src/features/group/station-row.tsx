@@ -7,9 +7,10 @@ import { chartName } from '@pfra/core/scoring/explain';
 import { EVENT_INFO } from '@pfra/core/terms';
 import { memo, type ReactElement } from 'react';
 import { Text } from '../../ui/controls/text';
-import { MemberRow } from './member-row';
+import { MemberRow } from '../../ui/group/member-row';
 import { markAt, type Station } from './stations';
-import { useScoredMember, type GroupProps } from './with-group';
+import { useScoredMember } from '../../state/groups/use-groups';
+import type { GroupProps } from '../../ui/group/with-group';
 
 /** "Push-ups · Min 28 · Max 63". */
 export function targetsAt({ id, component }: Station, { input }: ScoredMember): string {

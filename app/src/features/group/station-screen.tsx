@@ -4,7 +4,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { useGroupActions } from '../../state/groups/use-groups';
+import { useGroup, useGroupActions } from '../../state/groups/use-groups';
 import { EmptyState } from '../../ui/controls/empty-state';
 import { enterField, useFieldChain } from '../../ui/controls/field-chain';
 import { useNav, useParams } from '../../ui/navigation/routes';
@@ -12,7 +12,7 @@ import { Screen } from '../../ui/navigation/screen';
 import { StationPad } from './station-pad';
 import { StationRow } from './station-row';
 import { isEntered, markAt, STATIONS } from './stations';
-import { withGroup, type GroupProps } from './with-group';
+import { withGroup, type GroupProps } from '../../ui/group/with-group';
 
 function StationEntry({ group }: GroupProps): ReactElement {
   const navigation = useNav();
@@ -91,7 +91,7 @@ function StationEntry({ group }: GroupProps): ReactElement {
   );
 }
 
-export const StationScreen = withGroup(({ group }) =>
+export const StationScreen = withGroup(useGroup, ({ group }) =>
   group.memberIds.length > 0 ? (
     <StationEntry group={group} />
   ) : (

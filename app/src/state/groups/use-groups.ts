@@ -1,4 +1,10 @@
-import { memberOf, type Group, type GroupMember } from '@pfra/core/groups/group';
+import {
+  memberOf,
+  scoreMember,
+  type Group,
+  type GroupMember,
+  type ScoredMember,
+} from '@pfra/core/groups/group';
 import { GROUP, MEMBER, type GroupFields, type MemberFields } from '@pfra/core/groups/kinds';
 import { useMemo } from 'react';
 import { useRowCount, useSliceRowIds, useTable } from 'tinybase/ui-react';
@@ -58,4 +64,17 @@ export function useMembers({ memberIds }: Group): (readonly [id: string, member:
   const changes = useTableInView(MEMBER.name);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `changes` stands for the members' cells
   return useMemo(() => memberIds.map((id) => [id, member(id)] as const), [memberIds, member, changes]);
+}
+
+export function useScoredMember(group: Group, id: string): ScoredMember {
+  const member = useMember(id);
+  return useMemo(() => scoreMember(group, member), [group, member]);
+}
+
+export function useScoredMembers(group: Group): (ScoredMember & { id: string })[] {
+  const members = useMembers(group);
+  return useMemo(
+    () => members.map(([id, member]) => ({ id, ...scoreMember(group, member) })),
+    [group, members],
+  );
 }

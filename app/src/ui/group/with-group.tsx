@@ -1,18 +1,20 @@
-import { scoreMember, type Group, type ScoredMember } from '@pfra/core/groups/group';
+import type { Group } from '@pfra/core/groups/group';
 import { editionByVersion } from '@pfra/core/standards/editions';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, type ComponentType, type ReactElement } from 'react';
-import { useGroup, useMember, useMembers } from '../../state/groups/use-groups';
-import { EmptyState, Loading } from '../../ui/controls/empty-state';
-import { useParams } from '../../ui/navigation/routes';
-import { Screen } from '../../ui/navigation/screen';
+import type { ComponentType, ReactElement } from 'react';
+import { EmptyState, Loading } from '../controls/empty-state';
+import { useParams } from '../navigation/routes';
+import { Screen } from '../navigation/screen';
 
 export interface GroupProps {
   group: Group;
 }
 
 /** A screen of the group that its address names. `Content` is given only a group that this build can score. */
-export function withGroup(Content: ComponentType<GroupProps>): () => ReactElement {
+export function withGroup(
+  useGroup: (id: string) => Group | null | undefined,
+  Content: ComponentType<GroupProps>,
+): () => ReactElement {
   return function GroupRoute() {
     const group = useGroup(useParams<'Group'>().groupId);
     if (group && editionByVersion(group.standardsVersion)) return <Content group={group} />;
@@ -36,17 +38,4 @@ export function withGroup(Content: ComponentType<GroupProps>): () => ReactElemen
       </Screen>
     );
   };
-}
-
-export function useScoredMember(group: Group, id: string): ScoredMember {
-  const member = useMember(id);
-  return useMemo(() => scoreMember(group, member), [group, member]);
-}
-
-export function useScoredMembers(group: Group): (ScoredMember & { id: string })[] {
-  const members = useMembers(group);
-  return useMemo(
-    () => members.map(([id, member]) => ({ id, ...scoreMember(group, member) })),
-    [group, members],
-  );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { LAYOUT, Row } from '../../ui/controls/layout';
-import { useRowStyles } from '../../ui/controls/list-row';
-import { Text } from '../../ui/controls/text';
-import { themedStyles } from '../../ui/controls/theme';
-import { Touchable } from '../../ui/controls/touchable';
+import { LAYOUT, Row } from '../controls/layout';
+import { useRowStyles } from '../controls/list-row';
+import { Text } from '../controls/text';
+import { themedStyles } from '../controls/theme';
+import { Touchable } from '../controls/touchable';
 
 interface MemberRowProps {
   name: string;
