@@ -170,20 +170,53 @@ test('a line that wraps makes room for itself', async ({ app, page }) => {
     .toBeGreaterThan(0);
 });
 
-test('the drawn form gives no verdict while its captions are not the member’s events’', async ({
+test('the drawn form has the member’s captions, and gives no verdict on a test that it cannot show', async ({
   app,
   page,
 }) => {
   await app.pick('core', 'plank');
-  await app.enter({ 'core-value': null });
+  await app.enter({ 'core-value': '230' });
+  await app.pick('strength', /^Exempt/);
   await app.written();
   const arrive = await loadWithoutScreens(page);
-  await expect(app.id('waist')).toHaveValue('34.5');
-  await app.id('core-value').fill('48');
-  await page.keyboard.press('Enter');
+  await expect(app.id('core-panel').getByText('Time', { exact: true })).toBeVisible();
+  await expect(app.id('strength-value')).toBeDisabled();
   await expect(app.id('category')).toHaveCount(0);
   arrive();
-  await expect(app.text('Minimum missed: Plank')).toBeVisible();
+  await expect(app.text('Prorated estimate')).toBeVisible();
+});
+
+test('a stored value that arrives in the field under the thumb is replaced by the next keys', async ({
+  app,
+  page,
+}) => {
+  await app.enter();
+  await app.written();
+  const arrive = await loadWithoutCode(page);
+  await app.id('waist').click();
+  arrive();
+  await expect(app.id('waist')).toHaveValue('34.5');
+  await page.keyboard.type('42\n');
+  await expect(app.id('composite')).toHaveText('65.5');
+});
+
+test('no frame shows the standard chart’s score while a tick on AFSPECWAR/EOD waits', async ({
+  app,
+  page,
+}) => {
+  await asNew(page);
+  const arrive = await loadWithoutCode(page);
+  await app.id('specwar').click();
+  await app.enter({ age: '45', 'strength-value': '28', 'core-value': '35', 'cardio-value': '1730' });
+  await page.evaluate(() => {
+    window.seen = new Set();
+    (function look() {
+      window.seen.add(document.querySelector('[data-testid=composite]').textContent);
+      requestAnimationFrame(look);
+    })();
+  });
+  arrive();
+  await expect.poll(() => page.evaluate(() => [...window.seen])).toEqual(['–', '62.0']);
 });
 
 test('a Clear that waits for the screens does not erase what is typed after it', async ({ app, page }) => {

@@ -1,7 +1,7 @@
 // Scores the form that the build drew, until the screens' code has come and React adopts it.
-import { fieldsOf, type TypedField } from '@pfra/core/entry/test-form';
-import { EVENT_COMPONENTS, EVENT_INFO, SEXES, type Sex } from '@pfra/core/terms';
-import { liveTestFor, type LiveTest } from '../src/features/calculate/live-test';
+import type { TypedField } from '@pfra/core/entry/test-form';
+import { SEXES, type Sex } from '@pfra/core/terms';
+import { liveTestFor, typingOrder, type LiveTest } from '../src/features/calculate/live-test';
 import { isEmpty, readBoard } from '../src/features/calculate/read-board';
 import { readRows } from '../src/features/calculate/read-rows';
 import { onLeave } from '../src/platform/leaving';
@@ -17,25 +17,21 @@ const all = <E extends HTMLElement>(selector: string): E[] => [...document.query
 /** Whether the page arrived with the screen that is wanted. */
 export const isDrawn = (): boolean => classList.contains('drawn');
 
-/** Which fields a form has, and what their captions say. */
-const captionsOf = ({ form }: LiveTest): string =>
-  JSON.stringify([
-    form.exempt.bodyComp,
-    EVENT_COMPONENTS.map((part) => [fieldsOf(form, part), EVENT_INFO[form[`${part}Event`]].unit]),
-  ]);
+/** Whether the page's fields are all that the test has. */
+const fitsPage = (test: LiveTest, drawn: LiveTest): boolean =>
+  test.mode === 'own' && String(typingOrder({ ...test, birthDate: null })) === String(typingOrder(drawn));
 
 const choiceOf = (sex: Sex | null): HTMLElement | null => document.querySelector(`[data-testid=sex-${sex}]`);
 
 function createPainter(app: App): () => void {
   const live = liveTestFor(app);
-  const [fields, places] = [all('input'), all('[data-slot]:not(input)')];
+  const [fields, places] = [all<HTMLInputElement>('input'), all('[data-slot]:not(input)')];
   const { only: colours = LIGHT } = followScheme(LIGHT, DARK);
   return () => {
     const test = live.read();
     // What is stored may change the chart, and so may a tick that web/early.ts has marked to be pressed later.
     const unread = test.status === 'opening' && classList.contains('visited');
-    const asDrawn = test.mode === 'own' && captionsOf(test) === captionsOf(live.blank);
-    const sure = asDrawn && !unread && !document.querySelector('[data-tapped=checkbox]');
+    const sure = fitsPage(test, live.blank) && !unread && !document.querySelector('[data-tapped=checkbox]');
     const [board, rows] = sure
       ? [live.board.read(), live.rows.read()]
       : [readBoard(live.blank), readRows(live.blank)];
@@ -45,11 +41,13 @@ function createPainter(app: App): () => void {
     }
     classList.toggle('scoring', sure && !isEmpty(test));
 
-    // Keys do not go to an open correction, so its values stay out of the fields.
-    if (test.mode === 'correction') return;
+    // A field that the test does not have takes no keys, and nor does a correction that is not in sight.
+    const open = test.mode === 'correction' ? [] : typingOrder(test);
     for (const field of fields) {
       const name = field.dataset.slot as TypedField;
-      paintSlot(field, live.rows.read()[name] ?? {}, colours);
+      field.disabled = !open.includes(name);
+      const known = name === 'age' && sure ? String(test.input.age ?? '') : '';
+      paintSlot(field, { text: field.disabled ? known : test.form[name] }, colours);
       field.toggleAttribute('data-invalid', sure && Boolean(test.problems[name]));
     }
     if (!document.querySelector('[data-tapped=radio]'))
@@ -57,15 +55,18 @@ function createPainter(app: App): () => void {
   };
 }
 
+function press(control: HTMLElement): void {
+  control.removeAttribute('data-tapped');
+  control.click();
+}
+
 /** Presses what was tapped early. That may act on the stored form, so it waits for it. */
-async function pressMarked(app: App): Promise<void> {
-  const marked = ['checkbox', 'button', 'tab'].map((kind) => all(`[data-tapped=${kind}]`));
-  await app.database.flush();
-  for (const control of marked.flat())
-    setTimeout(() => {
-      control.removeAttribute('data-tapped');
-      control.click();
-    });
+async function pressMarked({ database }: App): Promise<void> {
+  const [ticks = [], ...others] = ['checkbox', 'button', 'tab'].map((kind) => all(`[data-tapped=${kind}]`));
+  if (database.store.getValue('status') === 'opening') await database.flush();
+  // Before the next frame, which would show the score without them.
+  ticks.forEach(press);
+  for (const control of others.flat()) setTimeout(() => press(control));
 }
 
 /** Is given the function that has React adopt the form. */
@@ -110,13 +111,12 @@ export function scoreDrawnForm(app: App): HandOver {
     listening.abort();
     stopPainting();
     stopKeeping();
-    // A correction's values are about to take the fields, and the next key must not join one of them.
-    if (live.read().mode === 'correction') (document.activeElement as HTMLElement).blur();
+    for (const field of all<HTMLInputElement>('input')) field.disabled = false;
     const focused = document.activeElement;
     classList.remove('drawn', 'scoring');
     document.querySelector('[data-tapped=radio]')?.removeAttribute('data-tapped');
-    void pressMarked(app);
     hydrate();
+    void pressMarked(app);
     if (focused instanceof HTMLInputElement)
       focused.dispatchEvent(new FocusEvent('focusin', { bubbles: true }));
   };

@@ -15,7 +15,7 @@ function hasVisited(): boolean {
   }
 }
 
-const inputs = (): HTMLInputElement[] => [...document.querySelectorAll('input')];
+const inputs = (): HTMLInputElement[] => [...document.querySelectorAll<HTMLInputElement>('input:enabled')];
 
 /** The last choice, each tick and the last button are marked, to be pressed once the code is here. */
 function mark(control: Element | null | undefined): void {
@@ -25,7 +25,8 @@ function mark(control: Element | null | undefined): void {
   const replaced = kind === 'checkbox' ? control : document.querySelector(`[data-tapped=${kind}]`);
   replaced?.removeAttribute('data-tapped');
   if (!unticks) control.setAttribute('data-tapped', kind);
-  if (kind === 'radio' && inputs()[0]?.value === '') inputs()[0]?.focus();
+  const age = document.querySelector('input');
+  if (kind === 'radio' && age?.value === '') age.focus();
 }
 
 /** Listens while the form is as it was drawn. */

@@ -16,7 +16,10 @@ const painted = new WeakMap<HTMLElement, Shown>();
 export function paintSlot(element: HTMLElement, shown: Shown, colours: object): void {
   const { text } = shown;
   if (element instanceof HTMLInputElement) {
-    if (text !== undefined && element.value !== text) element.value = text;
+    if (text === undefined || element.value === text) return;
+    element.value = text;
+    // The next key must replace a value that arrives under the thumb, and not join it.
+    if (element === document.activeElement) element.select();
     return;
   }
   const last = painted.get(element);

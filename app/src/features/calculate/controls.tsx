@@ -1,5 +1,4 @@
-import { fieldsOf, type TypedField } from '@pfra/core/entry/test-form';
-import { EVENT_COMPONENTS } from '@pfra/core/terms';
+import type { TypedField } from '@pfra/core/entry/test-form';
 import { useFocusEffect } from '@react-navigation/native';
 import {
   createContext,
@@ -14,11 +13,12 @@ import { AppState, Keyboard } from 'react-native';
 import { useApp } from '../../state/app';
 import { useDraftActions } from '../../state/draft/draft';
 import { useSubmission } from '../../state/draft/draft-form';
-import type { Draft } from '../../state/draft/read-draft';
 import { useFieldChain, type FieldChain } from '../../ui/controls/field-chain';
 import { FeedContext } from '../../ui/controls/live';
 import { useNav } from '../../ui/navigation/routes';
-import { liveTestFor } from './live-test';
+import { liveTestFor, typingOrder } from './live-test';
+
+const DAY_CHECK_MS = 20_000;
 
 /** It never changes. */
 type Controls = FieldChain<TypedField> & { leave(): void; score(): void };
@@ -26,13 +26,6 @@ type Controls = FieldChain<TypedField> & { leave(): void; score(): void };
 const ControlsContext = createContext<Controls | null>(null);
 
 export const useControls = (): Controls => useContext(ControlsContext) as Controls;
-
-/** The fields on screen, in the order of the test. */
-const typingOrder = ({ form, birthDate }: Draft): TypedField[] => [
-  ...(birthDate === null ? (['age'] as const) : []),
-  ...(form.exempt.bodyComp ? [] : (['height', 'waist'] as const)),
-  ...EVENT_COMPONENTS.flatMap((component) => fieldsOf(form, component)),
-];
 
 /** Feeds the rows, and moves the focus down the form. */
 export function ControlsProvider({ children }: { children: ReactNode }): ReactElement {
@@ -44,7 +37,12 @@ export function ControlsProvider({ children }: { children: ReactNode }): ReactEl
   useFocusEffect(live.refresh);
   useEffect(() => {
     const watching = AppState.addEventListener('change', live.refresh);
-    return () => watching.remove();
+    // Midnight can bring a birthday, and with it another chart.
+    const timer = setInterval(live.refresh, DAY_CHECK_MS);
+    return () => {
+      watching.remove();
+      clearInterval(timer);
+    };
   }, [live]);
 
   const score = useMemo(

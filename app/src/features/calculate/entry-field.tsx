@@ -22,7 +22,8 @@ const TEST_IDS: Partial<Record<TypedField, string>> = {
 interface EntryFieldProps {
   name: TypedField;
   label: string;
-  caption: string;
+  /** An event's field has the one that the feed gives. */
+  caption?: string;
   /** Stands after a value that is no time. A time shows how it is read. */
   suffix?: ReactNode;
   style: StyleProp<ViewStyle>;
@@ -42,7 +43,11 @@ export function EntryField({ name, caption, suffix, ...props }: EntryFieldProps)
   );
   return (
     <TextField
-      inset={<InsetCaption>{caption}</InsetCaption>}
+      inset={
+        <InsetCaption>
+          {caption ?? <LiveText inline slot={`${name}-caption`} variant="caption" />}
+        </InsetCaption>
+      }
       suffix={kind === 'time' ? reading : suffix}
       testID={TEST_IDS[name] ?? name}
       error={error}

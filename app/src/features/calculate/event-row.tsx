@@ -17,8 +17,6 @@ import type { LiveTest } from './live-test';
 import { ComponentRow, Hint, Mark, Picker, RowPoints, useRowStyles } from './row-parts';
 import { useLive } from './use-live';
 
-const CAPTIONS = { reps: 'Reps', shuttles: 'Shuttles', seconds: 'Time' };
-
 interface RowProps {
   component: EventComponent;
   event: EventId;
@@ -78,7 +76,7 @@ export function EventRow({ component }: Pick<RowProps, 'component'>): ReactEleme
     event: test.form[`${component}Event`],
     entry: entryOf(test, component),
   }));
-  const { name, shortName, unit } = EVENT_INFO[event];
+  const { name, shortName } = EVENT_INFO[event];
   const picker = <Picker component={component} name={shortName} narrow={entry === 'levels'} />;
   const first = component === 'strength';
   if (entry === 'exempt' || entry === 'stopped')
@@ -105,7 +103,7 @@ export function EventRow({ component }: Pick<RowProps, 'component'>): ReactEleme
             <EntryField name="hamrShuttle" label="Shuttle" caption="Shuttle" style={styles.narrowField} />
           </>
         ) : (
-          <EntryField name={`${component}Value`} label={name} caption={CAPTIONS[unit]} style={styles.field} />
+          <EntryField name={`${component}Value`} label={name} style={styles.field} />
         )}
         <Figure component={component} event={event} />
       </View>

@@ -33,6 +33,13 @@ export type LiveTest = ReadDraft &
     midway: EventComponent | undefined;
   };
 
+/** The fields on screen, in the order of the test. */
+export const typingOrder = ({ form, birthDate }: Draft): TypedField[] => [
+  ...(birthDate === null ? (['age'] as const) : []),
+  ...(form.exempt.bodyComp ? [] : (['height', 'waist'] as const)),
+  ...EVENT_COMPONENTS.flatMap((component) => fieldsOf(form, component)),
+];
+
 function liveTestOf(typed: Draft, { today, status, typing, refused }: Moment): LiveTest {
   const draft = readDraft(typed, today);
   const { form, input } = draft;
@@ -70,7 +77,9 @@ export const liveTestFor = perApp((app) => {
     read,
     subscribe,
     /** Call it when the day may have changed. */
-    refresh,
+    refresh(): void {
+      if (read().today !== app.today()) refresh();
+    },
     board: feed(readBoard),
     rows: feed(readRows),
     /** The test that the web's page is drawn with. */

@@ -20,6 +20,7 @@ const hint = (text: string, problem?: string, bad?: boolean): Shown =>
 
 const joined = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
 
+const CAPTIONS = { reps: 'Reps', shuttles: 'Shuttles', seconds: 'Time' };
 const EXEMPT = hint('Left out of the composite');
 const STOPPED = hint('A test that is not finished is Unsatisfactory');
 
@@ -54,6 +55,8 @@ function readEvent(test: LiveTest, component: EventComponent, readout: Readout):
     return;
   }
   for (const field of fields) readout[field] = { text: form[field] };
+  const event = form[`${component}Event`];
+  readout[`${component}Value-caption`] = { text: CAPTIONS[EVENT_INFO[event].unit], tone: 'muted' };
   const limit = limitOf(form, `${component}Value`, input.edition);
   const reading = timeReading(limit, form[`${component}Value`]);
   readout[`${component}Value-reading`] = reading
@@ -72,7 +75,7 @@ function readEvent(test: LiveTest, component: EventComponent, readout: Readout):
   const total =
     component === 'cardio' && usesHamrLevels(form) && typeof value === 'number' && plural(value, 'shuttle');
   readout[`${component}-hint`] = hint(
-    joined(total, !early && hintFor(input, score, component)) || describe(form[`${component}Event`]),
+    joined(total, !early && hintFor(input, score, component)) || describe(event),
     fields.map((field) => problems[field]).find(Boolean),
     missed,
   );

@@ -119,7 +119,7 @@ export const useRowStyles = themedStyles((palette) => ({
   picker: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(96), justifyContent: 'center' },
   narrowPicker: { flexBasis: scalable(68) },
   name: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(118) },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(124) },
   narrowField: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(68) },
   points: { width: scalable(54) },
   tall: { position: 'relative', height: scalable(44) },

@@ -136,7 +136,7 @@ export function TextField({
 }
 
 /** For a TextField's `inset`. */
-export function InsetCaption({ children }: { children: string }): ReactElement {
+export function InsetCaption({ children }: { children: ReactNode }): ReactElement {
   return (
     <Text aria-hidden variant="caption" tone="muted" style={useStyles().caption}>
       {children}
