@@ -147,7 +147,7 @@ test('keys between the scorer and the screens do not rewrite a correction that w
   await page.waitForLoadState('load');
   await app.written();
   await app.id('sex-female').click();
-  await app.id('strength-value').fill('4');
+  await expect(app.id('strength-value')).toBeDisabled();
   await expect(app.id('composite')).toHaveCount(0);
   arrive();
   await expect(app.id('composite')).toHaveText('85.5');

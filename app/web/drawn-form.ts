@@ -37,7 +37,8 @@ function createPainter(app: App): () => void {
       : [readBoard(live.blank), readRows(live.blank)];
     for (const place of places) {
       const { slot = '' } = place.dataset;
-      paintSlot(place, board[slot] ?? rows[slot] ?? {}, slot in board ? SLAB : colours);
+      const shown = slot.endsWith('-caption') ? live.rows.read()[slot] : (board[slot] ?? rows[slot]);
+      paintSlot(place, shown ?? {}, slot in board ? SLAB : colours);
     }
     classList.toggle('scoring', sure && !isEmpty(test));
 

@@ -65,8 +65,9 @@ export const draftFor = perApp(({ database, today, afterPaint }) => {
   function settle(): void {
     const typed = holder.get().early;
     if (!typed || store.getValue('status') === 'opening') return;
-    change({ early: null });
+    // In this order the fields never lose their text.
     editAsNew(typed);
+    change({ early: null });
   }
   store.addValueListener('status', settle);
 
