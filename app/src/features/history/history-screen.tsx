@@ -5,6 +5,7 @@ import { TEST } from '@pfra/core/records/schema';
 import Download from 'lucide-react-native/icons/download';
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { LongList } from '../../platform/long-list';
@@ -99,6 +100,13 @@ export function HistoryScreen(): ReactElement {
             label="Import"
             icon={Download}
             onPress={() => navigation.navigate('Import')}
+          />
+          <IconButton
+            captioned
+            label="Scan"
+            aria-label="Scan a result"
+            icon={ScanQrCode}
+            onPress={() => navigation.navigate('Receive')}
           />
         </>
       }

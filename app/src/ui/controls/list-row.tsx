@@ -12,6 +12,8 @@ interface ListRowProps {
   icon?: Glyph;
   title: string;
   detail?: string;
+  /** A few words at the row's end. */
+  aside?: string;
   danger?: boolean;
   /** The first row of a panel without a title has no rule above it. */
   first?: boolean;
@@ -20,7 +22,16 @@ interface ListRowProps {
 }
 
 /** A row that leads somewhere, inside a flush Panel. */
-export function ListRow({ icon, title, detail, danger, first, testID, onPress }: ListRowProps): ReactElement {
+export function ListRow({
+  icon,
+  title,
+  detail,
+  aside,
+  danger,
+  first,
+  testID,
+  onPress,
+}: ListRowProps): ReactElement {
   const styles = useRowStyles();
   return (
     <Touchable testID={testID} style={[styles.row, !first && styles.ruled]} onPress={onPress}>
@@ -33,6 +44,11 @@ export function ListRow({ icon, title, detail, danger, first, testID, onPress }:
           </Text>
         ) : null}
       </View>
+      {aside ? (
+        <Text variant="small" tone="muted" style={styles.aside}>
+          {aside}
+        </Text>
+      ) : null}
       <Icon glyph={ChevronRight} tone="muted" size={18} />
     </Touchable>
   );
@@ -48,5 +64,6 @@ export const useRowStyles = themedStyles((palette) => ({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
+  aside: { flex: 1, textAlign: 'right' },
   ruled: { borderTopWidth: 1, borderTopColor: palette.line },
 }));
