@@ -1,5 +1,6 @@
 import { formatResult } from '../format';
-import { rungsOf } from '../planning/needed';
+import { rungsOf, withResult } from '../planning/needed';
+import { scoreTest } from '../scoring/score';
 import type { TestInput } from '../scoring/types';
 import { EVENT_INFO } from '../terms';
 import { testDay } from '../training/test-day';
@@ -7,7 +8,8 @@ import { testDay } from '../training/test-day';
 export interface CardioNeed {
   /**
    * `pass`: with this result the test passes. `tier2`: it does only if the body fat assessment is then met.
-   * `minimum`: other results are still missing, so only the event's minimum is known. `cannot`: no result passes.
+   * `minimum`: other results are missing, or none is scored, so only the event's minimum is known.
+   * `cannot`: no result passes.
    */
   kind: 'pass' | 'tier2' | 'minimum' | 'cannot' | 'unknown';
   /** In recorded seconds or shuttles. */
@@ -26,13 +28,17 @@ export function cardioNeed(input: TestInput): CardioNeed {
     const { shortName } = EVENT_INFO[input[`${day.component}Event`]];
     return none('cannot', `Cannot pass: ${shortName} ${day.finished ? 'minimum missed' : 'not finished'}`);
   }
-  if (day.kind !== 'needs') {
-    const value = rungsOf(input, 'cardio').at(-1)?.value;
-    return value === undefined
-      ? none('unknown', 'Needs sex and age')
-      : { kind: 'minimum', value, text: `Minimum ${result(value)}; a pass depends on the missing results` };
-  }
+  const minimum = rungsOf(input, 'cardio').at(-1)?.value;
+  if (minimum === undefined) return none('unknown', 'Needs sex and age');
+  const atLeast = (text: string): CardioNeed => ({ kind: 'minimum', value: minimum, text });
+  if (day.kind !== 'needs')
+    return atLeast(`Minimum ${result(minimum)}; a pass depends on the missing results`);
+  // A walker who is exempt from all else has no composite.
+  if (day.bestTenths === null) return atLeast(`Needs ${result(minimum)} to pass the walk`);
   if (day.pass !== null) return { kind: 'pass', value: day.pass, text: `Needs ${result(day.pass)} to pass` };
+  // The AFSPECWAR/EOD chart needs no sex, but the body fat standard does.
+  if (input.sex === null && scoreTest(withResult(input, 'cardio', minimum)).tier2 === 'needed')
+    return none('unknown', 'Needs sex for Tier 2');
   const value = day.tier2?.measured === false ? day.tier2.otherwise : null;
   return value === null
     ? none('cannot', 'Cannot pass with the other results')
