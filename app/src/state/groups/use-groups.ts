@@ -7,10 +7,10 @@ import {
 } from '@pfra/core/groups/group';
 import { GROUP, MEMBER, type GroupFields, type MemberFields } from '@pfra/core/groups/kinds';
 import { useMemo } from 'react';
-import { useRowCount, useSliceRowIds, useTable } from 'tinybase/ui-react';
+import { useRowCount, useSliceRowIds, useSortedRowIds, useTable } from 'tinybase/ui-react';
 import { useApp } from '../app';
 import { valuesIn } from '../storage/cells';
-import { useLoaded, useValues } from '../storage/hooks';
+import { useLoaded, useLoadedFor, useValues } from '../storage/hooks';
 import { useTableInView } from '../storage/use-table-in-view';
 import { groupsFor, ROSTERS } from './groups';
 
@@ -30,7 +30,13 @@ export function useGroupCount(): number {
   return useRowCount(GROUP.name, useApp().database.store);
 }
 
-/** The newest first. Null until loaded. */
+/** The newest first. Null until loaded, for which no member need be. */
+export function useGroupIds(): string[] | null {
+  const ids = useSortedRowIds(GROUP.name, 'date', true, 0, undefined, useApp().database.store);
+  return useLoaded(GROUP) ? ids : null;
+}
+
+/** The newest first. Null until they and all their members have loaded. */
 export function useGroups(): Group[] | null {
   const { store } = useApp().database;
   const { indexes } = useGroupActions();
@@ -42,7 +48,7 @@ export function useGroups(): Group[] | null {
     .sort((a, b) => b.date.localeCompare(a.date));
 }
 
-/** Null while it loads, and undefined when there is no such group. */
+/** Null while it loads, and undefined when there is no such group. It does not wait for other groups' members. */
 export function useGroup(id: string): Group | null | undefined {
   const fields = useValues<GroupFields>(GROUP.name, id);
   const memberIds = useSliceRowIds(ROSTERS, id, useGroupActions().indexes);
@@ -50,7 +56,7 @@ export function useGroup(id: string): Group | null | undefined {
     () => (fields.date === undefined ? undefined : groupOf(id, fields as GroupFields, memberIds)),
     [id, fields, memberIds],
   );
-  return useGroupsLoaded() ? group : null;
+  return [useLoaded(GROUP), useLoadedFor(MEMBER, id)].every(Boolean) ? group : null;
 }
 
 export function useMember(id: string): GroupMember {

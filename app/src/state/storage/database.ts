@@ -27,6 +27,8 @@ export interface Database {
   open(): Promise<void>;
   /** Shows a kind in the store from now on. It does not reject: see `status`. */
   load<V>(kind: Kind<V>): Promise<void>;
+  /** While a long kind loads, shows at once its records that refer to this id, such as a group's members. */
+  hurry<V>(kind: Kind<V>, id: string): void;
   /** Shows a patch at once, and has it written after the next frame. */
   change<V>(kind: Kind<V>, id: string, patch: Patch<V>): void;
   /** As `change`, for a record that a form holds and shows itself. The store has it once it is written. */
@@ -93,7 +95,10 @@ export function createDatabase({
           await Promise.all(names.map(async (name) => [name, await tx.getAll(name)] as const)),
         ] as const;
       });
-      await mirror.fill(owner, new Map(tables));
+      const changed = owner !== (mirror.owner() ?? owner);
+      mirror.fill(owner, new Map(tables));
+      // What has loaded for one owner is taken to be whole for the next. Otherwise no write waits for a long table.
+      if (changed) await mirror.filled();
       setStatus('ready');
     } catch (error) {
       setStatus(error instanceof StorageError ? 'newer' : 'failed');
@@ -104,7 +109,17 @@ export function createDatabase({
       const owner = mirror.owner();
       if (status() === 'ready' && owner !== null && mirror.tables(owner).some(wanted)) await refill(wanted);
     });
-  storage.onWrittenElsewhere((tables) => void refresh((table) => tables.includes(table)));
+  /** Another tab writes on every key. What it writes before a reading has its turn shares that reading. */
+  const stale = new Set<string>();
+  storage.onWrittenElsewhere((tables) => {
+    if (stale.size === 0)
+      void locked(async () => undefined).then(() => {
+        const wanted = new Set(stale);
+        stale.clear();
+        return refresh((table) => wanted.has(table));
+      });
+    for (const table of tables) stale.add(table);
+  });
 
   async function run<T>(reader: StorageReader, work: Work<T>) {
     const { tx, owner } = await begin(reader);
@@ -184,11 +199,14 @@ export function createDatabase({
       // This stores a migration, and what was typed meanwhile.
       const stored = transact(() => undefined).catch(() => undefined);
       await Promise.all([stored, refresh(isMarks)]);
+      await mirror.filled();
     },
-    load(kind) {
+    async load(kind) {
       mirror.follow(kind as AnyKind);
-      return refresh((table) => !mirror.has(table));
+      await refresh((table) => !mirror.has(table));
+      await mirror.filled(kind.name);
     },
+    hurry: (kind, id) => mirror.hurry(kind.name, id),
     change(kind, id, patch) {
       keep(kind, id, patch);
       draw(kind.name, id);

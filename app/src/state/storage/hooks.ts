@@ -1,10 +1,10 @@
 import type { Kind } from '@pfra/core/records/kind';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useHasRow, useRow, useRowCount, useValue } from 'tinybase/ui-react';
 import { useApp, type App } from '../app';
 import { valuesIn } from './cells';
 import type { DatabaseStatus } from './database';
-import { LOADED, unreadableOf } from './mirror';
+import { FETCHED, LOADED, unreadableOf } from './mirror';
 import type { Notes } from './space';
 import { NOTES } from './tables';
 
@@ -27,6 +27,22 @@ export function useLoaded<V>(kind: Kind<V>): boolean {
   const { database } = useApp();
   useEffect(() => void database.load(kind), [database, kind]);
   return useHasRow(LOADED, kind.name, database.store);
+}
+
+/** As `useLoaded`, but it waits only for the records that refer to this id. The rest follow between frames. */
+export function useLoadedFor<V>(kind: Kind<V>, id: string): boolean {
+  const { database } = useApp();
+  const whole = useLoaded(kind);
+  const fetched = useHasRow(FETCHED, kind.name, database.store);
+  const wanted = `${useStoreValue('owner')}/${id}`;
+  const [shown, setShown] = useState<string | null>(null);
+  useLayoutEffect(() => {
+    if (whole || !fetched) return;
+    database.hurry(kind, id);
+    setShown(wanted);
+    return () => setShown(null);
+  }, [database, kind, id, whole, fetched, wanted]);
+  return whole || shown === wanted;
 }
 
 /** How many stored records of a kind cannot be read. They stay in storage. */
