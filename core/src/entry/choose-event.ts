@@ -12,6 +12,24 @@ export function chooseEvent(form: TestForm, component: EventComponent, event: Ev
   return { [`${component}Event`]: event, [`${component}Value`]: value, setAside };
 }
 
+const SAME_CLOCK: Partial<Record<EventId, EventId>> = { run2mi: 'walk2km', walk2km: 'run2mi' };
+
+/**
+ * In a group, runners and walkers are timed on one clock, often before their event is chosen. So a time moves
+ * between Run and Walk, unless the one that is chosen has its own.
+ */
+export function chooseMemberEvent(
+  form: TestForm,
+  component: EventComponent,
+  event: EventId,
+): Partial<TestForm> {
+  const chosen = chooseEvent(form, component, event);
+  const other = SAME_CLOCK[event];
+  if (!other || event === form.cardioEvent || chosen.cardioValue?.trim()) return chosen;
+  const { [other]: cardioValue = '', ...setAside } = { ...chosen.setAside };
+  return { ...chosen, cardioValue, setAside };
+}
+
 /** Chooses the HAMR, as a total or by level. A result that it has is kept, written the other way. */
 export function chooseHamrEntry(form: TestForm, byLevel: boolean, edition: Standards): Partial<TestForm> {
   const chosen = chooseEvent(form, 'cardio', 'hamr');

@@ -1,88 +1,73 @@
-import { chooseEvent } from '@pfra/core/entry/choose-event';
-import { limitOf, type TestForm } from '@pfra/core/entry/test-form';
-import { EVENT_INFO, type EventId } from '@pfra/core/terms';
-import type { ReactElement, RefObject } from 'react';
-import type { TextInput } from 'react-native';
+import { chooseMemberEvent } from '@pfra/core/entry/choose-event';
+import type { TestForm } from '@pfra/core/entry/test-form';
+import type { EventId } from '@pfra/core/terms';
+import { useState, type ReactElement } from 'react';
 import { useGroupActions, useScoredMember } from '../../state/groups/use-groups';
-import { Button } from '../../ui/controls/button';
 import { Checkbox, Segmented } from '../../ui/controls/choices';
-import type { ChainedProps } from '../../ui/controls/field-chain';
-import { LAYOUT, Row, Stack } from '../../ui/controls/layout';
-import { NumberField } from '../../ui/controls/number-field';
-import { eventOptions } from '../../ui/score/options';
+import { FieldError } from '../../ui/controls/field';
+import { Row, Stack } from '../../ui/controls/layout';
 import { Text } from '../../ui/controls/text';
-import { targetsAt } from './station-row';
-import { markAt, type Station } from './stations';
 import type { GroupProps } from '../../ui/group/with-group';
+import { eventOptions } from '../../ui/score/options';
+import { ReadingFields, ResultField } from './station-fields';
+import type { StationQueue } from './station-queue';
+import { refusalAt, targetsAt } from './station-words';
+import { markAt } from './stations';
 
-interface StationPadProps extends GroupProps {
-  id: string;
-  station: Station;
-  link: ChainedProps;
-  input: RefObject<TextInput | null>;
-  onNext(): void;
-}
-
-/** One input serves the whole list, so the number pad never closes. */
-export function StationPad({ group, id, station, link, input, onNext }: StationPadProps): ReactElement {
+/** Takes the current member's result, event and marks. */
+export function StationPad({ group, queue }: GroupProps & { queue: StationQueue }): ReactElement {
   const groups = useGroupActions();
-  const member = useScoredMember(group, id);
+  const { station, memberId, turn, byReadings } = queue;
+  const member = useScoredMember(group, memberId);
+  const [refusedTurn, setRefusedTurn] = useState<number | null>(null);
   const { form } = member;
-  const { component, field } = station;
-  const event = component === 'bodyComp' ? null : form[`${component}Event`];
-  const edit = (changes: Partial<TestForm>): void => {
-    groups.edit(id, { form: changes });
-    input.current?.focus();
-  };
-  const mark = markAt(station, member);
+  const { component } = station;
+  const marked = markAt(station, member) !== null;
+  const atWaist = station.field === 'waist';
+  const Fields = atWaist && byReadings ? ReadingFields : ResultField;
+
+  function type(changes: Partial<TestForm>): void {
+    queue.typed();
+    if (marked) setRefusedTurn(turn);
+    else groups.edit(memberId, { form: changes });
+  }
+  function choose(changes: Partial<TestForm>): void {
+    groups.edit(memberId, { form: changes });
+    queue.select(memberId);
+  }
   return (
     <Stack gap="xs">
-      <Row wrap gap="xs">
-        <Text variant="title" tone="accentText" testID="current-member" style={LAYOUT.grow}>
-          {member.name}
-        </Text>
-        <Text variant="small" tone="muted" style={LAYOUT.shrink}>
-          {targetsAt(station, member)}
-        </Text>
-      </Row>
-      <Row top>
-        <NumberField
-          {...link}
-          ref={input}
-          autoFocus
-          hideLabel
-          label={`${station.name}: ${member.name}`}
-          testID="station-value"
-          unit={event ? EVENT_INFO[event].unit : 'in'}
-          placeholder={mark ?? undefined}
-          limit={limitOf(form, field, member.input.edition)}
-          value={mark ? '' : form[field]}
-          style={LAYOUT.fill}
-        />
-        <Button repeats kind="primary" label="Next" onPress={onNext} />
-      </Row>
+      <Text variant="title" tone="accentText" testID="current-member">
+        {member.name}
+      </Text>
+      <Text variant={component === 'cardio' ? 'strong' : 'small'} testID="station-targets">
+        {targetsAt(station, member)}
+      </Text>
+      <Fields {...{ station, member, turn }} last={queue.last} onType={type} onNext={queue.next} />
       {component !== 'bodyComp' && (
         <Segmented<EventId>
           label="Event"
           options={eventOptions(component)}
-          value={event}
-          onChange={(chosen) => edit(chooseEvent(form, component, chosen))}
+          value={form[`${component}Event`]}
+          onChange={(event) => choose(chooseMemberEvent(form, component, event))}
         />
       )}
       <Row wrap gap="lg">
         <Checkbox
           label="Exempt"
           checked={form.exempt[component]}
-          onChange={(on) => edit({ exempt: { ...form.exempt, [component]: on } })}
+          onChange={(on) => choose({ exempt: { ...form.exempt, [component]: on } })}
         />
         {component !== 'bodyComp' && (
           <Checkbox
             label="Did not finish"
             checked={form.didNotFinish[component]}
-            onChange={(on) => edit({ didNotFinish: { ...form.didNotFinish, [component]: on } })}
+            onChange={(on) => choose({ didNotFinish: { ...form.didNotFinish, [component]: on } })}
           />
         )}
+        {atWaist && <Checkbox label="Three readings" checked={byReadings} onChange={queue.takeReadings} />}
       </Row>
+      {marked && refusedTurn === turn && <FieldError>{refusalAt(station, member)}</FieldError>}
     </Stack>
   );
 }

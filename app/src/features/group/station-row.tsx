@@ -1,34 +1,15 @@
 import { limitOf } from '@pfra/core/entry/test-form';
 import { readTyped } from '@pfra/core/entry/typed';
-import { formatTenths, formatTime } from '@pfra/core/format';
-import type { ScoredMember } from '@pfra/core/groups/group';
-import { boundsOf, describeBounds } from '@pfra/core/planning/bounds';
-import { chartName } from '@pfra/core/scoring/explain';
-import { EVENT_INFO } from '@pfra/core/terms';
+import { describeReadings } from '@pfra/core/entry/waist-form';
+import { formatTime } from '@pfra/core/format';
+import { ownConditions } from '@pfra/core/groups/own-conditions';
 import { memo, type ReactElement } from 'react';
+import { useScoredMember } from '../../state/groups/use-groups';
 import { Text } from '../../ui/controls/text';
 import { MemberRow } from '../../ui/group/member-row';
-import { markAt, type Station } from './stations';
-import { useScoredMember } from '../../state/groups/use-groups';
 import type { GroupProps } from '../../ui/group/with-group';
-
-/** "Push-ups · Min 28 · Max 63". */
-export function targetsAt({ id, component }: Station, { input }: ScoredMember): string {
-  if (id === 'height') return chartName(input) ?? '';
-  const bounds = boundsOf(input, component);
-  if (component === 'bodyComp')
-    return bounds.max
-      ? `${bounds.max} or less for ${input.edition.maxTenths.bodyComp / 10} points`
-      : 'Needs a height';
-  return `${EVENT_INFO[input[`${component}Event`]].shortName} · ${describeBounds(input, component) || 'Needs sex and age'}`;
-}
-
-function pointsAt({ id, component }: Station, { score }: ScoredMember): string | null {
-  const { status, tenths } = score.components[component];
-  if (id === 'height' || (status !== 'met' && status !== 'missed')) return null;
-  if (status === 'missed') return 'Minimum missed';
-  return tenths === null ? 'Passed' : `${formatTenths(tenths)} points`;
-}
+import { eventAndTargetsAt, faultAt, pointsAt } from './station-words';
+import { markAt, type Station } from './stations';
 
 interface StationRowProps extends GroupProps {
   id: string;
@@ -47,32 +28,36 @@ export const StationRow = memo(function StationRow({
   const member = useScoredMember(group, id);
   const limit = limitOf(member.form, station.field, member.input.edition);
   const text = member.form[station.field];
-  const { value, error } = readTyped(limit, text);
+  const { value } = readTyped(limit, text);
   const mark = markAt(station, member);
+  const points = pointsAt(station, member);
   // The row being typed in is not scolded.
-  const failed =
-    !current && !mark && (error !== null || member.score.components[station.component].status === 'missed');
-  const under = mark
-    ? null
-    : error
-      ? failed && 'Check this value'
-      : (failed || !current || member.score.components[station.component].status === 'met') &&
-        pointsAt(station, member);
+  const fault = current ? null : faultAt(station, member);
+  const details = [
+    eventAndTargetsAt(station, member),
+    station.field === 'waist' && !mark && describeReadings(member.form, current),
+    ownConditions(group, member),
+  ];
   return (
     <MemberRow
       name={member.name}
-      detail={targetsAt(station, member)}
+      detail={details.filter(Boolean).join('\n')}
       current={current}
       onPress={() => onPress(id)}
     >
-      <Text variant="number" tone={failed ? 'bad' : text || mark ? 'text' : 'muted'}>
+      <Text variant="number" tone={fault ? 'bad' : text || mark ? 'text' : 'muted'}>
         {mark ?? (value !== null && limit.kind === 'time' ? formatTime(value) : text || '–')}
       </Text>
-      {under ? (
-        <Text variant="caption" tone={failed ? 'bad' : 'muted'}>
-          {under}
+      {points && (
+        <Text variant="caption" tone="muted">
+          {points}
         </Text>
-      ) : null}
+      )}
+      {fault && (
+        <Text variant="caption" tone="bad">
+          {fault}
+        </Text>
+      )}
     </MemberRow>
   );
 });

@@ -1,90 +1,68 @@
 import { at } from '@pfra/core/at';
-import { scoreMember, type ScoredMember } from '@pfra/core/groups/group';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
-import { useGroup, useGroupActions } from '../../state/groups/use-groups';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useGroup, useMember } from '../../state/groups/use-groups';
+import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/controls/empty-state';
-import { enterField, useFieldChain } from '../../ui/controls/field-chain';
-import { useNav, useParams } from '../../ui/navigation/routes';
+import { Stack } from '../../ui/controls/layout';
+import { Text } from '../../ui/controls/text';
+import { withGroup, type GroupProps } from '../../ui/group/with-group';
 import { Screen } from '../../ui/navigation/screen';
 import { StationPad } from './station-pad';
+import { useStationQueue, type StationQueue } from './station-queue';
 import { StationRow } from './station-row';
-import { isEntered, markAt, STATIONS } from './stations';
-import { withGroup, type GroupProps } from '../../ui/group/with-group';
+
+/** Stands in for the pad, so that the keys meant for a removed member reach nobody else. */
+function Removed({ group, queue }: GroupProps & { queue: StationQueue }): ReactElement {
+  const nextId = group.memberIds[queue.was.index] ?? at(group.memberIds, -1);
+  const { name } = useMember(nextId);
+  return (
+    <Stack>
+      <Text role="alert" variant="strong">
+        {queue.was.name} was removed from this group.
+      </Text>
+      <Button kind="primary" label={`Go on with ${name}`} onPress={() => queue.select(nextId)} />
+    </Stack>
+  );
+}
 
 function StationEntry({ group }: GroupProps): ReactElement {
-  const navigation = useNav();
-  const groups = useGroupActions();
-  const wanted = useParams<'Station'>().station;
-  const station = STATIONS.find(({ id }) => id === wanted) ?? at(STATIONS, 0);
+  const queue = useStationQueue(group);
+  const { station, memberId, tapped, select } = queue;
   const ids = group.memberIds;
-  const memberOf = (id: string): ScoredMember => scoreMember(group, groups.member(id));
-  const firstOpen = (place: typeof station): string =>
-    ids.find((id) => !isEntered(place, memberOf(id))) ?? at(ids, 0);
-  const [current, setCurrent] = useState(() => firstOpen(station));
-  const input = useRef<TextInput>(null);
+  const index = ids.indexOf(memberId);
   const list = useRef<FlashListRef<string>>(null);
-  const index = ids.indexOf(current);
+  // The member just entered stays in sight above the current one. A tapped row stays under the finger.
+  const top = Math.max(index - 1, 0);
+  const [firstTop] = useState(top);
+  const follows = index >= 0 && !tapped;
+  useEffect(() => {
+    if (follows) void list.current?.scrollToIndex({ index: top, animated: false });
+  }, [follows, top]);
 
-  const select = useCallback((id: string) => {
-    setCurrent(id);
-    enterField(input.current);
-  }, []);
-  // Once the input shows this member's value.
-  useLayoutEffect(
-    () => enterField(input.current, groups.member(current).form[station.field]?.length),
-    [groups, current, station],
-  );
-  // The member just entered stays in sight above the current one.
-  useEffect(
-    () => void list.current?.scrollToIndex({ index: Math.max(index - 1, 0), animated: false }),
-    [index],
-  );
-
-  function nextStation(): void {
-    const next = STATIONS[STATIONS.indexOf(station) + 1];
-    if (!next) return navigation.replace('GroupResults', { groupId: group.id });
-    navigation.setParams({ station: next.id });
-    select(firstOpen(next));
-  }
-  const chain = useFieldChain<string>({
-    order: ids,
-    onChange: (id, text) =>
-      markAt(station, memberOf(id)) ?? groups.edit(id, { form: { [station.field]: text } }),
-    skips: (id) => markAt(station, memberOf(id)) !== null,
-    onMove: select,
-    onEnd: nextStation,
-  });
-
+  const Board = index < 0 ? Removed : StationPad;
   return (
     <Screen
       list
-      title={`${station.name}: ${index + 1} of ${ids.length}`}
-      board={
-        <StationPad
-          group={group}
-          id={current}
-          station={station}
-          link={chain.link(current)}
-          input={input}
-          onNext={() => {
-            chain.next(current);
-            input.current?.focus();
-          }}
-        />
-      }
+      title={index < 0 ? station.name : `${station.name}: ${index + 1} of ${ids.length}`}
+      board={<Board group={group} queue={queue} />}
     >
       {/* Unlike FlatList, it can jump to any row. */}
       <FlashList
         ref={list}
         data={ids}
         keyExtractor={String}
-        initialScrollIndex={index > 1 ? index - 1 : undefined}
+        initialScrollIndex={firstTop || undefined}
         keyboardShouldPersistTaps="always"
         renderItem={({ item }) => (
-          <StationRow group={group} id={item} station={station} current={item === current} onPress={select} />
+          <StationRow
+            group={group}
+            id={item}
+            station={station}
+            current={item === memberId}
+            onPress={select}
+          />
         )}
       />
     </Screen>

@@ -1,26 +1,24 @@
 import { readTyped } from '@pfra/core/entry/typed';
+import { FOURTH_NEEDED, readWaistReadings, type ReadingField } from '@pfra/core/entry/waist-form';
 import { heightToHalves } from '@pfra/core/scoring/body';
 import { LIMITS, type Limit } from '@pfra/core/scoring/limits';
-import { waistFromReadings } from '@pfra/core/scoring/waist-readings';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { scalable } from '../../platform/fonts';
 import { useDraft, useDraftActions } from '../../state/draft/draft';
 import { Button } from '../../ui/controls/button';
 import { useFieldChain } from '../../ui/controls/field-chain';
 import { LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
 import { openTab, useNav } from '../../ui/navigation/routes';
 import { Notice } from '../../ui/controls/notice';
-import { NumberField } from '../../ui/controls/number-field';
+import { NumberField, type NumberFieldProps } from '../../ui/controls/number-field';
 import { PointsBar } from '../../ui/controls/points-bar';
 import { Screen } from '../../ui/navigation/screen';
 import { Text } from '../../ui/controls/text';
+import { WaistReadingFields } from '../../ui/score/waist-readings';
 import { HeightFigure, WaistFigure } from './figure';
 import { RoundingStep } from './rounding-step';
 
 const STEPS = ['Height', 'Waist', 'Rounding'];
-const READINGS = ['Reading 1', 'Reading 2', 'Reading 3', 'Reading 4'] as const;
-type Entry = 'Height' | (typeof READINGS)[number];
+type Entry = 'Height' | ReadingField;
 
 const limitOf = (entry: Entry): Limit => (entry === 'Height' ? LIMITS.height : LIMITS.waist);
 
@@ -37,13 +35,9 @@ export function MeasureScreen(): ReactElement {
   const textOf = (entry: Entry): string => form.guide[entry] ?? (entry === 'Height' ? form.height : '');
   const read = (entry: Entry): number | null => readTyped(limitOf(entry), textOf(entry)).value;
   const heightIn = read('Height');
-  const [first, second, third] = [read('Reading 1'), read('Reading 2'), read('Reading 3')];
-  const three: [number, number, number] | null =
-    first === null || second === null || third === null ? null : [first, second, third];
-  const needsFourth = three !== null && waistFromReadings(three, null).status === 'needsFourth';
-  const waist = three && waistFromReadings(three, read('Reading 4'));
-  const done = heightIn !== null && waist?.status === 'done' ? { heightIn, waist } : null;
-  const entries: Entry[] = step === 0 ? ['Height'] : READINGS.slice(0, needsFourth ? 4 : 3);
+  const { fields, needsFourth, waist } = readWaistReadings(form.guide);
+  const done = heightIn !== null && waist ? { heightIn, waist } : null;
+  const entries: Entry[] = step === 0 ? ['Height'] : fields;
 
   function next(): void {
     const missing = entries.find((entry) => read(entry) === null);
@@ -63,6 +57,11 @@ export function MeasureScreen(): ReactElement {
     order: entries,
     onChange: (entry, text) => draft.edit({ guide: { ...draft.current().form.guide, [entry]: text } }),
     onEnd: next,
+  });
+  const propsOf = (entry: Entry): Omit<NumberFieldProps, 'label' | 'limit'> => ({
+    ...chain.link(entry),
+    value: textOf(entry),
+    error: stopped && textOf(entry) === '' ? 'Enter the inches' : null,
   });
 
   return (
@@ -98,26 +97,12 @@ export function MeasureScreen(): ReactElement {
               ? 'Take your shoes off. Stand straight on a flat floor, looking ahead, with your chin level.'
               : 'Lay the tape flat on bare skin, without pressing in. Relax your arms and read it after a normal breath out. Measure three times.'}
           </Text>
-          <Row wrap top>
-            {entries.map((entry) => (
-              <NumberField
-                key={entry}
-                label={entry}
-                unit={entry === 'Height' ? 'in' : undefined}
-                limit={limitOf(entry)}
-                value={textOf(entry)}
-                error={stopped && textOf(entry) === '' ? 'Enter the inches' : null}
-                style={styles.field}
-                {...chain.link(entry)}
-              />
-            ))}
-          </Row>
-          {step === 1 && needsFourth && (
-            <Notice
-              kind="warning"
-              text="Two readings are more than an inch apart. Take a fourth; the three closest count."
-            />
+          {step === 0 ? (
+            <NumberField label="Height" unit="in" limit={LIMITS.height} {...propsOf('Height')} />
+          ) : (
+            <WaistReadingFields fields={fields} propsOf={propsOf} />
           )}
+          {step === 1 && needsFourth && <Notice kind="warning" text={FOURTH_NEEDED} />}
           <Text variant="small" tone="muted">
             Type the inches as you read them. The rounding is done for you.
           </Text>
@@ -126,5 +111,3 @@ export function MeasureScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(88) } });

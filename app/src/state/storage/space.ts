@@ -40,6 +40,8 @@ export interface Notes {
   changed: { atMs: number };
   /** The test last saved or corrected here, which opens on any plan. */
   lastSaved: { id: string };
+  /** Where a leader last entered a group's results. It names no station once the last one is finished. */
+  station: { groupId: string; stationId?: string; memberId?: string; byReadings: boolean };
   birthDateOffer: { declined: boolean };
   /** What was nobody's at sign-in, and has not been accepted into this account. */
   question: Contents & { declined: boolean };

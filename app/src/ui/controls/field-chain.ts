@@ -10,8 +10,8 @@ export interface ChainSetup<F extends string> {
   onChange(field: F, text: string): void;
   /** Whether Next passes over a field. */
   skips?(field: F): boolean;
-  /** For a chain whose fields share one input: shows another field in it, in place of moving the focus. */
-  onMove?(field: F): void;
+  /** What a field shows. A phone needs it to select the value of a field that has the focus already. */
+  textOf?(field: F): string;
   /** Next was pressed in the last field. */
   onEnd(): void;
 }
@@ -24,15 +24,10 @@ export type ChainedProps = { ref: FieldRef } & Pick<
 export interface FieldChain<F extends string> {
   /** Props for a NumberField. They are the same on every render. */
   link(field: F): ChainedProps;
+  /** Gives a field the focus with its value selected, so that typing replaces it. */
   focus(field: F): void;
   /** What the Next key does. */
   next(field: F): void;
-}
-
-/** Gives a field the focus with its value selected, so that typing replaces it. */
-export function enterField(input: TextInput | null | undefined, length?: number): void {
-  input?.focus();
-  if (input) selectAll(input, length);
 }
 
 /** Keeps the number pad open down a list of fields. The focus moves on Next, and never by itself. */
@@ -45,8 +40,12 @@ export function useFieldChain<F extends string>(setup: ChainSetup<F>): FieldChai
   const [chain] = useState((): FieldChain<F> => {
     const inputs = new Map<F, TextInput | null>();
     const links = new Map<F, ChainedProps>();
-    const focus = (field: F): void =>
-      latest.current.onMove ? latest.current.onMove(field) : enterField(inputs.get(field));
+
+    function focus(field: F): void {
+      const input = inputs.get(field);
+      input?.focus();
+      if (input) selectAll(input, latest.current.textOf?.(field).length);
+    }
 
     function next(field: F): void {
       const { order, skips, onEnd } = latest.current;
