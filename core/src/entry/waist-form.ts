@@ -47,12 +47,12 @@ export function typeReading(form: WaistForm, field: ReadingField, text: string):
   return isFromReadings(form) ? { guide, waist: '' } : { guide };
 }
 
-/** "Readings 34, 34.5, 34". Once the typing is over it adds why they give no waist, if so. Null where none was taken. */
+/** "Readings 34, 34.5, 34". It adds why they are not the waist, if so, unless more typing could mend that. Null for none. */
 export function describeReadings(form: WaistForm, typing: boolean = false): string | null {
   const { fields, needsFourth, waist } = readWaistReadings(form.guide);
   const taken = fields.flatMap((field) => form.guide[field]?.trim() || []);
   if (taken.length === 0) return null;
   const list = `Readings ${taken.join(', ')}`;
-  if (typing || isFromReadings(form)) return list;
-  return `${list} (${waist ? 'not used' : needsFourth ? 'needs a fourth' : 'unfinished'})`;
+  if (waist) return isFromReadings(form) ? list : `${list} (not used)`;
+  return typing ? list : `${list} (${needsFourth ? 'needs a fourth' : 'unfinished'})`;
 }

@@ -23,7 +23,7 @@ function GroupRow({ id }: { id: string }): ReactElement | null {
   ) : null;
 }
 
-/** The newest groups, and older ones when asked. It stays behind every station, so it must not grow with the years. */
+/** The newest groups, and older ones when asked. Each row waits only for its own members to load. */
 export function GroupList(): ReactElement | null {
   const ids = useGroupIds() ?? [];
   const [count, setCount] = useState(AT_A_TIME);

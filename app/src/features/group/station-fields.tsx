@@ -115,7 +115,7 @@ export function ReadingFields({
             ? formatHalves(waist.waistHalves)
             : asking
               ? FOURTH_NEEDED
-              : 'Type the inches as you read them. The rounding is done for you.'}
+              : 'Type the inches without rounding.'}
         </Text>
         <Button
           repeats={!last || focused !== fields.at(-1)}
