@@ -4,5 +4,5 @@ export const SELECT_ON_TAP: TextInputProps = { selectTextOnFocus: true };
 
 /** A field that gains the focus selects itself. One that keeps it needs the length: iOS ignores a range that is too long. */
 export function selectAll(input: TextInput, length?: number): void {
-  if (length !== undefined) input.setSelection(0, length);
+  if (length) input.setSelection(0, length);
 }

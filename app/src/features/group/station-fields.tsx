@@ -29,14 +29,8 @@ export interface StationFieldsProps {
   onNext(): void;
 }
 
-export function ResultField({
-  station,
-  member,
-  turn,
-  last,
-  onType,
-  onNext,
-}: StationFieldsProps): ReactElement {
+export function ResultField(props: StationFieldsProps): ReactElement {
+  const { station, member, turn, last, onType, onNext } = props;
   const { form, input, name } = member;
   const { component, field } = station;
   const mark = markAt(station, member);
@@ -68,14 +62,8 @@ export function ResultField({
   );
 }
 
-export function ReadingFields({
-  station,
-  member,
-  turn,
-  last,
-  onType,
-  onNext,
-}: StationFieldsProps): ReactElement {
+export function ReadingFields(props: StationFieldsProps): ReactElement {
+  const { station, member, turn, last, onType, onNext } = props;
   const { form } = member;
   const mark = markAt(station, member);
   const guide = mark ? {} : form.guide;
