@@ -6,6 +6,7 @@ import { notifier } from '../platform/reminders';
 import { watchForUpdates } from '../platform/updates';
 import type { App } from '../state/app';
 import { keepCurrent } from '../state/account/keep-current';
+import { followEvents, loadHeats } from '../state/heats/follow-events';
 import { importLegacyOnce } from '../state/tests/legacy-import';
 import { protect } from '../state/tests/safe-copy';
 import type { Toast } from '../ui/controls/toast';
@@ -13,8 +14,9 @@ import type { Toast } from '../ui/controls/toast';
 /** A clock that was running when the app closed beeps on, without its screen being opened. */
 async function soundClocks(app: App): Promise<void> {
   await app.database.load(CLOCKS);
-  if (Object.keys(app.database.values(CLOCKS, CLOCKS.name).clocks ?? {}).length > 0)
-    (await import('../state/training/clocks')).clocksFor(app);
+  const { clocks = {}, heatsUntilMs = 0 } = app.database.values(CLOCKS, CLOCKS.name);
+  if (Object.keys(clocks).length > 0) (await import('../state/training/clocks')).clocksFor(app);
+  if (heatsUntilMs > app.now()) await loadHeats(app);
 }
 
 /** The work that has no screen. It starts once Calculate is usable. */
@@ -28,6 +30,7 @@ export async function startBackground(app: App, toast: (toast: Toast) => void): 
   protect(app, false);
   if (notifier) void import('../state/training/reminders').then(({ keepReminders }) => keepReminders(app));
   soundClocks(app).catch(() => undefined);
+  followEvents(app);
   watchForUpdates((apply) =>
     toast({ message: 'A new version is ready', action: { label: 'Update', onPress: apply } }),
   );

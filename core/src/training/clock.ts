@@ -23,13 +23,20 @@ const program = z.object({
   steps: z.optional(STEPS),
 });
 
-/** This device's clocks, each under an id of its own, so that starting one never touches another. */
-export const CLOCKS: Kind<{ clocks?: Record<string, Clock> }> = {
+interface DeviceClocks {
+  /** The practice timers, each under an id of its own, so that starting one never touches another. */
+  clocks?: Record<string, Clock>;
+  /** A heat holds its own clock. None runs after this instant, so a later launch need not read the heats. */
+  heatsUntilMs?: number;
+}
+
+export const CLOCKS: Kind<DeviceClocks> = {
   name: 'clocks',
   synced: false,
   single: true,
   passing: true,
   fields: {
+    heatsUntilMs: z.number(),
     clocks: z.record(
       z.string(),
       z.object({

@@ -53,10 +53,28 @@ export function splitTargets(course: Course, goalSeconds: number): number[] {
   );
 }
 
+/** Runners are still in a bunch this far from the start, so nobody could mark each one. */
+const BUNCHED_METRES = 50;
+
+/**
+ * How far a runner has come each time that they are marked by someone who stands at the finish line. The odd part
+ * is therefore run first, and the last lap ends the course.
+ */
+export function crossingsOf({ metres, trackMetres, laps, oddMetres }: Course): number[] {
+  const length = laps + (oddMetres > BUNCHED_METRES ? 1 : 0);
+  return Array.from({ length }, (_, index) => metres - (length - 1 - index) * trackMetres);
+}
+
+/** The second half of a slow double tap comes within this time. */
+export const SECOND_TAP_MS = 3000;
+/** Nobody covers a metre faster. */
+export const LEAST_MS_A_METRE = 100;
+
 /** Whether a tap comes too soon after the last one to be the next split, as the second of a slow double tap does. */
 export function isTooSoon({ laps, oddMetres }: Course, lapsMs: number[], elapsedMs: number): boolean {
-  // An odd part can be a few strides long. Nobody covers a metre in under 100 ms.
-  const leastMs = lapsMs.length < laps ? 3000 : Math.min(oddMetres * 100, 3000);
+  // An odd part can be a few strides long.
+  const leastMs =
+    lapsMs.length < laps ? SECOND_TAP_MS : Math.min(oddMetres * LEAST_MS_A_METRE, SECOND_TAP_MS);
   return elapsedMs - (lapsMs.at(-1) ?? 0) < leastMs;
 }
 

@@ -102,9 +102,9 @@ export const GroupScreen = withGroup(useGroup, function GroupOverview({ group })
             })}
             <ListRow
               icon={Timer}
-              title="Finish-line stopwatch"
-              detail="For practice: tap each name as they finish"
-              onPress={() => navigation.navigate('FinishLine', params)}
+              title="Run and walk heats"
+              detail="Up to 12 at a time: tap each lap"
+              onPress={() => navigation.navigate('Heats', { ...params, event: 'run' })}
             />
           </Panel>
           <Panel flush title="Export">

@@ -6,7 +6,6 @@ declare module '../../ui/navigation/routes' {
     Group: { groupId: string };
     AddMembers: { groupId: string };
     Station: { groupId: string; station: string };
-    FinishLine: { groupId: string };
     GroupResults: { groupId: string };
     GroupMember: { groupId: string; memberId: string };
   }
@@ -36,12 +35,6 @@ export const ROUTES: ScreenRoute[] = [
     path: 'groups/:groupId/enter/:station',
     title: 'Enter results',
     load: async () => (await import('./station-screen')).StationScreen,
-  },
-  {
-    name: 'FinishLine',
-    path: 'groups/:groupId/finish-line',
-    title: 'Finish line',
-    load: async () => (await import('./finish-line-screen')).FinishLineScreen,
   },
   {
     name: 'GroupResults',

@@ -14,7 +14,8 @@ export const clocksFor = perApp(({ database, now }) => {
   const { store } = database;
   const all = (): Clocks =>
     valuesIn<{ clocks?: Clocks }>(store.getRow(CLOCKS.name, CLOCKS.name)).clocks ?? NONE;
-  const beeper = createBeeper(now, () => Object.values(all()));
+  const sources = [(): Clock[] => Object.values(all())];
+  const beeper = createBeeper(now, () => sources.flatMap((source) => source()));
   store.addRowListener(CLOCKS.name, CLOCKS.name, beeper.follow);
   beeper.follow();
 
@@ -30,6 +31,12 @@ export const clocksFor = perApp(({ database, now }) => {
     /** Call it in the tap that starts a clock, or just before: a browser allows sound only then. */
     wake: beeper.wake,
     isSilenced: beeper.isSilenced,
+    /** Also sounds the clocks that another table holds. */
+    include(table: string, source: () => Clock[]): void {
+      sources.push(source);
+      store.addTableListener(table, beeper.follow);
+      beeper.follow();
+    },
     /** Changes a clock as it stands at this instant, if there is one. */
     change(id: string, change: (clock: Clock, nowMs: number) => Clock | null): void {
       const clock = all()[id];
@@ -38,14 +45,12 @@ export const clocksFor = perApp(({ database, now }) => {
   };
 });
 
-/** Null until they have loaded. It draws again when a clock changes or runs out, but not as it ticks. */
-export function useClocks(): Clocks | null {
+/** Draws again when one of these clocks runs out, but not as they tick. */
+export function useRunningOut(clocks: Clock[]): void {
   const app = useApp();
-  const [values] = useSingle(CLOCKS);
-  const clocks = values && (values.clocks ?? NONE);
   const [, redraw] = useReducer((count: number) => count + 1, 0);
   const nextEndMs = Math.min(
-    ...Object.values(clocks ?? NONE)
+    ...clocks
       .filter((clock) => phaseOf(clock, app.now()) === 'running')
       .map(({ startMs, program }) => startMs + program.endsAtMs),
   );
@@ -56,5 +61,12 @@ export function useClocks(): Clocks | null {
     const timer = setInterval(() => app.now() >= nextEndMs && redraw(), 100);
     return () => clearInterval(timer);
   }, [app, nextEndMs]);
+}
+
+/** Null until they have loaded. It draws again when a clock changes or runs out. */
+export function useClocks(): Clocks | null {
+  const [values] = useSingle(CLOCKS);
+  const clocks = values && (values.clocks ?? NONE);
+  useRunningOut(Object.values(clocks ?? NONE));
   return clocks;
 }

@@ -16,10 +16,18 @@ export interface Face {
   done?: number;
 }
 
+/** `elapsedMs` is negative. */
+export const countInFace = (elapsedMs: number): Face => ({
+  above: 'Get ready',
+  figure: String(Math.ceil(-elapsedMs / 1000)),
+});
+
+export const SILENCED = 'Tap the clock to hear the beeps again.';
+
 /** The width of a numeral, as a share of its size. */
 const NUMERAL = 0.6;
 
-/** A clock's figures, on the slab. With `full` they are as large as the window allows. */
+/** A clock's figures, on the slab. With `full` they are as large as the window allows; `compact` leaves it to others. */
 export function ClockFace({
   above,
   figure,
@@ -28,7 +36,8 @@ export function ClockFace({
   line,
   done,
   full,
-}: Face & { full?: boolean }): ReactElement {
+  compact,
+}: Face & { full?: boolean; compact?: boolean }): ReactElement {
   const { width, height } = useWindowDimensions();
   const room = Math.min(width, PAGE_WIDTH.wide) - SPACE.lg;
   const fitted = (text: string, most: number): { fontSize: number; lineHeight: number } => {
@@ -46,7 +55,7 @@ export function ClockFace({
         variant="display"
         tone="accentText"
         testID="clock"
-        style={[LAYOUT.centred, fitted(figure, height * (full ? 0.32 : 0.1))]}
+        style={[LAYOUT.centred, fitted(figure, height * (full ? 0.32 : compact ? 0.06 : 0.1))]}
       >
         {figure}
       </Text>

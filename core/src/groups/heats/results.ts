@@ -1,0 +1,91 @@
+// How a heat's results reach its members. The heat changes only a result that is blank or that it wrote itself.
+import { typedResult, usesHamrLevels, type TestForm } from '../../entry/test-form';
+import { resultAt } from '../../training/programs';
+import type { HeatFields, Settled, Tap } from '../heat';
+import { eventIn, HEAT_INFO, recordedOf } from './events';
+import { finishedAt, type Lane } from './lanes';
+import { countedAs } from './taps';
+
+export interface Settlement {
+  /** Undefined where the lane has no result. */
+  settled: Settled | undefined;
+  edits?: Partial<TestForm>;
+  taps?: Tap[];
+}
+
+export const timedText = ({ event, result }: Lane): string => typedResult(event, result);
+
+function editsFor(heat: HeatFields, text: string): Partial<TestForm> {
+  const field = `${HEAT_INFO[heat.event].component}Value`;
+  return { [field]: text, ...(heat.event === 'hamr' && { hamrByLevel: false }) };
+}
+
+/** A change between Run and Walk sets the time aside. If the heat timed it, it was this event's all along. */
+export function carriedOver(heat: HeatFields, { index, member, event, edition }: Lane): Settlement | null {
+  const settled = heat.settled?.[index];
+  if (!member || !settled || settled.event === event || !eventIn(heat.event, member.form)) return null;
+  const { [settled.event]: cardioValue, ...setAside } = member.form.setAside;
+  const carries = cardioValue && ['', cardioValue].includes(member.form.cardioValue);
+  // The walk has fewer laps, so an earlier tap would otherwise become the finish.
+  const log = heat.taps ?? [];
+  const finish = log.findIndex(
+    ({ lane, off, atMs }) =>
+      lane === index && !off && typedResult(event, resultAt(event, atMs, edition)) === settled.text,
+  );
+  const taps = event === 'walk2km' ? countedAs(log, finish, 'finish') : log;
+  return { settled: { ...settled, event }, taps, ...(carries && { edits: { cardioValue, setAside } }) };
+}
+
+/** What the lane's taps now call for. Null when that is nothing, or when the leader must choose. */
+export function settlementOf(heat: HeatFields, lane: Lane): Settlement | null {
+  const { index, member, event } = lane;
+  const [was, text] = [heat.settled?.[index], timedText(lane)];
+  if (!member || !eventIn(heat.event, member.form) || text === (was?.text ?? '')) return null;
+  const { form } = member;
+  const retyped = event === 'hamr' && usesHamrLevels(form);
+  if (was?.before !== undefined && !retyped && form[`${HEAT_INFO[heat.event].component}Value`] === was.text)
+    return { settled: text ? { ...was, text } : undefined, edits: editsFor(heat, text || was.before) };
+  if (!text) return { settled: undefined };
+  const recorded = recordedOf(heat.event, member);
+  if (recorded === '') return timedStands(heat, lane);
+  return recorded === text ? recordedStands(heat, lane) : null;
+}
+
+/** Writes the timed result over whatever the member has. Undoing the tap brings that back. */
+export function timedStands(heat: HeatFields, lane: Lane): Settlement {
+  const [text, before] = [timedText(lane), lane.member ? recordedOf(heat.event, lane.member) : ''];
+  return { settled: { event: lane.event, text, before }, edits: editsFor(heat, text) };
+}
+
+export const recordedStands = (_heat: HeatFields, lane: Lane): Settlement => ({
+  settled: { event: lane.event, text: timedText(lane) },
+});
+
+/** A member with two results, of which only the leader knows the true one. */
+export interface Doubt {
+  lane: Lane;
+  stands: string;
+  other: string;
+  /** The tap after the finish that gives the other. Absent where a timed result met one from elsewhere. */
+  tap?: number;
+}
+
+export function doubtOf(heat: HeatFields, lane: Lane): Doubt | null {
+  const text = timedText(lane);
+  if (!lane.member || lane.absence || !text) return null;
+  const stands = recordedOf(heat.event, lane.member);
+  if (stands && text !== heat.settled?.[lane.index]?.text) return { lane, stands, other: text };
+  if (stands !== text) return null;
+  const log = heat.taps ?? [];
+  for (const [late, { kind }] of [...lane.meanings].reverse()) {
+    // A further warning for someone who is out says nothing of when they stopped.
+    if (kind !== 'late' || (lane.event === 'hamr' && !late.as)) continue;
+    const tap = log.indexOf(late);
+    const other = typedResult(lane.event, finishedAt(log, tap, lane)?.result ?? null);
+    if (other && other !== text) return { lane, stands, other, tap };
+  }
+  return null;
+}
+
+export const doubtsOf = (heat: HeatFields, lanes: Lane[]): Doubt[] =>
+  lanes.flatMap((lane) => doubtOf(heat, lane) ?? []);
