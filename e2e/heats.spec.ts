@@ -5,7 +5,7 @@ import { startHeat, tileOf } from './support/heats';
 
 const members = (count) => Array.from({ length: count }, (_, index) => `Member ${index + 1}`);
 const [ONE, TWO, THREE] = members(3);
-const WEAK = { Waist: 37, 'Push-ups': 30, 'Sit-ups': 35 };
+const WEAK = { Waist: 38, 'Push-ups': 40, 'Sit-ups': 40 };
 
 async function open(app, count, event = 'run', columns = WEAK) {
   const group = await startGroup(app, rosterOf(members(count), columns));
@@ -23,7 +23,7 @@ async function finishOnly(app, count) {
 }
 
 async function everyoneOn(app, count, event) {
-  const group = await open(app, count, event);
+  const group = await open(app, count, event, {});
   await app.press('Choose members');
   await app.press('Next 12');
   await app.press('Done');
@@ -44,7 +44,7 @@ test('twelve runners do eight laps on tiles that stay put, and the next heat fol
 }) => {
   const group = await open(app, 14);
   await expect(app.id('tile')).toHaveCount(12);
-  await expect(tileOf(app, ONE)).toContainText(/Needs NEED.*8left/);
+  await expect(tileOf(app, ONE)).toContainText(/Needs 14:51.*8left/);
   const before = await places(app);
   const start = await page.getByRole('button', { name: 'Start' }).boundingBox();
   expect(Math.max(...before.map(({ bottom }) => bottom))).toBeLessThan(start.y);
@@ -56,14 +56,14 @@ test('twelve runners do eight laps on tiles that stay put, and the next heat fol
   const others = members(12).slice(1);
   for (let lap = 1; lap <= 8; lap += 1) {
     await at(lap * 100, ONE);
-    await at(lap * 100 + 90, ...others);
+    await expect(tileOf(app, ONE)).toContainText(lap < 8 ? `ahead${8 - lap}left` : '13:20');
+    await at(lap * 100 + 95, ...others);
     if (lap > 1) continue;
-    await expect(tileOf(app, ONE)).toContainText(/s ahead7left/);
     await expect(tileOf(app, TWO)).toContainText(/behind7left/);
     expect(await places(app)).toEqual(before);
   }
-  await expect(tileOf(app, ONE)).toContainText('Made it13:20');
-  await expect(tileOf(app, TWO)).toContainText('Missed it14:50');
+  await expect(tileOf(app, ONE)).toContainText('13:20Made it');
+  await expect(tileOf(app, TWO)).toContainText('14:55Missed by 0:04');
   expect(await places(app)).toEqual(before);
 
   await app.press('Next heat');
@@ -72,7 +72,7 @@ test('twelve runners do eight laps on tiles that stay put, and the next heat fol
   await app.press(/Run heat 1 · 12 results/);
   await expect(tileOf(app, ONE)).toContainText('13:20');
   await visit(app, `${group}/enter/cardio`);
-  await expect(app.id('member-row').first()).toContainText('13:20');
+  await expect(app.id('member-row').filter({ hasText: 'Member 12' })).toContainText('14:55');
 });
 
 test('a second leader takes other runners, and a thirteenth is refused', async ({ app, page }) => {
@@ -123,7 +123,9 @@ test('a double tap on a name or on Undo counts once, and quick taps on neighbour
   await expect(app.id('heat-message')).toHaveText('Undone: the tap on Member 3 at 1:40');
   await expect(app.id('tile')).toHaveText([/7left/, /7left/, /8left/]);
   await app.press('Redo');
-  await expect(tileOf(app, THREE)).toContainText('7left');
+  await expect(tileOf(app, THREE)).toContainText('15 s ahead7left');
+  await at(240);
+  await expect(tileOf(app, THREE)).toContainText('14 s behind7left');
 });
 
 test('a runner tapped by mistake keeps the real time', async ({ app }) => {
@@ -134,11 +136,11 @@ test('a runner tapped by mistake keeps the real time', async ({ app }) => {
   await at(840, ONE);
   await expect(tileOf(app, ONE)).toContainText('14:00');
   await at(900, TWO);
-  await expect(tileOf(app, TWO)).toContainText('Or 15:00?10:00');
+  await expect(tileOf(app, TWO)).toContainText('10:00Or 15:00?');
   await app.press('Choose');
   await app.press('Use 15:00');
   await app.press('Back');
-  await expect(tileOf(app, TWO)).toContainText('Missed it15:00');
+  await expect(tileOf(app, TWO)).toContainText('15:00Missed by 0:09');
 });
 
 test('after a restart the clock runs on, and a tap is undone, redone and given away', async ({
@@ -173,7 +175,7 @@ test('a walker who was timed on Run keeps their taps and time', async ({ app }) 
   await app.id('member-row').first().click();
   await app.press('Change Member 1 to Walk');
   await app.press('Back');
-  await expect(tileOf(app, ONE)).toContainText(/Walk.*15:30$/);
+  await expect(tileOf(app, ONE)).toContainText(/Walk.*15:30/);
 });
 
 test('a clock that was left for two days shows no time, and keeps its results', async ({ app, page }) => {
@@ -184,7 +186,7 @@ test('a clock that was left for two days shows no time, and keeps its results', 
   await visit(app, page.url());
   await expect(app.id('clock-line')).toHaveText('Left running past 40:00 · 1 result');
   await tileOf(app, TWO).click();
-  await expect(app.id('tile')).toHaveText([/14:00$/, /No result$/]);
+  await expect(app.id('tile')).toHaveText([/14:00/, /No result$/]);
   await app.press('Next heat');
   await expect(app.id('tile')).toHaveText([/Member 2/]);
 });
@@ -196,7 +198,7 @@ test('taps and results stay on screen while writes fail', async ({ app, page }) 
   await at(840, ONE);
   await expect(page.getByRole('alert').first()).toBeVisible();
   await at(850, TWO);
-  await expect(app.id('tile')).toHaveText([/14:00$/, /14:10$/]);
+  await expect(app.id('tile-result')).toHaveText(['14:00', '14:10']);
 });
 
 // The first level's beeps are 9 seconds apart.
@@ -215,7 +217,7 @@ test('the HAMR ends at a third warning in a row, and scores the last shuttle mad
   await expect(tileOf(app, TWO)).toContainText('1 warning');
   await app.press('Stop Member 2');
   await app.press('Stop Member 3');
-  await expect(app.id('tile')).toHaveText([/2$/, /5$/, /6$/]);
+  await expect(app.id('tile-result')).toHaveText(['2', '5', '6']);
   await visit(app, `${group}/enter/cardio`);
   await expect(app.id('member-row').first()).toContainText('HAMR');
 });
@@ -239,10 +241,6 @@ for (const [colorScheme, width, height] of [
 ])
   test(`the screens pass axe and fit, ${colorScheme} at ${width} px`, async ({ app, page }) => {
     async function look() {
-      await page.waitForTimeout(700);
-      await page.screenshot({
-        path: `/tmp/track-shots/${colorScheme}${width}-${(globalThis.n = (globalThis.n ?? 10) + 1)}.png`,
-      }); // SHOT
       await page.evaluate(axe.source);
       const { violations } = await page.evaluate('axe.run()');
       expect(violations.map(({ id, nodes }) => `${id} ${nodes[0].html}`)).toEqual([]);
@@ -255,14 +253,14 @@ for (const [colorScheme, width, height] of [
     await expect(app.id('chosen-count')).toBeVisible();
     await look();
     await app.press('Done');
+    await expect(app.id('tile')).toHaveCount(12);
     await look();
     const at = await startHeat(app);
     for (let lap = 1; lap <= 8; lap += 1) {
       await at(lap * 100, ...members(9 - lap), 'Member 11');
-      await at(lap * 100 + 90, 'Member 12');
+      await at(lap * 100 + 95, 'Member 12');
     }
-    await at(895, 'Member 11');
-    await at(790);
+    await at(899, 'Member 11');
     await look();
     await app.press('Log');
     await expect(app.id('member-row').first()).toBeVisible();

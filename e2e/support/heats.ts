@@ -1,6 +1,5 @@
 import { expect } from './app';
 
-/** A member's tile, by the start of its text. */
 export const tileOf = (app, name) =>
   app.id('tile').filter({ has: app.page.getByText(name, { exact: true }) });
 

@@ -8,7 +8,7 @@ import { describeTap, tapTime } from '@pfra/core/groups/heats/words';
 import { elapsedOf, hasTimeLeft, phaseOf, stopped, type Clock } from '@pfra/core/training/clock';
 import Play from 'lucide-react-native/icons/play';
 import Redo from 'lucide-react-native/icons/redo-2';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { scalable } from '../../platform/fonts';
 import { useApp } from '../../state/app';
@@ -26,6 +26,9 @@ import { StartedBoard, type Message } from './heat-board';
 import { instructionsFor } from './instructions';
 import { Tiles, type OnTap } from './tiles';
 import { paramsOf, type HeatProps } from './with-heat';
+
+/** Tiles are outside the tap guard, so a double tap that closes the sheet over them would reach one. */
+const AFTER_SHEET_MS = 500;
 
 const doubtMessage = ({ lane, stands, other }: Doubt): Message => ({
   text: `${lane.name}: ${stands} or ${other}? Both are kept. Choose in the log.`,
@@ -57,6 +60,7 @@ export function StartedHeat(props: HeatProps & { clock: Clock }): ReactElement {
   const [endingMs, setEndingMs] = useState<number | null>(null);
   /** It is shown until the heat next changes. */
   const [refusal, setRefusal] = useState<{ text: string; heat: HeatFields } | null>(null);
+  const sheetClosedAt = useRef(-Infinity);
   useRunningOut([clock]);
   // A member may have changed while no heat was loaded.
   useEffect(() => actions.settle(heat), [actions, heat, lanes]);
@@ -73,9 +77,18 @@ export function StartedHeat(props: HeatProps & { clock: Clock }): ReactElement {
     const atMs = Math.round(elapsedOf(clock, nowMs));
     const why =
       phaseOf(clock, nowMs) !== 'running' ? 'This heat has ended' : atMs < 0 && 'It is still counting in';
+    const second = performance.now() - sheetClosedAt.current < AFTER_SHEET_MS;
     if (why) setRefusal({ text: `${why}, so nothing was recorded for ${name}.`, heat });
-    else actions.tap(heat, { lane: index, atMs, ...(as && { as }) });
+    else actions.tap(heat, { lane: index, atMs, ...(as && { as }), ...(second && { off: 'repeat' }) });
   };
+  function closeSheet(): void {
+    sheetClosedAt.current = performance.now();
+    setEndingMs(null);
+  }
+  function resume(): void {
+    sheetClosedAt.current = -Infinity;
+    actions.change(heat, { stoppedMs: null });
+  }
   const next = useAction(async () => {
     const { groupId, event, number, finishOnly = false, memberIds } = heat;
     const falseStart = lanes.every(isGoing);
@@ -120,12 +133,7 @@ export function StartedHeat(props: HeatProps & { clock: Clock }): ReactElement {
             />
           )}
           {phase === 'stopped' && hasTimeLeft(clock, now()) && (
-            <IconButton
-              captioned
-              label="Resume"
-              icon={Play}
-              onPress={() => actions.change(heat, { stoppedMs: null })}
-            />
+            <IconButton captioned label="Resume" icon={Play} onPress={resume} />
           )}
           <EarlierHeats {...props} />
         </>
@@ -152,9 +160,7 @@ export function StartedHeat(props: HeatProps & { clock: Clock }): ReactElement {
       }
     >
       <Tiles heat={heat} lanes={lanes} sinceMs={phase === 'running' ? clock.startMs : null} onTap={tap} />
-      {endingMs !== null && (
-        <EndDialog heat={heat} lanes={lanes} atMs={endingMs} onClose={() => setEndingMs(null)} />
-      )}
+      {endingMs !== null && <EndDialog heat={heat} lanes={lanes} atMs={endingMs} onClose={closeSheet} />}
     </Screen>
   );
 }

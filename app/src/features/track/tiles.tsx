@@ -7,7 +7,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Hand from 'lucide-react-native/icons/hand';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { scalable } from '../../platform/fonts';
 import { useElapsed } from '../../state/training/use-elapsed';
 import { Icon } from '../../ui/controls/icon';
@@ -20,6 +20,8 @@ import { Touchable } from '../../ui/controls/touchable';
 export type OnTap = (lane: Lane, as?: Tap['as']) => void;
 
 const REDRAW_MS = 500;
+/** In a narrower window the pace has no room for its icon beside the laps. */
+const ROOMY_FROM = 360;
 const TONES = {
   good: { glyph: CircleCheck, tone: 'good' },
   bad: { glyph: CircleX, tone: 'bad' },
@@ -40,12 +42,18 @@ function Tile({ lane, need, figure, unit, standing, onTap }: TileProps): ReactEl
   const styles = useStyles();
   const mark = standing.tone && TONES[standing.tone];
   const going = isGoing(lane);
+  const roomy = useWindowDimensions().width >= ROOMY_FROM;
   const lastLap = going && figure === '1';
   const look =
     standing.tone === 'warning' || lastLap ? styles.warning : !going && styles[standing.tone ?? 'done'];
   return (
     <View style={[styles.tile, look]}>
-      <Touchable repeats testID="tile" style={styles.face} onPress={() => onTap(lane)}>
+      <Touchable
+        repeats
+        testID="tile"
+        style={[styles.face, lane.event === 'hamr' && styles.besideStop]}
+        onPress={() => onTap(lane)}
+      >
         <Row gap="xs">
           <Text variant="strong" numberOfLines={1} style={LAYOUT.fill}>
             {lane.name}
@@ -56,19 +64,27 @@ function Tile({ lane, need, figure, unit, standing, onTap }: TileProps): ReactEl
             </Text>
           )}
         </Row>
-        <Text variant="hint" tone="muted" numberOfLines={1} style={styles.need}>
-          {need}
-        </Text>
-        <Row gap="xs" style={styles.foot}>
-          {mark && <Icon {...mark} size={15} />}
+        {going ? (
+          <Text variant="hint" tone="muted" numberOfLines={1} style={styles.shortLine}>
+            {need}
+          </Text>
+        ) : (
+          <Text variant="number" numberOfLines={1} testID="tile-result" style={styles.tallLine}>
+            {figure}
+          </Text>
+        )}
+        <Row gap="xs" style={going ? styles.tallLine : styles.shortLine}>
+          {mark && (roomy || !unit) && <Icon {...mark} size={15} />}
           <Text variant="label" tone={mark?.tone} numberOfLines={1} style={LAYOUT.fill}>
             {standing.text}
           </Text>
-          {figure ? <Text variant="number">{figure}</Text> : null}
           {unit && (
-            <Text variant="caption" tone="muted">
-              {unit}
-            </Text>
+            <>
+              <Text variant="number">{figure}</Text>
+              <Text variant="caption" tone="muted">
+                {unit}
+              </Text>
+            </>
           )}
         </Row>
       </Touchable>
@@ -113,7 +129,7 @@ export function Tiles({ heat, lanes, sinceMs, onTap }: TilesProps): ReactElement
     const words = tileWords(heat.event, lane, need, elapsedMs);
     if (doubt) words.standing = { text: `Or ${doubt.other}?`, tone: 'warning' };
     else if (sinceMs === null && isGoing(lane)) words.standing = { text: heat.start ? 'No result' : 'Ready' };
-    return <Tile {...words} lane={lane} need={lane.absence ? '' : need.text} onTap={onTap} />;
+    return <Tile {...words} lane={lane} need={need.text} onTap={onTap} />;
   }
   return (
     <ScrollView contentContainerStyle={styles.grid}>
@@ -144,7 +160,8 @@ const useStyles = themedStyles((palette) => ({
   bad: { borderColor: palette.bad, backgroundColor: palette.badSoft },
   warning: { borderColor: palette.accentText, backgroundColor: palette.accentSoft },
   face: { flex: 1, justifyContent: 'space-evenly', paddingHorizontal: SPACE.sm },
-  need: { minHeight: scalable(17) },
-  foot: { minHeight: scalable(28) },
+  besideStop: { paddingRight: 0 },
+  shortLine: { minHeight: scalable(19) },
+  tallLine: { minHeight: scalable(28) },
   stop: { alignItems: 'center', justifyContent: 'center', borderLeftWidth: 1, borderLeftColor: palette.line },
 }));

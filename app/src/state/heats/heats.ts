@@ -47,9 +47,9 @@ export const heatsFor = perApp((app) => {
       const heat = stored(key);
       const settlement = rule(heat, lane);
       if (!settlement) continue;
-      const settled = { ...heat.settled };
+      const others = Object.entries(heat.settled ?? {}).filter(([index]) => Number(index) !== lane.index);
+      const settled = Object.fromEntries(others);
       if (settlement.settled) settled[lane.index] = settlement.settled;
-      else delete settled[lane.index];
       database.change(HEAT, heatId(key), { settled, ...(settlement.taps && { taps: settlement.taps }) });
       if (settlement.edits) groups.edit(lane.memberId, { form: settlement.edits });
     }

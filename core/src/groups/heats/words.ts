@@ -51,9 +51,11 @@ export interface TileWords {
   standing: Standing;
 }
 
-/** Meeting a minimum is not good news yet: the test can still fail. */
+const madeIt = ({ kind }: Need): string => (kind === 'tier2' ? 'Tier 2 decides' : 'Made it');
+
+/** Only a pass is good news. After a minimum, or before Tier 2, the test can still fail. */
 const toneOf = ({ kind }: Need, met: boolean): Standing['tone'] =>
-  met ? (kind === 'minimum' ? undefined : 'good') : 'bad';
+  met ? (kind === 'pass' ? 'good' : undefined) : 'bad';
 
 function finishedWords(kind: HeatEvent, lane: Lane, need: Need): TileWords {
   const [timed, recorded] = [timedText(lane), lane.member ? recordedOf(kind, lane.member) : ''];
@@ -63,19 +65,22 @@ function finishedWords(kind: HeatEvent, lane: Lane, need: Need): TileWords {
     return { figure: timed, standing: { text: 'Check this time', tone: 'warning' } };
   if (need.value === null) return { figure: timed, standing: { text: 'Finished' } };
   const met = EVENT_INFO[lane.event].lowerIsBetter ? value <= need.value : value >= need.value;
-  const text = need.kind === 'minimum' ? `Minimum ${met ? 'met' : 'missed'}` : met ? 'Made it' : 'Missed it';
+  const missed = `Missed by ${formatValue(lane.event, Math.abs(value - need.value))}`;
+  const text = need.kind === 'minimum' ? `Minimum ${met ? 'met' : 'missed'}` : met ? madeIt(need) : missed;
   return { figure: timed, standing: { text, tone: toneOf(need, met) } };
 }
 
-/** Against an even pace at the last lap, until the time that they need has gone. */
+/** Against an even pace at the last lap, or at the next once that is overdue. */
 function paceOf({ marks, lapsMs }: Lane, need: Need, elapsedMs: number): Standing {
-  if (need.value === null) return { text: '' };
-  const left = need.value - Math.floor(elapsedMs / 1000);
-  if (left < 0) return { text: `${formatTime(-left)} over`, tone: 'bad' };
-  const lastMs = lapsMs.at(-1);
-  if (lastMs === undefined) return { text: marks.length === 1 ? `${formatTime(left)} left` : 'First lap' };
-  const due = (need.value * at(marks, lapsMs.length - 1)) / at(marks, -1);
-  const ahead = Math.floor(due) - Math.floor(lastMs / 1000);
+  const { value } = need;
+  if (value === null) return { text: '' };
+  const aheadAt = (mark: number, ms: number): number =>
+    Math.floor(value * (at(marks, mark) / at(marks, -1))) - Math.floor(ms / 1000);
+  const [lastMs, untilNext] = [lapsMs.at(-1), aheadAt(lapsMs.length, elapsedMs)];
+  if (lastMs === undefined && untilNext >= 0)
+    return { text: marks.length === 1 ? `${formatTime(untilNext)} left` : 'First lap' };
+  const atLast = lastMs === undefined ? 0 : aheadAt(lapsMs.length - 1, lastMs);
+  const ahead = Math.min(atLast, untilNext);
   return { text: describePace(ahead), tone: toneOf(need, ahead >= 0) };
 }
 
@@ -87,7 +92,7 @@ function progressOf(lane: Lane, need: Need, elapsedMs: number): Standing {
   const done = resultAt(event, elapsedMs, edition) ?? 0;
   if (done < need.value) return { text: `${formatValue(event, need.value - done)} to go` };
   if (done >= (need.full ?? Infinity)) return { text: 'Full points', tone: 'good' };
-  return { text: need.kind === 'minimum' ? 'Minimum met' : 'Made it', tone: toneOf(need, true) };
+  return { text: need.kind === 'minimum' ? 'Minimum met' : madeIt(need), tone: toneOf(need, true) };
 }
 
 /** `elapsedMs` is null while the clock is not running. */

@@ -1,0 +1,111 @@
+import { expect, test, vi } from 'vitest';
+import { chooseEvent } from '../../../core/src/entry/choose-event';
+import { EMPTY_FORM } from '../../../core/src/entry/test-form';
+import { timedStands } from '../../../core/src/groups/heats/results';
+import { redone, undone } from '../../../core/src/groups/heats/taps';
+import { GROUP, MEMBER } from '../../../core/src/groups/kinds';
+import { followEvents, loadHeats } from '../../src/state/heats/follow-events';
+import { launch } from '../support/launch';
+import { memoryStorage } from '../support/memory';
+
+vi.mock('../../src/platform/sounds', () => ({ openSpeaker: () => ({ wake: vi.fn(), play: vi.fn() }) }));
+vi.mock('../../src/platform/keep-awake', () => ({ keepAwake: () => vi.fn() }));
+
+const DETAILS = { name: 'Group', date: '2027-01-06', altitudeGroup: 0, standardsVersion: '2026-03' };
+const HEAT = { groupId: 'g', event: 'run', number: 1, memberIds: ['m'], trackMetres: 400 };
+
+async function device(storage) {
+  const { app, flush } = await launch(storage);
+  followEvents(app);
+  const form = () => ({ ...EMPTY_FORM, ...app.database.values(MEMBER, 'm') });
+  const edit = (patch) => app.database.change(MEMBER, 'm', patch);
+  const choose = (event) => edit(chooseEvent(form(), 'cardio', event));
+  return { app, storage, flush, edit, choose, time: () => form().cardioValue };
+}
+
+/** One member in a running heat, in a group that the finish-line stopwatch once timed. */
+async function running(finishOnly) {
+  const phone = await device(memoryStorage());
+  await phone.app.database.update(async (space) => {
+    await space.patch(GROUP, 'g', { ...DETAILS, startedAtMs: 5 }, true);
+    await space.patch(MEMBER, 'm', { groupId: 'g', name: 'Member 1', sex: 'male', age: '27' }, true);
+  });
+  const heats = await loadHeats(phone.app);
+  await heats.open({ ...HEAT, finishOnly });
+  heats.start(DETAILS, HEAT);
+  return {
+    ...phone,
+    heats,
+    tap: (...seconds) => seconds.forEach((second) => heats.tap(HEAT, { lane: 0, atMs: second * 1000 })),
+    log: (change) => heats.changeLog(HEAT, (taps) => change(taps, 0)),
+  };
+}
+
+test('a finish and its result are written together, also after a failed write', async () => {
+  const { storage, flush, tap, time } = await running(true);
+  await flush();
+  const write = vi.spyOn(storage, 'write').mockRejectedValueOnce(new Error('Full'));
+  tap(840);
+  await flush();
+  expect(time()).toBe('14:00');
+  await flush();
+  const writes = await write.mock.results[1].value;
+  expect(writes.map(({ table }) => table)).toEqual(
+    expect.arrayContaining(['nobody/records/heat', 'nobody/records/member']),
+  );
+  expect((await device(storage)).time()).toBe('14:00');
+});
+
+test.each(['13:58', '1400'])('undo and redo leave %s, which was typed since', async (typed) => {
+  const { tap, edit, log, time } = await running(true);
+  tap(840);
+  edit({ cardioValue: typed });
+  for (const change of [undone, redone, undone]) {
+    log(change);
+    expect(time()).toBe(typed);
+  }
+});
+
+test('a finish replaces an earlier time only when asked, and undo brings that back', async () => {
+  const { heats, tap, edit, log, time } = await running(true);
+  edit({ cardioValue: '15:30' });
+  tap(840);
+  expect(time()).toBe('15:30');
+  heats.decide(HEAT, 0, timedStands);
+  expect(time()).toBe('14:00');
+  log(undone);
+  expect(time()).toBe('15:30');
+});
+
+test('a time that was cleared by hand stays cleared', async () => {
+  const { heats, tap, edit, time } = await running(true);
+  tap(840);
+  edit({ cardioValue: '' });
+  heats.settle(HEAT);
+  expect(time()).toBe('');
+});
+
+test.each([
+  ['at the finish only', true, [960]],
+  ['for five laps', false, [192, 384, 576, 768, 960]],
+  ['until the run was complete', false, [120, 240, 360, 480, 600, 720, 840, 960]],
+])(
+  'a walker tapped %s while on Run has their time on Walk, after a restart',
+  async (_how, finishOnly, taps) => {
+    const { storage, flush, tap } = await running(finishOnly);
+    tap(...taps);
+    await flush();
+    const later = await device(storage);
+    later.choose('walk2km');
+    await vi.waitFor(() => expect(later.time()).toBe('16:00'));
+  },
+);
+
+test('a run time is never written as shuttles', async () => {
+  const { tap, choose, time } = await running(true);
+  choose('hamr');
+  tap(840);
+  expect(time()).toBe('');
+  choose('run2mi');
+  await vi.waitFor(() => expect(time()).toBe('14:00'));
+});
