@@ -33,6 +33,14 @@ export function flagsOf({ input, date, errors, score }: ScoredMember): Flags {
 export const remarksOf = (member: ScoredMember): string =>
   Object.values(flagsOf(member)).filter(Boolean).join('. ');
 
+/** Unsatisfactory, or sure to be: a missed minimum fails the test whatever is still to come. */
+export const hasFailed = ({ score }: ScoredMember): boolean =>
+  score.category === 'Unsatisfactory' || !score.minimumsMet;
+
+/** Something is missing or cannot be read. */
+export const isIncomplete = ({ score, errors }: ScoredMember): boolean =>
+  score.category === 'Pending' || Object.keys(errors).length > 0;
+
 /** So near the pass line, in tenths of a point, a member is at risk. */
 export const NEAR_TENTHS = 50;
 
