@@ -1,7 +1,31 @@
+import { formatDate } from '../dates';
+import type { FormErrors } from '../entry/test-form';
 import { factsOf } from '../records/facts';
 import { failureLine } from '../records/summary';
-import { CATEGORIES, COMPONENT_NAMES, COMPONENTS, type Category } from '../terms';
-import type { ScoredMember } from './group';
+import type { Tier2 } from '../scoring/types';
+import { altitudeRange } from '../standards/bands';
+import { CATEGORIES, COMPONENT_NAMES, EVENT_COMPONENTS, type Category, type Component } from '../terms';
+import type { Group, ScoredMember } from './group';
+
+/** "SSgt · Flight A". A flight that already says so is not called one twice. */
+export function unitOf({ rank, flight }: { rank?: string; flight?: string }): string {
+  return [rank, flight && (/\b(flight|flt)\b/i.test(flight) ? flight : `Flight ${flight}`)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** The date and the altitude that a member was scored on, each only where it is not the one given. */
+export function ownTermsOf(
+  usual: Partial<Pick<Group, 'date' | 'altitudeGroup'>>,
+  { date, input }: ScoredMember,
+): string {
+  return [
+    date !== usual.date && formatDate(date),
+    input.altitudeGroup !== usual.altitudeGroup && altitudeRange(input.altitudeGroup, input.edition),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 /** What a leader must follow up, the most pressing first. */
 export interface Flags {
@@ -10,23 +34,50 @@ export interface Flags {
   incomplete: string | null;
 }
 
-export function flagsOf({ input, date, errors, score }: ScoredMember): Flags {
-  const unknown = [input.sex === null && 'Sex', input.age === null && 'Age'].filter(Boolean);
-  const blanks = COMPONENTS.filter((component) => score.components[component].status === 'blank').map(
-    (component) => COMPONENT_NAMES[component],
-  );
-  const missing = unknown.length > 0 ? unknown : blanks;
-  const [error] = Object.values(errors);
+/** The fields whose errors, such as "Reps must be 0 to 200", do not name their station. */
+const STATION_OF: Partial<Record<keyof FormErrors, Component>> = {
+  strengthValue: 'strength',
+  coreValue: 'core',
+  cardioValue: 'cardio',
+  hamrLevel: 'cardio',
+  hamrShuttle: 'cardio',
+};
+
+const TIER_2_FLAGS: Partial<Record<Tier2, string>> = { needed: 'Needs Tier 2', notMet: 'Tier 2 not met' };
+
+const faultyFields = (errors: FormErrors) => Object.keys(errors) as (keyof FormErrors)[];
+
+/** Each value that cannot be read, with its station. */
+export const errorLines = ({ errors }: ScoredMember): string[] =>
+  faultyFields(errors).map((field) => {
+    const station = STATION_OF[field];
+    return `${station ? `${COMPONENT_NAMES[station]}: ` : ''}${errors[field]}`.replace(/\.$/, '');
+  });
+
+/** What nobody has entered yet. */
+function blanksOf({ input, errors }: ScoredMember): string[] {
+  const faulty = new Set(faultyFields(errors).map((field) => STATION_OF[field] ?? field));
+  const blank = (place: keyof FormErrors | Component, value: unknown, name: string): string[] =>
+    value === null && !faulty.has(place) ? [name] : [];
+  return [
+    ...(input.chart === 'standard' ? [...(input.sex ? [] : ['Sex']), ...blank('age', input.age, 'Age')] : []),
+    ...(input.exempt.bodyComp
+      ? []
+      : [...blank('height', input.heightIn, 'Height'), ...blank('waist', input.waistIn, 'Waist')]),
+    ...EVENT_COMPONENTS.filter((component) => !input.exempt[component]).flatMap((component) =>
+      blank(component, input[`${component}Value`], COMPONENT_NAMES[component]),
+    ),
+  ];
+}
+
+export function flagsOf(member: ScoredMember): Flags {
+  const { input, date, score } = member;
+  const blanks = score.category === 'Pending' ? blanksOf(member) : [];
+  const gaps = [...errorLines(member), ...(blanks.length > 0 ? [`Missing: ${blanks.join(', ')}`] : [])];
   return {
     failure: score.minimumsMet ? null : failureLine(factsOf(input, date)),
-    tier2: score.tier2 === 'needed' ? 'Needs Tier 2' : null,
-    incomplete:
-      error ??
-      (score.category !== 'Pending'
-        ? null
-        : missing.length > 0
-          ? `Missing: ${missing.join(', ')}`
-          : 'Nothing to score'),
+    tier2: TIER_2_FLAGS[score.tier2] ?? null,
+    incomplete: isIncomplete(member) ? gaps.join('. ') || 'Nothing to score' : null,
   };
 }
 
@@ -56,17 +107,17 @@ export interface GroupSummary {
   averageTenths: number | null;
 }
 
+/** To the nearest whole number. Null where there is nothing to average. */
+export const averageOf = (values: number[]): number | null =>
+  values.length === 0 ? null : Math.round(values.reduce((sum, value) => sum + value) / values.length);
+
 export function summarizeGroup(members: ScoredMember[]): GroupSummary {
-  const composites = members.flatMap(({ score }) => score.compositeTenths ?? []);
   const counts = CATEGORIES.map((category) => [
     category,
     members.filter(({ score }) => score.category === category).length,
   ]);
   return {
     counts: Object.fromEntries(counts),
-    averageTenths:
-      composites.length === 0
-        ? null
-        : Math.round(composites.reduce((sum, tenths) => sum + tenths) / composites.length),
+    averageTenths: averageOf(members.flatMap(({ score }) => score.compositeTenths ?? [])),
   };
 }

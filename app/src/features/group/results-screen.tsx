@@ -1,90 +1,66 @@
 import { formatTenths } from '@pfra/core/format';
-import { flagsOf, summarizeGroup, type Flags } from '@pfra/core/groups/summary';
+import type { ScoredMember } from '@pfra/core/groups/group';
+import { hasFailed, ownTermsOf, remarksOf, summarizeGroup, unitOf } from '@pfra/core/groups/summary';
 import { CATEGORIES } from '@pfra/core/terms';
-import { useMemo, useState } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { Segmented } from '../../ui/controls/choices';
+import { useGroup, useScoredMembers } from '../../state/groups/use-groups';
 import { LAYOUT, Row, Stack } from '../../ui/controls/layout';
+import { Text } from '../../ui/controls/text';
+import { MemberFinder, NobodyFound, useMemberFinder } from '../../ui/group/member-finder';
+import { MemberRow } from '../../ui/group/member-row';
+import { ScoreFigures } from '../../ui/group/score-figures';
+import { withGroup } from '../../ui/group/with-group';
 import { useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
-import { Text } from '../../ui/controls/text';
-import { SPACE } from '../../ui/controls/tokens';
 import { Verdict } from '../../ui/score/verdict';
-import { MemberRow } from '../../ui/group/member-row';
-import { useGroup, useScoredMembers } from '../../state/groups/use-groups';
-import { withGroup } from '../../ui/group/with-group';
 
-const FILTERS: [keyof Flags | null, string][] = [
-  [null, 'All'],
-  ['failure', 'Missed'],
-  ['tier2', 'Tier 2'],
-  ['incomplete', 'Incomplete'],
-];
+function Board({ members }: { members: ScoredMember[] }): ReactElement {
+  const { counts, averageTenths } = summarizeGroup(members);
+  return (
+    <Row wrap gap="sm" testID="summary">
+      <Stack gap="xs" style={LAYOUT.grow}>
+        <Text variant="display" tone="accentText" testID="average">
+          {averageTenths === null ? '–' : formatTenths(averageTenths)}
+        </Text>
+        <Text variant="caption" tone="muted">
+          Average, unofficial
+        </Text>
+      </Stack>
+      <Stack gap="xs" style={LAYOUT.grow}>
+        {CATEGORIES.map((category) => (
+          <Row key={category} style={styles.count}>
+            <Verdict category={category} />
+            <Text variant="figure">{counts[category]}</Text>
+          </Row>
+        ))}
+      </Stack>
+    </Row>
+  );
+}
 
 export const GroupResultsScreen = withGroup(useGroup, function GroupResults({ group }) {
   const navigation = useNav();
-  const scored = useScoredMembers(group);
-  const members = useMemo(() => scored.map((member) => ({ ...member, flags: flagsOf(member) })), [scored]);
-  const [filter, setFilter] = useState<keyof Flags | null>(null);
-  const flagged = (flag: keyof Flags | null): typeof members =>
-    members.filter(({ flags }) => flag === null || flags[flag]);
-  const { counts, averageTenths } = summarizeGroup(members);
-
-  const summary = (
-    <Stack gap="md" testID="summary">
-      <Row wrap gap="lg">
-        <Stack gap="xs" style={LAYOUT.grow}>
-          <Text variant="display" tone="accentText" testID="average">
-            {averageTenths === null ? '–' : formatTenths(averageTenths)}
-          </Text>
-          <Text variant="small" tone="muted">
-            Average, unofficial
-          </Text>
-        </Stack>
-        <Stack gap="xs" style={LAYOUT.grow}>
-          {CATEGORIES.map((category) => (
-            <Row key={category} style={styles.count}>
-              <Verdict category={category} />
-              <Text variant="figure">{counts[category]}</Text>
-            </Row>
-          ))}
-        </Stack>
-      </Row>
-      <Segmented
-        label="Members shown"
-        options={FILTERS.map(([value, label]) => ({ value, label: `${label} (${flagged(value).length})` }))}
-        value={filter}
-        onChange={setFilter}
-      />
-    </Stack>
-  );
+  const members = useScoredMembers(group);
+  const finder = useMemberFinder(useMemo(() => members.map((scored) => ({ ...scored, scored })), [members]));
   return (
-    <Screen list title="Group results" board={summary}>
+    <Screen list title="Group results" board={<Board members={members} />}>
       <FlatList
         windowSize={5}
-        data={flagged(filter)}
+        keyboardShouldPersistTaps="handled"
+        data={finder.found}
         keyExtractor={({ id }) => id}
-        ListEmptyComponent={
-          <Text tone="muted" style={[LAYOUT.centred, styles.nobody]}>
-            Nobody
-          </Text>
-        }
-        renderItem={({ item: { id, name, score, flags } }) => (
+        ListHeaderComponent={<MemberFinder finder={finder} />}
+        ListEmptyComponent={<NobodyFound finder={finder} />}
+        renderItem={({ item: member }) => (
           <MemberRow
-            name={name}
-            detail={Object.values(flags).filter(Boolean).join('. ')}
-            bad={!score.minimumsMet}
-            onPress={() => navigation.navigate('GroupMember', { groupId: group.id, memberId: id })}
+            name={member.name}
+            about={[unitOf(member), ownTermsOf(group, member)].filter(Boolean).join('\n')}
+            detail={remarksOf(member)}
+            bad={hasFailed(member)}
+            onPress={() => navigation.navigate('GroupMember', { groupId: group.id, memberId: member.id })}
           >
-            {score.compositeTenths !== null && (
-              <Text variant="number">{formatTenths(score.compositeTenths)}</Text>
-            )}
-            <Verdict category={score.category} />
-            {score.prorated && (
-              <Text variant="caption" tone="muted">
-                Estimate
-              </Text>
-            )}
+            <ScoreFigures score={member.score} />
           </MemberRow>
         )}
       />
@@ -92,7 +68,4 @@ export const GroupResultsScreen = withGroup(useGroup, function GroupResults({ gr
   );
 });
 
-const styles = StyleSheet.create({
-  count: { justifyContent: 'space-between' },
-  nobody: { padding: SPACE.xl },
-});
+const styles = StyleSheet.create({ count: { justifyContent: 'space-between' } });

@@ -18,8 +18,8 @@ import { useParams } from '../../ui/navigation/routes';
 import { Notice } from '../../ui/controls/notice';
 import { Screen } from '../../ui/navigation/screen';
 import { useAction } from '../../ui/controls/use-action';
-import { ScoreCard } from './score-card';
-import { TargetsCard } from './targets-card';
+import { ScoreCard } from '../../ui/cards/score-card';
+import { TargetsCard } from '../../ui/cards/targets-card';
 
 const TITLE = 'Share card';
 

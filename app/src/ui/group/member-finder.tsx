@@ -103,6 +103,33 @@ function ChoiceTile<T>({ icon, onChange, ...choice }: ChoiceProps<T> & { icon: G
   );
 }
 
+export function MemberSearch({
+  text,
+  onChange,
+}: {
+  text: string;
+  onChange(text: string): void;
+}): ReactElement {
+  return (
+    <TextField
+      hideLabel
+      label="Search by name, rank or flight"
+      placeholder="Search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      maxLength={100}
+      returnKeyType="search"
+      value={text}
+      onChangeText={onChange}
+      suffix={
+        text !== '' && (
+          <IconButton label="Clear the search" icon={X} tone="muted" onPress={() => onChange('')} />
+        )
+      }
+    />
+  );
+}
+
 interface FinderProps {
   finder: Finder<Findable>;
 }
@@ -114,23 +141,9 @@ export function MemberFinder({ finder: { query, counts, flights, ask } }: Finder
   return (
     <Stack gap="xs" testID="finder" style={styles.finder}>
       <Row gap="xs">
-        <TextField
-          hideLabel
-          label="Search by name, rank or flight"
-          placeholder="Search"
-          autoCapitalize="none"
-          autoCorrect={false}
-          maxLength={100}
-          returnKeyType="search"
-          style={LAYOUT.fill}
-          value={query.text}
-          onChangeText={(text) => ask({ text })}
-          suffix={
-            query.text !== '' && (
-              <IconButton label="Clear the search" icon={X} tone="muted" onPress={() => ask({ text: '' })} />
-            )
-          }
-        />
+        <View style={LAYOUT.fill}>
+          <MemberSearch text={query.text} onChange={(text) => ask({ text })} />
+        </View>
         {flights.length > 1 && (
           <ChoiceTile
             label="Flight"

@@ -8,16 +8,26 @@ import { Touchable } from '../controls/touchable';
 
 interface MemberRowProps {
   name: string;
+  /** Who they are, such as rank and flight. */
+  about?: string;
   detail: string;
   /** The detail is about something that failed. */
   bad?: boolean;
   current?: boolean;
   onPress(): void;
   /** Figures at the end of the row. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-export function MemberRow({ name, detail, bad, current, onPress, children }: MemberRowProps): ReactElement {
+export function MemberRow({
+  name,
+  about,
+  detail,
+  bad,
+  current,
+  onPress,
+  children,
+}: MemberRowProps): ReactElement {
   const rows = useRowStyles();
   const styles = useStyles();
   return (
@@ -30,6 +40,11 @@ export function MemberRow({ name, detail, bad, current, onPress, children }: Mem
       <Row wrap style={LAYOUT.fill}>
         <View style={LAYOUT.half}>
           <Text variant="strong">{name}</Text>
+          {about ? (
+            <Text variant="hint" tone="muted">
+              {about}
+            </Text>
+          ) : null}
           {detail ? (
             <Text variant="small" tone={bad ? 'bad' : 'muted'}>
               {detail}

@@ -1,4 +1,6 @@
 import { typedResult } from '../../entry/test-form';
+import { readTyped } from '../../entry/typed';
+import { LIMITS } from '../../scoring/limits';
 import { OUTCOME_COLUMNS, outcomeCells } from './outcome-columns';
 import { outcomeOf } from '../../scoring/outcome';
 import { writeExcelCsv, type Cell } from '../tables/write-csv';
@@ -21,7 +23,7 @@ const INPUT_COLUMNS = [
 ];
 
 function cellsOf(member: ScoredMember): Cell[] {
-  const { name, date, input, score } = member;
+  const { name, date, form, input, score } = member;
   const results = EVENT_COMPONENTS.flatMap((component) => {
     const [event, value] = [input[`${component}Event`], input[`${component}Value`]];
     return [event, value === 'DNF' ? value : typedResult(event, value)];
@@ -34,7 +36,8 @@ function cellsOf(member: ScoredMember): Cell[] {
     input.age,
     input.chart,
     input.altitudeGroup,
-    input.heightIn,
+    // The scorer's input has no height for a member who is exempt, but their next test needs it.
+    readTyped(LIMITS.height, form.height).value,
     input.waistIn,
     ...results,
     exempt,

@@ -1,10 +1,10 @@
 import { NOT_AFFILIATED } from '@pfra/core/standards/notices';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LAYOUT, Row } from '../../ui/controls/layout';
-import { Text } from '../../ui/controls/text';
-import { OnSlab } from '../../ui/controls/theme';
-import { DARK, RADIUS, SLAB, SPACE } from '../../ui/controls/tokens';
+import { LAYOUT, Row } from '../controls/layout';
+import { Text } from '../controls/text';
+import { OnSlab } from '../controls/theme';
+import { DARK, RADIUS, SLAB, SPACE } from '../controls/tokens';
 
 export interface CardProps {
   ref: Ref<View>;

@@ -7,14 +7,14 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { scalable } from '../../platform/fonts';
-import { Icon } from '../../ui/controls/icon';
-import { LAYOUT, Row } from '../../ui/controls/layout';
-import { Text } from '../../ui/controls/text';
-import { RADIUS, SLAB, SPACE } from '../../ui/controls/tokens';
-import { ComponentBar } from '../../ui/score/component-bar';
-import { noteOf } from '../../ui/score/report';
-import { STATUS_WORDS } from '../../ui/score/report-row';
-import { Verdict } from '../../ui/score/verdict';
+import { Icon } from '../controls/icon';
+import { LAYOUT, Row } from '../controls/layout';
+import { Text } from '../controls/text';
+import { RADIUS, SLAB, SPACE } from '../controls/tokens';
+import { ComponentBar } from '../score/component-bar';
+import { noteOf } from '../score/report';
+import { STATUS_WORDS } from '../score/report-row';
+import { Verdict } from '../score/verdict';
 import { Card, CARD, Hero, type CardProps } from './card';
 
 /** Body composition shows its points, never the measurements. */

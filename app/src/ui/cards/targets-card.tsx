@@ -8,8 +8,8 @@ import type { ReactElement } from 'react';
 import { endNames } from '@pfra/core/scoring/end-names';
 import { StyleSheet, View } from 'react-native';
 import { scalable } from '../../platform/fonts';
-import { LAYOUT, Row, Stack } from '../../ui/controls/layout';
-import { Text } from '../../ui/controls/text';
+import { LAYOUT, Row, Stack } from '../controls/layout';
+import { Text } from '../controls/text';
 import { Card, CARD, Hero, type CardProps } from './card';
 
 function Bound({ value, name, full }: { value: string; name: string; full?: boolean }): ReactElement {

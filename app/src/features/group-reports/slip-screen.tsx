@@ -1,0 +1,72 @@
+import { formatCount } from '@pfra/core/format';
+import { unitOf } from '@pfra/core/groups/summary';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Search from 'lucide-react-native/icons/search';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState } from 'react';
+import { useGroup, useScoredMember } from '../../state/groups/use-groups';
+import { Button, IconButton } from '../../ui/controls/button';
+import { EmptyState } from '../../ui/controls/empty-state';
+import { LAYOUT, Row } from '../../ui/controls/layout';
+import { Text } from '../../ui/controls/text';
+import { withGroup } from '../../ui/group/with-group';
+import { useNav, useParams } from '../../ui/navigation/routes';
+import { Screen } from '../../ui/navigation/screen';
+import { NameSheet } from './name-sheet';
+import { Slip } from './slip';
+
+const TITLE = 'Private result';
+
+export const MemberSlipScreen = withGroup(useGroup, function MemberSlip({ group }) {
+  const navigation = useNav();
+  const { memberId } = useParams<'MemberSlip'>();
+  const member = useScoredMember(group, memberId);
+  const [finding, setFinding] = useState(false);
+  const { memberIds } = group;
+  const place = memberIds.indexOf(memberId);
+  const [previous, next] = [memberIds[place - 1], memberIds[place + 1]];
+  const turnTo = (id?: string): void => navigation.setParams({ memberId: id });
+
+  if (place < 0)
+    return (
+      <Screen title={TITLE}>
+        <EmptyState icon={UserX} title="This member is no longer in the test" />
+      </Screen>
+    );
+  return (
+    <Screen
+      title={TITLE}
+      restart={place + 1}
+      actions={<IconButton captioned label="Find" icon={Search} onPress={() => setFinding(true)} />}
+      board={
+        <>
+          <Text variant="title" tone="accentText" aria-live="polite" numberOfLines={2} testID="slip-name">
+            {member.name}
+          </Text>
+          <Text variant="small" tone="muted">
+            {[unitOf(member), `${formatCount(place + 1)} of ${formatCount(memberIds.length)}`]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </>
+      }
+      footer={
+        memberIds.length > 1 && (
+          <Row wrap>
+            <Button
+              icon={ChevronLeft}
+              label="Previous"
+              disabled={!previous}
+              onPress={() => turnTo(previous)}
+            />
+            <Button label="Next member" style={LAYOUT.grow} disabled={!next} onPress={() => turnTo(next)} />
+          </Row>
+        )
+      }
+    >
+      {/* The key covers each member's result afresh. */}
+      <Slip key={memberId} {...{ group, memberId, member }} />
+      {finding && <NameSheet group={group} onChoose={turnTo} onClose={() => setFinding(false)} />}
+    </Screen>
+  );
+});

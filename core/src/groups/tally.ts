@@ -1,0 +1,106 @@
+// The figures of a commander's summary.
+import { tier2Pass } from '../planning/tier2';
+import { editionByVersion } from '../standards/editions';
+import type { Standards } from '../standards/types';
+import { COMPONENTS, type Component } from '../terms';
+import { scoreMember, type Group, type GroupMember, type ScoredMember } from './group';
+import { averageOf, hasFailed, isNearFailing, summarizeGroup } from './summary';
+
+/** A pass rate is `passed` out of `decided`. */
+export interface Tally {
+  /** Excellent or Satisfactory, estimates included. */
+  passed: number;
+  /** Those, and everyone who `hasFailed`. Any other unfinished test counts neither way. */
+  decided: number;
+  averageTenths: number | null;
+}
+
+export const hasPassed = ({ score }: ScoredMember): boolean =>
+  score.category === 'Excellent' || score.category === 'Satisfactory';
+
+/** A failure that the body fat assessment, still to be taken, could turn into a pass. */
+export const mayPassByTier2 = ({ input, score }: ScoredMember): boolean =>
+  score.tier2 === 'needed' && tier2Pass(input) !== null;
+
+export function tallyOf(members: ScoredMember[]): Tally {
+  const passed = members.filter(hasPassed).length;
+  const { averageTenths } = summarizeGroup(members);
+  return { passed, decided: passed + members.filter(hasFailed).length, averageTenths };
+}
+
+export interface ComponentTally {
+  component: Component;
+  /** Of the members who earn points in it, which those who are exempt or walk do not. */
+  averageTenths: number | null;
+  maxTenths: number;
+  /** Missed the minimum, or did not finish. */
+  failed: number;
+}
+
+export function tallyComponents(members: ScoredMember[], edition: Standards): ComponentTally[] {
+  return COMPONENTS.map((component) => {
+    // A waist that Tier 2 set aside still counts here, or the largest waists would vanish from the average.
+    const points = members.flatMap(
+      ({ score }) => (component === 'bodyComp' ? score.body : score.components[component])?.tenths ?? [],
+    );
+    const failed = members.filter(({ score }) =>
+      ['missed', 'dnf'].includes(score.components[component].status),
+    );
+    return {
+      component,
+      averageTenths: averageOf(points),
+      maxTenths: edition.maxTenths[component],
+      failed: failed.length,
+    };
+  });
+}
+
+/** Those who failed, then those within 5 points of it; in each, the lowest score first. */
+export function atRisk<T extends ScoredMember>(members: T[]): T[] {
+  const lowestFirst = (a: T, b: T): number => (a.score.compositeTenths ?? 0) - (b.score.compositeTenths ?? 0);
+  return [hasFailed, isNearFailing].flatMap((is) => members.filter(is).sort(lowestFirst));
+}
+
+/** An earlier group test, with only those of its members who are in the present one. */
+export interface EarlierTest {
+  group: Group;
+  members: ScoredMember[];
+}
+
+export const MAX_EARLIER_TESTS = 5;
+
+/**
+ * The latest tests before this one in which any of its people passed or failed, the oldest first. It scores nobody
+ * else, and reads no further back than it must.
+ */
+export function earlierTests(
+  { date }: Group,
+  present: Pick<GroupMember, 'personId'>[],
+  groups: Group[],
+  membersOf: (group: Group) => GroupMember[],
+): EarlierTest[] {
+  const people = new Set(present.flatMap(({ personId }) => personId ?? []));
+  const newestFirst = groups
+    .filter((group) => group.date < date && editionByVersion(group.standardsVersion))
+    .sort((a, b) => b.date.localeCompare(a.date));
+  const tests: EarlierTest[] = [];
+  for (const group of newestFirst) {
+    if (tests.length === MAX_EARLIER_TESTS) break;
+    const members = membersOf(group)
+      .filter(({ personId }) => personId !== undefined && people.has(personId))
+      .map((member) => scoreMember(group, member));
+    if (tallyOf(members).decided > 0) tests.unshift({ group, members });
+  }
+  return tests;
+}
+
+/** For each member who has a composite now and had one before, the change since their latest, in tenths. */
+export function changesSince(earlier: EarlierTest[], members: ScoredMember[]): number[] {
+  const latest = new Map<string | undefined, number>();
+  for (const { personId, score } of earlier.flatMap((test) => test.members))
+    if (score.compositeTenths !== null) latest.set(personId, score.compositeTenths);
+  return members.flatMap(({ personId, score: { compositeTenths } }) => {
+    const before = latest.get(personId);
+    return before === undefined || compositeTenths === null ? [] : compositeTenths - before;
+  });
+}
