@@ -5,7 +5,7 @@ import { CATEGORIES, COMPONENT_NAMES } from '../terms';
 import { flightsOf } from './find-members';
 import { editionOfGroup, type Group, type ScoredMember } from './group';
 import { sharedTermsOf } from './printout-parts';
-import { averageOf, flagsOf, hasFailed, isNearFailing, summarizeGroup } from './summary';
+import { averageOf, dotted, flagsOf, hasFailed, isNearFailing, summarizeGroup, unitOf } from './summary';
 import {
   atRisk,
   changesSince,
@@ -59,8 +59,6 @@ export function formatShare(share: number | null): string {
 const shareOf = (part: number | null, whole: number): number | null =>
   part === null || whole === 0 ? null : part / whole;
 
-const joined = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' · ');
-
 function rateOf(members: ScoredMember[]): { share: number | null; passed: string; average: string | null } {
   const { passed, decided, averageTenths } = tallyOf(members);
   return {
@@ -77,7 +75,7 @@ function rateBar(label: string, members: ScoredMember[]): Bar {
     label,
     share,
     figure: formatShare(share),
-    detail: joined(passed, !!average && `average ${average}`),
+    detail: dotted(passed, average && `average ${average}`),
   };
 }
 
@@ -124,7 +122,7 @@ function componentsOf(group: Group, members: ScoredMember[]): Section {
       const share = shareOf(averageTenths, maxTenths);
       const points =
         averageTenths === null ? 'No points' : `${formatTenths(averageTenths)} of ${maxTenths / 10}`;
-      const detail = joined(points, failed > 0 && `${formatCount(failed)} failed it`);
+      const detail = dotted(points, failed > 0 && `${formatCount(failed)} failed it`);
       return { label: COMPONENT_NAMES[component], detail, share, figure: formatShare(share) };
     },
   );
@@ -143,7 +141,7 @@ function flightsIn(members: ScoredMember[], most: number): Section {
   const section = { title: 'Pass rate by flight', finding: null, note: null };
   const flights = flightsOf(members).map((flight) => ({
     ...flight,
-    bar: rateBar(flight.name, flight.members),
+    bar: rateBar(unitOf({ flight: flight.name }), flight.members),
   }));
   if (flights.every(({ key }) => key === ''))
     return { ...section, bars: [], note: 'No member has been given a flight.' };
@@ -199,7 +197,7 @@ export function briefingOf<T extends ScoredMember>(
   const { share, passed, average } = rateOf(members);
   const [failed, near] = [hasFailed, isNearFailing].map((is) => formatCount(members.filter(is).length));
   return {
-    line: joined(sharedTermsOf(group, members).line, plural(members.length, 'member')),
+    line: dotted(sharedTermsOf(group, members).line, plural(members.length, 'member')),
     passRate: formatShare(share),
     passed,
     average: average ?? '–',

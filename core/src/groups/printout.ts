@@ -15,12 +15,13 @@ import {
   tableOf,
   type Cell,
 } from './printout-parts';
-import { ownTermsOf, remarksOf, summarizeGroup, unitOf } from './summary';
+import { dotted, ownTermsOf, remarksOf, summarizeGroup, unitOf } from './summary';
 
-const STYLE = 'table{margin-top:8pt}td:first-child{width:22%;overflow-wrap:anywhere}';
+const STYLE = `body{font-size:9pt}table{margin-top:8pt}td:first-child{width:29%;overflow-wrap:anywhere}
+th:nth-child(2){width:1%}td+td:nth-child(-n+4) small{white-space:nowrap}`;
 /** Ruled boxes, with room to write above the targets. */
-const BLANK_STYLE =
-  'th+th,td+td{padding-left:5pt}td+td{min-width:44pt;padding-top:24pt;border-left:1px solid #999}';
+const BLANK_STYLE = `td:first-child{width:20%}th+th,td+td{padding-left:4pt;padding-right:4pt}
+td+td{min-width:36pt;padding-top:22pt;border-left:1px solid #999}`;
 
 /** A page with a row for each member. The name's column is added to those given. */
 interface Sheet {
@@ -35,7 +36,7 @@ function page(group: Group, members: ScoredMember[], sheet: Sheet): string {
   const title = `${group.name}: ${sheet.title} (unofficial)`;
   const terms = sharedTermsOf(group, members);
   const rows = members.map((member): Cell[] => [
-    [member.name, unitOf(member), chartName(member.input), ownTermsOf(terms, member)],
+    [member.name, dotted(unitOf(member), chartName(member.input)), ownTermsOf(terms, member)],
     ...sheet.cellsOf(member),
   ]);
   return documentOf(
@@ -76,22 +77,17 @@ export function resultsPage(group: Group, members: ScoredMember[], { measurement
 export function targetsPage(group: Group, members: ScoredMember[]): string {
   return page(group, members, {
     title: 'targets',
-    line: 'Write each result above its targets. "Max" earns full points.',
+    line: 'Write each result above its targets. "Max" earns full points. Minimums alone may not add up to a pass.',
     headings: ['Height', 'Waist', ...EVENT_HEADINGS],
     style: BLANK_STYLE,
     cellsOf({ input }) {
-      const box = (component: Component, text: string): Cell => [
-        '',
-        input.exempt[component] ? 'Exempt' : text,
-      ];
+      const box = (component: Component, ...lines: string[]): Cell =>
+        input.exempt[component] ? ['', 'Exempt'] : ['', ...lines];
       return [
         box('bodyComp', 'Inches'),
-        box('bodyComp', describeBounds(input, 'bodyComp') || 'Inches'),
+        box('bodyComp', 'Inches', describeBounds(input, 'bodyComp')),
         ...EVENT_COMPONENTS.map((component) =>
-          box(
-            component,
-            `${EVENT_INFO[input[`${component}Event`]].shortName} ${describeBounds(input, component)}`,
-          ),
+          box(component, EVENT_INFO[input[`${component}Event`]].shortName, describeBounds(input, component)),
         ),
       ];
     },

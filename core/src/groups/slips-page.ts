@@ -18,7 +18,7 @@ import {
   tableOf,
   type Cell,
 } from './printout-parts';
-import { remarksOf, unitOf } from './summary';
+import { dotted, remarksOf, unitOf } from './summary';
 
 const STYLE = `body{font-size:9pt}section{padding:12pt 0 9pt;border-bottom:1px dashed;break-inside:avoid}
 header{display:flex;justify-content:space-between;gap:12pt;overflow-wrap:anywhere}header>div+div{flex:none;text-align:right}
@@ -30,8 +30,8 @@ th:nth-child(-n+2),th:nth-child(6){width:19%}td:nth-child(6){font-weight:700}`;
 function adviceLine({ easiest, tier2, leavesTier2 }: Advice): string {
   return [
     easiest &&
-      `The last column is the easiest way, and makes ${formatTenths(easiest.score.compositeTenths ?? 0)}.`,
-    leavesTier2 && 'It does not count on Tier 2.',
+      `Reach every figure in bold, keep the rest, and you score ${formatTenths(easiest.score.compositeTenths ?? 0)}.`,
+    leavesTier2 && 'That does not count on Tier 2.',
     tier2 &&
       `Tier 2: with every minimum met and body fat at or under ${tier2.maxBodyFatPct}%, this test passes at ${formatTenths(tier2.compositeTenths)}.`,
   ]
@@ -60,7 +60,7 @@ function slipOf(group: Group, member: ScoredMember): string {
     return aims.length === 0 ? cells : [...cells, [aim ? describeTarget(input, component, aim.to) : '']];
   });
   const goal = aims.length === 0 ? [] : [advice?.goal === 'pass' ? 'To pass' : 'For Excellent'];
-  const line = (...parts: (string | null)[]): string => element('small', parts.filter(Boolean).join(' · '));
+  const line = (...parts: (string | null)[]): string => element('small', dotted(...parts));
   const remarks = remarksOf(member);
   return `<section><header><div>${element('h1', name)}${line(unitOf(member), chartName(input))}
 ${line(group.name, formatDate(date, 'long'), altitudeRange(input.altitudeGroup, input.edition))}</div>

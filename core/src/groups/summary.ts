@@ -7,11 +7,13 @@ import { altitudeRange } from '../standards/bands';
 import { CATEGORIES, COMPONENT_NAMES, EVENT_COMPONENTS, type Category, type Component } from '../terms';
 import type { Group, ScoredMember } from './group';
 
+/** "a · b", of the parts that are there. */
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
 /** "SSgt · Flight A". A flight that already says so is not called one twice. */
 export function unitOf({ rank, flight }: { rank?: string; flight?: string }): string {
-  return [rank, flight && (/\b(flight|flt)\b/i.test(flight) ? flight : `Flight ${flight}`)]
-    .filter(Boolean)
-    .join(' · ');
+  return dotted(rank, flight && (/\b(flight|flt)\b/i.test(flight) ? flight : `Flight ${flight}`));
 }
 
 /** The date and the altitude that a member was scored on, each only where it is not the one given. */
@@ -19,12 +21,10 @@ export function ownTermsOf(
   usual: Partial<Pick<Group, 'date' | 'altitudeGroup'>>,
   { date, input }: ScoredMember,
 ): string {
-  return [
+  return dotted(
     date !== usual.date && formatDate(date),
     input.altitudeGroup !== usual.altitudeGroup && altitudeRange(input.altitudeGroup, input.edition),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 /** What a leader must follow up, the most pressing first. */

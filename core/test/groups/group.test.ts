@@ -47,7 +47,7 @@ test.each([resultsPage, targetsPage])('a printout is unofficial and keeps names 
 });
 
 test('the blank sheet has each member’s targets', () => {
-  expect(targetsPage(group, members)).toContain('Push-ups Min 28 · Max 63');
+  expect(targetsPage(group, members)).toContain('<small>Push-ups</small><small>Min 28 · Max 63</small>');
 });
 
 test('a reused roster keeps the people and drops the results', () => {

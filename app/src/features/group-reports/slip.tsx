@@ -59,7 +59,14 @@ function Cards({ group, member, face }: SlipProps & { face: Face }): ReactElemen
       {face === 'result' ? (
         <>
           {remarks !== '' && <Notice kind="warning" text={remarks} />}
-          <ScoreCard ref={picture} name={name} facts={facts} best={false} whatIf={isWhatIf(date, today)} />
+          <ScoreCard
+            personal
+            ref={picture}
+            name={name}
+            facts={facts}
+            best={false}
+            whatIf={isWhatIf(date, today)}
+          />
         </>
       ) : (
         <>

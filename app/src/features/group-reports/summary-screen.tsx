@@ -13,7 +13,7 @@ import { Button } from '../../ui/controls/button';
 import { Columns, LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
 import { PointsBar } from '../../ui/controls/points-bar';
-import { Text } from '../../ui/controls/text';
+import { Text, type TextProps } from '../../ui/controls/text';
 import { SPACE } from '../../ui/controls/tokens';
 import { useAction } from '../../ui/controls/use-action';
 import { MemberRow } from '../../ui/group/member-row';
@@ -26,6 +26,20 @@ import { NoMembers } from './no-members';
 const TITLE = 'Summary';
 const MOST_FLIGHTS = 40;
 const AT_RISK = { first: 10, more: 50 };
+
+/** A percent sign is set smaller than the numerals. */
+function Figure({ children, ...props }: TextProps & { children: string }): ReactElement {
+  return (
+    <Text {...props}>
+      {children.replace('%', '')}
+      {children.endsWith('%') && (
+        <Text variant={props.variant === 'display' ? 'title' : 'label'} tone={props.tone}>
+          %
+        </Text>
+      )}
+    </Text>
+  );
+}
 
 function SectionPanel({ title, finding, bars, note }: Section): ReactElement {
   return (
@@ -42,7 +56,7 @@ function SectionPanel({ title, finding, bars, note }: Section): ReactElement {
                 </Text>
               ) : null}
             </View>
-            <Text variant="number">{figure}</Text>
+            <Figure variant="number">{figure}</Figure>
           </Row>
           <PointsBar share={share ?? 0} failed={failed} />
         </Stack>
@@ -102,9 +116,9 @@ export const GroupSummaryScreen = withGroup(useGroup, function GroupSummary({ gr
   const board = (
     <Stack gap="xs">
       <Row wrap gap="lg">
-        <Text variant="display" tone="accentText" testID="pass-rate">
+        <Figure variant="display" tone="accentText" testID="pass-rate" style={styles.rate}>
           {briefing.passRate}
-        </Text>
+        </Figure>
         <View style={LAYOUT.grow}>
           <Text variant="strong" testID="passed">
             {briefing.passed}
@@ -144,6 +158,7 @@ export const GroupSummaryScreen = withGroup(useGroup, function GroupSummary({ gr
 });
 
 const styles = StyleSheet.create({
+  rate: { letterSpacing: 0 },
   finding: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
   more: { paddingHorizontal: SPACE.md },
 });

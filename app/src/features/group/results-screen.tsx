@@ -1,5 +1,5 @@
 import { formatTenths } from '@pfra/core/format';
-import type { ScoredMember } from '@pfra/core/groups/group';
+import type { Group, ScoredMember } from '@pfra/core/groups/group';
 import { hasFailed, ownTermsOf, remarksOf, summarizeGroup, unitOf } from '@pfra/core/groups/summary';
 import { CATEGORIES } from '@pfra/core/terms';
 import { useMemo, type ReactElement } from 'react';
@@ -14,6 +14,11 @@ import { withGroup } from '../../ui/group/with-group';
 import { useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
 import { Verdict } from '../../ui/score/verdict';
+
+function aboutOf(group: Group, member: ScoredMember): string {
+  const own = ownTermsOf(group, member);
+  return [unitOf(member), own && `Scored for ${own}`].filter(Boolean).join('\n');
+}
 
 function Board({ members }: { members: ScoredMember[] }): ReactElement {
   const { counts, averageTenths } = summarizeGroup(members);
@@ -55,7 +60,7 @@ export const GroupResultsScreen = withGroup(useGroup, function GroupResults({ gr
         renderItem={({ item: member }) => (
           <MemberRow
             name={member.name}
-            about={[unitOf(member), ownTermsOf(group, member)].filter(Boolean).join('\n')}
+            about={aboutOf(group, member)}
             detail={remarksOf(member)}
             bad={hasFailed(member)}
             onPress={() => navigation.navigate('GroupMember', { groupId: group.id, memberId: member.id })}

@@ -17,13 +17,21 @@ import { STATUS_WORDS } from '../score/report-row';
 import { Verdict } from '../score/verdict';
 import { Card, CARD, Hero, type CardProps } from './card';
 
+interface TileProps {
+  facts: TestFacts;
+  component: Component;
+  /** A card for the member alone tells a Tier 2 pass from an exemption. */
+  personal?: boolean;
+}
+
 /** Body composition shows its points, never the measurements. */
-function Tile({ facts, component }: { facts: TestFacts; component: Component }): ReactElement | null {
+function Tile({ facts, component, personal }: TileProps): ReactElement | null {
   const { status, tenths, name, result } = summarize(facts, component);
   const edition = tenths === null || predatesStandards(facts) ? undefined : editionOf(facts);
   const measured = component === 'bodyComp' ? null : result;
   const points = tenths === null ? null : formatTenths(tenths);
-  const words = STATUS_WORDS[status];
+  const words =
+    personal && status === 'exempt' && !facts.exempt[component] ? 'Tier 2 pass' : STATUS_WORDS[status];
   const failed = status === 'missed' || status === 'dnf';
   const figure = measured ?? (failed ? null : points) ?? words;
   if (figure === null) return null;
@@ -45,13 +53,12 @@ function Tile({ facts, component }: { facts: TestFacts; component: Component }):
   );
 }
 
-interface ScoreCardProps extends CardProps {
-  facts: TestFacts;
+interface ScoreCardProps extends CardProps, Omit<TileProps, 'component'> {
   best: boolean;
   whatIf: boolean;
 }
 
-export function ScoreCard({ facts, best, whatIf, ...card }: ScoreCardProps): ReactElement {
+export function ScoreCard({ facts, best, whatIf, personal, ...card }: ScoreCardProps): ReactElement {
   const tenths = recordedTenths(facts, 'composite');
   const failure = failureLine(facts);
   const components = componentsOf(facts);
@@ -80,7 +87,7 @@ export function ScoreCard({ facts, best, whatIf, ...card }: ScoreCardProps): Rea
       {components.length > 0 && (
         <View style={styles.tiles}>
           {components.map((component) => (
-            <Tile key={component} facts={facts} component={component} />
+            <Tile key={component} {...{ facts, component, personal }} />
           ))}
         </View>
       )}
