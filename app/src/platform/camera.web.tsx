@@ -10,6 +10,7 @@ async function watch(
   onCode: (code: string) => void,
 ): Promise<void> {
   const { default: decode } = await import('qr/decode.js');
+  if (signal.aborted) return;
   const stream = await navigator.mediaDevices.getUserMedia({
     video: { facingMode: 'environment', width: 1280, height: 720 },
   });

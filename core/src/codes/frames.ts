@@ -30,7 +30,10 @@ export function framesOf(text: string): string[] | null {
 
 export type Scan =
   /** The code is not one of ours, or is damaged. */
-  { kind: 'foreign' } | { kind: 'partial'; read: number; count: number } | { kind: 'whole'; text: string };
+  | { kind: 'foreign' }
+  | { kind: 'newer' }
+  | { kind: 'partial'; read: number; count: number }
+  | { kind: 'whole'; text: string };
 
 function unpack(letters: string): Scan {
   try {
@@ -45,6 +48,7 @@ function unpack(letters: string): Scan {
 export function createFrameReader(): (code: string) => Scan {
   const texts = new Map<string, Map<number, string>>();
   return (code) => {
+    if (Number(/^PFRA(\d+):/.exec(code)?.[1]) > 1) return { kind: 'newer' };
     const [, mark, place, total, content] = FRAME.exec(code) ?? [];
     const count = Number(total);
     if (!mark || !content || Number(place) >= count || count > MAX_FRAMES) return { kind: 'foreign' };

@@ -35,7 +35,7 @@ function Frames({ frames, label }: { frames: string[]; label: string }): ReactEl
   const modules = encodeQR(at(frames, turn % count), 'raw', { border: 4 });
   return (
     <Stack gap="xs">
-      <View role="img" aria-label={label} testID="code" style={styles.code}>
+      <View accessible role="img" aria-label={label} testID="code" style={styles.code}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${modules.length} ${modules.length}`}>
           <Path d={pathOf(modules)} fill={SLAB.ground} />
         </Svg>

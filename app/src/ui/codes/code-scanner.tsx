@@ -20,6 +20,7 @@ const FAULTS: Record<CameraFault, string> = {
 function describe(scan: Scan | null): string {
   if (!scan) return 'Point the camera at the code on the other phone.';
   if (scan.kind === 'partial') return `Hold still: ${scan.read} of ${scan.count} parts read`;
+  if (scan.kind === 'newer') return 'That code is from a newer version. Update this app to read it.';
   return scan.kind === 'whole' ? 'The code was read.' : 'That code is not from this app.';
 }
 
