@@ -6,7 +6,7 @@ function sortKeys(_key: string, value: unknown): unknown {
 }
 
 /** The same text for the same content, whatever the order of its keys. */
-const canonicalJson = (value: unknown): string => JSON.stringify(value, sortKeys);
+export const canonicalJson = (value: unknown): string => JSON.stringify(value, sortKeys);
 
 export function sameContent(a: unknown, b: unknown): boolean {
   return JSON.stringify(a) === JSON.stringify(b) || canonicalJson(a) === canonicalJson(b);
@@ -40,4 +40,39 @@ export function merge(held: Envelope | undefined, incoming: Envelope): Envelope 
   const fields = mergeFields(held.fields, incoming.fields);
   if (later) return { ...held, fields, updatedAt: incoming.updatedAt };
   return fields === held.fields ? held : { ...held, fields };
+}
+
+/** A value on one of two phones whose clocks need not agree. Marks stand in for stamps: each names one exchange. */
+export interface Version<V> {
+  value: V;
+  /** The exchanges that first carried this value. Empty where none was ever given. */
+  marks: string[];
+  /** Every mark that this phone has had for the record. */
+  seen: ReadonlySet<string>;
+}
+
+export const hasSeen = (seen: ReadonlySet<string>, marks: string[]): boolean =>
+  marks.length === 0 || marks.some((mark) => seen.has(mark));
+
+/** Whether `a` was given by a phone that had `b`, and so corrects it. */
+export const corrects = <V>(a: Version<V>, b: Version<V>): boolean =>
+  hasSeen(a.seen, b.marks) && !hasSeen(b.seen, a.marks);
+
+/**
+ * The merge between two phones, where "newest" is decided by who had seen what. A correction wins, and otherwise the
+ * value that `covers` the other by saying all that it says. Null is a real disagreement.
+ */
+export function mergeVersions<V>(
+  held: Version<V>,
+  incoming: Version<V>,
+  covers: (a: V, b: V) => boolean,
+): Pick<Version<V>, 'value' | 'marks'> | null {
+  if (corrects(held, incoming)) return held;
+  if (corrects(incoming, held)) return incoming;
+  const [keep, take] = [covers(held.value, incoming.value), covers(incoming.value, held.value)];
+  if (!keep || !take) return keep ? held : take ? incoming : null;
+  // Both phones settle on one spelling: the fuller, then a fixed order of content.
+  const [a, b] = [canonicalJson(held.value), canonicalJson(incoming.value)];
+  const { value } = (a.length === b.length ? a >= b : a.length > b.length) ? held : incoming;
+  return { value, marks: [...new Set([...held.marks, ...incoming.marks])] };
 }

@@ -1,0 +1,79 @@
+// Finds which of this phone's entries each of the other phone's stands for.
+import { memberOf, type GroupMember } from '../groups/group';
+import { matchMembers } from '../groups/match-members';
+import { valuesFrom } from './cells';
+import { idOf, type Entry } from './entry';
+import { ask, contrast, type Merging } from './merge-entry';
+import { covers, describePart, labelOf, partsOf } from './parts';
+
+type Signs = (entry: Entry) => (string | undefined)[];
+type Filter = (entry: Entry) => boolean;
+
+export interface Pairing {
+  /** This phone's entry, by the other phone's. None is taken twice. */
+  pairs: Map<Entry, Entry>;
+  /** Each step pairs what the steps before it left, among the entries that pass. */
+  bySign(mySigns: Signs, theirSigns: Signs, among?: Filter): void;
+  byId(among?: Filter): void;
+  byName(among?: Filter): void;
+}
+
+const TRAITS = ['rank', 'flight', 'sex', 'age', 'statedAge'];
+
+/** Namesakes are one person unless something that they both have says otherwise. Then the leader is asked. */
+function areOnePerson(merging: Merging, mine: Entry, theirs: Entry, sure: boolean): boolean {
+  const { date } = merging;
+  const [a, b] = [partsOf(mine.cells), partsOf(theirs.cells)];
+  const alike = TRAITS.every((part) => {
+    const [one, other] = [a.get(part) ?? {}, b.get(part) ?? {}];
+    return covers(part, one, other, date) || covers(part, other, one, date);
+  });
+  if (sure && alike) return true;
+  const traits = (parts: typeof a): string =>
+    TRAITS.filter((part) => parts.has(part))
+      .map((part) => `${labelOf(part)}: ${describePart(part, parts.get(part) ?? {}, date)}`)
+      .join(', ');
+  return ask(merging, 'namesake', contrast(theirs, 'Same name', traits(a), traits(b))) === 'theirs';
+}
+
+export function createPairing(merging: Merging, mine: Entry[], theirs: Entry[]): Pairing {
+  const pairs = new Map<Entry, Entry>();
+  const taken = new Set<Entry>();
+  const free = (entries: Entry[], among?: Filter): Entry[] =>
+    entries.filter((entry) => !taken.has(entry) && (among?.(entry) ?? true));
+  function pair(own: Entry, other: Entry): void {
+    pairs.set(other, own);
+    taken.add(own).add(other);
+  }
+  const bySign: Pairing['bySign'] = (mySigns, theirSigns, among) => {
+    const signed = new Map(
+      free(mine, among).flatMap((own) => mySigns(own).map((sign) => [sign, own] as const)),
+    );
+    signed.delete(undefined);
+    for (const other of free(theirs, among)) {
+      const [own] = free(theirSigns(other).flatMap((sign) => signed.get(sign) ?? []));
+      if (own) pair(own, other);
+    }
+  };
+  return {
+    pairs,
+    bySign,
+    byId(among) {
+      const steps: Signs[] = [(entry) => [idOf(entry)], ({ ids }) => ids];
+      for (const signs of steps) bySign(signs, signs, among);
+    },
+    byName(among) {
+      const named = (entries: Entry[]): Map<GroupMember, Entry> =>
+        new Map(
+          free(entries, among)
+            .filter(({ cells }) => cells.name)
+            .map((entry) => [memberOf(valuesFrom(entry.cells)), entry]),
+        );
+      const [here, there] = [named(mine), named(theirs)];
+      for (const [row, { member, sure }] of matchMembers([...there.keys()], [...here.keys()])) {
+        const [own, other] = [here.get(member), there.get(row)];
+        if (own && other && areOnePerson(merging, own, other, sure)) pair(own, other);
+      }
+    },
+  };
+}
