@@ -35,7 +35,7 @@ export async function leader(year = 2027) {
     async add(id, name, { personId = `person-${id}`, ...more } = {}) {
       const person = { name, sex: 'male', birthDate: '1999-05-01', height: '70', ...more };
       await phone.put(PERSON, personId, person);
-      await phone.put(MEMBER, id, { ...person, groupId: phone.groupId, personId });
+      await phone.put(MEMBER, id, { ...person, groupId: phone.groupId, personId, position: 0 });
     },
     edit: (id, patch) => update((space) => space.patch(MEMBER, id, patch)),
     remove: (id) => update((space) => space.remove(MEMBER, id)),
@@ -53,8 +53,13 @@ export async function leader(year = 2027) {
           if (!answer) throw new Error(`It asked about ${key}`);
           choices.set(key, answer);
         }
-      const { questions, corrections, ...rest } = await acceptParcel(app, parcel, choices);
-      return { ...rest, questions: [...questions.values()], corrections: [...corrections.values()] };
+      const { questions, corrections, filled, ...rest } = await acceptParcel(app, parcel, choices);
+      return {
+        ...rest,
+        filled: [...filled.values()],
+        questions: [...questions.values()],
+        corrections: [...corrections.values()],
+      };
     },
   };
   return phone;

@@ -81,6 +81,8 @@ const holds = (title, check) =>
 holds('the same text a second time shows nothing and changes nothing', async (steps) => {
   await play(steps, async (to, text, answer) => {
     await to.take(text, answer);
+    // Packing brings the roster up to date with the test.
+    await to.pack();
     const before = [await to.members(), await to.people()];
     expect(await to.take(text)).toEqual(NOTHING);
     expect([await to.members(), await to.people()]).toEqual(before);

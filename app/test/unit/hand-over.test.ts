@@ -283,3 +283,12 @@ test('60 finished members fit a code that is shown in under four seconds', async
     });
   expect(framesOf(await a.pack()).length).toBeLessThanOrEqual(24);
 });
+
+test('an exemption for one test reaches neither roster', async () => {
+  const [[a], other] = [await threeLeaders(), await leader()];
+  await a.edit('m1', { exempt: exempt('cardio') });
+  await other.take(a);
+  expect(await a.take(other)).toEqual(NOTHING);
+  expect((await other.member('m1')).exempt.cardio).toBe(true);
+  expect((await other.people()).filter((person) => person.exempt?.cardio)).toEqual([]);
+});

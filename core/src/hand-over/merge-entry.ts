@@ -69,10 +69,10 @@ export function mergeParts(merging: Merging, mine: Entry, theirs: Entry, member?
     Object.assign(cells, (merged ?? sides[ask(merging, 'value', about())]).value);
     marks[part] = merged?.marks ?? [mark];
     if (!merged || merged.value === sides.mine.value) continue;
-    if (!says(merged.value, sides.mine.value)) {
-      const correction = about();
-      if (!review.corrections.has(correction.key)) review.corrections.set(correction.key, correction);
-    } else if (!says(sides.mine.value, merged.value)) review.filled.push(label);
+    const change = about();
+    if (review.corrections.has(change.key) || review.filled.has(change.key)) continue;
+    if (!says(merged.value, sides.mine.value)) review.corrections.set(change.key, change);
+    else if (!says(sides.mine.value, merged.value)) review.filled.set(change.key, label);
   }
   return joined(mine, theirs, { cells, marks });
 }

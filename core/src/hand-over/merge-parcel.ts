@@ -105,7 +105,13 @@ function mergePeople(
 
 /** Merges another phone's copy of a test into this one's. An answer can raise further questions, so run it after each. */
 export function mergeParcel(held: Held, incoming: Parcel, choices: Choices, mark: string): Merged {
-  const review: Review = { added: [], removed: [], filled: [], corrections: new Map(), questions: new Map() };
+  const review: Review = {
+    added: [],
+    removed: [],
+    filled: new Map(),
+    corrections: new Map(),
+    questions: new Map(),
+  };
   const start: Merging = { mark, choices, review, date: dateOf(incoming.group) };
   const group = held.group ? mergeParts(start, held.group, incoming.group) : incoming.group;
   const merging = { ...start, date: dateOf(group) };

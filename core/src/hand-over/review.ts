@@ -18,8 +18,8 @@ export interface Question extends Contrast {
 export interface Review {
   added: string[];
   removed: string[];
-  /** The label of each blank that is filled. */
-  filled: string[];
+  /** The label of each blank that is filled, by key. */
+  filled: Map<string, string>;
   /** What the other phone corrected or erased, by key. */
   corrections: Map<string, Contrast>;
   questions: Map<string, Question>;
@@ -29,4 +29,4 @@ export const unanswered = ({ questions }: Review, choices: Choices): number =>
   [...questions.keys()].filter((key) => !choices.has(key)).length;
 
 export const changeCount = ({ added, removed, filled, corrections, questions }: Review): number =>
-  added.length + removed.length + filled.length + corrections.size + questions.size;
+  added.length + removed.length + filled.size + corrections.size + questions.size;

@@ -115,9 +115,9 @@ function Changes({ review: { corrections, filled, added, removed } }: { review: 
           </Paged>
         </Panel>
       )}
-      {filled.length > 0 && (
+      {filled.size > 0 && (
         <Panel flush title="Blanks to fill" testID="filled">
-          {[...groupBy(filled, (label) => label)].map(([label, { length }]) => (
+          {[...groupBy(filled.values(), (label) => label)].map(([label, { length }]) => (
             <FactRow key={label} label={label} value={plural(length, 'member')} />
           ))}
         </Panel>

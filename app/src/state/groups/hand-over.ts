@@ -14,6 +14,7 @@ import { DAMAGED, writeParcel } from '@pfra/core/hand-over/format';
 import { LEDGER } from '@pfra/core/hand-over/ledger';
 import { mergeParcel, type Held } from '@pfra/core/hand-over/merge-parcel';
 import { unanswered, type Choices, type Review } from '@pfra/core/hand-over/review';
+import { emptied, patched } from '@pfra/core/records/changes';
 import { isLive, valuesOf, type Envelope } from '@pfra/core/records/envelope';
 import { readValues, type Kind } from '@pfra/core/records/kind';
 import { newId } from '../../platform/ids';
@@ -113,6 +114,23 @@ async function writeEntries(
   await Promise.all(after.map(write));
 }
 
+/**
+ * The roster learns from a member whose stamps are the newer, and one who has just arrived has new stamps throughout.
+ * Their person is made newer still, so that an exemption for this test does not become a standing one.
+ */
+async function renewPeople(space: Space, before: Entry[], members: Entry[]): Promise<void> {
+  const places = new Map(
+    before.filter(isPresent).map((entry) => [idOf(entry), entry.cells.position ?? null]),
+  );
+  const placed = members.filter((entry) => places.get(idOf(entry)) !== (entry.cells.position ?? null));
+  for (const id of placed.flatMap(({ personId }) => personId ?? [])) {
+    const held = await space.get({ kind: PERSON.name, id });
+    if (!isLive(held)) continue;
+    const blank = emptied(held, held, Object.keys(PERSON.fields), space.nowMs + 1);
+    await space.put(patched(held, blank, valuesOf(held), space.nowMs), held, PERSON.synced);
+  }
+}
+
 /** All or nothing. It is merged again as it is written, so that a second tap or another tab loses and doubles nothing. */
 export async function acceptParcel(app: App, incoming: Parcel, choices: Choices): Promise<Review> {
   const done = await app.database.update(async (space) => {
@@ -129,6 +147,7 @@ export async function acceptParcel(app: App, incoming: Parcel, choices: Choices)
     await writeEntries(space, GROUP, held.group ? [held.group] : [], [parcel.group]);
     await writeEntries(space, PERSON, held.people, parcel.people);
     await writeEntries(space, MEMBER, held.members, members, groupId);
+    await renewPeople(space, held.members, members);
     const staying = new Set(members.map(idOf));
     for (const id of held.members.filter(isPresent).map(idOf))
       if (!staying.has(id)) await space.remove(MEMBER, id);
