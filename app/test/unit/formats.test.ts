@@ -60,6 +60,7 @@ describe.each([
     });
     expect(indexes.getSliceRowIds(ROSTERS, groupId).map(member)).toEqual([
       {
+        personId: deviceFixture(3).find(({ table }) => table.endsWith('/person')).key,
         name: 'Member A',
         birthDate: null,
         form: { sex: 'male', age: '27', height: '70', strengthValue: '50' },
@@ -67,7 +68,7 @@ describe.each([
     ]);
   }
 
-  test.each([1, 2])('a store of format %i opens whole, and a wipe empties it', async (format) => {
+  test.each([1, 2, 3])('a store of format %i opens whole, and a wipe empties it', async (format) => {
     const device = await open(deviceFixture(format));
     expectWhole(device);
     expectWhole(await launch(device.storage));

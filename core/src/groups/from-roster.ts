@@ -48,5 +48,10 @@ export function changesFrom(group: GroupTerms, member: GroupMember, row: RosterR
   };
 }
 
-export const memberFromRoster = (group: GroupTerms, row: RosterRow): GroupMember =>
-  withChanges({ ...NOBODY, name: row.name || `Line ${row.line}` }, changesFrom(group, NOBODY, row));
+/** `known` is what the roster has of the person. It fills what the row leaves blank. */
+export const memberFromRoster = (
+  group: GroupTerms,
+  row: RosterRow,
+  known: GroupMember = NOBODY,
+): GroupMember =>
+  withChanges({ ...known, name: row.name || `Line ${row.line}` }, changesFrom(group, known, row));

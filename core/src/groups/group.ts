@@ -1,12 +1,16 @@
 import type { CalendarDate } from '../dates';
 import { EMPTY_FORM, readForm, type FormReading, type TestForm } from '../entry/test-form';
-import type { Patch } from '../records/kind';
+import { readTyped } from '../entry/typed';
+import { valuesOf, type Live } from '../records/envelope';
+import { readValues, type Patch } from '../records/kind';
+import { LIMITS } from '../scoring/limits';
 import { scoreTest } from '../scoring/score';
 import type { Score } from '../scoring/types';
 import { editionFor } from '../standards/editions';
 import type { Standards } from '../standards/types';
-import type { AltitudeGroup } from '../terms';
-import type { MemberFields } from './kinds';
+import type { AltitudeGroup, Component } from '../terms';
+import { MEMBER, type MemberFields } from './kinds';
+import { carriedAge, type StatedAge } from './stated-age';
 
 export const MAX_MEMBERS = 2000;
 
@@ -32,6 +36,7 @@ export interface GroupMember {
   rank?: string;
   flight?: string;
   birthDate: CalendarDate | null;
+  statedAge?: StatedAge;
   /** What was given for this member, such as a test date of their own. The rest follows the group. */
   form: Partial<TestForm>;
 }
@@ -47,11 +52,22 @@ export function memberOf({
   rank,
   flight,
   birthDate,
+  statedAge,
   ...fields
 }: Partial<MemberFields>): GroupMember {
   const form = Object.entries(fields).filter(([field]) => field !== 'groupId' && field !== 'position');
-  return { personId, name, rank, flight, birthDate: birthDate ?? null, form: Object.fromEntries(form) };
+  return {
+    personId,
+    name,
+    rank,
+    flight,
+    birthDate: birthDate ?? null,
+    statedAge,
+    form: Object.fromEntries(form),
+  };
 }
+
+export const memberIn = (record: Live): GroupMember => memberOf(readValues(MEMBER, valuesOf(record)) ?? {});
 
 export const fieldsOf = ({ form, ...person }: MemberChanges): Patch<MemberFields> => ({ ...form, ...person });
 
@@ -64,7 +80,10 @@ export interface ScoredMember extends FormReading {
   name: string;
   rank: string;
   flight: string;
+  /** Its `age` is the typed one, or one carried from another day while the charts are sure. */
   form: TestForm;
+  /** No age that can be read was given, or a birthday could have changed the chart since one was. */
+  needsAge: boolean;
   score: Score;
 }
 
@@ -74,9 +93,44 @@ export function scoreMember(
 ): ScoredMember {
   const { date, altitudeGroup } = group;
   const form = { ...EMPTY_FORM, altitudeGroup, ...member.form, date: member.form.date ?? date };
-  const { personId, name, rank = '', flight = '' } = member;
-  const reading = readForm(form, { today: date, birthDate: member.birthDate, saved: group });
-  return { personId, name, rank, flight, form, ...reading, score: scoreTest(reading.input) };
+  const { personId, name, rank = '', flight = '', birthDate, statedAge } = member;
+  if (statedAge && birthDate === null && member.form.age === undefined)
+    form.age = String(carriedAge(statedAge, form.date, editionFor(form.date, group)) ?? '');
+  const reading = readForm(form, { today: date, birthDate, saved: group });
+  const needsAge = birthDate === null && reading.input.age === null;
+  return { personId, name, rank, flight, form, needsAge, ...reading, score: scoreTest(reading.input) };
+}
+
+/** Whether anything was recorded for a component, whether or not it can be scored yet. */
+export function isTested({ form, input }: ScoredMember, component: Component): boolean {
+  if (component === 'bodyComp') return form.waist.trim() !== '';
+  return input[`${component}Value`] !== null || form[`${component}Value`].trim() !== '';
+}
+
+export const countAgesNeeded = (members: ScoredMember[]): number =>
+  members.filter(({ needsAge }) => needsAge).length;
+
+/** How many are scored at another altitude than their group's. */
+export const countOwnAltitudes = (
+  { altitudeGroup }: Pick<Group, 'altitudeGroup'>,
+  members: ScoredMember[],
+): number => members.filter(({ form }) => form.altitudeGroup !== altitudeGroup).length;
+
+/** Before a test leaves `date`, an age that was typed for that day is tied to it. Null where there is none to tie. */
+export function datedAge({ age = '' }: GroupMember['form'], date: CalendarDate): Patch<MemberFields> | null {
+  const years = readTyped(LIMITS.age, age).value;
+  return years === null ? null : { age: null, statedAge: { years, on: date } };
+}
+
+/** Whether a member would be asked their age, were their test moved from one date to other terms. */
+export function needsAgeAfterMove(
+  member: GroupMember,
+  from: CalendarDate,
+  to: Parameters<typeof scoreMember>[0],
+): boolean {
+  const { age, ...form } = member.form;
+  const statedAge = !form.date && datedAge({ age }, from)?.statedAge;
+  return scoreMember(to, statedAge ? { ...member, form, statedAge } : member).needsAge;
 }
 
 /** The same person on another day: who they are and their events, without any result. */

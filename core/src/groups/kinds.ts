@@ -4,6 +4,7 @@ import type { CalendarDate } from '../dates';
 import { FORM_FIELDS, type FormEdits } from '../entry/draft';
 import type { Kind } from '../records/kind';
 import type { AltitudeGroup } from '../terms';
+import type { StatedAge } from './stated-age';
 
 export interface GroupFields {
   name: string;
@@ -34,10 +35,14 @@ export interface PersonFields extends Pick<FormEdits, Usual> {
   rank?: string;
   flight?: string;
   birthDate?: CalendarDate;
-  /** An age that was given without a birth date, and the day on which it was true. */
-  statedAge?: { years: number; on: CalendarDate };
+  statedAge?: StatedAge;
 }
 
+export interface Person extends PersonFields {
+  id: string;
+}
+
+const statedAge = z.object({ years: z.int(), on: z.iso.date() });
 const { sex, chart, height, strengthEvent, coreEvent, cardioEvent, exempt } = FORM_FIELDS;
 
 /** Someone on the leader's roster, as they are now. */
@@ -50,7 +55,7 @@ export const PERSON: Kind<PersonFields> = {
     rank: z.string(),
     flight: z.string(),
     birthDate: z.iso.date(),
-    statedAge: z.object({ years: z.int(), on: z.iso.date() }),
+    statedAge,
   },
   required: ['name'],
 };
@@ -65,6 +70,8 @@ export interface MemberFields extends FormEdits {
   rank?: string;
   flight?: string;
   birthDate?: CalendarDate;
+  /** An age from another day. It counts only while no `age` is given, which is the age on the day of the test. */
+  statedAge?: StatedAge;
 }
 
 export const MEMBER: Kind<MemberFields> = {
@@ -79,6 +86,21 @@ export const MEMBER: Kind<MemberFields> = {
     rank: z.string(),
     flight: z.string(),
     birthDate: z.iso.date(),
+    statedAge,
   },
   required: ['groupId'],
+};
+
+export interface NewcomerFields {
+  /** A member's fields, under the id of the group that they will join, or under the roster's own key. */
+  typed?: Record<string, Record<string, unknown>>;
+}
+
+/** Members and people who are being typed in, and are not yet added. */
+export const NEWCOMERS: Kind<NewcomerFields> = {
+  name: 'newcomers',
+  synced: false,
+  single: true,
+  passing: true,
+  fields: { typed: z.record(z.string(), z.record(z.string(), z.unknown())) },
 };

@@ -1,18 +1,6 @@
-import { RANK_FIRST } from '../files/roster/layout';
 import { groupBy } from '../group-by';
 import type { GroupMember } from './group';
-
-/** "Adams, John", "SSgt Adams, John" and "john adams" are one name. */
-function nameOf({ name }: GroupMember): string {
-  const [last = '', ...others] = name.replace(RANK_FIRST, '').split(',');
-  return (
-    [...others, last]
-      .join('')
-      .normalize('NFD')
-      .toLowerCase()
-      .replace(/[^\p{L}\d]/gu, '') || name
-  );
-}
+import { nameKey, rankOf } from './names';
 
 interface Person {
   member: GroupMember;
@@ -23,7 +11,7 @@ interface Person {
 const personOf = (member: GroupMember): Person => ({
   member,
   traits: [
-    member.rank || RANK_FIRST.exec(member.name)?.[1],
+    rankOf(member),
     member.flight,
     member.birthDate,
     member.form.sex,
@@ -47,7 +35,7 @@ export interface Match {
 }
 
 const byName = (members: GroupMember[]): Map<string, Person[]> =>
-  groupBy(members.map(personOf), ({ member }) => nameOf(member));
+  groupBy(members.map(personOf), ({ member }) => nameKey(member.name));
 
 /** Finds each row's member by name, and among namesakes by what else the row gives. None is taken twice. */
 export function matchMembers(rows: GroupMember[], members: GroupMember[]): Map<GroupMember, Match> {

@@ -1,3 +1,4 @@
+import { at } from '../at';
 import { formatDate } from '../dates';
 import { describeResult } from '../files/import/describe';
 import type { RosterRow } from '../files/roster/read-roster';
@@ -12,17 +13,22 @@ import {
   type Described,
   type Update,
 } from '../files/updates';
-import { liveWith, valuesOf, type Live } from '../records/envelope';
+import { liveWith, type Live } from '../records/envelope';
 import { factsOf } from '../records/facts';
-import { readValues } from '../records/kind';
+import { altitudeRange } from '../standards/bands';
 import { CHART_NAMES, COMPONENT_NAMES, EVENT_COMPONENTS, EVENT_INFO, SEX_NAMES } from '../terms';
 import { changesFrom, memberFromRoster, type GroupTerms } from './from-roster';
-import { fieldsOf, memberOf, scoreMember, withChanges, type GroupMember, type MemberChanges } from './group';
-import { MEMBER } from './kinds';
+import { fieldsOf, memberIn, scoreMember, withChanges, type GroupMember, type MemberChanges } from './group';
+import type { Person } from './kinds';
+import { addedAt } from './learn-people';
 import { matchMembers } from './match-members';
+import { memberFor, recognise } from './person';
 
 export interface RosterPlan {
+  /** Those who are surely on the roster have their `personId`. */
   added: GroupMember[];
+  /** Of `added`, those who share a name with someone on the roster, and may be another person. */
+  namesakes: string[];
   /** Each key is a member's id. With `namesake`, the row may be another person, who is added if it is turned down. */
   updates: (Update<Live> & { namesake?: GroupMember })[];
   /** How many are here already, with nothing new. */
@@ -54,7 +60,8 @@ export function describeMember(group: GroupTerms, member: GroupMember): Describe
     ...Object.fromEntries(results),
     'Body fat': form.bodyFat,
     Chart: member.form.chart && CHART_NAMES[member.form.chart],
-    'Altitude group': member.form.altitudeGroup,
+    Altitude:
+      member.form.altitudeGroup === undefined ? null : altitudeRange(input.altitudeGroup, input.edition),
     Tested: member.form.date && formatDate(member.form.date),
   };
 }
@@ -63,9 +70,8 @@ export function describeMember(group: GroupTerms, member: GroupMember): Describe
 const DECIDES = /^(date|altitudeGroup|chart|exempt|didNotFinish|bodyFatPct|\w+(Exempt|Dnf))$/;
 const WHO = ['Sex', 'Born', 'Flight', 'Rank'];
 
-/** What came with the member has the stamp of their place in the roster. */
 function withChange(record: Live, change: MemberChanges): { changed: Live; replacesTyped: boolean } {
-  const added = record.fields.position?.updatedAt ?? record.updatedAt;
+  const added = addedAt(record);
   const stampOf = (field: string): string => record.fields[field]?.updatedAt ?? added;
   const fields = Object.entries(fieldsOf(change)).map(([field, value]) => [
     field,
@@ -77,9 +83,20 @@ function withChange(record: Live, change: MemberChanges): { changed: Live; repla
   };
 }
 
+export interface RosterContext {
+  people?: Person[];
+  /** The rows are a group's results, as this app exports them. */
+  exported?: boolean;
+}
+
 /** Sorts a roster's rows into new members, changes to those who are here, and rows that cannot be trusted. */
-export function planRoster(group: GroupTerms, rows: RosterRow[], stored: Live[]): RosterPlan {
-  const plan: RosterPlan = { added: [], updates: [], known: 0, leftOut: [], problems: [] };
+export function planRoster(
+  group: GroupTerms,
+  rows: RosterRow[],
+  stored: Live[],
+  { people = [], exported = false }: RosterContext = {},
+): RosterPlan {
+  const plan: RosterPlan = { added: [], namesakes: [], updates: [], known: 0, leftOut: [], problems: [] };
   const read = new Map<GroupMember, RosterRow>();
   for (const row of rows) {
     const unsafe = row.problems.some(({ key }) => key === null || DECIDES.test(key));
@@ -88,17 +105,23 @@ export function planRoster(group: GroupTerms, rows: RosterRow[], stored: Live[])
   }
   const positionOf = ({ fields }: Live): number => Number(fields.position?.value);
   const records = new Map(
-    [...stored]
-      .sort((a, b) => positionOf(a) - positionOf(b))
-      .map((record) => [memberOf(readValues(MEMBER, valuesOf(record)) ?? {}), record]),
+    [...stored].sort((a, b) => positionOf(a) - positionOf(b)).map((record) => [memberIn(record), record]),
   );
   const matches = matchMembers([...read.keys()], [...records.keys()]);
+  // In the group's own export, a rank or a flight that differs has been changed since: it is no other person.
+  const isOwnExport = exported && matches.size * 2 > read.size;
+  const recognitions = recognise([...read.keys()], people, group.date);
+  const present = new Set([...records.keys()].map(({ personId }) => personId));
 
-  for (const [member, row] of read) {
-    const { member: match, sure } = matches.get(member) ?? {};
+  for (const [index, [given, row]] of [...read].entries()) {
+    const { person, hasNamesake } = at(recognitions, index);
+    const isOnRoster = person && row.name !== '' && !present.has(person.id);
+    const member = isOnRoster ? memberFromRoster(group, row, memberFor(person)) : given;
+    const { member: match, sure } = matches.get(given) ?? {};
     const record = match && records.get(match);
     if (!match || !record) {
       plan.added.push(member);
+      if (hasNamesake) plan.namesakes.push(member.name);
       continue;
     }
     const change = changesFrom(group, match, row);
@@ -115,12 +138,11 @@ export function planRoster(group: GroupTerms, rows: RosterRow[], stored: Live[])
       continue;
     }
     const replaced = changes.filter(({ from }) => from !== '');
-    const another =
-      row.name === '' ||
-      replaced.some(
-        ({ label, from, to }) =>
-          WHO.includes(label) || (label === 'Age' && Math.abs(Number(from) - Number(to)) > 1),
-      );
+    const unlike = replaced.some(
+      ({ label, from, to }) =>
+        WHO.includes(label) || (label === 'Age' && Math.abs(Number(from) - Number(to)) > 1),
+    );
+    const another = !isOwnExport && (row.name === '' || unlike);
     const { changed, replacesTyped } = withChange(record, change);
     const doubt = another
       ? ' is the same person (if not, another is added)'
@@ -131,7 +153,7 @@ export function planRoster(group: GroupTerms, rows: RosterRow[], stored: Live[])
       key: record.id,
       title: match.name + doubt,
       differences: changes,
-      suggested: doubt === '' && !change.form?.date && !(replacesTyped && replaced.length > 0),
+      suggested: doubt === '' && !unlike && !change.form?.date && !(replacesTyped && replaced.length > 0),
       change: changed,
       ...(another && { namesake: member }),
     });

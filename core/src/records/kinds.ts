@@ -3,7 +3,7 @@ import { GOAL_DRAFT } from '../entry/goal-draft';
 import { PAST_DRAFT } from '../entry/past-draft';
 import { PRACTICE_CORRECTION, PRACTICE_DRAFT } from '../entry/practice-draft';
 import { HEAT } from '../groups/heat';
-import { GROUP, MEMBER, PERSON } from '../groups/kinds';
+import { GROUP, MEMBER, NEWCOMERS, PERSON } from '../groups/kinds';
 import { CLOCKS } from '../training/clock';
 import { GOAL } from '../training/goal';
 import { PRACTICE } from '../training/practice';
@@ -25,6 +25,7 @@ export const KINDS: AnyKind[] = [
   GROUP,
   MEMBER,
   PERSON,
+  NEWCOMERS,
   HEAT,
   PRACTICE,
   PRACTICE_DRAFT,

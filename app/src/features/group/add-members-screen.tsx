@@ -1,24 +1,30 @@
+import { isGroupExport } from '@pfra/core/files/roster/layout';
 import { readRoster } from '@pfra/core/files/roster/read-roster';
 import type { Limits } from '@pfra/core/files/tables/source';
 import { isSettled } from '@pfra/core/files/tables/table';
 import { acceptedOf } from '@pfra/core/files/updates';
 import { listOf, plural } from '@pfra/core/format';
-import { MAX_MEMBERS, NOBODY, scoreMember, withChanges } from '@pfra/core/groups/group';
+import { MAX_MEMBERS } from '@pfra/core/groups/group';
+import { describePeople } from '@pfra/core/groups/names';
+import { describePerson, isBegun, recognise } from '@pfra/core/groups/person';
 import { addedBy } from '@pfra/core/groups/plan-roster';
-import { useCallback, useState } from 'react';
+import Users from 'lucide-react-native/icons/users';
+import { useCallback } from 'react';
 import { useApp } from '../../state/app';
-import { addRoster, previewRoster } from '../../state/groups/rosters';
-import { useGroup, useGroupActions } from '../../state/groups/use-groups';
+import { addNewcomer, addRoster, previewRoster } from '../../state/groups/rosters';
+import { useGroup } from '../../state/groups/use-groups';
+import { useNewcomer, usePeople, usePeopleOutside } from '../../state/groups/use-people';
 import { Button } from '../../ui/controls/button';
 import { Panel } from '../../ui/controls/layout';
+import { ListRow } from '../../ui/controls/list-row';
 import { Notice } from '../../ui/controls/notice';
 import { useToast } from '../../ui/controls/toast';
 import { useAction } from '../../ui/controls/use-action';
+import { PersonFields } from '../../ui/group/person-fields';
 import { useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
 import { SheetInput } from '../../ui/sheets/sheet-input';
 import { useSheet, type SheetReader } from '../../ui/sheets/use-sheet';
-import { MemberFields } from './member-fields';
 import { RosterPreview, type FoundRoster } from './roster-preview';
 import { withGroup } from '../../ui/group/with-group';
 
@@ -32,9 +38,10 @@ function actionFor(added: number, updated: number): string {
 export const AddMembersScreen = withGroup(useGroup, function AddMembers({ group }) {
   const app = useApp();
   const navigation = useNav();
-  const groups = useGroupActions();
   const toast = useToast();
-  const [member, setMember] = useState(NOBODY);
+  const [typed, type] = useNewcomer(group.id);
+  const people = usePeople() ?? [];
+  const outside = usePeopleOutside(group) ?? [];
   const done = (): void => navigation.popTo('Group', { groupId: group.id });
 
   const read = useCallback<SheetReader<FoundRoster>>(
@@ -48,14 +55,15 @@ export const AddMembersScreen = withGroup(useGroup, function AddMembers({ group 
         choices,
       });
       const rows = isSettled(reading) ? [...reading.rows()] : [];
-      return { reading, rows, plan: await previewRoster(app, group, rows) };
+      const exported = isGroupExport(reading.columns.map(({ heading }) => heading));
+      return { reading, rows, exported, plan: await previewRoster(app, group, { rows, exported }) };
     },
     [app, group],
   );
   const sheet = useSheet(LIMITS, read);
   const { found, answers } = sheet;
-  const addAll = useAction(async ({ rows }: FoundRoster) => {
-    const { added, updated } = await addRoster(app, group, rows, answers);
+  const addAll = useAction(async (roster: FoundRoster) => {
+    const { added, updated } = await addRoster(app, group, roster, answers);
     toast({
       message: listOf([
         (added > 0 || updated === 0) && `${plural(added, 'member')} added`,
@@ -64,14 +72,22 @@ export const AddMembersScreen = withGroup(useGroup, function AddMembers({ group 
     });
     done();
   });
-  const addOne = useAction(async () => {
-    const name = member.name.trim();
-    const problem = name === '' ? 'Enter a name' : Object.values(scoreMember(group, member).errors)[0];
-    if (problem) throw new Error(problem);
-    await groups.add(group.id, [{ ...member, name }]);
-    setMember(NOBODY);
-    toast({ message: `${name} added` });
+  const addOne = useAction(async (thenLeave: boolean) => {
+    toast({ message: `${await addNewcomer(app, group)} added` });
+    if (thenLeave) done();
   });
+  const begun = typed !== null && isBegun(typed);
+  const total = group.memberIds.length + Number(begun);
+
+  function whoIsTyped(): string | undefined {
+    const [{ person, hasNamesake } = {}] = begun ? recognise([typed], people, group.date) : [];
+    if (!person)
+      return hasNamesake ? 'Someone on your roster has this name. This adds another person.' : undefined;
+    return outside.includes(person)
+      ? `On your roster, which fills the blanks. ${describePerson(person, group.date)}`
+      : `${person.name} is already in this test. This adds another person.`;
+  }
+  const remark = whoIsTyped();
 
   const [adding, updating] = found
     ? [addedBy(found.plan, answers).length, acceptedOf(found.plan.updates, answers).length]
@@ -89,23 +105,52 @@ export const AddMembersScreen = withGroup(useGroup, function AddMembers({ group 
         />
       </>
     ) : (
-      group.memberIds.length > 0 && (
-        <Button label={`Done: ${plural(group.memberIds.length, 'member')}`} onPress={done} />
+      total > 0 && (
+        <>
+          {addOne.error && <Notice kind="error" text={addOne.error} />}
+          <Button
+            label={`Done: ${plural(total, 'member')}`}
+            disabled={addOne.busy}
+            onPress={() => (begun ? addOne.run(true) : done())}
+          />
+        </>
       )
     );
   return (
     <Screen title="Add members" footer={footer}>
+      {!found && outside.length > 0 && (
+        <Panel flush>
+          <ListRow
+            first
+            icon={Users}
+            title="Pick from your roster"
+            detail={`${describePeople(outside.length)} not in this test`}
+            onPress={() => navigation.navigate('PickPeople', { groupId: group.id })}
+          />
+        </Panel>
+      )}
       <Panel title="From a spreadsheet">
         <SheetInput sheet={sheet} example={'Name, Sex, Age, Height\nMember A, M, 27, 70'} />
       </Panel>
       {found ? (
         <RosterPreview group={group} sheet={sheet} found={found} />
       ) : (
-        <Panel title="Or one at a time">
-          <MemberFields member={member} onChange={(changes) => setMember(withChanges(member, changes))} />
-          {addOne.error && <Notice kind="error" text={addOne.error} />}
-          <Button label="Add member" busy={addOne.busy} onPress={addOne.run} />
-        </Panel>
+        typed && (
+          <Panel title="Or one at a time">
+            <PersonFields
+              isNew
+              terms={group}
+              member={typed}
+              onChange={(changes) => {
+                addOne.clearError();
+                type(changes);
+              }}
+            />
+            {remark && <Notice text={remark} />}
+            {addOne.error && total === 0 && <Notice kind="error" text={addOne.error} />}
+            <Button label="Add member" busy={addOne.busy} onPress={() => addOne.run(false)} />
+          </Panel>
+        )
       )}
     </Screen>
   );

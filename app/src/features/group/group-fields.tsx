@@ -1,7 +1,9 @@
 import { testDateError } from '@pfra/core/entry/test-form';
-import type { Group } from '@pfra/core/groups/group';
+import { plural } from '@pfra/core/format';
+import { countAgesNeeded, countOwnAltitudes, needsAgeAfterMove, type Group } from '@pfra/core/groups/group';
 import { editionFor } from '@pfra/core/standards/editions';
 import type { ReactElement } from 'react';
+import { useMembers, useScoredMembers } from '../../state/groups/use-groups';
 import { DateField } from '../../ui/controls/date-field';
 import { FieldError, TextField } from '../../ui/controls/field';
 import { LAYOUT, Row } from '../../ui/controls/layout';
@@ -21,6 +23,29 @@ export const toStore = (
   name: details.name.trim() || UNNAMED,
   standardsVersion: editionFor(details.date, saved).version,
 });
+
+/** What a change of date or altitude would leave undone. */
+function Consequences({ details, saved }: { details: GroupDetails; saved: Group }): ReactElement {
+  const members = useScoredMembers(saved);
+  const moved = toStore(details, saved);
+  const asked = useMembers(saved).filter(([, member]) => needsAgeAfterMove(member, saved.date, moved)).length;
+  const [ages, altitudes] = [asked - countAgesNeeded(members), countOwnAltitudes(saved, members)];
+  return (
+    <>
+      {ages > 0 && (
+        <Notice
+          kind="warning"
+          text={`On this date a birthday could change the chart for ${plural(ages, 'member')}. They have no score until their age is given again.`}
+        />
+      )}
+      {altitudes > 0 && (
+        <Notice
+          text={`The group’s altitude does not apply to ${plural(altitudes, 'member')} with their own. Change that on their page.`}
+        />
+      )}
+    </>
+  );
+}
 
 export function GroupFields({
   details,
@@ -58,6 +83,7 @@ export function GroupFields({
         />
       </Row>
       {error && <FieldError>{error}</FieldError>}
+      {saved && !error && <Consequences details={details} saved={saved} />}
       {saved && edition.version !== saved.standardsVersion && (
         <Notice
           kind="warning"

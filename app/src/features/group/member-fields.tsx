@@ -1,72 +1,77 @@
 import { formatDate } from '@pfra/core/dates';
-import type { GroupMember, MemberChanges } from '@pfra/core/groups/group';
+import { isTapeFigureStale } from '@pfra/core/entry/tier2-figure';
+import type { TestForm } from '@pfra/core/entry/test-form';
+import { editionOfGroup, type GroupMember, type MemberChanges } from '@pfra/core/groups/group';
 import { LIMITS } from '@pfra/core/scoring/limits';
-import { CHART_NAMES } from '@pfra/core/terms';
+import { altitudeRange } from '@pfra/core/standards/bands';
+import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
+import { useGroupActions } from '../../state/groups/use-groups';
 import { Button } from '../../ui/controls/button';
-import { Checkbox, Segmented } from '../../ui/controls/choices';
-import { Field, TextField } from '../../ui/controls/field';
-import { LAYOUT, Row } from '../../ui/controls/layout';
+import { Field } from '../../ui/controls/field';
 import { NumberField } from '../../ui/controls/number-field';
-import { SEX_OPTIONS } from '../../ui/score/options';
+import type { GroupProps } from '../../ui/group/with-group';
+import { AltitudeField } from '../../ui/score/altitude-field';
 
-/** Who a member is. */
-export function MemberFields({
-  member: { name, birthDate, form },
-  onChange,
-}: {
-  member: GroupMember;
-  onChange(changes: MemberChanges): void;
-}): ReactElement {
+/** Where and when a member was tested. Both follow the group, unless the member has their own. */
+export function ConditionFields({
+  group,
+  memberId,
+  member: { form },
+}: GroupProps & { memberId: string; member: GroupMember }): ReactElement {
+  const groups = useGroupActions();
+  const edition = editionOfGroup(group);
+  const altitude = form.altitudeGroup ?? group.altitudeGroup;
   return (
     <>
-      <TextField
-        label="Name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        value={name}
-        onChangeText={(text) => onChange({ name: text })}
+      <AltitudeField
+        edition={edition}
+        value={altitude}
+        hint={
+          altitude === group.altitudeGroup
+            ? undefined
+            : `This member’s own. The group: ${altitudeRange(group.altitudeGroup, edition)}.`
+        }
+        onChange={(chosen) => groups.setAltitude(memberId, chosen === group.altitudeGroup ? null : chosen)}
       />
-      <Field label="Sex">
-        <Segmented
-          label="Sex"
-          options={SEX_OPTIONS}
-          value={form.sex ?? null}
-          onChange={(sex) => onChange({ form: { sex } })}
-        />
-      </Field>
-      <Row wrap top>
-        {birthDate === null ? (
-          <NumberField
-            label="Age"
-            limit={LIMITS.age}
-            value={form.age ?? ''}
-            style={LAYOUT.half}
-            onChangeText={(age) => onChange({ form: { age } })}
-          />
-        ) : (
-          <Field label={`Born ${formatDate(birthDate)}`} style={LAYOUT.half}>
-            <Button label="Type an age instead" onPress={() => onChange({ birthDate: null })} />
-          </Field>
-        )}
-        <NumberField
-          label="Height"
-          unit="in"
-          limit={LIMITS.height}
-          value={form.height ?? ''}
-          style={LAYOUT.half}
-          onChangeText={(height) => onChange({ form: { height } })}
-        />
-      </Row>
       {form.date && (
         <Field label={`Tested on ${formatDate(form.date)}`}>
-          <Button label="Use the group’s date instead" onPress={() => onChange({ form: { date: null } })} />
+          <Button label="Use the group’s date instead" onPress={() => groups.dropOwnDate(memberId)} />
         </Field>
       )}
-      <Checkbox
-        label={`${CHART_NAMES['specwar-eod']} chart`}
-        checked={form.chart === 'specwar-eod'}
-        onChange={(on) => onChange({ form: { chart: on ? 'specwar-eod' : 'standard' } })}
+    </>
+  );
+}
+
+interface BodyFatFieldsProps {
+  form: TestForm;
+  onChange(changes: MemberChanges): void;
+  /** True from the first key in the field until it is left. */
+  onTyping(typing: boolean): void;
+  onTape(): void;
+}
+
+export function BodyFatFields({ form, onChange, onTyping, onTape }: BodyFatFieldsProps): ReactElement {
+  const figure = isTapeFigureStale(form) ? '' : form.bodyFat;
+  const byTape = form.bodyFatByTape && figure !== '';
+  return (
+    <>
+      <NumberField
+        label={byTape ? 'Body fat by tape' : 'Body fat'}
+        unit="%"
+        limit={LIMITS.bodyFat}
+        value={figure}
+        onChangeText={(bodyFat) => {
+          onTyping(true);
+          onChange({ form: { bodyFat, bodyFatByTape: false } });
+        }}
+        onBlur={() => onTyping(false)}
+      />
+      <Button
+        kind="link"
+        icon={Ruler}
+        label={byTape ? 'Change the tape measurements' : 'Measure by tape'}
+        onPress={onTape}
       />
     </>
   );

@@ -1,19 +1,19 @@
-import { isGroupExport, ROSTER_KEYS } from '@pfra/core/files/roster/layout';
-import type { Roster, RosterRow } from '@pfra/core/files/roster/read-roster';
+import { ROSTER_KEYS } from '@pfra/core/files/roster/layout';
+import type { Roster } from '@pfra/core/files/roster/read-roster';
 import { isSettled } from '@pfra/core/files/tables/table';
 import { detailsOf } from '@pfra/core/files/updates';
 import { plural } from '@pfra/core/format';
 import type { Group } from '@pfra/core/groups/group';
 import { describeMember, type RosterPlan } from '@pfra/core/groups/plan-roster';
 import type { ReactElement } from 'react';
+import type { RosterRows } from '../../state/groups/rosters';
 import { Notice } from '../../ui/controls/notice';
 import { SheetColumns, SheetDoubts } from '../../ui/sheets/sheet-columns';
 import { SheetProblems, SheetRows, SheetUpdates } from '../../ui/sheets/sheet-findings';
 import type { SheetState } from '../../ui/sheets/use-sheet';
 
-export interface FoundRoster {
+export interface FoundRoster extends RosterRows {
   reading: Roster;
-  rows: RosterRow[];
   plan: RosterPlan;
 }
 
@@ -26,7 +26,9 @@ export function RosterPreview({
   sheet: SheetState;
   found: FoundRoster;
 }): ReactElement {
-  const { reading, rows, plan } = found;
+  const { reading, rows, plan, exported } = found;
+  const onRoster = plan.added.filter(({ personId }) => personId).length;
+  const ownAltitudes = plan.added.filter(({ form }) => form.altitudeGroup !== undefined).length;
   const columns = { sheet, reading, keys: ROSTER_KEYS };
   return (
     <>
@@ -43,13 +45,26 @@ export function RosterPreview({
       {plan.known > 0 && (
         <Notice text={`Already in this group, with nothing new: ${plural(plan.known, 'member')}.`} />
       )}
+      {onRoster > 0 && (
+        <Notice text={`Found on your roster, which fills their blanks: ${plural(onRoster, 'member')}.`} />
+      )}
+      <SheetProblems
+        title="These may not be the people of that name on your roster, so they are added as new. If one is the same, join the two on their page"
+        problems={plan.namesakes}
+      />
+      {ownAltitudes > 0 && (
+        <Notice
+          kind="warning"
+          text={`The sheet gives another altitude than the group’s for ${plural(ownAltitudes, 'member')}. They are scored at their own, which their page shows and can change.`}
+        />
+      )}
       <SheetUpdates sheet={sheet} updates={plan.updates} />
       <SheetRows
         title={plural(plan.added.length, 'new member')}
         items={plan.added}
         rowOf={(member) => ({ title: member.name, details: detailsOf(describeMember(group, member)) })}
       />
-      {!isGroupExport(reading.columns.map(({ heading }) => heading)) && <SheetColumns {...columns} />}
+      {!exported && <SheetColumns {...columns} />}
     </>
   );
 }

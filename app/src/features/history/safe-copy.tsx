@@ -1,5 +1,6 @@
 import { formatDate, localDate } from '@pfra/core/dates';
 import { listOf, plural } from '@pfra/core/format';
+import { describePeople } from '@pfra/core/groups/names';
 import type { SavedTest } from '@pfra/core/records/types';
 import Download from 'lucide-react-native/icons/download';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -9,8 +10,10 @@ import { howToInstall } from '../../platform/installing';
 import { useSyncStatus } from '../../state/account/sync';
 import { useApp } from '../../state/app';
 import { useGroupCount } from '../../state/groups/use-groups';
+import { usePeopleCount } from '../../state/groups/use-people-count';
 import { useNote } from '../../state/storage/hooks';
 import { useMayBeErased } from '../../state/tests/safe-copy';
+import type { Exported } from '../../state/tests/transfer';
 import { useTests } from '../../state/tests/use-tests';
 import { usePractice } from '../../state/training/practice';
 import { Button } from '../../ui/controls/button';
@@ -41,7 +44,8 @@ const savedAfter = (test: SavedTest, atMs: number = -Infinity): boolean => Date.
 function useLastCopy(): { words: string; current: boolean } {
   const tests = useTests() ?? [];
   const groups = useGroupCount();
-  const { atMs, ...copied } = useNote('copy');
+  const people = usePeopleCount();
+  const { atMs, ...copied }: Partial<Exported & { atMs: number }> = useNote('copy');
   const changedAtMs = useNote('changed').atMs ?? 0;
   if (atMs === undefined) return { words: 'No copy made yet', current: false };
   // An imported test can be older than the copy and still be missing from it.
@@ -50,8 +54,13 @@ function useLastCopy(): { words: string; current: boolean } {
     tests.length - (copied.tests ?? 0),
   );
   const newGroups = groups - (copied.groups ?? 0);
+  const newPeople = people - (copied.people ?? 0);
   const missing =
-    listOf([newTests > 0 && plural(newTests, 'test'), newGroups > 0 && plural(newGroups, 'group')]) ||
+    listOf([
+      newTests > 0 && plural(newTests, 'test'),
+      newGroups > 0 && plural(newGroups, 'group'),
+      newPeople > 0 && describePeople(newPeople),
+    ]) ||
     (changedAtMs > atMs && 'Later changes');
   const words = `Last copy exported ${formatDate(localDate(atMs))}`;
   return { words: missing ? `${words} · ${missing} not in it` : words, current: !missing };
@@ -71,7 +80,7 @@ function SafeCopy({ brief }: { brief?: boolean }): ReactElement {
       kind={current ? 'success' : 'warning'}
       icon={current ? ShieldCheck : ShieldAlert}
       title={current ? words : TITLE}
-      text={`${mayBeErased ? 'This browser may erase your data if you stay away; Safari does after seven days.' : 'A copy kept elsewhere outlives this device.'} One file holds your tests, training, profile and groups.`}
+      text={`${mayBeErased ? 'This browser may erase your data if you stay away; Safari does after seven days.' : 'A copy kept elsewhere outlives this device.'} One file holds your tests, training, profile, groups and people.`}
     >
       <Button
         kind={brief ? 'link' : 'primary'}
@@ -99,7 +108,7 @@ export function SafeCopyRow(): ReactElement | null {
   const navigation = useNav();
   const { words, current } = useLastCopy();
   const hasResults = [useTests(), usePractice()].some((list) => list?.length);
-  const hasGroups = useGroupCount() > 0;
+  const hasGroups = useGroupCount() + usePeopleCount() > 0;
   if ((useBackedUp() || !hasResults) && !hasGroups) return null;
   return (
     <Panel flush>

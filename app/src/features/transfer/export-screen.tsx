@@ -1,4 +1,5 @@
-import { describePracticeCount, plural } from '@pfra/core/format';
+import { describePracticeCount, listOf, plural } from '@pfra/core/format';
+import { describePeople } from '@pfra/core/groups/names';
 import FileJson from 'lucide-react-native/icons/file-braces';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { useApp } from '../../state/app';
 import { useTests } from '../../state/tests/use-tests';
 import { exportAll, type ExportOptions } from '../../state/tests/transfer';
 import { useGroupCount } from '../../state/groups/use-groups';
+import { usePeopleCount } from '../../state/groups/use-people-count';
 import { usePractice } from '../../state/training/practice';
 import { Checkbox } from '../../ui/controls/choices';
 import { Text } from '../../ui/controls/text';
@@ -25,6 +27,11 @@ export function ExportScreen(): ReactElement {
   const account = useAccount();
   const waiting = useWaitingAccounts();
   const groupCount = useGroupCount();
+  const people = usePeopleCount();
+  const others = listOf([
+    groupCount > 0 && plural(groupCount, 'group'),
+    people > 0 && describePeople(people),
+  ]);
   const [groups, setGroups] = useState(false);
   const [bar, track] = useProgress('Exporting');
   const send = useAction((format: ExportOptions['format']) =>
@@ -56,16 +63,16 @@ export function ExportScreen(): ReactElement {
           />
         </Panel>
       )}
-      {groupCount > 0 && (
+      {others !== '' && (
         <Panel>
           <Checkbox
-            label={`Put ${plural(groupCount, 'group')} in the JSON too`}
+            label={`Put ${others} in the JSON too`}
             testID="export-groups"
             checked={groups}
             onChange={setGroups}
           />
           <Text variant="small" tone="muted">
-            Groups hold other people’s results, so keep that file to yourself.
+            These are other people’s details and results, so keep that file to yourself.
           </Text>
         </Panel>
       )}

@@ -5,6 +5,7 @@ import { IMPORT_LIMITS, readImport, type Import } from '@pfra/core/files/import/
 import { isSettled } from '@pfra/core/files/tables/table';
 import { detailsOf } from '@pfra/core/files/updates';
 import { describePracticeCount, listOf, plural } from '@pfra/core/format';
+import { describePeople } from '@pfra/core/groups/names';
 import type { Live } from '@pfra/core/records/envelope';
 import { flatten } from '@pfra/core/records/flat-test';
 import { TEST } from '@pfra/core/records/schema';
@@ -27,11 +28,12 @@ import { useSheet, type SheetReader, type SheetState } from '../../ui/sheets/use
 type Found = Import & { plan: ImportPlan };
 
 /** "3 tests and 1 group". Empty for nothing. */
-const describe = ({ tests, groups, practice, updates, profile, training }: Imported): string =>
+const describe = ({ tests, groups, people, practice, updates, profile, training }: Imported): string =>
   listOf([
     tests > 0 && plural(tests, 'test'),
     practice > 0 && describePracticeCount(practice),
     groups > 0 && plural(groups, 'group'),
+    people > 0 && describePeople(people),
     updates > 0 && plural(updates, 'change'),
     profile && 'your profile',
     training && 'your training plan',

@@ -2,6 +2,13 @@ import { isLive, keyOf, valuesOf } from '@pfra/core/records/envelope';
 import type { Contents, PendingMark, Space } from './space';
 import { parseStoredObject } from './transaction';
 
+declare module './space' {
+  interface Contents {
+    /** Absent from the counts that a device stored before it had a roster. */
+    people?: number;
+  }
+}
+
 export async function contentsOf({ tx, all, pendingTable }: Space): Promise<Contents> {
   const live = async (kind: string) => (await all(kind)).filter(isLive);
   const given = async (kind: string) =>
@@ -14,6 +21,7 @@ export async function contentsOf({ tx, all, pendingTable }: Space): Promise<Cont
   return {
     tests: tests.length,
     groups: (await live('group')).length,
+    people: (await live('person')).length,
     profile: await given('profile'),
     practice: (await live('practice')).length,
     plan: (await Promise.all(['goal', 'schedule', 'programme', 'session'].map(given))).includes(true),
@@ -22,5 +30,11 @@ export async function contentsOf({ tx, all, pendingTable }: Space): Promise<Cont
   };
 }
 
-export const holdsAnything = ({ tests, groups, profile, practice = 0, plan = false }: Contents): boolean =>
-  tests + groups + practice > 0 || profile || plan;
+export const holdsAnything = ({
+  tests,
+  groups,
+  people = 0,
+  profile,
+  practice = 0,
+  plan = false,
+}: Contents): boolean => tests + groups + people + practice > 0 || profile || plan;

@@ -1,4 +1,5 @@
 import { fromFormat1 } from './from-format-1';
+import { fromFormat2 } from './from-format-2';
 import { StorageError } from './storage-error';
 import { META } from './tables';
 import type { Transaction } from './transaction';
@@ -7,7 +8,7 @@ import type { Transaction } from './transaction';
 export type Migration = (tx: Transaction) => Promise<void>;
 
 /** Entry n turns format n + 1 into format n + 2, so the current format is the length plus one. */
-export const MIGRATIONS: Migration[] = [fromFormat1];
+export const MIGRATIONS: Migration[] = [fromFormat1, fromFormat2];
 
 /**
  * Every transaction begins with this, so an older store can be read while a full disk keeps it from being

@@ -8,13 +8,14 @@ import {
   type ImportPlan,
 } from '@pfra/core/files/import/plan-import';
 import { acceptedOf, type Answers } from '@pfra/core/files/updates';
-import { GROUP } from '@pfra/core/groups/kinds';
+import { GROUP, MEMBER, PERSON } from '@pfra/core/groups/kinds';
 import { isLive, type Live } from '@pfra/core/records/envelope';
 import { isPassing, isSynced } from '@pfra/core/records/kinds';
 import { TEST } from '@pfra/core/records/schema';
 import { mapSlices, type OnProgress } from '@pfra/core/slices';
 import { sendFile } from '../../platform/files';
 import type { App } from '../app';
+import { currentUnit } from '../storage/unit';
 import { parseRecord } from '../storage/space';
 import { bringIn } from './bring-in';
 import { protect } from './safe-copy';
@@ -33,6 +34,13 @@ export interface ExportOptions {
   onProgress?: OnProgress;
 }
 
+/** How much a file holds. */
+export interface Exported {
+  tests: number;
+  groups: number;
+  people: number;
+}
+
 const countOf = (records: Live[], kind: string): number =>
   records.filter((record) => record.kind === kind).length;
 
@@ -40,7 +48,7 @@ const countOf = (records: Live[], kind: string): number =>
 export async function exportFile(
   { database }: App,
   { format, groups, onProgress }: ExportOptions,
-): Promise<{ content: string; tests: number; groups: number }> {
+): Promise<Exported & { content: string }> {
   const entries = await database.read(({ tx, tableOf }) => tx.getAllUnder(tableOf('')));
   const slices = await mapSlices(
     entries,
@@ -53,6 +61,7 @@ export async function exportFile(
     content,
     tests: countOf(records, TEST.name),
     groups: format === 'json' ? countOf(records, GROUP.name) : 0,
+    people: format === 'json' ? countOf(records, PERSON.name) : 0,
   };
 }
 
@@ -80,6 +89,8 @@ export async function applyImport(app: App, found: Found, answers: Answers = new
     const plan = planImport(found, held, space.nowMs);
     const updates = acceptedOf(plan.updates, answers).map(({ change }) => change);
     await bringIn(space, [...plan.added, ...plan.known, ...updates], true, held);
+    // A file from before the roster has members without people.
+    if (plan.added.some(({ kind }) => kind === MEMBER.name)) await currentUnit(space);
     if (!found.own && plan.added.length > 0) await checkTestCount(space);
     return importedBy(plan, answers);
   });

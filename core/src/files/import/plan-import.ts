@@ -1,5 +1,5 @@
 import { formatDate } from '../../dates';
-import { GROUP } from '../../groups/kinds';
+import { GROUP, PERSON } from '../../groups/kinds';
 import { patched, restored } from '../../records/changes';
 import { isLive, keyOf, valuesOf, type Envelope, type Live } from '../../records/envelope';
 import { flatten, newestFirst } from '../../records/flat-test';
@@ -178,8 +178,9 @@ export function planImport(found: Found, stored: Envelope[], nowMs: number): Imp
 
 export interface Imported {
   tests: number;
-  /** Added, or brought up to date. */
+  /** These two were added, or brought up to date. */
   groups: number;
+  people: number;
   practice: number;
   /** Tests and practice entries that were changed. */
   updates: number;
@@ -196,6 +197,7 @@ export function importedBy({ added, updates }: ImportPlan, answers: Answers): Im
   return {
     tests: added.filter(({ kind }) => kind === TEST.name).length,
     groups: new Set(groupIds).size,
+    people: added.filter(({ kind }) => kind === PERSON.name).length,
     practice: added.filter(({ kind }) => kind === PRACTICE.name).length,
     updates: changed.filter((kind) => !SINGLES.has(kind)).length,
     profile: changed.includes(PROFILE.name),

@@ -1,3 +1,4 @@
+import { RANK, RANK_FIRST } from '../../groups/names';
 import { LIMITS } from '../../scoring/limits';
 import { COMPONENTS, EVENT_COMPONENTS, type Component } from '../../terms';
 import { PERFORMANCE_KEYS } from '../cells/performance';
@@ -79,9 +80,6 @@ function fromTitle(label: string, keys: ReadonlySet<Key>): Key | null | undefine
   return ideas.has('date') && keys.has('birthDate') && !keys.has('date') ? null : undefined;
 }
 
-const RANKS = 'ab|amn|a1c|sra|[stm]sgt|[sc]msgt|(?:2d|1st|2nd) lt|[12]lt|capt|maj|(?:lt )?col|[eo]-?\\d';
-const RANK = new RegExp(`^(${RANKS})\\.?$`, 'i');
-export const RANK_FIRST = new RegExp(`^(${RANKS})\\.? `, 'i');
 const isSex = (cell: string): boolean => /^(m|f|male|female)$/i.test(cell);
 
 /** Rows copied from a spreadsheet often come without their header. Names, and then sex, age and height, are plain enough. */
