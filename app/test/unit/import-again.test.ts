@@ -56,6 +56,7 @@ test('a run that is a second slower updates its test, unless that is turned down
   expect(await bring(app, text)).toEqual({
     tests: 0,
     groups: 0,
+    people: 0,
     updates: 1,
     profile: false,
     practice: 0,
@@ -89,6 +90,7 @@ test('two tests with one date and score stay two, in either order, and a third c
   expect(await bring(app, rows('night', 'pm', 'am'))).toEqual({
     tests: 1,
     groups: 0,
+    people: 0,
     updates: 0,
     profile: false,
     practice: 0,

@@ -26,8 +26,13 @@ export interface Entry {
   record: Live;
   groupId: string;
   date: CalendarDate;
+  /** By then that day is over in every time zone. */
+  dayOver: Stamp;
 }
 
+const DETAILS = Object.keys(PERSON.fields);
+/** A member who has none of their own was tested on the usual one. */
+const HAVE_DEFAULTS = ['chart', 'strengthEvent', 'coreEvent', 'cardioEvent', 'exempt'];
 const NO_NAME = 'No name';
 /** A correction of one of these holds, in whichever test it is made. */
 const FOR_LIFE = ['name', 'sex', 'birthDate'];
@@ -55,7 +60,8 @@ export function entriesOf({ groups, members }: Unit): Entry[] {
     const [usual, own] = [dates.get(groupId), record.fields.date?.value];
     if (usual === undefined) return [];
     const date = (own ? MEMBER.fields.date.safeParse(own).data : undefined) ?? usual;
-    return { record, groupId, date, order: date + addedAt(record) + record.id };
+    const dayOver = `${addDays(date, 1)}T12:00:00.000Z`;
+    return { record, groupId, date, dayOver, order: date + addedAt(record) + record.id };
   });
   return entries.sort((a, b) => (a.order < b.order ? -1 : 1));
 }
@@ -78,27 +84,41 @@ function whoIsIn({ record, date }: Entry): PersonFields {
 }
 
 /**
- * A person's fields, with what an entry says where that is newer. A test speaks for its own day, however late it
- * was typed in, unless it is the latest and was corrected. An exemption that is ticked during a test is for that test.
+ * When an entry gave a detail, or undefined if it gave none. A test speaks for its own day, however late it was
+ * typed in, unless it is the latest and was corrected. An exemption that is ticked during a test is for that test.
  */
-function learnFrom(held: Live['fields'], entry: Entry, isLatest: boolean): Live['fields'] {
-  const { fields } = entry.record;
-  const added = addedAt(entry.record);
-  // By then the day is over in every time zone.
-  const dayOver = `${addDays(entry.date, 1)}T12:00:00.000Z`;
+function saidAt({ record, dayOver }: Entry, name: string, isLatest: boolean): Stamp | undefined {
+  const field = (name === 'statedAge' && record.fields.age) || record.fields[name];
+  if (!field && !HAVE_DEFAULTS.includes(name)) return undefined;
+  const stamp = field?.updatedAt ?? addedAt(record);
+  const corrected = stamp > addedAt(record);
+  if (corrected && name === 'exempt') return undefined;
+  return stamp < dayOver || (corrected && (isLatest || FOR_LIFE.includes(name))) ? stamp : dayOver;
+}
+
+/** A birth date is taken away only where an age stands in its place. */
+function saidIn(entry: Entry): Record<string, unknown> {
   const who = whoIsIn(entry);
-  const ageInstead = fields.birthDate?.value === null && who.statedAge;
-  const said = { ...who, name: who.name || undefined, ...(ageInstead && { birthDate: null }) };
-  const learnt = { ...held };
-  for (const [name, value] of Object.entries(said)) {
-    const stamp = ((name === 'statedAge' && fields.age) || fields[name])?.updatedAt ?? added;
-    const corrected = stamp > added;
-    if (value === undefined || (corrected && name === 'exempt')) continue;
-    const holds = stamp < dayOver || (corrected && (isLatest || FOR_LIFE.includes(name)));
-    const updatedAt = holds ? stamp : dayOver;
-    if (updatedAt >= (learnt[name]?.updatedAt ?? '')) learnt[name] = { value, updatedAt };
+  const ageInstead = entry.record.fields.birthDate?.value === null && who.statedAge;
+  return { ...who, name: who.name || undefined, ...(ageInstead && { birthDate: null }) };
+}
+
+/** A person, with each detail as it was last given. Going from the newest test back, most entries need not be read. */
+function withEntries(id: string, held: Live | undefined, entries: Entry[], toLatest: boolean): Live {
+  const known = held?.fields ?? { name: { value: NO_NAME, updatedAt: new Date(0).toISOString() } };
+  const learnt: Live['fields'] = {};
+  for (const [index, entry] of [...entries].reverse().entries()) {
+    let said: ReturnType<typeof saidIn> | undefined;
+    for (const name of DETAILS) {
+      const updatedAt = saidAt(entry, name, toLatest && index === 0) ?? '';
+      if (updatedAt <= (learnt[name]?.updatedAt ?? '') || updatedAt < (known[name]?.updatedAt ?? ''))
+        continue;
+      const value = (said ??= saidIn(entry))[name];
+      if (value !== undefined) learnt[name] = { value, updatedAt };
+    }
   }
-  return learnt;
+  const person = liveWith({ kind: PERSON.name, id }, { ...known, ...learnt });
+  return held && held.updatedAt > person.updatedAt ? { ...person, updatedAt: held.updatedAt } : person;
 }
 
 /** What reusing a roster leaves unchanged, so a device that lacks the earlier tests arrives at the same id. */
@@ -128,15 +148,6 @@ function link(unlinked: Entry[], people: Map<string, Envelope>): void {
       if (key !== '') roster.set(key, [...others, ...peopleIn([person])]);
     }
   }
-}
-
-function withEntries(id: string, held: Live | undefined, entries: Entry[], toLatest: boolean): Live {
-  const fields = entries.reduce(
-    (known, entry, index) => learnFrom(known, entry, toLatest && index === entries.length - 1),
-    held?.fields ?? { name: { value: NO_NAME, updatedAt: new Date(0).toISOString() } },
-  );
-  const person = liveWith({ kind: PERSON.name, id }, fields);
-  return held && held.updatedAt > person.updatedAt ? { ...person, updatedAt: held.updatedAt } : person;
 }
 
 /**

@@ -1,6 +1,8 @@
 import { ageOn, type CalendarDate } from '../dates';
 import { chooseEvent } from '../entry/choose-event';
+import { EMPTY_FORM, type TestForm } from '../entry/test-form';
 import { readValues } from '../records/kind';
+import { sameContent } from '../records/merge';
 import { editionOn } from '../standards/editions';
 import { COMPONENT_NAMES, COMPONENTS, EVENT_COMPONENTS, SEX_NAMES, type Component } from '../terms';
 import type { GroupTerms } from './from-roster';
@@ -19,8 +21,15 @@ import { byName, matchPeople } from './match-people';
 import { nameKey } from './names';
 import { possibleAges } from './stated-age';
 
-/** A person as they enter a test: who they are, their events and their exemptions. */
-export const memberFor = ({ id, ...fields }: Person): GroupMember => memberOf({ ...fields, personId: id });
+const isUsual = ([field, value]: [string, unknown]): boolean =>
+  sameContent(value, EMPTY_FORM[field as keyof TestForm]);
+
+/** A person as they enter a test: who they are, and their events and exemptions where those are not the usual ones. */
+export const memberFor = ({ id, ...fields }: Person): GroupMember =>
+  memberOf({
+    ...Object.fromEntries(Object.entries(fields).filter((entry) => !isUsual(entry))),
+    personId: id,
+  });
 
 /** What the roster keeps of a member who is tested on `date`. */
 export const personOf = (member: GroupMember, date: CalendarDate): PersonFields =>
@@ -76,7 +85,9 @@ export function changesToFollow(group: GroupTerms, member: GroupMember, person: 
   const held = scored.form;
   const { form: usual } = scoreMember(group, withChanges(memberFor(person), { form: { date: held.date } }));
   const isOpen = (component: Component): boolean => !isTested(scored, component);
-  const { sex, age, height, chart } = usual;
+  const { sex, height, chart } = usual;
+  // An age that is carried from another day must not pass for one that was given for this test.
+  const age = member.form.age === undefined ? '' : usual.age;
   const exempt = { ...held.exempt };
   for (const component of COMPONENTS.filter(isOpen)) exempt[component] = usual.exempt[component];
   let form: GroupMember['form'] = withoutBlanks({ sex, age, height, chart, exempt });

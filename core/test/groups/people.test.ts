@@ -3,7 +3,7 @@ import { addDays, ageOn } from '../../src/dates';
 import { groupCsv } from '../../src/files/export/group-csv';
 import { fieldsOf, scoreMember, withChanges } from '../../src/groups/group';
 import { byName, matchPeople } from '../../src/groups/match-people';
-import { changesToFollow } from '../../src/groups/person';
+import { changesToFollow, memberFor, personOf } from '../../src/groups/person';
 import { addedBy, planRoster } from '../../src/groups/plan-roster';
 import { carriedAge, possibleAges } from '../../src/groups/stated-age';
 import { patched } from '../../src/records/changes';
@@ -106,6 +106,12 @@ test('following the roster leaves a component that has a result as it was tested
       cardioValue: 1080,
     },
   );
+});
+
+test('following the roster keeps the date of a carried age', () => {
+  const member = memberFor(PERSON);
+  const followed = withChanges(member, changesToFollow(group, member, { ...PERSON, height: '65' }));
+  expect(personOf(followed, group.date)).toMatchObject({ height: '65', statedAge: PERSON.statedAge });
 });
 
 test('a group’s own CSV adds nobody after its flights were renamed, and undoes nothing unasked', () => {

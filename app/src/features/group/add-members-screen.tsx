@@ -118,7 +118,7 @@ export const AddMembersScreen = withGroup(useGroup, function AddMembers({ group 
     );
   return (
     <Screen title="Add members" footer={footer}>
-      {!found && outside.length > 0 && (
+      {outside.length > 0 && (
         <Panel flush>
           <ListRow
             first

@@ -1,6 +1,6 @@
 import { formatDate } from '@pfra/core/dates';
 import { scoreMember, type GroupMember } from '@pfra/core/groups/group';
-import { flightName } from '@pfra/core/groups/person';
+import { describePerson } from '@pfra/core/groups/person';
 import { describeStatedAge, possibleAges } from '@pfra/core/groups/stated-age';
 import { LIMITS } from '@pfra/core/scoring/limits';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -32,7 +32,7 @@ const AgeRow = memo(function AgeRow({ group, member, link }: AgeRowProps): React
   const rows = useRowStyles();
   const { name, rank, flight, statedAge, form } = member;
   const label = `Age of ${name}`;
-  const unit = [rank, flight && flightName(flight)].filter(Boolean).join(' · ');
+  const unit = describePerson({ name, rank, flight }, group.date);
   const ages = statedAge && [...new Set(possibleAges(statedAge, form.date ?? group.date))].map(String);
   return (
     <View testID="age-row" style={[rows.row, rows.ruled, LAYOUT.wrap]}>

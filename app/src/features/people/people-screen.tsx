@@ -2,6 +2,7 @@ import { formatDate } from '@pfra/core/dates';
 import { PERSON } from '@pfra/core/groups/kinds';
 import { describePeople } from '@pfra/core/groups/names';
 import { describePerson } from '@pfra/core/groups/person';
+import { remarksOf } from '@pfra/core/groups/summary';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
@@ -25,8 +26,14 @@ import { useRosterFinder, type Listed } from './use-roster';
 
 function PersonRow({ person }: { person: Listed }): ReactElement {
   const navigation = useNav();
-  const { id, name, scored } = person;
-  const lines = [describePerson(person, useApp().today()), scored && `Tested ${formatDate(scored.date)}`];
+  const today = useApp().today();
+  const { id, name, rank, flight, scored } = person;
+  const lines = scored
+    ? [
+        describePerson({ name, rank, flight }, today),
+        [remarksOf(scored), formatDate(scored.date)].filter(Boolean).join(' · '),
+      ]
+    : [describePerson(person, today)];
   return (
     <MemberRow
       name={name}

@@ -1,7 +1,8 @@
 import { groupBy } from '@pfra/core/group-by';
-import { MEMBER, PERSON, type Person, type PersonFields } from '@pfra/core/groups/kinds';
+import { GROUP, MEMBER, PERSON, type Person, type PersonFields } from '@pfra/core/groups/kinds';
 import { entriesOf, personIdOf } from '@pfra/core/groups/learn-people';
 import { personOf, refusalOf, termsOn } from '@pfra/core/groups/person';
+import { testsByPerson, type TestsByPerson } from '@pfra/core/groups/person-tests';
 import { filledFrom } from '@pfra/core/records/changes';
 import { isLive } from '@pfra/core/records/envelope';
 import type { Patch } from '@pfra/core/records/kind';
@@ -10,6 +11,7 @@ import { perApp } from '../app';
 import { restore } from '../storage/restore';
 import { createRowCache } from '../storage/row-cache';
 import { Refusal } from '../storage/storage-error';
+import { NOTES } from '../storage/tables';
 import { currentUnit } from '../storage/unit';
 import { protect } from '../tests/safe-copy';
 import { ROSTER, takeNewcomer } from './newcomers';
@@ -17,7 +19,20 @@ import { ROSTER, takeNewcomer } from './newcomers';
 /** Nothing here changes what scores a member. */
 export const peopleFor = perApp((app) => {
   const { database } = app;
+  let tests: Promise<TestsByPerson> | undefined;
+  // Every write changes a note, also while the members are not loaded.
+  for (const table of [GROUP.name, MEMBER.name, NOTES])
+    database.store.addTableListener(table, () => (tests = undefined), true);
   return {
+    /** Everyone's tests. Reading them brings the roster up to date, unless nothing can be written. */
+    tests: (): Promise<TestsByPerson> =>
+      (tests ??= database
+        .transact(currentUnit)
+        .catch(() => {
+          tests = undefined;
+          return database.read(currentUnit);
+        })
+        .then(testsByPerson)),
     ...createRowCache(database.store, PERSON.name, (id, fields: PersonFields): Person => ({ ...fields, id })),
     edit: (id: string, patch: Patch<PersonFields>): void => database.change(PERSON, id, patch),
     /** Adds the person who has been typed in, and returns their name. */

@@ -1,7 +1,7 @@
 import type { RosterRow } from '@pfra/core/files/roster/read-roster';
 import { acceptedOf, type Answers } from '@pfra/core/files/updates';
 import type { Group } from '@pfra/core/groups/group';
-import { MEMBER } from '@pfra/core/groups/kinds';
+import { MEMBER, PERSON, type Person } from '@pfra/core/groups/kinds';
 import { peopleIn, personIdOf } from '@pfra/core/groups/learn-people';
 import { filledFrom, recognise, refusalOf } from '@pfra/core/groups/person';
 import { addedBy, planRoster, type RosterPlan } from '@pfra/core/groups/plan-roster';
@@ -11,6 +11,7 @@ import { Refusal } from '../storage/storage-error';
 import { currentUnit } from '../storage/unit';
 import { append, storedMembers } from './groups';
 import { takeNewcomer } from './newcomers';
+import { peopleFor } from './people';
 
 export interface RosterRows {
   rows: RosterRow[];
@@ -18,13 +19,21 @@ export interface RosterRows {
   exported: boolean;
 }
 
-async function planIn(space: Space, group: Group, { rows, exported }: RosterRows): Promise<RosterPlan> {
-  const people = peopleIn((await currentUnit(space)).people);
+async function planIn(
+  space: Space,
+  group: Group,
+  { rows, exported }: RosterRows,
+  people: Person[],
+): Promise<RosterPlan> {
   return planRoster(group, rows, await storedMembers(space, group.id), { people, exported });
 }
 
-export const previewRoster = ({ database }: App, group: Group, roster: RosterRows): Promise<RosterPlan> =>
-  database.read((space) => planIn(space, group, roster));
+/** It runs on every key, so it takes the roster that is in memory. */
+export async function previewRoster(app: App, group: Group, roster: RosterRows): Promise<RosterPlan> {
+  const people = peopleFor(app);
+  await Promise.all([app.database.load(PERSON), people.tests()]);
+  return app.database.read((space) => planIn(space, group, roster, people.all()));
+}
 
 /** It is planned again as it is written, so that a second tap or another tab adds nobody twice. */
 export function addRoster(
@@ -34,7 +43,7 @@ export function addRoster(
   answers: Answers,
 ): Promise<{ added: number; updated: number }> {
   return database.update(async (space) => {
-    const plan = await planIn(space, group, roster);
+    const plan = await planIn(space, group, roster, peopleIn((await currentUnit(space)).people));
     const [added, updates] = [addedBy(plan, answers), acceptedOf(plan.updates, answers)];
     await append(space, group.id, added);
     await Promise.all(updates.map(({ change }) => space.put(change, undefined, MEMBER.synced)));

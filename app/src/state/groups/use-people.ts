@@ -1,12 +1,11 @@
 import { EVERYONE, findMembers } from '@pfra/core/groups/find-members';
 import type { Group, GroupMember, MemberChanges } from '@pfra/core/groups/group';
 import { NEWCOMERS, PERSON, type Person, type PersonFields } from '@pfra/core/groups/kinds';
-import { testsByPerson, type TestsByPerson } from '@pfra/core/groups/person-tests';
+import type { TestsByPerson } from '@pfra/core/groups/person-tests';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useReducer, useState } from 'react';
 import { useApp } from '../app';
 import { useDatabaseStatus, useLoaded, useStoreValue, useValues } from '../storage/hooks';
-import { currentUnit } from '../storage/unit';
 import { useSingle } from '../storage/use-single';
 import { useRowsInView } from '../storage/use-table-in-view';
 import { changeNewcomer, newcomerIn } from './newcomers';
@@ -46,19 +45,17 @@ export function usePerson(id = ''): Person | null | undefined {
  */
 export function useTestsByPerson(): [TestsByPerson | null, () => void] {
   const { database } = useApp();
+  const people = usePeopleActions();
   const [inView, status, owner] = [useIsFocused(), useDatabaseStatus(), useStoreValue<string>('owner')];
   const [reads, readAgain] = useReducer((count: number) => count + 1, 0);
   const [last, setLast] = useState<{ owner?: string; tests: TestsByPerson } | null>(null);
   useEffect(() => {
     if (!inView || status !== 'ready') return undefined;
     let current = true;
-    // The tests can be read while nothing can be written.
-    void database
-      .transact(currentUnit)
-      .catch(() => database.read(currentUnit))
-      .then((unit) => current && setLast({ owner, tests: testsByPerson(unit) }), database.open);
+    // Opening again is what tells the user that storage has failed.
+    void people.tests().then((tests) => current && setLast({ owner, tests }), database.open);
     return (): void => void (current = false);
-  }, [database, inView, status, owner, reads]);
+  }, [database, people, inView, status, owner, reads]);
   return [last && last.owner === owner ? last.tests : null, readAgain];
 }
 

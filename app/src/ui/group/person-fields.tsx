@@ -94,7 +94,7 @@ function AgeFields({ terms, member, onChange }: PersonFieldsProps): ReactElement
         value={birthDate}
         opensOn={addDays(date, -USUAL_AGE_DAYS)}
         error={birthDate && errors.age}
-        hint={birthDate ? undefined : 'Saves asking the age'}
+        hint={birthDate || earlier ? undefined : 'Instead of the age'}
         style={LAYOUT.half}
         onChange={setBirthDate}
       />
