@@ -70,12 +70,15 @@ async function tour(app, look) {
     .id('paste')
     .fill('Name,Sex,Age,Height,Waist,Push-ups\nA member with a rather long name,F,30,64,30,5\nB,M,22,70,,');
   await open(/^Add \d/);
-  for (const name of [/^Core/, /^Finish-line/]) {
+  for (const name of [/^Core/, 'Heats', 'HAMR', /^Two phones/, /^Commander/, /^Print and export/]) {
     await open(name);
     await app.press('Back');
   }
   await open(/^Results and members/);
   await open(/long name/);
+  await visit('/people');
+  await open(/long name/);
+  await visit('/receive');
   await visit('/account');
   await app.press('Back');
   await app.signIn(`${crypto.randomUUID()}@example.com`, 'Create account');

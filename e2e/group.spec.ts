@@ -34,11 +34,11 @@ test('30 pasted members reach an export in about 16 actions each, through a relo
   );
   await type(`${'50\n'.repeat(15)}30\n${'48\n'.repeat(29)}${'1530\n'.repeat(30)}`);
 
-  await expect(app.id('summary')).toHaveText(
-    /84.5.*Satisfactory28.*Unsatisfactory2.*Missed \(1\).*Tier 2 \(1\).*Incomplete \(0\)/,
-  );
-  await page.goto(page.url().replace('/results', ''));
-  const csv = String(await app.download('Results as CSV'));
+  await expect(app.id('summary')).toHaveText(/84.5.*Satisfactory28.*Unsatisfactory2/);
+  for (const name of ['Failed (2)', 'Tier 2 (1)', 'Incomplete (0)'])
+    await expect(page.getByRole('radio', { name })).toBeVisible();
+  await page.goto(page.url().replace('/results', '/export'));
+  const csv = String(await app.download(/^Results as CSV/));
   const { data } = Papa.parse(csv, { header: true, skipEmptyLines: true });
   expect(data.map(({ name }) => name)).toEqual(["'=1+1", ...NAMES.slice(1)]);
   expect(data.map(({ composite }) => composite)).toEqual(['74.5', ...Array(28).fill('85.5'), '65.5']);
@@ -88,7 +88,7 @@ test('a roster file names its bad cell; members have their own events and open t
   await app.press('Did not finish', 'checkbox');
   await app.press('Back');
   await app.press(/^Results and members/);
-  await app.choose('Missed (2)');
+  await app.choose('Failed (2)');
   await app.press(/Member D.*Did not finish: Hand-release/);
   await expect(app.id('result-category')).toHaveText('Unsatisfactory');
 });

@@ -70,6 +70,7 @@ test('with writes failing, a group’s export has what the screen has', async ({
   await app.id('station-value').fill('50');
   await expect(app.text('The latest entries are not saved')).toBeVisible();
   await app.press('Back');
+  await app.press('Print and export');
   expect(String(await app.download(/Results as CSV/))).toContain('85.5');
 });
 

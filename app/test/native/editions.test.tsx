@@ -38,10 +38,12 @@ async function startGroup() {
 }
 
 async function printsAverage(average) {
+  await press('Print and export');
   await press(/Print results/);
   await waitFor(() =>
     expect(printAsync).toHaveBeenLastCalledWith({ html: expect.stringContaining(`Average: ${average}`) }),
   );
+  await press('Back');
 }
 
 test('a saved walk failure keeps its verdict, its explanation and Correct under a new edition', async () => {

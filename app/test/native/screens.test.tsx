@@ -166,6 +166,7 @@ test('a group is pasted, entered down the list and printed', async () => {
   await press('Next');
   await shows('current-member', 'B');
   await press('Back');
+  await press('Print and export');
   await press(/Print results/);
   await waitFor(() =>
     expect(printAsync).toHaveBeenCalledWith({ html: expect.stringMatching(/&#60;b&#62;.*85\.5/) }),

@@ -10,6 +10,7 @@ import { printHtml } from '../../platform/print';
 import { useEarlierTests } from '../../state/groups/reports';
 import { useGroup, useScoredMembers } from '../../state/groups/use-groups';
 import { Button } from '../../ui/controls/button';
+import { Loading } from '../../ui/controls/empty-state';
 import { Columns, LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
 import { PointsBar } from '../../ui/controls/points-bar';
@@ -109,8 +110,14 @@ function AtRisk({
 export const GroupSummaryScreen = withGroup(useGroup, function GroupSummary({ group }) {
   const members = useScoredMembers(group);
   const earlier = useEarlierTests(group, members);
-  const print = useAction(() => printHtml(briefingPage(group, members, earlier)));
+  const print = useAction(printHtml);
   if (members.length === 0) return <NoMembers group={group} title={TITLE} />;
+  if (!earlier)
+    return (
+      <Screen title={TITLE}>
+        <Loading />
+      </Screen>
+    );
   const briefing = briefingOf(group, members, earlier, MOST_FLIGHTS);
 
   const board = (
@@ -134,7 +141,13 @@ export const GroupSummaryScreen = withGroup(useGroup, function GroupSummary({ gr
   const footer = (
     <>
       {print.error && <Notice kind="error" title="Not printed" text={print.error} />}
-      <Button kind="primary" icon={Printer} label="Print on one page" busy={print.busy} onPress={print.run} />
+      <Button
+        kind="primary"
+        icon={Printer}
+        label="Print on one page"
+        busy={print.busy}
+        onPress={() => print.run(briefingPage(group, members, earlier))}
+      />
     </>
   );
   return (

@@ -1,36 +1,33 @@
 import { formatDate } from '@pfra/core/dates';
 import { testDateError } from '@pfra/core/entry/test-form';
-import { plural } from '@pfra/core/format';
-import { groupCsv } from '@pfra/core/files/export/group-csv';
-import { editionOfGroup } from '@pfra/core/groups/group';
-import { resultsPage, targetsPage } from '@pfra/core/groups/printout';
+import { formatCount, plural } from '@pfra/core/format';
+import { editionOfGroup, type ScoredMember } from '@pfra/core/groups/group';
 import { altitudeRange } from '@pfra/core/standards/bands';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
-import { sendFile } from '../../platform/files';
-import { printHtml } from '../../platform/print';
 import { useGroup, useGroupActions, useScoredMembers } from '../../state/groups/use-groups';
 import { Button, IconButton } from '../../ui/controls/button';
 import { Confirm } from '../../ui/controls/confirm';
 import { Dialog } from '../../ui/controls/dialog';
-import { Panel } from '../../ui/controls/layout';
+import { EmptyState } from '../../ui/controls/empty-state';
+import { Columns, LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
 import { ListRow } from '../../ui/controls/list-row';
-import { useNav } from '../../ui/navigation/routes';
-import { Notice } from '../../ui/controls/notice';
-import { Screen } from '../../ui/navigation/screen';
+import { PointsBar } from '../../ui/controls/points-bar';
 import { Text } from '../../ui/controls/text';
-import { useAction } from '../../ui/controls/use-action';
+import { withGroup, type GroupProps } from '../../ui/group/with-group';
+import { useNav } from '../../ui/navigation/routes';
+import { Screen } from '../../ui/navigation/screen';
 import { GroupFields, toStore, type GroupDetails } from './group-fields';
 import { isEntered, STATIONS } from './stations';
-import { withGroup, type GroupProps } from '../../ui/group/with-group';
 
 function EditDialog({ group, onClose }: GroupProps & { onClose(): void }): ReactElement {
   const groups = useGroupActions();
@@ -48,101 +45,145 @@ function EditDialog({ group, onClose }: GroupProps & { onClose(): void }): React
   );
 }
 
+type PartProps = GroupProps & { members: ScoredMember[] };
+
+function Board({ group, members }: PartProps): ReactElement {
+  const scored = members.filter(({ score }) => score.category !== 'Pending').length;
+  return (
+    <Stack gap="xs">
+      <Row wrap gap="lg">
+        <Text variant="display" tone="accentText" testID="scored-count">
+          {scored}
+        </Text>
+        <Stack gap="xs" style={LAYOUT.half}>
+          <Text variant="strong">{`of ${plural(members.length, 'member')} scored`}</Text>
+          <Text variant="small" tone="muted">
+            {`${formatDate(group.date)} · ${altitudeRange(group.altitudeGroup, editionOfGroup(group))}`}
+          </Text>
+        </Stack>
+      </Row>
+      <PointsBar share={scored / Math.max(members.length, 1)} />
+    </Stack>
+  );
+}
+
+function AgesToAsk({ group, members }: PartProps): ReactElement | null {
+  const navigation = useNav();
+  const count = members.filter(({ needsAge }) => needsAge).length;
+  if (count === 0) return null;
+  return (
+    <Notice kind="warning" title={`${plural(count, 'member')} cannot be scored without an age`}>
+      <Button
+        kind="link"
+        label="Ask the ages"
+        onPress={() => navigation.navigate('GroupAges', { groupId: group.id })}
+      />
+    </Notice>
+  );
+}
+
+function Stations({ group, members }: PartProps): ReactElement {
+  const navigation = useNav();
+  return (
+    <Panel flush title="Stations">
+      {STATIONS.map((station) => {
+        const entered = members.filter((member) => isEntered(station, member)).length;
+        return (
+          <ListRow
+            key={station.id}
+            icon={entered === members.length ? CircleCheck : CircleDashed}
+            title={station.name}
+            aside={`${formatCount(entered)} of ${formatCount(members.length)} entered`}
+            onPress={() => navigation.navigate('Station', { groupId: group.id, station: station.id })}
+          />
+        );
+      })}
+    </Panel>
+  );
+}
+
+const CLOCKS = [
+  { event: 'run', label: 'Heats' },
+  { event: 'hamr', label: 'HAMR' },
+  { event: 'plank', label: 'Plank' },
+] as const;
+
+function Clocks({ group }: GroupProps): ReactElement {
+  const navigation = useNav();
+  return (
+    <Panel title="Time them together">
+      <Row wrap>
+        {CLOCKS.map(({ event, label }) => (
+          <Button
+            key={event}
+            icon={Timer}
+            label={label}
+            style={LAYOUT.grow}
+            onPress={() => navigation.navigate('Heats', { groupId: group.id, event })}
+          />
+        ))}
+      </Row>
+    </Panel>
+  );
+}
+
+const PLACES = [
+  { route: 'GroupResults', icon: ClipboardList, title: 'Results and members' },
+  { route: 'HandOver', icon: ArrowLeftRight, title: 'Two phones', aside: 'Hand over, take back' },
+  { route: 'GroupSummary', icon: ChartColumn, title: 'Commander’s summary' },
+  { route: 'GroupExport', icon: Printer, title: 'Print and export' },
+] as const;
+
 export const GroupScreen = withGroup(useGroup, function GroupOverview({ group }) {
   const navigation = useNav();
   const groups = useGroupActions();
   const members = useScoredMembers(group);
   const [dialog, setDialog] = useState<'edit' | 'delete' | null>(null);
-  const send = useAction((work: () => Promise<void>) => work());
   const params = { groupId: group.id };
   const close = (): void => setDialog(null);
-  const scored = members.filter(({ score }) => score.category !== 'Pending').length;
+  const add = (): void => navigation.navigate('AddMembers', params);
 
   return (
     <Screen
+      wide
       title={group.name}
-      actions={<IconButton captioned label="Edit" icon={Pencil} onPress={() => setDialog('edit')} />}
-      board={
-        <Text variant="small" tone="muted">
-          {formatDate(group.date)} · {altitudeRange(group.altitudeGroup, editionOfGroup(group))} ·{' '}
-          {plural(members.length, 'member')}
-        </Text>
-      }
-    >
-      <Panel flush>
-        <ListRow
-          first
-          icon={UserPlus}
-          title="Add members"
-          onPress={() => navigation.navigate('AddMembers', params)}
-        />
-        {members.length > 0 && (
-          <ListRow
-            icon={ClipboardList}
-            title="Results and members"
-            detail={`${scored} of ${members.length} scored`}
-            onPress={() => navigation.navigate('GroupResults', params)}
-          />
-        )}
-      </Panel>
-      {members.length > 0 && (
+      actions={
         <>
-          <Panel flush title="Enter results">
-            {STATIONS.map((station) => {
-              const entered = members.filter((member) => isEntered(station, member)).length;
-              return (
-                <ListRow
-                  key={station.id}
-                  icon={entered === members.length ? CircleCheck : CircleDashed}
-                  title={station.name}
-                  detail={`${entered} of ${members.length} entered`}
-                  onPress={() => navigation.navigate('Station', { ...params, station: station.id })}
-                />
-              );
-            })}
-            <ListRow
-              icon={Timer}
-              title="Run and walk heats"
-              detail="Up to 12 at a time: tap each lap"
-              onPress={() => navigation.navigate('Heats', { ...params, event: 'run' })}
-            />
-          </Panel>
-          <Panel flush title="Export">
-            <ListRow
-              icon={FileSpreadsheet}
-              title="Results as CSV"
-              onPress={() =>
-                send.run(() =>
-                  sendFile({
-                    name: `pfra-group-${group.date}.csv`,
-                    mimeType: 'text/csv',
-                    content: groupCsv(members),
-                  }),
-                )
-              }
-            />
-            <ListRow
-              icon={Printer}
-              title="Print results"
-              detail="Or save as PDF"
-              onPress={() => send.run(() => printHtml(resultsPage(group, members)))}
-            />
-            <ListRow
-              icon={Printer}
-              title="Print a blank sheet"
-              detail="With each member’s targets"
-              onPress={() => send.run(() => printHtml(targetsPage(group, members)))}
-            />
-          </Panel>
-          {send.error && <Notice kind="error" text={send.error} />}
+          <IconButton captioned label="Add" aria-label="Add members" icon={UserPlus} onPress={add} />
+          <IconButton captioned label="Edit" icon={Pencil} onPress={() => setDialog('edit')} />
         </>
+      }
+      board={<Board group={group} members={members} />}
+    >
+      <AgesToAsk group={group} members={members} />
+      {members.length === 0 ? (
+        <EmptyState icon={UserPlus} title="Nobody is in this test yet">
+          <Button kind="primary" label="Add the first members" onPress={add} />
+        </EmptyState>
+      ) : (
+        <Columns>
+          <>
+            <Stations group={group} members={members} />
+            <Clocks group={group} />
+          </>
+          <Panel flush>
+            {PLACES.map(({ route, ...row }, index) => (
+              <ListRow
+                key={route}
+                first={index === 0}
+                {...row}
+                onPress={() => navigation.navigate(route, params)}
+              />
+            ))}
+          </Panel>
+        </Columns>
       )}
       <Button kind="danger" icon={Trash} label="Delete group" onPress={() => setDialog('delete')} />
       {dialog === 'edit' && <EditDialog group={group} onClose={close} />}
       {dialog === 'delete' && (
         <Confirm
-          title="Delete this group?"
-          text="Its members and their results are removed from this device for good."
+          title={`Delete ${group.name} of ${formatDate(group.date)}?`}
+          text={`The results of its ${plural(members.length, 'member')} are removed from this device for good. The people stay on your roster.`}
           action="Delete"
           onConfirm={() => groups.remove(group.id).then(() => navigation.popTo('Groups'))}
           onClose={close}

@@ -1,4 +1,4 @@
-import { chooseEvent } from '@pfra/core/entry/choose-event';
+import { chooseMemberEvent } from '@pfra/core/entry/choose-event';
 import { formatResult } from '@pfra/core/format';
 import type { HeatFields, Tap } from '@pfra/core/groups/heat';
 import { finishedAt, type Lane } from '@pfra/core/groups/heats/lanes';
@@ -40,7 +40,7 @@ export function TapDialog({ heat, lanes, index, tap, lane, onClose }: TapDialogP
     onClose();
   };
   function changeEvent(): void {
-    if (member) groups.edit(lane.memberId, { form: chooseEvent(member.form, 'cardio', otherEvent) });
+    if (member) groups.edit(lane.memberId, { form: chooseMemberEvent(member.form, 'cardio', otherEvent) });
     actions.settle(heat);
     onClose();
   }

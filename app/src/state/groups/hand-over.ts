@@ -21,6 +21,7 @@ import { newId } from '../../platform/ids';
 import type { App } from '../app';
 import type { KindOfChange, Space } from '../storage/space';
 import { Refusal } from '../storage/storage-error';
+import { currentUnit } from '../storage/unit';
 import { protect } from '../tests/safe-copy';
 import { storedMembers } from './groups';
 
@@ -41,6 +42,7 @@ async function heldPeople(space: Space, { entryOf }: Marker): Promise<Entry[]> {
 }
 
 async function heldTest(space: Space, groupId: string, marker: Marker): Promise<Held> {
+  await currentUnit(space);
   const people = await heldPeople(space, marker);
   const group = await stored(space, GROUP, groupId);
   if (!group) return { members: [], people };

@@ -8,9 +8,11 @@ import type { App } from '../app';
 import { Refusal } from '../storage/storage-error';
 import { useGroupActions, useGroups } from './use-groups';
 
-export function useEarlierTests(group: Group, members: ScoredMember[]): EarlierTest[] {
+/** Null until every group's members have loaded. */
+export function useEarlierTests(group: Group, members: ScoredMember[]): EarlierTest[] | null {
+  const groups = useGroups();
   const { member } = useGroupActions();
-  return earlierTests(group, members, useGroups() ?? [], ({ memberIds }) => memberIds.map(member));
+  return groups && earlierTests(group, members, groups, ({ memberIds }) => memberIds.map(member));
 }
 
 /** A JSON export of one member's test and nothing else. It is refused for a test that could not be saved. */

@@ -7,7 +7,7 @@ import {
 } from '@pfra/core/groups/group';
 import { GROUP, MEMBER, type GroupFields, type MemberFields } from '@pfra/core/groups/kinds';
 import { useMemo } from 'react';
-import { useRowCount, useSliceRowIds, useSortedRowIds, useTable } from 'tinybase/ui-react';
+import { useRowCount, useSliceRowIds, useTable } from 'tinybase/ui-react';
 import { useApp } from '../app';
 import { valuesIn } from '../storage/cells';
 import { useLoaded, useLoadedFor, useValues } from '../storage/hooks';
@@ -28,12 +28,6 @@ const useGroupsLoaded = (): boolean => [useLoaded(GROUP), useLoaded(MEMBER)].eve
 export function useGroupCount(): number {
   useLoaded(GROUP);
   return useRowCount(GROUP.name, useApp().database.store);
-}
-
-/** The newest first. Null until loaded, for which no member need be. */
-export function useGroupIds(): string[] | null {
-  const ids = useSortedRowIds(GROUP.name, 'date', true, 0, undefined, useApp().database.store);
-  return useLoaded(GROUP) ? ids : null;
 }
 
 /** The newest first. Null until they and all their members have loaded. */
