@@ -129,7 +129,7 @@ test('a workbook of 2,000 members is read, and one more is refused', async ({ ap
     await expect(app.text(message)).toBeVisible();
   }
   await app.press('Add 2,000 members');
-  await expect(app.text('2000 of 2000 entered')).toBeVisible();
+  await expect(app.text('2,000 of 2,000 entered')).toBeVisible();
 });
 
 test('Next passes over an exempt member', async ({ app, page }) => {

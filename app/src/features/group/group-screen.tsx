@@ -21,6 +21,7 @@ import { Dialog } from '../../ui/controls/dialog';
 import { EmptyState } from '../../ui/controls/empty-state';
 import { Columns, LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
 import { ListRow } from '../../ui/controls/list-row';
+import { Notice } from '../../ui/controls/notice';
 import { PointsBar } from '../../ui/controls/points-bar';
 import { Text } from '../../ui/controls/text';
 import { withGroup, type GroupProps } from '../../ui/group/with-group';
