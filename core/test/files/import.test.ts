@@ -182,6 +182,13 @@ describe("a member's own log", () => {
     });
   });
 
+  test('leaves out a category that the score rules out', async () => {
+    expect(await read('Date,Score,Category\n7/14/2026,60,Excellent')).toMatchObject({
+      tests: [{ composite: 60, category: null }],
+      problems: ['Line 2, column "Category": a score of 60.0 cannot be Excellent'],
+    });
+  });
+
   test('reads a tick under Diagnostic, and a Status, and asks about a roster', async () => {
     expect((await read('Date,Score,Diagnostic?,Status\n7/14/2026,70,Yes,Unsat')).tests).toMatchObject([
       { tag: 'diagnostic', category: 'Unsatisfactory' },

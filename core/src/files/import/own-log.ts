@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../../dates';
 import { legacyFacts, predatesStandards } from '../../records/facts';
+import { categoryError } from '../../records/past-category';
 import { MAX_NOTE_LENGTH, type TestFacts, type TestRecord } from '../../records/types';
 import { SCORE_LIMIT } from '../../scoring/limits';
 import { ageBandFor } from '../../standards/bands';
@@ -106,6 +107,8 @@ export function logRowReader(
       waistIn,
       exempt,
     };
+    const ruledOut = categoryError(facts);
+    if (ruledOut) facts.category = row.report('category', ruledOut.replace(/^A/, 'a'));
     for (const component of EVENT_COMPONENTS) {
       const { event, value } = results[component];
       Object.assign(facts, {
