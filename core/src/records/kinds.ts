@@ -4,6 +4,7 @@ import { PAST_DRAFT } from '../entry/past-draft';
 import { PRACTICE_CORRECTION, PRACTICE_DRAFT } from '../entry/practice-draft';
 import { HEAT } from '../groups/heat';
 import { GROUP, MEMBER, NEWCOMERS, PERSON } from '../groups/kinds';
+import { LEDGER } from '../hand-over/ledger';
 import { CLOCKS } from '../training/clock';
 import { GOAL } from '../training/goal';
 import { PRACTICE } from '../training/practice';
@@ -27,6 +28,7 @@ export const KINDS: AnyKind[] = [
   PERSON,
   NEWCOMERS,
   HEAT,
+  LEDGER,
   PRACTICE,
   PRACTICE_DRAFT,
   PRACTICE_CORRECTION,
