@@ -106,9 +106,9 @@ test('a member’s own altitude and date are said beside their points', async ({
     'Name,Sex,Age,Run,Altitude,Date\nMember 1,M,27,15:30,7000,\nMember 2,M,27,15:30,,\nMember 3,M,27,15:30,,2026-07-14',
   );
   await expect(app.id('member-row')).toHaveText([
-    /Own altitude: 6,600 ft and up.*46.0 points/,
+    /Scored for 6,600 ft and up.*46.0 points/,
     /^(?!.*Own).*44.0 points/,
-    /Own date: 14 Jul 2026.*44.0 points/,
+    /Scored for 14 Jul 2026.*44.0 points/,
   ]);
 });
 

@@ -46,7 +46,7 @@ async function runHeats(app) {
 async function morning(leader, helper, address, pushUps) {
   await leader.press(/^Two phones/);
   await helper.page.goto('/groups');
-  await helper.press(/^(Receive|Take over)/);
+  await helper.press(/^Receive/);
   await scanFrom(helper, leader);
   await helper.press('Add this test');
   await leader.press('Back');

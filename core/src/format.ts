@@ -63,3 +63,7 @@ export const formatChange = (tenths: number): string =>
 
 export const describePracticeCount = (count: number): string =>
   plural(count, 'practice entry', 'practice entries');
+
+/** "a · b", of the parts that are there. */
+export const dotted = (...parts: (string | number | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');

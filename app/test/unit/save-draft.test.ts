@@ -1,16 +1,8 @@
 import { expect, test } from 'vitest';
+import { FORM as TYPED } from '../../../core/test/groups/members';
 import { launch } from '../support/launch';
 import { memoryStorage } from '../support/memory';
 
-const TYPED = {
-  sex: 'male',
-  age: '27',
-  height: '70',
-  waist: '34.5',
-  strengthValue: '50',
-  coreValue: '48',
-  cardioValue: '1530',
-};
 const UNSEXED = { ...TYPED, sex: null };
 
 test.each([

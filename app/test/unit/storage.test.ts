@@ -2,6 +2,7 @@ import 'fake-indexeddb/auto';
 import { describe, expect, test, vi } from 'vitest';
 import { readImport } from '../../../core/src/files/import/read-import';
 import { inputOf } from '../../../core/src/records/facts';
+import { FORM as TYPED } from '../../../core/test/groups/members';
 import { recordWith } from '../../../core/test/support';
 import { createStorage as onPhone } from '../../src/platform/storage.ts';
 import { createStorage as inBrowser } from '../../src/platform/storage.web';
@@ -16,16 +17,6 @@ import { rawDatabase } from '../support/expo-sqlite';
 import { addTests, everything, launch } from '../support/launch';
 
 vi.stubGlobal('navigator', {});
-
-const TYPED = {
-  sex: 'male',
-  age: '27',
-  height: '70',
-  waist: '34.5',
-  strengthValue: '50',
-  coreValue: '48',
-  cardioValue: '1530',
-};
 
 const FLIGHT = { name: 'Flight', date: '2026-07-14', altitudeGroup: 0, standardsVersion: '2026-03' };
 

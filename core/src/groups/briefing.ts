@@ -1,11 +1,11 @@
 // A commander's summary in words, the same on the screen and on paper.
 import { formatDate } from '../dates';
-import { formatChange, formatCount, formatTenths, listOf, plural } from '../format';
+import { dotted, formatChange, formatCount, formatTenths, listOf, plural } from '../format';
 import { CATEGORIES, COMPONENT_NAMES } from '../terms';
 import { flightsOf } from './find-members';
 import { editionOfGroup, type Group, type ScoredMember } from './group';
 import { sharedTermsOf } from './printout-parts';
-import { averageOf, dotted, flagsOf, hasFailed, isNearFailing, summarizeGroup, unitOf } from './summary';
+import { averageOf, flagsOf, hasFailed, isNearFailing, summarizeGroup, unitOf } from './summary';
 import {
   atRisk,
   changesSince,

@@ -1,6 +1,7 @@
 import { ageOn, type CalendarDate } from '../dates';
 import { chooseEvent } from '../entry/choose-event';
 import { EMPTY_FORM, type TestForm } from '../entry/test-form';
+import { dotted } from '../format';
 import { readValues } from '../records/kind';
 import { sameContent } from '../records/merge';
 import { editionOn } from '../standards/editions';
@@ -20,6 +21,7 @@ import { whoIs } from './learn-people';
 import { byName, matchPeople } from './match-people';
 import { nameKey } from './names';
 import { possibleAges } from './stated-age';
+import { unitOf } from './summary';
 
 const isUsual = ([field, value]: [string, unknown]): boolean =>
   sameContent(value, EMPTY_FORM[field as keyof TestForm]);
@@ -97,10 +99,6 @@ export function changesToFollow(group: GroupTerms, member: GroupMember, person: 
   return { ...withoutBlanks({ name, rank, flight, statedAge }), birthDate, form };
 }
 
-/** "Flight A" for "A", but "Alpha Flight" as it is. */
-export const flightName = (flight: string): string =>
-  /\b(flight|flt)\b/i.test(flight) ? flight : `Flight ${flight}`;
-
 /** "27", or "27 or 28" where a birthday may have passed since the age was given. */
 export function describeAge({ birthDate, statedAge }: PersonFields, today: CalendarDate): string | undefined {
   if (birthDate) return String(ageOn(birthDate, today));
@@ -109,9 +107,9 @@ export function describeAge({ birthDate, statedAge }: PersonFields, today: Calen
 
 /** "SSgt · Flight A · Male, 27". */
 export function describePerson(person: PersonFields, today: CalendarDate): string {
-  const { rank, flight, sex } = person;
+  const { sex } = person;
   const body = [sex && SEX_NAMES[sex], describeAge(person, today)].filter(Boolean).join(', ');
-  return [rank, flight && flightName(flight), body].filter(Boolean).join(' · ');
+  return dotted(unitOf(person), body);
 }
 
 /** Empty where there are none. */

@@ -1,4 +1,4 @@
-import { formatTenths } from '../format';
+import { dotted, formatTenths } from '../format';
 import { describeBounds } from '../planning/bounds';
 import { factsOf } from '../records/facts';
 import { summarize } from '../records/summary';
@@ -15,7 +15,7 @@ import {
   tableOf,
   type Cell,
 } from './printout-parts';
-import { dotted, ownTermsOf, remarksOf, summarizeGroup, unitOf } from './summary';
+import { ownTermsOf, remarksOf, summarizeGroup, unitOf } from './summary';
 
 const STYLE = `body{font-size:9pt}table{margin-top:8pt}td:first-child{width:29%;overflow-wrap:anywhere}
 th:nth-child(2){width:1%}td+td:nth-child(-n+4) small{white-space:nowrap}`;

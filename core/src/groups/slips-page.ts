@@ -1,5 +1,5 @@
 import { formatDate } from '../dates';
-import { formatTenths } from '../format';
+import { dotted, formatTenths } from '../format';
 import { adviceFor, type Advice } from '../planning/advice';
 import { boundsOf } from '../planning/bounds';
 import { describeTarget } from '../planning/needed';
@@ -18,7 +18,7 @@ import {
   tableOf,
   type Cell,
 } from './printout-parts';
-import { dotted, remarksOf, unitOf } from './summary';
+import { remarksOf, unitOf } from './summary';
 
 const STYLE = `body{font-size:9pt}section{padding:12pt 0 9pt;border-bottom:1px dashed;break-inside:avoid}
 header{display:flex;justify-content:space-between;gap:12pt;overflow-wrap:anywhere}header>div+div{flex:none;text-align:right}

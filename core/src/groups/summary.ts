@@ -1,20 +1,17 @@
 import { formatDate } from '../dates';
 import type { FormErrors } from '../entry/test-form';
+import { dotted } from '../format';
 import { factsOf } from '../records/facts';
 import { failureLine } from '../records/summary';
 import type { Tier2 } from '../scoring/types';
 import { altitudeRange } from '../standards/bands';
 import { CATEGORIES, COMPONENT_NAMES, EVENT_COMPONENTS, type Category, type Component } from '../terms';
 import type { Group, ScoredMember } from './group';
+import { flightName } from './names';
 
-/** "a · b", of the parts that are there. */
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
-
-/** "SSgt · Flight A". A flight that already says so is not called one twice. */
-export function unitOf({ rank, flight }: { rank?: string; flight?: string }): string {
-  return dotted(rank, flight && (/\b(flight|flt)\b/i.test(flight) ? flight : `Flight ${flight}`));
-}
+/** "SSgt · Flight A". */
+export const unitOf = ({ rank, flight }: { rank?: string; flight?: string }): string =>
+  dotted(rank, flight && flightName(flight));
 
 /** The date and the altitude that a member was scored on, each only where it is not the one given. */
 export function ownTermsOf(
@@ -25,6 +22,12 @@ export function ownTermsOf(
     date !== usual.date && formatDate(date),
     input.altitudeGroup !== usual.altitudeGroup && altitudeRange(input.altitudeGroup, input.edition),
   );
+}
+
+/** "Scored for 6,600 ft and up": what scores a member differently from their group. Empty for most. */
+export function ownTermsLine(group: Pick<Group, 'date' | 'altitudeGroup'>, member: ScoredMember): string {
+  const own = ownTermsOf(group, member);
+  return own && `Scored for ${own}`;
 }
 
 /** What a leader must follow up, the most pressing first. */

@@ -2,7 +2,7 @@
 import { ageOn, formatDate, type CalendarDate } from '../dates';
 import { EMPTY_FORM, fieldsOf, readForm, type TestForm } from '../entry/test-form';
 import { readTyped } from '../entry/typed';
-import { formatValue } from '../format';
+import { dotted, formatValue } from '../format';
 import type { GroupFields, MemberFields, PersonFields } from '../groups/kinds';
 import { LIMITS } from '../scoring/limits';
 import { altitudeRange } from '../standards/bands';
@@ -133,7 +133,7 @@ const factsOf = (part: string, cells: Cells, date: CalendarDate): Facts =>
 
 /** "Run · 15:30". Empty where the part says nothing. */
 export const describePart = (part: string, cells: Cells, date: CalendarDate): string =>
-  factsOf(part, cells, date).filter(Boolean).join(' · ');
+  dotted(...factsOf(part, cells, date));
 
 /** Whether `a` says all that `b` says, however each was typed. */
 export function covers(part: string, a: Cells, b: Cells, date: CalendarDate): boolean {

@@ -1,4 +1,4 @@
-import { formatHalves, formatTime, formatValue } from '../format';
+import { dotted, formatHalves, formatTime, formatValue } from '../format';
 import { endNames } from '../scoring/end-names';
 import { walkLimit } from '../scoring/event';
 import { maximumOf, minimumOf } from '../scoring/targets';
@@ -35,5 +35,5 @@ export const boundNames = (event: EventId): Record<keyof Bounds, string> =>
 export function describeBounds(input: TestInput, component: Component): string {
   const { min, max } = boundsOf(input, component);
   const names = component === 'bodyComp' ? SHORT : boundNames(input[`${component}Event`]);
-  return [min && `${names.min} ${min}`, max && `${names.max} ${max}`].filter(Boolean).join(' · ');
+  return dotted(min && `${names.min} ${min}`, max && `${names.max} ${max}`);
 }

@@ -1,4 +1,4 @@
-import { formatTenths } from '@pfra/core/format';
+import { dotted, formatTenths } from '@pfra/core/format';
 import { factsOf } from '@pfra/core/records/facts';
 import { isWhatIf } from '@pfra/core/records/scorable';
 import { failureLine } from '@pfra/core/records/summary';
@@ -26,7 +26,7 @@ function noteFor(test: LiveTest): string | null {
       score.tier2 === 'needed' && 'Tier 2 assessment needed',
       score.prorated && 'Prorated estimate',
     ];
-    return notes.filter(Boolean).join(' · ') || null;
+    return dotted(...notes) || null;
   }
   const blanks = COMPONENTS.filter((component) => score.components[component].status === 'blank').length;
   if (blanks === 0) return 'Nothing to score';

@@ -1,5 +1,5 @@
 import { fieldsOf, limitOf, usesHamrLevels } from '@pfra/core/entry/test-form';
-import { formatRatio, formatTenths, plural } from '@pfra/core/format';
+import { dotted, formatRatio, formatTenths, plural } from '@pfra/core/format';
 import { boundsOf } from '@pfra/core/planning/bounds';
 import { EVENT_COMPONENTS, EVENT_INFO, type EventComponent, type EventId } from '@pfra/core/terms';
 import type { Readout, Shown } from '../../platform/live-types';
@@ -18,8 +18,6 @@ const points = (tenths: number | null, missed?: boolean): Shown =>
 const hint = (text: string, problem?: string, bad?: boolean): Shown =>
   problem ? { text: problem, tone: 'bad', alert: true } : { text, tone: bad ? 'bad' : 'muted' };
 
-const joined = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
-
 const CAPTIONS = { reps: 'Reps', shuttles: 'Shuttles', seconds: 'Time' };
 const EXEMPT = hint('Left out of the composite');
 const STOPPED = hint('A test that is not finished is Unsatisfactory');
@@ -35,7 +33,7 @@ function readBody({ form, input, score, problems }: LiveTest): Readout {
   const { body, components } = score;
   const aim =
     components.bodyComp.status === 'exempt' ? 'Exempt: Tier 2 met' : hintFor(input, score, 'bodyComp');
-  const text = joined(body && `${body.risk} risk`, aim) || 'Waist-to-height ratio';
+  const text = dotted(body && `${body.risk} risk`, aim) || 'Waist-to-height ratio';
   return {
     age: { text: form.age },
     height: { text: form.height },
@@ -75,7 +73,7 @@ function readEvent(test: LiveTest, component: EventComponent, readout: Readout):
   const total =
     component === 'cardio' && usesHamrLevels(form) && typeof value === 'number' && plural(value, 'shuttle');
   readout[`${component}-hint`] = hint(
-    joined(total, !early && hintFor(input, score, component)) || describe(event),
+    dotted(total, !early && hintFor(input, score, component)) || describe(event),
     fields.map((field) => problems[field]).find(Boolean),
     missed,
   );

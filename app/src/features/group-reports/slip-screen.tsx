@@ -1,4 +1,4 @@
-import { formatCount } from '@pfra/core/format';
+import { dotted, formatCount } from '@pfra/core/format';
 import { unitOf } from '@pfra/core/groups/summary';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Search from 'lucide-react-native/icons/search';
@@ -44,9 +44,7 @@ export const MemberSlipScreen = withGroup(useGroup, function MemberSlip({ group 
             {member.name}
           </Text>
           <Text variant="small" tone="muted">
-            {[unitOf(member), `${formatCount(place + 1)} of ${formatCount(memberIds.length)}`]
-              .filter(Boolean)
-              .join(' · ')}
+            {dotted(unitOf(member), `${formatCount(place + 1)} of ${formatCount(memberIds.length)}`)}
           </Text>
         </>
       }

@@ -144,7 +144,7 @@ export function GroupsScreen(): ReactElement {
             />
             <ListRow
               icon={ScanLine}
-              title="Take over a test"
+              title="Receive a test"
               detail="From another phone, by code or file"
               onPress={() => navigation.navigate('Receive')}
             />

@@ -3,7 +3,7 @@ import { testDateError } from '@pfra/core/entry/test-form';
 import { formatCount } from '@pfra/core/format';
 import { flightsOf } from '@pfra/core/groups/find-members';
 import type { Person } from '@pfra/core/groups/kinds';
-import { flightName } from '@pfra/core/groups/person';
+import { flightName } from '@pfra/core/groups/names';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { useDraftActions } from '../../state/draft/draft';

@@ -1,6 +1,6 @@
 import { formatTenths } from '@pfra/core/format';
 import type { Group, ScoredMember } from '@pfra/core/groups/group';
-import { hasFailed, ownTermsOf, remarksOf, summarizeGroup, unitOf } from '@pfra/core/groups/summary';
+import { hasFailed, ownTermsLine, remarksOf, summarizeGroup, unitOf } from '@pfra/core/groups/summary';
 import { CATEGORIES } from '@pfra/core/terms';
 import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -15,10 +15,8 @@ import { useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
 import { Verdict } from '../../ui/score/verdict';
 
-function aboutOf(group: Group, member: ScoredMember): string {
-  const own = ownTermsOf(group, member);
-  return [unitOf(member), own && `Scored for ${own}`].filter(Boolean).join('\n');
-}
+const aboutOf = (group: Group, member: ScoredMember): string =>
+  [unitOf(member), ownTermsLine(group, member)].filter(Boolean).join('\n');
 
 function Board({ members }: { members: ScoredMember[] }): ReactElement {
   const { counts, averageTenths } = summarizeGroup(members);

@@ -2,7 +2,7 @@ import { limitOf } from '@pfra/core/entry/test-form';
 import { readTyped } from '@pfra/core/entry/typed';
 import { describeReadings } from '@pfra/core/entry/waist-form';
 import { formatTime } from '@pfra/core/format';
-import { ownConditions } from '@pfra/core/groups/own-conditions';
+import { ownTermsLine } from '@pfra/core/groups/summary';
 import { memo, type ReactElement } from 'react';
 import { useScoredMember } from '../../state/groups/use-groups';
 import { Text } from '../../ui/controls/text';
@@ -36,7 +36,7 @@ export const StationRow = memo(function StationRow({
   const details = [
     eventAndTargetsAt(station, member),
     station.field === 'waist' && !mark && describeReadings(member.form, current),
-    ownConditions(group, member),
+    ownTermsLine(group, member),
   ];
   return (
     <MemberRow

@@ -14,7 +14,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { acceptParcel, previewParcel, type ParcelPreview } from '../../state/groups/hand-over';
 import { Button } from '../../ui/controls/button';
-import { Panel, Row } from '../../ui/controls/layout';
+import { LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
 import { ListRow } from '../../ui/controls/list-row';
 import { Notice } from '../../ui/controls/notice';
 import { Text } from '../../ui/controls/text';
@@ -24,7 +24,6 @@ import { useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
 import { AcceptBar } from './accept-bar';
 import { changeOf, FactRow } from './fact-row';
-import { FigureBoard } from './figure-board';
 import { PHONES, QuestionRow, SIDES } from './question-row';
 
 const PAGE = 60;
@@ -156,17 +155,21 @@ export function MergePreview({ parcel, preview: first, onCancel }: MergePreviewP
     <Screen
       title="Receive"
       board={
-        <FigureBoard
-          figure={formatCount(isNew ? review.added.length : count)}
-          testID="change-count"
-          note={`${nameOf(parcel.group)} · ${formatDate(dateOf(parcel.group))}`}
-        >
-          <Text variant="strong">
-            {isNew
-              ? `${review.added.length === 1 ? 'member' : 'members'} in a new test`
-              : `${count === 1 ? 'change' : 'changes'} from the other phone`}
+        <Row wrap gap="lg" style={{ rowGap: 0 }}>
+          <Text variant="display" tone="accentText" testID="change-count">
+            {formatCount(isNew ? review.added.length : count)}
           </Text>
-        </FigureBoard>
+          <Stack gap="xs" style={LAYOUT.half}>
+            <Text variant="strong">
+              {isNew
+                ? `${review.added.length === 1 ? 'member' : 'members'} in a new test`
+                : `${count === 1 ? 'change' : 'changes'} from the other phone`}
+            </Text>
+            <Text variant="small" tone="muted">
+              {nameOf(parcel.group)} · {formatDate(dateOf(parcel.group))}
+            </Text>
+          </Stack>
+        </Row>
       }
       footer={
         <AcceptBar

@@ -1,5 +1,6 @@
 import { formatDate } from '@pfra/core/dates';
-import { inputOf } from '@pfra/core/records/facts';
+import { dotted } from '@pfra/core/format';
+import { inputOf, recordedTenths } from '@pfra/core/records/facts';
 import { flatten } from '@pfra/core/records/flat-test';
 import { componentsOf, failureLine, summarize } from '@pfra/core/records/summary';
 import { chartName } from '@pfra/core/scoring/explain';
@@ -8,15 +9,13 @@ import { useApp } from '../../state/app';
 import { acceptResult, type ResultPreview } from '../../state/tests/receive-result';
 import { Panel } from '../../ui/controls/layout';
 import { Notice } from '../../ui/controls/notice';
-import { Text } from '../../ui/controls/text';
 import { useToast } from '../../ui/controls/toast';
 import { useAction } from '../../ui/controls/use-action';
 import { openTab, useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
-import { Verdict } from '../../ui/score/verdict';
+import { Scoreboard } from '../../ui/score/scoreboard';
 import { AcceptBar } from './accept-bar';
 import { changeOf, FactRow } from './fact-row';
-import { FigureBoard } from './figure-board';
 
 const WORDS: Record<ResultPreview['standing'], { action: string; note: string; done?: string }> = {
   new: {
@@ -49,7 +48,7 @@ export function OwnResult({ preview, onCancel }: { preview: ResultPreview; onCan
   const { standing, changes, record } = preview;
   const { action, note, done } = WORDS[standing];
   const test = flatten(record);
-  const [input, failure] = [inputOf(test), failureLine(test)];
+  const input = inputOf(test);
   const accept = useAction(async () => {
     if (done) {
       await acceptResult(app, preview);
@@ -61,18 +60,14 @@ export function OwnResult({ preview, onCancel }: { preview: ResultPreview; onCan
     <Screen
       title="Your result"
       board={
-        <FigureBoard
-          figure={test.composite?.toFixed(1) ?? '–'}
-          testID="received-composite"
-          note={formatDate(test.date, 'long')}
-        >
-          {failure && (
-            <Text variant="label" tone="bad">
-              {failure}
-            </Text>
-          )}
-          {test.category && <Verdict category={test.category} variant="strong" />}
-        </FigureBoard>
+        <Scoreboard
+          idPrefix="received-"
+          tenths={recordedTenths(test, 'composite')}
+          category={test.category}
+          failure={failureLine(test)}
+          note={dotted(test.prorated && 'Estimate', formatDate(test.date, 'long'))}
+          foot={null}
+        />
       }
       footer={<AcceptBar label={action} accept={accept} onCancel={onCancel} />}
     >

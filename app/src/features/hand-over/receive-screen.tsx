@@ -31,7 +31,7 @@ async function arrivalOf(app: App, text: string, only?: Group): Promise<Arrival>
   if (received.kind === 'result') {
     if (only)
       throw new Error(
-        'This is one member’s own result, not a group test. If it is yours, use Receive in History.',
+        'This is one member’s own result, not a group test. If it is yours, use Scan in History.',
       );
     return { result: await previewResult(app, received.test) };
   }

@@ -1,4 +1,5 @@
 import { formatDate } from '@pfra/core/dates';
+import { dotted } from '@pfra/core/format';
 import { PERSON } from '@pfra/core/groups/kinds';
 import { describePeople } from '@pfra/core/groups/names';
 import { describePerson } from '@pfra/core/groups/person';
@@ -18,10 +19,10 @@ import { Text } from '../../ui/controls/text';
 import { SPACE } from '../../ui/controls/tokens';
 import { MemberFinder, NobodyFound } from '../../ui/group/member-finder';
 import { MemberRow } from '../../ui/group/member-row';
+import { ScoreFigures } from '../../ui/group/score-figures';
 import { useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
 import { RemovePeople } from './remove-people';
-import { ScoreFigures } from './score-figures';
 import { useRosterFinder, type Listed } from './use-roster';
 
 function PersonRow({ person }: { person: Listed }): ReactElement {
@@ -29,10 +30,7 @@ function PersonRow({ person }: { person: Listed }): ReactElement {
   const today = useApp().today();
   const { id, name, rank, flight, scored } = person;
   const lines = scored
-    ? [
-        describePerson({ name, rank, flight }, today),
-        [remarksOf(scored), formatDate(scored.date)].filter(Boolean).join(' · '),
-      ]
+    ? [describePerson({ name, rank, flight }, today), dotted(remarksOf(scored), formatDate(scored.date))]
     : [describePerson(person, today)];
   return (
     <MemberRow
@@ -40,7 +38,7 @@ function PersonRow({ person }: { person: Listed }): ReactElement {
       detail={lines.filter(Boolean).join('\n')}
       onPress={() => navigation.navigate('Person', { personId: id })}
     >
-      {scored && <ScoreFigures scored={scored} />}
+      {scored && <ScoreFigures score={scored.score} />}
       {scored === null && (
         <Text variant="small" tone="muted">
           No test yet

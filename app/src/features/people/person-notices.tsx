@@ -1,6 +1,6 @@
 import { formatDate } from '@pfra/core/dates';
 import { differences, type Described } from '@pfra/core/files/updates';
-import { plural } from '@pfra/core/format';
+import { dotted, plural } from '@pfra/core/format';
 import { scoreMember, withChanges, type GroupMember } from '@pfra/core/groups/group';
 import type { Person } from '@pfra/core/groups/kinds';
 import { nameKey } from '@pfra/core/groups/names';
@@ -75,7 +75,7 @@ export function Namesakes({
       .slice(0, MOST_NAMESAKES);
   }, [people, person, tests]);
   const describe = (one: Person): string =>
-    [describePerson(one, today), plural(tests.groupIds(one.id).length, 'test')].filter(Boolean).join(' · ');
+    dotted(describePerson(one, today), plural(tests.groupIds(one.id).length, 'test'));
   if (namesakes.length === 0) return null;
   return (
     <Panel flush title="The same person?">

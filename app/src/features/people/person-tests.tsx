@@ -11,9 +11,9 @@ import { Button } from '../../ui/controls/button';
 import { LAYOUT, Panel, Row } from '../../ui/controls/layout';
 import { Text } from '../../ui/controls/text';
 import { MemberRow } from '../../ui/group/member-row';
+import { ScoreFigures } from '../../ui/group/score-figures';
 import { useNav } from '../../ui/navigation/routes';
 import { Change } from '../../ui/score/since-last';
-import { ScoreFigures } from './score-figures';
 
 const FIRST_ROWS = 12;
 
@@ -64,7 +64,7 @@ export function TestsPanel({ tests }: { tests: ComparedTest[] }): ReactElement {
           >
             {scored && (
               <ScoreFigures
-                scored={scored}
+                score={scored.score}
                 change={facts && before && changeIn('composite', facts, before)}
               />
             )}

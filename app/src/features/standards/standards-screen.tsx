@@ -1,4 +1,5 @@
 import { readTyped } from '@pfra/core/entry/typed';
+import { dotted } from '@pfra/core/format';
 import { chartName } from '@pfra/core/scoring/explain';
 import { LIMITS } from '@pfra/core/scoring/limits';
 import type { Member } from '@pfra/core/scoring/types';
@@ -128,7 +129,7 @@ function Charts({ test, subject, onSubject }: ChartsProps): ReactElement {
         <Stack gap="xs">
           <Ends subject={subject} member={member} heightIn={heightIn} />
           <Text variant="small" tone="muted">
-            {whose.filter(Boolean).join(' · ')}
+            {dotted(...whose)}
           </Text>
         </Stack>
       }

@@ -1,6 +1,6 @@
 import { at } from '@pfra/core/at';
 import { readTyped, typedSeconds } from '@pfra/core/entry/typed';
-import { formatTime, formatValue, plural } from '@pfra/core/format';
+import { dotted, formatTime, formatValue, plural } from '@pfra/core/format';
 import { scoreEvent } from '@pfra/core/scoring/event';
 import { LIMITS } from '@pfra/core/scoring/limits';
 import { describePosition } from '@pfra/core/standards/hamr-levels';
@@ -63,7 +63,7 @@ export function runningFace(timed: Timed, clock: Clock, elapsedMs: number): Face
     ...(result < goal.value
       ? { headline: `${goal.value - result} to go` }
       : { headline: 'Goal made', tone: 'good' }),
-    line: [`Goal ${plural(goal.value, 'shuttle')}`, points].filter(Boolean).join(' · '),
+    line: dotted(`Goal ${plural(goal.value, 'shuttle')}`, points),
   };
 }
 

@@ -1,3 +1,4 @@
+import { dotted } from '@pfra/core/format';
 import { MAX_LANES, type HeatEvent } from '@pfra/core/groups/heat';
 import { eventIn, HEAT_INFO, markOf, recordedOf } from '@pfra/core/groups/heats/events';
 import { heatTitle } from '@pfra/core/groups/heats/heat-clock';
@@ -87,7 +88,7 @@ function EntrantRow({ event, member, chosen, onPress }: EntrantRowProps): ReactE
       <View style={LAYOUT.fill}>
         <Text variant="strong">{name}</Text>
         <Text variant="small" tone="muted">
-          {detail.filter(Boolean).join(' · ')}
+          {dotted(...detail)}
         </Text>
       </View>
     </Touchable>

@@ -1,4 +1,4 @@
-import { plural } from '@pfra/core/format';
+import { dotted, plural } from '@pfra/core/format';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -54,7 +54,7 @@ export function SyncBadge({
       first={first}
       testID="sync-badge"
       {...words}
-      detail={[email, detail].filter(Boolean).join(' · ')}
+      detail={dotted(email, detail)}
       onPress={() => navigation.navigate('Account')}
     />
   );

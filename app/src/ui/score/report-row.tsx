@@ -1,4 +1,4 @@
-import { formatRatio } from '@pfra/core/format';
+import { dotted, formatRatio } from '@pfra/core/format';
 import { changeIn } from '@pfra/core/records/compare';
 import { editionOf, predatesStandards } from '@pfra/core/records/facts';
 import { earlierResult, summarize, type ComponentSummary } from '@pfra/core/records/summary';
@@ -45,14 +45,12 @@ export const ReportRow = memo(function ReportRow({
   const risk = isBody && facts.riskLevel !== null && `${facts.riskLevel} risk`;
   const change = before ? changeIn(component, facts, before) : null;
   const was = before && earlierResult(facts, before, component);
-  const detail = [
+  const detail = dotted(
     name !== COMPONENT_NAMES[component] && name,
     was ? `${result}, was ${was}` : result,
     ratio,
     risk,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const unscored = status === 'blank' && result !== null && 'Needs sex and age';
   const words = unscored || (isBody && status === 'met' ? 'No minimum' : STATUS_WORDS[status]);
   const judged = !isBody && (failed || status === 'met');

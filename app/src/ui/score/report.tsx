@@ -1,4 +1,5 @@
 import { formatDate } from '@pfra/core/dates';
+import { dotted } from '@pfra/core/format';
 import { editionOf, inputOf, recordedTenths } from '@pfra/core/records/facts';
 import { componentsOf, failureLine } from '@pfra/core/records/summary';
 import type { TestFacts } from '@pfra/core/records/types';
@@ -21,14 +22,12 @@ import { Tier2Notice } from './tier2-notice';
 
 /** The date, and what kind of score it is. */
 export const noteOf = (facts: TestFacts, whatIf?: boolean): string =>
-  [
+  dotted(
     whatIf && 'What-if',
     facts.prorated && 'Prorated estimate',
     facts.source === 'legacy' && 'Imported',
     formatDate(facts.date),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
 /** The board of a Screen that shows a Report. */
 export function ReportBoard({
@@ -85,9 +84,7 @@ export function Report({
       : null;
   const chart =
     input &&
-    [chartName(input), input.altitudeGroup > 0 && altitudeRange(input.altitudeGroup, input.edition)]
-      .filter(Boolean)
-      .join(' · ');
+    dotted(chartName(input), input.altitudeGroup > 0 && altitudeRange(input.altitudeGroup, input.edition));
   const components = componentsOf(facts);
   // On a phone the second column is below the fold, so it is drawn just after the first frame.
   const whole = useDeferredValue(true, false);

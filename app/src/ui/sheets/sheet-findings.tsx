@@ -1,6 +1,6 @@
 // What was made of a table's rows, shown before anything is saved.
 import { isAccepted, type Difference, type Update } from '@pfra/core/files/updates';
-import { formatCount } from '@pfra/core/format';
+import { dotted, formatCount } from '@pfra/core/format';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../controls/button';
@@ -124,7 +124,7 @@ export function SheetRows<T>({
             <Text variant="strong">{name}</Text>
             {details.some(Boolean) && (
               <Text variant="small" tone="muted">
-                {details.filter(Boolean).join(' · ')}
+                {dotted(...details)}
               </Text>
             )}
           </View>

@@ -1,4 +1,5 @@
 import { formatDate } from '../../dates';
+import { dotted } from '../../format';
 import { GROUP, PERSON } from '../../groups/kinds';
 import { patched, restored } from '../../records/changes';
 import { isLive, keyOf, valuesOf, type Envelope, type Live } from '../../records/envelope';
@@ -34,7 +35,7 @@ export interface ImportPlan {
 const dateAndScore = ({ date, composite }: SavedTest): string => `${date} ${composite}`;
 const withLabels = (test: SavedTest): string => `${dateAndScore(test)} ${test.tag} ${test.note}`;
 const titleOf = ({ date, composite }: SavedTest): string =>
-  [formatDate(date, 'long'), composite?.toFixed(1)].filter(Boolean).join(' · ');
+  dotted(formatDate(date, 'long'), composite?.toFixed(1));
 const byId = ({ id }: SavedTest): string => id;
 
 /** The surest first, so that of two tests with one date and score, each row finds its own. */
