@@ -166,7 +166,7 @@ describe.each([
     expect(JSON.parse((await exportFile(app, { format: 'json', groups: true })).content)).toMatchObject({
       profile: { heightIn: { value: 71 } },
       tests: [{ note: 'windy' }],
-      records: [{ kind: 'group' }, { fields: { strengthValue: { value: '52' } } }],
+      records: [{ kind: 'group' }, { kind: 'person' }, { fields: { strengthValue: { value: '52' } } }],
     });
     broken = false;
     await flush();
@@ -224,7 +224,7 @@ describe.each([
       const file = await readImport((await exportFile(app, { format })).content, { today: app.today() });
       expect([file.tests.length, await applyImport(app, file)]).toEqual([
         1,
-        { tests: 0, groups: 0, updates: 0, profile: false, practice: 0, training: false },
+        { tests: 0, groups: 0, people: 0, updates: 0, profile: false, practice: 0, training: false },
       ]);
     }
   });
