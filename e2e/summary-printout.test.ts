@@ -32,7 +32,7 @@ test('the fullest summary prints on one page, for 60 members or 2,000', async ()
         flight: `${(index % flights) + 1}${tail}`,
       }),
     );
-    const earlier = Array(MAX_EARLIER_TESTS).fill({ group: GROUP, members });
+    const earlier = Array(MAX_EARLIER_TESTS).fill({ date: GROUP.date, members });
     await page.setContent(briefingPage({ ...GROUP, name: `Squadron${tail}` }, members, earlier));
     for (const format of ['Letter', 'A4']) {
       const pdf = await page.pdf({ format });

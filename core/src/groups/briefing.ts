@@ -139,9 +139,11 @@ function componentsOf(group: Group, members: ScoredMember[]): Section {
 /** Beyond `most` bars, the flights with the highest rates share the last. */
 function flightsIn(members: ScoredMember[], most: number): Section {
   const section = { title: 'Pass rate by flight', finding: null, note: null };
-  const flights = flightsOf(members).map((flight) => ({
+  // By the name that is shown, so that "A" and "Flight A" share a bar.
+  const named = members.map((member) => ({ ...member, flight: unitOf({ flight: member.flight }) }));
+  const flights = flightsOf(named).map((flight) => ({
     ...flight,
-    bar: rateBar(unitOf({ flight: flight.name }), flight.members),
+    bar: rateBar(flight.name, flight.members),
   }));
   if (flights.every(({ key }) => key === ''))
     return { ...section, bars: [], note: 'No member has been given a flight.' };
@@ -170,7 +172,7 @@ function trendOf(members: ScoredMember[], earlier: EarlierTest[]): Section {
     title,
     finding: change === null ? null : `${formatChange(change)} points on average since their last test`,
     bars: [
-      ...earlier.map((test) => rateBar(formatDate(test.group.date), test.members)),
+      ...earlier.map((test) => rateBar(formatDate(test.date), test.members)),
       rateBar('This test', members),
     ],
     note: `${change === null ? '' : `Of ${formatCount(changes.length)} with both scores, ${moved(1)} rose and ${moved(-1)} fell. `}An earlier test counts only the people who are in this one.`,

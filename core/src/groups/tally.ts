@@ -1,5 +1,11 @@
 // The figures of a commander's summary.
+import { at } from '../at';
+import type { CalendarDate } from '../dates';
+import { groupBy } from '../group-by';
 import { tier2Pass } from '../planning/tier2';
+import { changeIn, lastComparable } from '../records/compare';
+import { factsOf } from '../records/facts';
+import type { TestFacts } from '../records/types';
 import { editionByVersion } from '../standards/editions';
 import type { Standards } from '../standards/types';
 import { COMPONENTS, type Component } from '../terms';
@@ -63,44 +69,45 @@ export function atRisk<T extends ScoredMember>(members: T[]): T[] {
 
 /** An earlier group test, with only those of its members who are in the present one. */
 export interface EarlierTest {
-  group: Group;
+  /** The last day on which any of them was tested, which for imported results is not their group's. */
+  date: CalendarDate;
   members: ScoredMember[];
 }
 
 export const MAX_EARLIER_TESTS = 5;
 
+const newestFirst = (a: { date: CalendarDate }, b: { date: CalendarDate }): number =>
+  b.date.localeCompare(a.date);
+
 /**
- * The latest tests before this one in which any of its people passed or failed, the oldest first. It scores nobody
- * else, and reads no further back than it must.
+ * The latest tests in which any of these people passed or failed before their present one, the oldest first. It scores
+ * nobody else, and reads no further back than it must.
  */
 export function earlierTests(
-  { date }: Group,
-  present: Pick<GroupMember, 'personId'>[],
+  present: ScoredMember[],
   groups: Group[],
   membersOf: (group: Group) => GroupMember[],
 ): EarlierTest[] {
-  const people = new Set(present.flatMap(({ personId }) => personId ?? []));
-  const newestFirst = groups
-    .filter((group) => group.date < date && editionByVersion(group.standardsVersion))
-    .sort((a, b) => b.date.localeCompare(a.date));
+  const testedOn = new Map(present.map(({ personId, date }) => [personId, date]));
   const tests: EarlierTest[] = [];
-  for (const group of newestFirst) {
+  for (const group of groups.filter((one) => editionByVersion(one.standardsVersion)).sort(newestFirst)) {
     if (tests.length === MAX_EARLIER_TESTS) break;
     const members = membersOf(group)
-      .filter(({ personId }) => personId !== undefined && people.has(personId))
-      .map((member) => scoreMember(group, member));
-    if (tallyOf(members).decided > 0) tests.unshift({ group, members });
+      .filter(({ personId, form }) => personId && (form.date ?? group.date) < (testedOn.get(personId) ?? ''))
+      .map((member) => scoreMember(group, member))
+      .sort(newestFirst);
+    if (tallyOf(members).decided > 0) tests.push({ date: at(members, 0).date, members });
   }
-  return tests;
+  return tests.sort(newestFirst).reverse();
 }
 
-/** For each member who has a composite now and had one before, the change since their latest, in tenths. */
+/** Each member's change in composite, in tenths, as their own page gives it. Those who have none are left out. */
 export function changesSince(earlier: EarlierTest[], members: ScoredMember[]): number[] {
-  const latest = new Map<string | undefined, number>();
-  for (const { personId, score } of earlier.flatMap((test) => test.members))
-    if (score.compositeTenths !== null) latest.set(personId, score.compositeTenths);
-  return members.flatMap(({ personId, score: { compositeTenths } }) => {
-    const before = latest.get(personId);
-    return before === undefined || compositeTenths === null ? [] : compositeTenths - before;
+  const past = groupBy(earlier.flatMap((test) => test.members).sort(newestFirst), ({ personId }) => personId);
+  const factsFor = ({ input, date }: ScoredMember): TestFacts => factsOf(input, date);
+  return members.flatMap((member) => {
+    const facts = factsFor(member);
+    const before = lastComparable(facts, (past.get(member.personId) ?? []).map(factsFor));
+    return (before && changeIn('composite', facts, before)) ?? [];
   });
 }

@@ -46,6 +46,13 @@ test('each flight has its rate, and too many flights leave the lowest named', ()
   );
 });
 
+test('"A" and "Flight A" are one flight', () => {
+  const members = ['A', 'Flight A', ''].map((flight) => memberWith({}, { flight }));
+  expect(lines(briefingOf(GROUP, members, [], 8).flights).join('|')).toMatch(
+    /^Flight A: 100%, 2 of 2 [^|]*\|No flight: 100%, 1 of 1 /,
+  );
+});
+
 test('the weakest component goes by share of its points, and keeps a waist that Tier 2 set aside', () => {
   const weakest = (...forms) =>
     briefingOf(
@@ -88,7 +95,7 @@ test('the trend follows the same people through earlier tests only', () => {
   const { trend } = briefingOf(
     GROUP,
     MEMBERS,
-    earlierTests(GROUP, MEMBERS, groups, ({ entries }) => entries),
+    earlierTests(MEMBERS, groups, ({ entries }) => entries),
     8,
   );
   expect(lines(trend)).toEqual([
@@ -100,17 +107,46 @@ test('the trend follows the same people through earlier tests only', () => {
   expect(trend.note).toContain('Of 2 with both scores, 1 rose and 1 fell.');
 });
 
+/** The trend of one person, who scores 85.5 on the day of `GROUP`, after tests of these dates and forms. */
+function trendAfter(...tests) {
+  const groups = tests.map(([date, form]) => ({
+    ...GROUP,
+    date,
+    entry: entryWith(form, { personId: 'p1' }),
+  }));
+  const members = [memberWith({}, { personId: 'p1' })];
+  const earlier = earlierTests(members, groups, ({ entry }) => [entry]);
+  return briefingOf(GROUP, members, earlier, 8).trend;
+}
+
+test('the change in score is never taken between the standard and the AFSPECWAR chart', () => {
+  const special = ['2026-06-01', { chart: 'specwar-eod' }];
+  expect(trendAfter(special).finding).toBeNull();
+  expect(trendAfter(special, ['2026-04-01', TIER_2]).finding).toMatch(/^\+20\.0 points/);
+});
+
+test('results that were imported later count on the day they were tested', () => {
+  const trend = trendAfter(
+    ['2026-07-20', { ...TIER_2, date: '2026-04-01' }],
+    [GROUP.date, { date: '2026-03-02' }],
+    ['2026-05-01', { date: '2026-08-01' }],
+  );
+  expect(trend.bars.map(({ label }) => label)).toEqual(['2 Mar 2026', '1 Apr 2026', 'This test']);
+  expect(trend.finding).toMatch(/^\+20\.0 points/);
+});
+
 test('the trend reads five of 200 past tests, and links nobody without a person', () => {
-  const now = { ...GROUP, date: '2027-01-01' };
+  const now = (person) => [memberWith({ date: '2027-01-01' }, person)];
   const groups = Array.from({ length: 200 }, (_, day) => ({ ...GROUP, date: addDays('2026-03-01', day) }));
+  const dates = (tests) => tests.map(({ date }) => date);
   let read = 0;
   const membersOf = () => {
     read += 1;
     return [entryWith({}, { personId: 'p1' })];
   };
-  expect(earlierTests(now, MEMBERS, groups, membersOf).map(({ group }) => group)).toEqual(groups.slice(-5));
+  expect(dates(earlierTests(now({ personId: 'p1' }), groups, membersOf))).toEqual(dates(groups.slice(-5)));
   expect(read).toBe(5);
-  expect(earlierTests(now, [memberWith()], groups, () => [entryWith()])).toEqual([]);
+  expect(earlierTests(now({}), groups, () => [entryWith()])).toEqual([]);
 });
 
 test('the page has no body measurement, and keeps names as text', () => {

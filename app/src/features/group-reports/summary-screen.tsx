@@ -109,7 +109,7 @@ function AtRisk({
 
 export const GroupSummaryScreen = withGroup(useGroup, function GroupSummary({ group }) {
   const members = useScoredMembers(group);
-  const earlier = useEarlierTests(group, members);
+  const earlier = useEarlierTests(members);
   const print = useAction(printHtml);
   if (members.length === 0) return <NoMembers group={group} title={TITLE} />;
   if (!earlier)

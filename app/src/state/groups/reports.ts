@@ -1,5 +1,5 @@
 import { exportJson } from '@pfra/core/files/export/own-format';
-import type { Group, ScoredMember } from '@pfra/core/groups/group';
+import type { ScoredMember } from '@pfra/core/groups/group';
 import { GROUP, MEMBER } from '@pfra/core/groups/kinds';
 import { ownResultOf, ownResultRefusal, scoreRecord } from '@pfra/core/groups/own-result';
 import { earlierTests, type EarlierTest } from '@pfra/core/groups/tally';
@@ -9,10 +9,10 @@ import { Refusal } from '../storage/storage-error';
 import { useGroupActions, useGroups } from './use-groups';
 
 /** Null until every group's members have loaded. */
-export function useEarlierTests(group: Group, members: ScoredMember[]): EarlierTest[] | null {
+export function useEarlierTests(members: ScoredMember[]): EarlierTest[] | null {
   const groups = useGroups();
   const { member } = useGroupActions();
-  return groups && earlierTests(group, members, groups, ({ memberIds }) => memberIds.map(member));
+  return groups && earlierTests(members, groups, ({ memberIds }) => memberIds.map(member));
 }
 
 /** A JSON export of one member's test and nothing else. It is refused for a test that could not be saved. */
