@@ -1,9 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { scoreMember } from '../../src/groups/group';
 import { countLaps, countShuttles, marksOf, warningsAt } from '../../src/groups/heats/count';
+import { lanesOf } from '../../src/groups/heats/lanes';
 import { nextUp } from '../../src/groups/heats/line-up';
+import { needOf, tileWords } from '../../src/groups/heats/words';
 import { editionOn } from '../../src/standards/editions';
 import { crossingsOf, lapsOf, TRACKS } from '../../src/training/laps';
+import { memberWith } from './members';
 
 const edition = editionOn('2027-01-06');
 const tapsAt = (...seconds) => seconds.map((second) => ({ lane: 0, atMs: second * 1000 }));
@@ -71,4 +74,25 @@ test('the next heat goes on down the roster, and skips whoever needs no run', ()
   expect(nextUp('run', members)).toEqual(['m0', 'm1', 'm5']);
   expect(nextUp('run', members, ['m1'])).toEqual(['m5']);
   expect(nextUp('hamr', members, ['m5'])).toEqual(['m3']);
+});
+
+describe('a finished runner’s tile says what the scorer says', () => {
+  // Table A3.1 passes 22:46 here, and fails 22:45.
+  const HIGH = { age: '42', altitudeGroup: 4, strengthValue: '70', coreValue: '70' };
+
+  test.each([
+    ['15:00', {}, 'Made it'],
+    ['20:00', {}, 'Missed by 0:05'],
+    ['17:00', { waist: '39' }, 'Tier 2 decides'],
+    ['20:00', { waist: '39' }, expect.stringMatching(/^Missed by/)],
+    ['22:45', HIGH, expect.stringMatching(/^Missed by/)],
+    ['22:46', HIGH, 'Made it'],
+    ['22:45', { ...HIGH, coreValue: '' }, 'Minimum missed'],
+    ['22:46', { ...HIGH, coreValue: '' }, 'Minimum met'],
+  ])('%s with %j', (cardioValue, form, text) => {
+    const member = memberWith({ ...form, cardioValue });
+    const heat = { event: 'run', memberIds: ['m'], finishOnly: true, taps: tapsAt(member.input.cardioValue) };
+    const [lane] = lanesOf(heat, () => member, edition);
+    expect(tileWords('run', lane, needOf(lane), null).standing.text).toEqual(text);
+  });
 });

@@ -5,7 +5,9 @@ import { EVENT_INFO } from '../../terms';
 import { crossingsOf, describePace, lapsOf } from '../../training/laps';
 import { resultAt } from '../../training/programs';
 import { cardioNeed, type CardioNeed } from '../cardio-need';
+import type { ScoredMember } from '../group';
 import type { HeatEvent, Tap, TimedEvent } from '../heat';
+import { hasPassed, mayPassByTier2 } from '../tally';
 import { MOST_WARNINGS, warningsAt } from './count';
 import { HEAT_INFO, recordedOf } from './events';
 import type { Lane } from './lanes';
@@ -51,23 +53,32 @@ export interface TileWords {
   standing: Standing;
 }
 
-const madeIt = ({ kind }: Need): string => (kind === 'tier2' ? 'Tier 2 decides' : 'Made it');
+const REACHED = { pass: 'Made it', tier2: 'Tier 2 decides', minimum: 'Minimum met' };
 
 /** Only a pass is good news. After a minimum, or before Tier 2, the test can still fail. */
 const toneOf = ({ kind }: Need, met: boolean): Standing['tone'] =>
   met ? (kind === 'pass' ? 'good' : undefined) : 'bad';
 
-function finishedWords(kind: HeatEvent, lane: Lane, need: Need): TileWords {
-  const [timed, recorded] = [timedText(lane), lane.member ? recordedOf(kind, lane.member) : ''];
-  if (recorded !== timed) return { figure: recorded || '–', standing: { text: `Edited; timed ${timed}` } };
-  const value = lane.member?.input[`${HEAT_INFO[kind].component}Value`];
-  if (typeof value !== 'number')
-    return { figure: timed, standing: { text: 'Check this time', tone: 'warning' } };
-  if (need.value === null) return { figure: timed, standing: { text: 'Finished' } };
-  const met = EVENT_INFO[lane.event].lowerIsBetter ? value <= need.value : value >= need.value;
-  const missed = `Missed by ${formatValue(lane.event, Math.abs(value - need.value))}`;
-  const text = need.kind === 'minimum' ? `Minimum ${met ? 'met' : 'missed'}` : met ? madeIt(need) : missed;
-  return { figure: timed, standing: { text, tone: toneOf(need, met) } };
+/** The scorer gives the verdict: short of the need, Tier 2 or a gap in the altitude table can still pass a test. */
+function verdictOf(kind: HeatEvent, member: ScoredMember, need: Need): Standing {
+  const { component } = HEAT_INFO[kind];
+  const [event, value] = [member.input[`${component}Event`], member.input[`${component}Value`]];
+  if (typeof value !== 'number') return { text: 'Check this time', tone: 'warning' };
+  if (need.value === null) return { text: 'Finished' };
+  if (need.kind === 'minimum')
+    return member.score.components[component].status === 'met'
+      ? { text: REACHED.minimum }
+      : { text: 'Minimum missed', tone: 'bad' };
+  if (hasPassed(member)) return { text: REACHED.pass, tone: 'good' };
+  if (mayPassByTier2(member)) return { text: REACHED.tier2 };
+  return { text: `Missed by ${formatValue(event, Math.abs(value - need.value))}`, tone: 'bad' };
+}
+
+function finishedWords(kind: HeatEvent, lane: Lane, member: ScoredMember, need: Need): TileWords {
+  const [timed, recorded] = [timedText(lane), recordedOf(kind, member)];
+  return recorded === timed
+    ? { figure: timed, standing: verdictOf(kind, member, need) }
+    : { figure: recorded || '–', standing: { text: `Edited; timed ${timed}` } };
 }
 
 /** Against an even pace at the last lap, or at the next once that is overdue. */
@@ -92,13 +103,14 @@ function progressOf(lane: Lane, need: Need, elapsedMs: number): Standing {
   const done = resultAt(event, elapsedMs, edition) ?? 0;
   if (done < need.value) return { text: `${formatValue(event, need.value - done)} to go` };
   if (done >= (need.full ?? Infinity)) return { text: 'Full points', tone: 'good' };
-  return { text: need.kind === 'minimum' ? 'Minimum met' : madeIt(need), tone: toneOf(need, true) };
+  const reached = need.kind === 'minimum' || need.kind === 'tier2' ? need.kind : 'pass';
+  return { text: REACHED[reached], tone: toneOf(need, true) };
 }
 
 /** `elapsedMs` is null while the clock is not running. */
 export function tileWords(kind: HeatEvent, lane: Lane, need: Need, elapsedMs: number | null): TileWords {
   if (lane.absence) return { figure: '', standing: { text: lane.absence } };
-  if (lane.result !== null) return finishedWords(kind, lane, need);
+  if (lane.member && lane.result !== null) return finishedWords(kind, lane, lane.member, need);
   const standing =
     elapsedMs === null ? { text: '' } : (kind === 'run' ? paceOf : progressOf)(lane, need, elapsedMs);
   if (lane.marks.length <= 1) return { figure: '', standing };
