@@ -1,14 +1,17 @@
-import { expect, test, vi } from 'vitest';
-import { chooseEvent } from '../../../core/src/entry/choose-event';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { chooseMemberEvent } from '../../../core/src/entry/choose-event';
 import { EMPTY_FORM } from '../../../core/src/entry/test-form';
+import { HEAT as HEAT_KIND, heatId } from '../../../core/src/groups/heat';
 import { timedStands } from '../../../core/src/groups/heats/results';
 import { redone, undone } from '../../../core/src/groups/heats/taps';
 import { GROUP, MEMBER } from '../../../core/src/groups/kinds';
+import { createApp } from '../../src/state/app';
 import { followEvents, loadHeats } from '../../src/state/heats/follow-events';
 import { launch } from '../support/launch';
-import { memoryStorage } from '../support/memory';
+import { memorySecrets, memoryStorage } from '../support/memory';
 
-vi.mock('../../src/platform/sounds', () => ({ openSpeaker: () => ({ wake: vi.fn(), play: vi.fn() }) }));
+const play = vi.hoisted(() => vi.fn());
+vi.mock('../../src/platform/sounds', () => ({ openSpeaker: () => ({ wake: vi.fn(), play }) }));
 vi.mock('../../src/platform/keep-awake', () => ({ keepAwake: () => vi.fn() }));
 
 const DETAILS = { name: 'Group', date: '2027-01-06', altitudeGroup: 0, standardsVersion: '2026-03' };
@@ -19,7 +22,7 @@ async function device(storage) {
   followEvents(app);
   const form = () => ({ ...EMPTY_FORM, ...app.database.values(MEMBER, 'm') });
   const edit = (patch) => app.database.change(MEMBER, 'm', patch);
-  const choose = (event) => edit(chooseEvent(form(), 'cardio', event));
+  const choose = (event) => edit(chooseMemberEvent(form(), 'cardio', event));
   return { app, storage, flush, edit, choose, time: () => form().cardioValue };
 }
 
@@ -108,4 +111,40 @@ test('a run time is never written as shuttles', async () => {
   expect(time()).toBe('');
   choose('run2mi');
   await vi.waitFor(() => expect(time()).toBe('14:00'));
+});
+
+/** A device that is opened one second into a HAMR heat, whose first beep is at nine. */
+async function restartedInHamr(others) {
+  const [storage, key] = [memoryStorage(), { groupId: 'g', event: 'hamr', number: 1 }];
+  const { app: before } = await launch(storage);
+  const start = { atMs: Date.now() - 1000, standardsVersion: DETAILS.standardsVersion };
+  await before.database.update(async (space) => {
+    await space.patch(GROUP, 'g', DETAILS, true);
+    await space.patch(MEMBER, 'm', { groupId: 'g', cardioEvent: 'hamr' }, true);
+    for (let index = 0; index < others; index += 1)
+      await space.patch(MEMBER, `past${index}`, { groupId: 'past' }, true);
+    await space.patch(HEAT_KIND, heatId(key), { ...key, memberIds: ['m'], start }, true);
+  });
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  play.mockClear();
+  const app = createApp({ storage, secrets: memorySecrets(), now: () => Date.now(), afterPaint: vi.fn() });
+  const [heats] = await Promise.all([loadHeats(app), vi.advanceTimersByTimeAsync(100)]);
+  return { app, heats, key };
+}
+
+test.each([0, 300])('the HAMR beeps on after a restart, with %i members of past tests', async (others) => {
+  await restartedInHamr(others);
+  await vi.advanceTimersByTimeAsync(9000);
+  expect(play.mock.calls).toEqual([['beep']]);
+});
+
+test('the HAMR beeps again once its last runner’s Did not finish is unticked', async () => {
+  const { app, heats, key } = await restartedInHamr(0);
+  for (const cardio of [true, false]) {
+    app.database.change(MEMBER, 'm', { didNotFinish: { ...EMPTY_FORM.didNotFinish, cardio } });
+    heats.settle(key);
+    await vi.advanceTimersByTimeAsync(4500);
+  }
+  expect(play.mock.calls).toEqual([['beep']]);
 });

@@ -58,6 +58,8 @@ export const heatsFor = perApp((app) => {
   function settle(key: HeatKey): void {
     apply(key, carriedOver);
     apply(key, settlementOf);
+    // Whether a heat still runs depends on its members too.
+    clocks.follow();
   }
 
   function change(key: HeatKey, patch: Patch<HeatFields>): void {
@@ -81,8 +83,11 @@ export const heatsFor = perApp((app) => {
     change,
     changeLog,
     settle,
-    load: (): Promise<unknown> =>
-      Promise.all(([GROUP, MEMBER, CLOCKS, HEAT] as AnyKind[]).map((kind) => database.load(kind))),
+    /** A long table of members arrives after the heats, and until then nobody seems to be running. */
+    load: (): Promise<void> =>
+      Promise.all(([GROUP, MEMBER, CLOCKS, HEAT] as AnyKind[]).map((kind) => database.load(kind))).then(
+        clocks.follow,
+      ),
     /** Makes a heat, unless it is there already. */
     open: (heat: HeatFields): Promise<void> =>
       database.update(async (space) => {

@@ -31,6 +31,8 @@ export const clocksFor = perApp(({ database, now }) => {
     /** Call it in the tap that starts a clock, or just before: a browser allows sound only then. */
     wake: beeper.wake,
     isSilenced: beeper.isSilenced,
+    /** Call it when something other than its own table has started or stopped an included clock. */
+    follow: beeper.follow,
     /** Also sounds the clocks that another table holds. */
     include(table: string, source: () => Clock[]): void {
       sources.push(source);
