@@ -234,6 +234,26 @@ test('one clock times every plank, and stops those who are left together', async
   await expect(app.id('member-row')).toHaveText([/2:05/, /3:50/, /3:50/]);
 });
 
+test('a second plank heat is filled as the first was', async ({ app }) => {
+  const { at } = await everyoneOn(app, 14, 'plank');
+  await at(230);
+  await app.press('End heat');
+  await app.press('Stop them at 3:50');
+  await app.press('Next heat');
+  await app.press('Choose members');
+  await app.press('Next 12');
+  await app.press('Done');
+  await expect(app.id('tile')).toHaveText([/Member 13/, /Member 14/]);
+});
+
+test('a heat’s members are searched as every other list is', async ({ app, page }) => {
+  const group = await startGroup(app, rosterOf(['Peña, José', 'Member 2']));
+  await visit(app, `${group}/heats/run`);
+  await app.press('Set up heat');
+  await page.getByRole('textbox').fill('jose pena');
+  await expect(page.getByRole('checkbox')).toHaveText([/Peña, José/]);
+});
+
 for (const [colorScheme, width, height] of [
   ['light', 390, 844],
   ['dark', 390, 844],

@@ -14,6 +14,7 @@ export function LongList<T>({
   return (
     <FlatList
       windowSize={5}
+      keyboardShouldPersistTaps="handled"
       initialNumToRender={first}
       data={items}
       keyExtractor={keyOf}

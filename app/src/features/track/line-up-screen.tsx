@@ -1,4 +1,5 @@
 import { dotted } from '@pfra/core/format';
+import { EVERYONE, findMembers } from '@pfra/core/groups/find-members';
 import { MAX_LANES, type HeatEvent } from '@pfra/core/groups/heat';
 import { eventIn, HEAT_INFO, markOf, recordedOf } from '@pfra/core/groups/heats/events';
 import { heatTitle } from '@pfra/core/groups/heats/heat-clock';
@@ -15,7 +16,6 @@ import { useTrack } from '../../state/training/use-track';
 import { TrackField } from '../../ui/clock/track-field';
 import { Button } from '../../ui/controls/button';
 import { Segmented } from '../../ui/controls/choices';
-import { TextField } from '../../ui/controls/field';
 import { Icon } from '../../ui/controls/icon';
 import { LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
 import { useRowStyles } from '../../ui/controls/list-row';
@@ -25,6 +25,7 @@ import { themedStyles } from '../../ui/controls/theme';
 import { useToast } from '../../ui/controls/toast';
 import { SPACE } from '../../ui/controls/tokens';
 import { Touchable } from '../../ui/controls/touchable';
+import { MemberSearch } from '../../ui/group/member-finder';
 import { useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
 import { withHeat, type HeatProps } from './with-heat';
@@ -104,8 +105,7 @@ export const LineUpScreen = withHeat(function LineUp({ group, heat, heats }) {
   const [search, setSearch] = useState('');
   const { groupId, event } = heat;
   const title = `Set up ${heatTitle(heat)}`;
-  const wanted = search.trim().toLowerCase();
-  const found = members.filter(({ name, flight }) => `${name} ${flight}`.toLowerCase().includes(wanted));
+  const { found } = findMembers(members, { ...EVERYONE, text: search });
   const onEvent = (on: boolean): Entrant[] =>
     found.filter(({ form }) => Boolean(eventIn(event, form)) === on);
   const choose = (ids: string[]): void => actions.change(heat, { memberIds: ids });
@@ -119,7 +119,8 @@ export const LineUpScreen = withHeat(function LineUp({ group, heat, heats }) {
     else toast({ message: `A heat holds ${MAX_LANES}. Take someone out to add ${name}.` });
   }
   function chooseNext(): void {
-    const ids = nextUp(event, found, memberIds, onEvent(true).length === 0);
+    const anyEvent = nextUp(event, found).length === 0;
+    const ids = nextUp(event, found, memberIds, anyEvent);
     if (ids.length > 0) choose(ids);
     else toast({ message: 'Nobody in this list is waiting for this event.' });
   }
@@ -162,14 +163,15 @@ export const LineUpScreen = withHeat(function LineUp({ group, heat, heats }) {
         header={
           <Stack style={styles.header}>
             {event === 'run' && <CoursePanel heat={heat} />}
-            <TextField
-              label="Find a name or flight"
-              autoCorrect={false}
-              value={search}
-              onChangeText={setSearch}
-            />
+            <MemberSearch text={search} onChange={setSearch} />
             {found.length === 0 && (
-              <Notice text={wanted ? 'Nobody has that name or flight.' : 'This group has no members yet.'} />
+              <Notice
+                text={
+                  members.length > 0
+                    ? 'Nobody has that name, rank or flight.'
+                    : 'This group has no members yet.'
+                }
+              />
             )}
           </Stack>
         }
