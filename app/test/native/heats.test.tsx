@@ -13,7 +13,7 @@ test('a heat is set up, timed and undone', async () => {
   await press('Start group test');
   await type('paste', 'Name,Sex,Age,Height,Waist,Push-ups,Sit-ups\nMember 1,M,27,70,38,40,40');
   await press(/^Add \d/);
-  await press(/^Run and walk heats/);
+  await press('Heats');
   await press('Set up heat');
   await press('Finish only', 'radio');
   await press('Done');
