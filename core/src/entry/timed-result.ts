@@ -10,6 +10,16 @@ export interface TimedResult {
   replaces: string | null;
 }
 
+/** What stands in place of a result. */
+export const markOn = (form: TestForm, component: EventComponent): string | null =>
+  form.exempt[component] ? 'Exempt' : form.didNotFinish[component] ? 'Did not finish' : null;
+
+/** The edits that make this text the result of the chosen event. A HAMR is then read as a total. */
+export const resultEdits = (component: EventComponent, event: EventId, text: string): Partial<TestForm> => ({
+  [`${component}Value`]: text,
+  ...(event === 'hamr' && { hamrByLevel: false }),
+});
+
 /** Puts a timer's result on the form. */
 export function timedResult(
   form: TestForm,
@@ -24,12 +34,11 @@ export function timedResult(
     didNotFinish: { ...form.didNotFinish, [component]: false },
   };
   const text = typedResult(event, value);
-  const edits = { ...chosen, [field]: text, ...(event === 'hamr' && { hamrByLevel: false }) };
+  const edits = { ...chosen, ...resultEdits(component, event, text) };
   const before = typedResult(event, readForm({ ...form, ...chosen }, context).input[field]) || chosen[field];
-  const marked = form.exempt[component] ? 'Exempt' : form.didNotFinish[component] ? 'Did not finish' : null;
   return {
     edits,
     undo: Object.fromEntries(Object.keys(edits).map((name) => [name, form[name as keyof TestForm]])),
-    replaces: marked ?? (before && before !== text ? before : null),
+    replaces: markOn(form, component) ?? (before && before !== text ? before : null),
   };
 }

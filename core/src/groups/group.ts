@@ -23,8 +23,6 @@ export interface Group {
   standardsVersion: string;
   /** In roster order. */
   memberIds: string[];
-  /** When the finish-line stopwatch was started. */
-  startedAtMs: number | null;
 }
 
 /** Throws if this build lacks it. */

@@ -20,7 +20,6 @@ const groupOf = (id: string, fields: GroupFields, memberIds: string[]): Group =>
   ...fields,
   id,
   memberIds,
-  startedAtMs: fields.startedAtMs ?? null,
 });
 
 const useGroupsLoaded = (): boolean => [useLoaded(GROUP), useLoaded(MEMBER)].every(Boolean);

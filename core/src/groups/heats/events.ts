@@ -1,4 +1,5 @@
 import { typedResult, usesHamrLevels, type TestForm } from '../../entry/test-form';
+import { markOn } from '../../entry/timed-result';
 import type { ScoredMember } from '../group';
 import type { HeatEvent, TimedEvent } from '../heat';
 
@@ -15,11 +16,8 @@ export function eventIn(kind: HeatEvent, form: TestForm): TimedEvent | undefined
   return events.find((event) => event === form[`${component}Event`]);
 }
 
-/** What stands in place of a result. */
-export function markOf(kind: HeatEvent, form: TestForm): string | null {
-  const { component } = HEAT_INFO[kind];
-  return form.exempt[component] ? 'Exempt' : form.didNotFinish[component] ? 'Did not finish' : null;
-}
+export const markOf = (kind: HeatEvent, form: TestForm): string | null =>
+  markOn(form, HEAT_INFO[kind].component);
 
 /** The member's result as a chart prints it, or as typed if it cannot be read. Empty only if nothing was entered. */
 export function recordedOf(kind: HeatEvent, { form, input }: ScoredMember): string {

@@ -1,5 +1,6 @@
 // How a heat's results reach its members. The heat changes only a result that is blank or that it wrote itself.
 import { typedResult, usesHamrLevels, type TestForm } from '../../entry/test-form';
+import { resultEdits } from '../../entry/timed-result';
 import { resultAt } from '../../training/programs';
 import type { HeatFields, Settled, Tap } from '../heat';
 import { eventIn, HEAT_INFO, recordedOf } from './events';
@@ -15,17 +16,13 @@ export interface Settlement {
 
 export const timedText = ({ event, result }: Lane): string => typedResult(event, result);
 
-function editsFor(heat: HeatFields, text: string): Partial<TestForm> {
-  const field = `${HEAT_INFO[heat.event].component}Value`;
-  return { [field]: text, ...(heat.event === 'hamr' && { hamrByLevel: false }) };
-}
+const editsFor = (heat: HeatFields, { event }: Lane, text: string): Partial<TestForm> =>
+  resultEdits(HEAT_INFO[heat.event].component, event, text);
 
-/** A change between Run and Walk sets the time aside. If the heat timed it, it was this event's all along. */
+/** A change between Run and Walk takes the member's time along, so the heat's record of that time follows it. */
 export function carriedOver(heat: HeatFields, { index, member, event, edition }: Lane): Settlement | null {
   const settled = heat.settled?.[index];
   if (!member || !settled || settled.event === event || !eventIn(heat.event, member.form)) return null;
-  const { [settled.event]: cardioValue, ...setAside } = member.form.setAside;
-  const carries = cardioValue && ['', cardioValue].includes(member.form.cardioValue);
   // The walk has fewer laps, so an earlier tap would otherwise become the finish.
   const log = heat.taps ?? [];
   const finish = log.findIndex(
@@ -33,7 +30,7 @@ export function carriedOver(heat: HeatFields, { index, member, event, edition }:
       lane === index && !off && typedResult(event, resultAt(event, atMs, edition)) === settled.text,
   );
   const taps = event === 'walk2km' ? countedAs(log, finish, 'finish') : log;
-  return { settled: { ...settled, event }, taps, ...(carries && { edits: { cardioValue, setAside } }) };
+  return { settled: { ...settled, event }, taps };
 }
 
 /** What the lane's taps now call for. Null when that is nothing, or when the leader must choose. */
@@ -44,7 +41,7 @@ export function settlementOf(heat: HeatFields, lane: Lane): Settlement | null {
   const { form } = member;
   const retyped = event === 'hamr' && usesHamrLevels(form);
   if (was?.before !== undefined && !retyped && form[`${HEAT_INFO[heat.event].component}Value`] === was.text)
-    return { settled: text ? { ...was, text } : undefined, edits: editsFor(heat, text || was.before) };
+    return { settled: text ? { ...was, text } : undefined, edits: editsFor(heat, lane, text || was.before) };
   if (!text) return { settled: undefined };
   const recorded = recordedOf(heat.event, member);
   if (recorded === '') return timedStands(heat, lane);
@@ -54,7 +51,7 @@ export function settlementOf(heat: HeatFields, lane: Lane): Settlement | null {
 /** Writes the timed result over whatever the member has. Undoing the tap brings that back. */
 export function timedStands(heat: HeatFields, lane: Lane): Settlement {
   const [text, before] = [timedText(lane), lane.member ? recordedOf(heat.event, lane.member) : ''];
-  return { settled: { event: lane.event, text, before }, edits: editsFor(heat, text) };
+  return { settled: { event: lane.event, text, before }, edits: editsFor(heat, lane, text) };
 }
 
 export const recordedStands = (_heat: HeatFields, lane: Lane): Settlement => ({
