@@ -288,6 +288,13 @@ for (const [colorScheme, width, height] of [
     await app.id('member-row').first().click();
     await look();
 
+    await visit(app, group);
+    await expect(page.getByText(/still going/)).toBeVisible();
+    await look();
+    await app.press('Go to Run heat 1');
+    await app.press('End heat');
+    await app.press('End with no result for them');
+
     await visit(app, `${group}/heats/hamr`);
     await app.press('Choose members');
     await app.press('Next 12');

@@ -148,3 +148,14 @@ test('the HAMR beeps again once its last runner’s Did not finish is unticked',
   }
   expect(play.mock.calls).toEqual([['beep']]);
 });
+
+test('a second finish takes the first away until one is chosen, but not a time that was typed', async () => {
+  const { tap, edit, heats, time } = await running(true);
+  tap(600, 900);
+  expect(time()).toBe('');
+  heats.changeLog(HEAT, (taps) => undone(taps, 1));
+  expect(time()).toBe('10:00');
+  edit({ cardioValue: '10:02' });
+  tap(960);
+  expect(time()).toBe('10:02');
+});

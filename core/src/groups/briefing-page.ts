@@ -29,7 +29,7 @@ const sectionOf = ({ title, finding, bars, note }: Section): string =>
 
 function memberOf(member: ScoredMember): string {
   const tenths = member.score.compositeTenths;
-  return `<li><div class=line>${element('span', member.name)}${element('small', unitOf(member))}<b${hasFailed(member) ? ' class=failed' : ''}>${tenths === null ? '–' : formatTenths(tenths)}</b></div>${element('small', `${member.score.prorated ? 'Estimate. ' : ''}${riskOf(member)}`)}</li>`;
+  return `<li><div class=line>${element('span', [member.rank, member.name].join(' ').trim())}${element('small', unitOf({ flight: member.flight }))}<b${hasFailed(member) ? ' class=failed' : ''}>${tenths === null ? '–' : formatTenths(tenths)}</b></div>${element('small', `${member.score.prorated ? 'Estimate. ' : ''}${riskOf(member)}`)}</li>`;
 }
 
 /** One page for a commander, whatever the size of the group. It has no body measurement. */

@@ -1,5 +1,6 @@
 import { formatResult } from '../format';
 import { rungsOf, withResult } from '../planning/needed';
+import { lackOf } from '../scoring/event';
 import { scoreTest } from '../scoring/score';
 import type { TestInput } from '../scoring/types';
 import { EVENT_INFO } from '../terms';
@@ -29,7 +30,7 @@ export function cardioNeed(input: TestInput): CardioNeed {
     return none('cannot', `Cannot pass: ${shortName} ${day.finished ? 'minimum missed' : 'not finished'}`);
   }
   const minimum = rungsOf(input, 'cardio').at(-1)?.value;
-  if (minimum === undefined) return none('unknown', 'Needs sex and age');
+  if (minimum === undefined) return none('unknown', lackOf(input));
   const atLeast = (text: string): CardioNeed => ({ kind: 'minimum', value: minimum, text });
   if (day.kind !== 'needs')
     return atLeast(`Minimum ${result(minimum)}; a pass depends on the missing results`);

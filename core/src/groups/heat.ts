@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import type { Kind } from '../records/kind';
+import { EVENTS, type EventId } from '../terms';
 
 /** One administrator supervises no more members than this (3.15.6.1). */
 export const MAX_LANES = 12;
@@ -43,6 +44,8 @@ export interface HeatFields {
   trackMetres?: number;
   /** When the count-in ends, in milliseconds since 1970, and the edition that sets the beeps. */
   start?: { atMs: number; standardsVersion: string };
+  /** By member, the event that the start moved them from. */
+  movedFrom?: Record<string, EventId>;
   /** When the leader ended it, from the start. */
   stoppedMs?: number;
   /** In the order in which they were made. None is ever removed. */
@@ -69,6 +72,7 @@ export const HEAT: Kind<HeatFields> = {
     finishOnly: z.boolean(),
     trackMetres: z.number().check(z.gt(0)),
     start: z.object({ atMs: z.number(), standardsVersion: z.string() }),
+    movedFrom: z.record(z.string(), z.enum([...EVENTS.core, ...EVENTS.cardio])),
     stoppedMs: z.number(),
     taps: z.array(
       z.object({

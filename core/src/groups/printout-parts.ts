@@ -11,7 +11,7 @@ import { editionOfGroup, type Group, type ScoredMember } from './group';
 const STYLE = `@page{margin:.5in}body{margin:0;font:10pt/1.3 system-ui,sans-serif;color:#000}
 h1{margin:0;font-size:16pt;overflow-wrap:anywhere}p{margin:3pt 0}small{display:block;font-size:8pt;color:#444}
 table{width:100%;border-collapse:collapse}tr{break-inside:avoid}
-th,td{padding:4pt 6pt 4pt 0;border-bottom:1px solid #999;text-align:left;vertical-align:top}`;
+th,td{padding:4pt 9pt 4pt 0;border-bottom:1px solid #999;text-align:left;vertical-align:top}`;
 
 export const SMALL_PRINT = `<p><small>${UNOFFICIAL} This sheet does not replace AF Form 4446. ${NOT_AFFILIATED}</small></p>`;
 

@@ -4,6 +4,7 @@ import { factsOf } from '../records/facts';
 import { summarize } from '../records/summary';
 import { chartName } from '../scoring/explain';
 import { CATEGORIES, COMPONENT_NAMES, EVENT_COMPONENTS, EVENT_INFO, type Component } from '../terms';
+import { cardioNeed } from './cardio-need';
 import type { Group, ScoredMember } from './group';
 import {
   documentOf,
@@ -83,11 +84,17 @@ export function targetsPage(group: Group, members: ScoredMember[]): string {
     cellsOf({ input }) {
       const box = (component: Component, ...lines: string[]): Cell =>
         input.exempt[component] ? ['', 'Exempt'] : ['', ...lines];
+      // Once the other results are in, the minimum alone would mislead.
+      const need = cardioNeed(input);
+      const targets = (component: Component): string =>
+        component === 'cardio' && need.kind !== 'minimum' && need.kind !== 'unknown'
+          ? need.text
+          : describeBounds(input, component);
       return [
         box('bodyComp', 'Inches'),
-        box('bodyComp', 'Inches', describeBounds(input, 'bodyComp')),
+        box('bodyComp', 'Inches', targets('bodyComp')),
         ...EVENT_COMPONENTS.map((component) =>
-          box(component, EVENT_INFO[input[`${component}Event`]].shortName, describeBounds(input, component)),
+          box(component, EVENT_INFO[input[`${component}Event`]].shortName, targets(component)),
         ),
       ];
     },

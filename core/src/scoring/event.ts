@@ -10,6 +10,10 @@ export function columnFor({ edition, chart, sex, age }: Member): string | null {
   return sex === null || age === null ? null : `${sex} ${ageBandFor(age, edition).id}`;
 }
 
+/** For a member who has no column yet: "Needs age". */
+export const lackOf = ({ sex, age }: Pick<Member, 'sex' | 'age'>): string =>
+  `Needs ${sex !== null ? 'age' : age !== null ? 'sex' : 'sex and age'}`;
+
 export interface ChartLookup {
   /** The recorded value after the altitude correction. */
   corrected: number;

@@ -79,7 +79,7 @@ test.each([
   [{ strengthValue: 10 }, 'cannot', 'Cannot pass: Push-ups minimum missed'],
   [{ coreValue: 'DNF' }, 'cannot', 'Cannot pass: Sit-ups not finished'],
   [{ bodyFatPct: 30 }, 'cannot', 'Cannot pass with the other results'],
-  [{ age: null }, 'unknown', 'Needs sex and age'],
+  [{ age: null }, 'unknown', 'Needs age'],
   [{ exempt: exemptFrom('cardio') }, 'unknown', 'Exempt'],
 ])('with %j the need is %s', (changes, kind, text) => {
   expect(cardioNeed(testWith({ ...MEMBER, ...changes }))).toMatchObject({ kind, text });

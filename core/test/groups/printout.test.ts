@@ -9,6 +9,12 @@ test('the blank sheet has a place for height', () => {
   expect(targetsPage(GROUP, [memberWith({ height: '' })])).toMatch(/<th>Height<\/th><th>Waist<\/th>/);
 });
 
+test('the blank sheet gives the run that passes the test, once that is known', () => {
+  const member = memberWith({ waist: '38', strengthValue: '40', coreValue: '40', cardioValue: '' });
+  expect(targetsPage(GROUP, [member])).toContain('Needs 14:51 to pass');
+  expect(targetsPage(GROUP, [member])).not.toContain('Slowest pass');
+});
+
 test('a Tier 2 pass prints as one, and only an exemption as Exempt', () => {
   const page = (form) => resultsPage(GROUP, [memberWith(form)]);
   expect(page({ ...TIER_2, bodyFat: '24' })).toContain('Tier 2 pass');

@@ -29,6 +29,7 @@ import { useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
 import { GroupFields, toStore, type GroupDetails } from './group-fields';
 import { isEntered, STATIONS } from './stations';
+import { UnfinishedHeats } from './unfinished-heats';
 
 function EditDialog({ group, onClose }: GroupProps & { onClose(): void }): ReactElement {
   const groups = useGroupActions();
@@ -156,6 +157,7 @@ export const GroupScreen = withGroup(useGroup, function GroupOverview({ group })
       }
       board={<Board group={group} members={members} />}
     >
+      <UnfinishedHeats group={group} />
       <AgesToAsk group={group} members={members} />
       {members.length === 0 ? (
         <EmptyState icon={UserPlus} title="Nobody is in this test yet">

@@ -1,3 +1,5 @@
+import { dotted } from '@pfra/core/format';
+import { unitOf } from '@pfra/core/groups/summary';
 import { formatDate } from '@pfra/core/dates';
 import type { MemberChanges } from '@pfra/core/groups/group';
 import { factsOf } from '@pfra/core/records/facts';
@@ -92,7 +94,7 @@ export const GroupMemberScreen = withGroupMember(useGroup, function GroupMemberR
       </Report>
       {removing && (
         <Confirm
-          title={`Remove ${name}?`}
+          title={`Remove ${dotted(name, unitOf(member))}?`}
           text={`Their results in ${group.name}, ${formatDate(group.date)}, are removed for good.${person ? ' They stay on the roster, with their other tests.' : ''}`}
           action="Remove"
           onConfirm={() => groups.removeMember(memberId).then(navigation.goBack)}

@@ -2,7 +2,7 @@ import { limitOf } from '@pfra/core/entry/test-form';
 import { readTyped } from '@pfra/core/entry/typed';
 import { describeReadings } from '@pfra/core/entry/waist-form';
 import { formatTime } from '@pfra/core/format';
-import { ownTermsLine } from '@pfra/core/groups/summary';
+import { ownTermsLine, unitOf } from '@pfra/core/groups/summary';
 import { memo, type ReactElement } from 'react';
 import { useScoredMember } from '../../state/groups/use-groups';
 import { Text } from '../../ui/controls/text';
@@ -41,6 +41,7 @@ export const StationRow = memo(function StationRow({
   return (
     <MemberRow
       name={member.name}
+      about={unitOf(member)}
       detail={details.filter(Boolean).join('\n')}
       current={current}
       onPress={() => onPress(id)}

@@ -3,6 +3,7 @@ import { cardioNeed } from '@pfra/core/groups/cardio-need';
 import type { ScoredMember } from '@pfra/core/groups/group';
 import { boundsOf, describeBounds } from '@pfra/core/planning/bounds';
 import { tier2Pass } from '@pfra/core/planning/tier2';
+import { lackOf } from '@pfra/core/scoring/event';
 import { chartName } from '@pfra/core/scoring/explain';
 import { EVENT_INFO } from '@pfra/core/terms';
 import type { Station } from './stations';
@@ -12,7 +13,7 @@ export function targetsAt({ id, component }: Station, { input }: ScoredMember): 
   if (id === 'height') return chartName(input) ?? '';
   if (input.exempt[component]) return 'Exempt';
   if (component === 'cardio') return cardioNeed(input).text;
-  if (component !== 'bodyComp') return describeBounds(input, component) || 'Needs sex and age';
+  if (component !== 'bodyComp') return describeBounds(input, component) || lackOf(input);
   const { max } = boundsOf(input, component);
   return max ? `${max} or less for ${input.edition.maxTenths.bodyComp / 10} points` : 'Needs a height';
 }

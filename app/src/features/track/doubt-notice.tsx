@@ -1,6 +1,6 @@
 import type { HeatFields } from '@pfra/core/groups/heat';
 import { finishedAt } from '@pfra/core/groups/heats/lanes';
-import { recordedStands, timedStands, type Doubt } from '@pfra/core/groups/heats/results';
+import { describeDoubt, recordedStands, timedStands, type Doubt } from '@pfra/core/groups/heats/results';
 import { undone } from '@pfra/core/groups/heats/taps';
 import type { ReactElement } from 'react';
 import { useHeatActions } from '../../state/heats/use-heats';
@@ -24,7 +24,7 @@ export function DoubtNotice({ heat, doubt }: { heat: HeatFields; doubt: Doubt })
           replace: () => changeLog(heat, (taps) => finishedAt(taps, tap, lane)?.taps ?? taps),
         };
   return (
-    <Notice kind="warning" title={`${lane.name}: ${stands} or ${other}?`} text={choice.text}>
+    <Notice kind="warning" title={describeDoubt(doubt)} text={choice.text}>
       <Row wrap>
         <Button label={`Keep ${stands}`} style={LAYOUT.grow} onPress={choice.keep} />
         <Button label={`Use ${other}`} style={LAYOUT.grow} onPress={choice.replace} />

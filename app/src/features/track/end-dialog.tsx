@@ -35,7 +35,7 @@ export function EndDialog({ heat, lanes, atMs, onClose }: EndDialogProps): React
     onClose();
   }
   function reset(): void {
-    actions.change(heat, { start: null });
+    actions.reset(heat);
     onClose();
   }
 

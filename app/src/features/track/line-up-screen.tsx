@@ -5,6 +5,7 @@ import { eventIn, HEAT_INFO, markOf, recordedOf } from '@pfra/core/groups/heats/
 import { heatTitle } from '@pfra/core/groups/heats/heat-clock';
 import { nextUp, type Entrant } from '@pfra/core/groups/heats/line-up';
 import { describeTaps } from '@pfra/core/groups/heats/words';
+import { unitOf } from '@pfra/core/groups/summary';
 import { EVENT_INFO } from '@pfra/core/terms';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
@@ -69,13 +70,14 @@ interface EntrantRowProps {
 
 function EntrantRow({ event, member, chosen, onPress }: EntrantRowProps): ReactElement {
   const [rows, styles] = [useRowStyles(), useStyles()];
-  const { name, flight, form } = member;
+  const { name, form, heldIn } = member;
   const info = HEAT_INFO[event];
   const recorded = recordedOf(event, member);
   const detail = [
-    flight,
+    unitOf(member),
     EVENT_INFO[form[`${info.component}Event`]].shortName,
     markOf(event, form) ?? (recorded && `Has ${recorded}`),
+    heldIn && `In ${heldIn}`,
     chosen && !eventIn(event, form) && `Moves to ${info.name}`,
   ];
   return (
@@ -111,9 +113,10 @@ export const LineUpScreen = withHeat(function LineUp({ group, heat, heats }) {
   const choose = (ids: string[]): void => actions.change(heat, { memberIds: ids });
   const done = (): void => navigation.popTo('Heats', { groupId, event });
 
-  function toggle({ id, name, form }: Entrant): void {
+  function toggle({ id, name, form, heldIn }: Entrant): void {
     const mark = markOf(event, form);
     if (memberIds.includes(id)) choose(memberIds.filter((other) => other !== id));
+    else if (heldIn) toast({ message: `${name} is still in ${heldIn}. Finish that first.` });
     else if (mark) toast({ message: `${name} is marked “${mark}”. Change that at the station first.` });
     else if (memberIds.length < MAX_LANES) choose([...memberIds, id]);
     else toast({ message: `A heat holds ${MAX_LANES}. Take someone out to add ${name}.` });

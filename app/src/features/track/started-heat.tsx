@@ -2,8 +2,8 @@ import { editionOfGroup } from '@pfra/core/groups/group';
 import type { HeatFields } from '@pfra/core/groups/heat';
 import { heatPhase, heatTitle } from '@pfra/core/groups/heats/heat-clock';
 import { isGoing, type Lane } from '@pfra/core/groups/heats/lanes';
-import { doubtsOf, type Doubt } from '@pfra/core/groups/heats/results';
-import { lastMeant, redone, undone } from '@pfra/core/groups/heats/taps';
+import { describeDoubt, doubtsOf, type Doubt } from '@pfra/core/groups/heats/results';
+import { lastMeant, madeWith, redone, undone } from '@pfra/core/groups/heats/taps';
 import { describeTap, tapTime } from '@pfra/core/groups/heats/words';
 import { elapsedOf, hasTimeLeft, phaseOf, stopped, type Clock } from '@pfra/core/training/clock';
 import Play from 'lucide-react-native/icons/play';
@@ -30,8 +30,8 @@ import { paramsOf, type HeatProps } from './with-heat';
 /** Tiles are outside the tap guard, so a double tap that closes the sheet over them would reach one. */
 const AFTER_SHEET_MS = 500;
 
-const doubtMessage = ({ lane, stands, other }: Doubt): Message => ({
-  text: `${lane.name}: ${stands} or ${other}? Both are kept. Choose in the log.`,
+const doubtMessage = (doubt: Doubt): Message => ({
+  text: `${describeDoubt(doubt)} Both are kept. Choose in the log.`,
   urgent: true,
 });
 
@@ -129,7 +129,7 @@ export function StartedHeat(props: HeatProps & { clock: Clock }): ReactElement {
               captioned
               label="Redo"
               icon={Redo}
-              onPress={() => actions.changeLog(heat, (taps) => redone(taps, last))}
+              onPress={() => actions.changeLog(heat, (taps) => madeWith(taps, last).reduce(redone, taps))}
             />
           )}
           {phase === 'stopped' && hasTimeLeft(clock, now()) && (
@@ -152,7 +152,7 @@ export function StartedHeat(props: HeatProps & { clock: Clock }): ReactElement {
             style={styles.key}
             // Earlier taps are undone in the log, so a second press, however slow, takes back nothing more.
             disabled={!lastTap || lastTap.off !== undefined}
-            onPress={() => actions.changeLog(heat, (taps) => undone(taps, last))}
+            onPress={() => actions.changeLog(heat, (taps) => madeWith(taps, last).reduce(undone, taps))}
           />
           <Button label="Log" style={styles.key} onPress={openLog} />
           {mainKey()}

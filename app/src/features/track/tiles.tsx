@@ -45,7 +45,11 @@ function Tile({ lane, need, figure, unit, standing, onTap }: TileProps): ReactEl
   const roomy = useWindowDimensions().width >= ROOMY_FROM;
   const lastLap = going && figure === '1';
   const look =
-    standing.tone === 'warning' || lastLap ? styles.warning : !going && styles[standing.tone ?? 'done'];
+    standing.tone === 'warning'
+      ? styles.warning
+      : lastLap
+        ? styles.lastLap
+        : !going && styles[standing.tone ?? 'done'];
   return (
     <View style={[styles.tile, look]}>
       <Touchable
@@ -127,7 +131,11 @@ export function Tiles({ heat, lanes, sinceMs, onTap }: TilesProps): ReactElement
     if (!tile) return <View style={[styles.tile, styles.vacant]} />;
     const { lane, need, doubt } = tile;
     const words = tileWords(heat.event, lane, need, elapsedMs);
-    if (doubt) words.standing = { text: `Or ${doubt.other}?`, tone: 'warning' };
+    if (doubt)
+      Object.assign(words, {
+        figure: doubt.stands,
+        standing: { text: `Or ${doubt.other}?`, tone: 'warning' },
+      });
     else if (sinceMs === null && isGoing(lane)) words.standing = { text: heat.start ? 'No result' : 'Ready' };
     return <Tile {...words} lane={lane} need={need.text} onTap={onTap} />;
   }
@@ -159,6 +167,7 @@ const useStyles = themedStyles((palette) => ({
   good: { borderColor: palette.good, backgroundColor: palette.goodSoft },
   bad: { borderColor: palette.bad, backgroundColor: palette.badSoft },
   warning: { borderColor: palette.accentText, backgroundColor: palette.accentSoft },
+  lastLap: { borderColor: palette.text, backgroundColor: palette.well },
   face: { flex: 1, justifyContent: 'space-evenly', paddingHorizontal: SPACE.sm },
   besideStop: { paddingRight: 0 },
   shortLine: { minHeight: scalable(19) },

@@ -1,5 +1,7 @@
+import { chooseEvent } from '@pfra/core/entry/choose-event';
 import { editionOfGroup, scoreMember, type Group, type ScoredMember } from '@pfra/core/groups/group';
 import { HEAT, heatId, type HeatFields, type HeatKey, type Tap } from '@pfra/core/groups/heat';
+import { eventIn, HEAT_INFO } from '@pfra/core/groups/heats/events';
 import { clockOf, heatPhase, heatProgram } from '@pfra/core/groups/heats/heat-clock';
 import { lanesOf, type Lane } from '@pfra/core/groups/heats/lanes';
 import { joining } from '@pfra/core/groups/heats/line-up';
@@ -102,13 +104,31 @@ export const heatsFor = perApp((app) => {
       const { leadInMs, endsAtMs } = heatProgram(heat.event, editionOfGroup(group));
       const start = { atMs: now() + leadInMs, standardsVersion: group.standardsVersion };
       clocks.wake();
+      const movedFrom: HeatFields['movedFrom'] = {};
       for (const { memberId, member } of lanes(heat)) {
         const form = member && joining(heat.event, member.form);
-        if (form) groups.edit(memberId, { form });
+        if (!form) continue;
+        movedFrom[memberId] = member.form[`${HEAT_INFO[heat.event].component}Event`];
+        groups.edit(memberId, { form });
       }
       const { heatsUntilMs = 0 } = database.values(CLOCKS, CLOCKS.name);
       database.change(CLOCKS, CLOCKS.name, { heatsUntilMs: Math.max(heatsUntilMs, start.atMs + endsAtMs) });
-      change(heat, { start, memberIds: heat.memberIds ?? [], trackMetres: heat.trackMetres ?? null });
+      change(heat, {
+        start,
+        movedFrom,
+        memberIds: heat.memberIds ?? [],
+        trackMetres: heat.trackMetres ?? null,
+      });
+    },
+    /** After a false start, those whom it moved have their own event and its result back. */
+    reset(key: HeatKey): void {
+      const heat = stored(key);
+      for (const { memberId, member } of lanes(heat)) {
+        const from = heat.movedFrom?.[memberId];
+        if (member && from && eventIn(heat.event, member.form))
+          groups.edit(memberId, { form: chooseEvent(member.form, HEAT_INFO[heat.event].component, from) });
+      }
+      change(key, { start: null, movedFrom: null });
     },
     tap: (key: HeatKey, tap: Tap): void => changeLog(key, (taps) => withTap(taps, key.event, tap)),
     /** The leader's choice for one lane. */

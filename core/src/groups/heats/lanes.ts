@@ -21,6 +21,8 @@ export interface Lane extends Count {
   absence: string | null;
   /** How far they have come at each tap of a run or walk. */
   marks: number[];
+  /** The heat's taps, among which are the keys of `meanings`. */
+  log: Tap[];
 }
 
 function absenceOf(kind: HeatEvent, member: ScoredMember | undefined): string | null {
@@ -41,14 +43,15 @@ export function lanesOf(
   memberWith: (id: string) => ScoredMember | undefined,
   edition: Standards,
 ): Lane[] {
+  const log = heat.taps ?? [];
   return (heat.memberIds ?? []).map((memberId, index) => {
     const member = memberWith(memberId);
     const event = (member && eventIn(heat.event, member.form)) ?? HEAT_INFO[heat.event].events[0];
     const marks =
       heat.event === 'run' ? marksOf(lapsOf(event, trackOf(heat.trackMetres)), heat.finishOnly) : [];
-    const lane = { index, event, marks, edition, memberId, member };
+    const lane = { index, event, marks, edition, memberId, member, log };
     const name = member?.name || `Number ${index + 1}`;
-    return { ...lane, name, absence: absenceOf(heat.event, member), ...countOf(heat.taps ?? [], lane) };
+    return { ...lane, name, absence: absenceOf(heat.event, member), ...countOf(log, lane) };
   });
 }
 

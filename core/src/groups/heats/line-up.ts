@@ -4,10 +4,14 @@ import type { ScoredMember } from '../group';
 import { MAX_LANES, type HeatEvent } from '../heat';
 import { eventIn, HEAT_INFO, markOf, recordedOf } from './events';
 
-export type Entrant = ScoredMember & { id: string };
+export interface Entrant extends ScoredMember {
+  id: string;
+  /** The title of a heat that has not finished with them. */
+  heldIn?: string;
+}
 
-const isWaiting = (kind: HeatEvent, member: ScoredMember): boolean =>
-  !markOf(kind, member.form) && recordedOf(kind, member) === '';
+const isWaiting = (kind: HeatEvent, member: Entrant): boolean =>
+  !member.heldIn && !markOf(kind, member.form) && recordedOf(kind, member) === '';
 
 /**
  * The next members who have no result, going down the roster from the last of `after`. Those above it may be with

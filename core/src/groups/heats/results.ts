@@ -33,17 +33,37 @@ export function carriedOver(heat: HeatFields, { index, member, event, edition }:
   return { settled: { ...settled, event }, taps };
 }
 
+/** The latest tap after a member's finish that would give another result. */
+function rivalOf(lane: Lane): { other: string; tap: number } | null {
+  const { log } = lane;
+  for (const [late, { kind }] of [...lane.meanings].reverse()) {
+    // A further warning for someone who is out says nothing of when they stopped.
+    if (kind !== 'late' || (lane.event === 'hamr' && !late.as)) continue;
+    const tap = log.indexOf(late);
+    const other = typedResult(lane.event, finishedAt(log, tap, lane)?.result ?? null);
+    if (other && other !== timedText(lane)) return { other, tap };
+  }
+  return null;
+}
+
+/** A result that has a rival could give the wrong verdict, so the member has none from this heat until the leader chooses. */
+function isWithheld(heat: HeatFields, lane: Lane, recorded: string): boolean {
+  const was = heat.settled?.[lane.index];
+  return (was ? was.before === '' && was.text === recorded : recorded === '') && rivalOf(lane) !== null;
+}
+
 /** What the lane's taps now call for. Null when that is nothing, or when the leader must choose. */
 export function settlementOf(heat: HeatFields, lane: Lane): Settlement | null {
   const { index, member, event } = lane;
-  const [was, text] = [heat.settled?.[index], timedText(lane)];
-  if (!member || !eventIn(heat.event, member.form) || text === (was?.text ?? '')) return null;
+  if (!member || !eventIn(heat.event, member.form)) return null;
+  const [was, recorded] = [heat.settled?.[index], recordedOf(heat.event, member)];
+  const text = isWithheld(heat, lane, recorded) ? '' : timedText(lane);
+  if (text === (was?.text ?? '')) return null;
   const { form } = member;
   const retyped = event === 'hamr' && usesHamrLevels(form);
   if (was?.before !== undefined && !retyped && form[`${HEAT_INFO[heat.event].component}Value`] === was.text)
     return { settled: text ? { ...was, text } : undefined, edits: editsFor(heat, lane, text || was.before) };
   if (!text) return { settled: undefined };
-  const recorded = recordedOf(heat.event, member);
   if (recorded === '') return timedStands(heat, lane);
   return recorded === text ? recordedStands(heat, lane) : null;
 }
@@ -72,17 +92,12 @@ export function doubtOf(heat: HeatFields, lane: Lane): Doubt | null {
   if (!lane.member || lane.absence || !text) return null;
   const stands = recordedOf(heat.event, lane.member);
   if (stands && text !== heat.settled?.[lane.index]?.text) return { lane, stands, other: text };
-  if (stands !== text) return null;
-  const log = heat.taps ?? [];
-  for (const [late, { kind }] of [...lane.meanings].reverse()) {
-    // A further warning for someone who is out says nothing of when they stopped.
-    if (kind !== 'late' || (lane.event === 'hamr' && !late.as)) continue;
-    const tap = log.indexOf(late);
-    const other = typedResult(lane.event, finishedAt(log, tap, lane)?.result ?? null);
-    if (other && other !== text) return { lane, stands, other, tap };
-  }
-  return null;
+  const rival = (stands === text || isWithheld(heat, lane, stands)) && rivalOf(lane);
+  return rival ? { lane, stands: text, ...rival } : null;
 }
+
+export const describeDoubt = ({ lane, stands, other }: Doubt): string =>
+  `${lane.name}: ${stands} or ${other}?`;
 
 export const doubtsOf = (heat: HeatFields, lanes: Lane[]): Doubt[] =>
   lanes.flatMap((lane) => doubtOf(heat, lane) ?? []);

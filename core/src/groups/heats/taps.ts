@@ -1,4 +1,5 @@
 // Changes to a heat's log. A tap is known by its place there.
+import { at } from '../../at';
 import { SECOND_TAP_MS } from '../../training/laps';
 import type { HeatEvent, Tap } from '../heat';
 
@@ -32,3 +33,12 @@ export const countedAs = (taps: Tap[], index: number, as: NonNullable<Tap['as']>
 
 /** The place of the latest tap that was not the second half of a double tap, or -1. */
 export const lastMeant = (taps: Tap[]): number => taps.map(({ off }) => off === 'repeat').lastIndexOf(false);
+
+/** The places of a tap and of those that the same press made, as stopping everyone does. */
+export function madeWith(taps: Tap[], index: number): number[] {
+  const { as, atMs } = at(taps, index);
+  const together = (tap: Tap): boolean => as === 'finish' && tap.as === as && tap.atMs === atMs;
+  return taps.flatMap((tap, place) =>
+    place === index || (together(tap) && tap.off !== 'repeat') ? place : [],
+  );
+}

@@ -1,6 +1,7 @@
 import { at } from '../../at';
 import { formatResult, formatTime, formatValue, plural } from '../../format';
 import { rungsOf } from '../../planning/needed';
+import { lackOf } from '../../scoring/event';
 import { EVENT_INFO } from '../../terms';
 import { crossingsOf, describePace, lapsOf } from '../../training/laps';
 import { resultAt } from '../../training/programs';
@@ -25,7 +26,7 @@ export function needOf({ member, event }: Lane): Need {
     const rungs = rungsOf(member.input, 'core');
     const [value, full] = [rungs.at(-1)?.value, rungs[0]?.value];
     return value === undefined || full === undefined
-      ? { kind: 'unknown', value: null, text: 'Needs sex and age' }
+      ? { kind: 'unknown', value: null, text: lackOf(member.input) }
       : { kind: 'minimum', value, full, text: `Min ${formatTime(value)} · Full ${formatTime(full)}` };
   }
   const need = cardioNeed(member.input);
