@@ -19,7 +19,12 @@ export interface ResultPreview {
 
 function described(record: Live): Described {
   const test = flatten(record);
-  return { ...describeTest(test), 'Body fat': test.bodyFatPct, 'Altitude group': test.altitudeGroup };
+  // The tag and the note are the member's own, and no part of the result.
+  return {
+    ...describeTest({ ...test, tag: null, note: '' }),
+    'Body fat': test.bodyFatPct,
+    'Altitude group': test.altitudeGroup,
+  };
 }
 
 /** A member's own result, from their leader. Two leaders' clocks may differ, so one that seems older is still offered. */
