@@ -1,12 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { framesOf } from '../../../core/src/codes/frames';
 import { idFrom } from '../../../core/src/files/import/legacy-record';
+import { memberOf, scoreMember } from '../../../core/src/groups/group';
 import { HEAT } from '../../../core/src/groups/heat';
 import { GROUP, MEMBER, PERSON } from '../../../core/src/groups/kinds';
 import { LEDGER } from '../../../core/src/hand-over/ledger';
 import { isPassing, isSynced } from '../../../core/src/records/kinds';
 import { PROFILE } from '../../../core/src/records/profile';
 import { noExemptions } from '../../../core/src/terms';
+import { groupsFor } from '../../src/state/groups/groups';
 import { acceptParcel } from '../../src/state/groups/hand-over';
 import { everything } from '../support/launch';
 import { DATE, leader, NOTHING, parcelIn, threeLeaders } from '../support/leaders';
@@ -232,6 +234,72 @@ describe('nobody is doubled', () => {
     await a.add('n1', 'Member 1', { personId: 'person-m1', height: '71' });
     expect((await b.take(a)).corrections).toMatchObject([{ label: 'Height on the roster', theirs: '71 in' }]);
     expect(await b.people()).toHaveLength(2);
+  });
+});
+
+describe('two people of one name are not taken for one', () => {
+  const aged = (years, on = '2026-10-06') => ({ birthDate: undefined, statedAge: { years, on } });
+  const UNLIKE = [
+    ['a birth date and an age', aged(21), { birthDate: '1980-01-01' }],
+    ['one age, given years apart', aged(27, '2022-01-06'), aged(27)],
+    ['two heights', { ...aged(27), height: '64' }, { ...aged(27), height: '74' }],
+  ];
+
+  test.each(UNLIKE)('as latecomers, with %s', async (_case, mine, theirs) => {
+    const [a, b] = await threeLeaders();
+    await a.add('late-a', 'Member 3', mine);
+    await b.add('late-b', 'Member 3', theirs);
+    const { questions } = await a.take(b, 'mine');
+    expect(questions.map(({ kind }) => kind)).toEqual(['namesake']);
+    expect(questions[0].mine).not.toBe(questions[0].theirs);
+    expect(await a.members()).toHaveLength(4);
+  });
+
+  test.each(UNLIKE)('on the receiving roster, with %s', async (_case, mine, theirs) => {
+    const [a, b] = await threeLeaders();
+    await a.put(PERSON, 'own', { name: 'Member 3', ...mine });
+    await b.add('late-b', 'Member 3', theirs);
+    expect((await a.take(b, 'mine')).questions.map(({ kind }) => kind)).toEqual(['namesake']);
+    expect(await a.people()).toHaveLength(4);
+  });
+
+  test('but an old age that fits a birth date is one person’s', async () => {
+    const [a, b] = await threeLeaders();
+    await a.put(PERSON, 'own', { name: 'Member 3', ...aged(25, '2025-01-06') });
+    await b.add('late-b', 'Member 3');
+    expect((await a.take(b)).added).toEqual(['Member 3']);
+    expect((await a.member('late-b')).personId).toBe('own');
+  });
+});
+
+describe('a test that is moved on one phone', () => {
+  const LATER = '2027-03-06';
+  async function moved() {
+    const [a, b] = await threeLeaders();
+    await a.edit('m1', { birthDate: null, age: '27' });
+    await b.take(a);
+    await Promise.all([GROUP, MEMBER].map(a.app.database.load));
+    groupsFor(a.app).update('test', { date: LATER });
+    return [a, b];
+  }
+
+  test.each([0, 1])('asks again for an age that was typed for the old date, from phone %i', async (first) => {
+    const phones = await moved();
+    await phones[1].put(MEMBER, 'late', { groupId: 'test', name: 'Member 3', age: '29' });
+    await phones[first].take(phones[1 - first]);
+    await phones[1 - first].take(phones[first]);
+    const group = { date: LATER, altitudeGroup: 0, standardsVersion: '2026-03' };
+    for (const phone of phones)
+      expect(scoreMember(group, memberOf(await phone.member('late')))).toMatchObject({
+        needsAge: true,
+        input: { age: null },
+      });
+    expect(await phones[0].take(phones[1])).toEqual(NOTHING);
+  });
+
+  test('shows the date as the only change', async () => {
+    const [a, b] = await moved();
+    expect(await b.take(a)).toMatchObject({ ...NOTHING, corrections: [{ label: 'Test date' }] });
   });
 });
 

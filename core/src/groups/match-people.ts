@@ -7,7 +7,6 @@ import { isFullName, nameKey, rankOf } from './names';
 interface Traits {
   sex?: string;
   birthDate?: CalendarDate;
-  /** In years. For a stated age it is the middle of the twelve months in which they may have been born. */
   born?: number;
   height?: number;
   rank?: string;
@@ -18,12 +17,19 @@ interface Traits {
 const inYears = (date: CalendarDate): number => dayNumber(date) / 365.25;
 const plain = (text?: string): string | undefined => text?.trim().toLowerCase() || undefined;
 
+/** In years. For a stated age it is the middle of the twelve months in which they may have been born. */
+export const bornOf = ({ birthDate, statedAge }: PersonFields): number | undefined =>
+  birthDate ? inYears(birthDate) : statedAge && inYears(statedAge.on) - statedAge.years - 0.5;
+
+/** Two figures of `bornOf` that are further apart are not one person's. */
+export const SAME_AGE_YEARS = 0.999;
+
 function traitsOf(person: PersonFields): Traits {
-  const { name, sex, birthDate, statedAge, height, flight } = person;
+  const { name, sex, birthDate, height, flight } = person;
   return {
     sex,
     birthDate,
-    born: birthDate ? inYears(birthDate) : statedAge && inYears(statedAge.on) - statedAge.years - 0.5,
+    born: bornOf(person),
     height: parseFloat(height ?? '') || undefined,
     rank: plain(rankOf(person)),
     flight: plain(flight),
@@ -45,8 +51,12 @@ function fitOf(a: Traits, b: Traits): number {
   const sameAge = a.born !== undefined && b.born !== undefined && years < 1;
   if (differ(a.flight, b.flight)) return sameAge && a.fullName ? FIT.changed : FIT.none;
   if (differ(a.rank, b.rank)) return sameAge ? FIT.changed : FIT.none;
-  return years > 0.999 || inches > 0.5 ? FIT.changed : FIT.unchanged;
+  return years > SAME_AGE_YEARS || inches > 0.5 ? FIT.changed : FIT.unchanged;
 }
+
+/** Whether nothing that is given of two of one name tells them apart. */
+export const areAlike = (a: PersonFields, b: PersonFields): boolean =>
+  fitOf(traitsOf(a), traitsOf(b)) >= FIT.unchanged;
 
 /** The one item that fits better than every other, if there is one. */
 function soleBest<T>(items: T[], fitOfItem: (item: T) => number): { item?: T; fit: number } {

@@ -107,7 +107,7 @@ export function planRoster(
   const records = new Map(
     [...stored].sort((a, b) => positionOf(a) - positionOf(b)).map((record) => [memberIn(record), record]),
   );
-  const matches = matchMembers([...read.keys()], [...records.keys()]);
+  const matches = matchMembers([...read.keys()], [...records.keys()], group.date);
   // In the group's own export, a rank or a flight that differs has been changed since: it is no other person.
   const isOwnExport = exported && matches.size * 2 > read.size;
   const recognitions = recognise([...read.keys()], people, group.date);

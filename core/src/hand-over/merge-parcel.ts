@@ -1,3 +1,5 @@
+import type { CalendarDate } from '../dates';
+import { datedAge } from '../groups/group';
 import { hasSeen } from '../records/merge';
 import { dateOf, idOf, isPresent, nameOf, type Entry, type Parcel } from './entry';
 import { joined, mergeMember, mergeParts, type Merging } from './merge-entry';
@@ -11,6 +13,19 @@ export interface Merged {
   /** The test as it will be, with the people that the merge touched. */
   parcel: Parcel;
   review: Review;
+}
+
+/** One phone's side of a test that will be on `date`. An age that was typed for another date keeps that date. */
+function movedTo<Side extends Held>(date: CalendarDate, side: Side): Side {
+  const from = side.group && dateOf(side.group);
+  if (!from || from === date) return side;
+  const members = side.members.map((member) => {
+    const { age, ...cells } = member.cells;
+    const statedAge = !cells.date && typeof age === 'string' && datedAge({ age }, from)?.statedAge;
+    const marks = { ...member.marks, statedAge: member.marks.age ?? [] };
+    return statedAge ? { ...member, cells: { ...cells, statedAge }, marks } : member;
+  });
+  return { ...side, members };
 }
 
 /** Leaves one entry for someone who was removed under one id and added again under another. */
@@ -115,6 +130,6 @@ export function mergeParcel(held: Held, incoming: Parcel, choices: Choices, mark
   const start: Merging = { mark, choices, review, date: dateOf(incoming.group) };
   const group = held.group ? mergeParts(start, held.group, incoming.group) : incoming.group;
   const merging = { ...start, date: dateOf(group) };
-  const members = mergeMembers(merging, held, incoming);
+  const members = mergeMembers(merging, movedTo(merging.date, held), movedTo(merging.date, incoming));
   return { review, parcel: { group, ...mergePeople(merging, members, held.people, incoming.people) } };
 }

@@ -1,10 +1,12 @@
 // Finds which of this phone's entries each of the other phone's stands for.
 import { memberOf, type GroupMember } from '../groups/group';
+import { whoIs } from '../groups/learn-people';
 import { matchMembers } from '../groups/match-members';
+import { areAlike } from '../groups/match-people';
 import { valuesFrom } from './cells';
 import { idOf, type Entry } from './entry';
 import { ask, contrast, type Merging } from './merge-entry';
-import { covers, describePart, labelOf, partsOf } from './parts';
+import { describePart, labelOf, partsOf } from './parts';
 
 type Signs = (entry: Entry) => (string | undefined)[];
 type Filter = (entry: Entry) => boolean;
@@ -18,22 +20,20 @@ export interface Pairing {
   byName(among?: Filter): void;
 }
 
-const TRAITS = ['rank', 'flight', 'sex', 'age', 'statedAge'];
+const TRAITS = ['rank', 'flight', 'sex', 'age', 'statedAge', 'height'];
 
 /** Namesakes are one person unless something that they both have says otherwise. Then the leader is asked. */
 function areOnePerson(merging: Merging, mine: Entry, theirs: Entry, sure: boolean): boolean {
   const { date } = merging;
-  const [a, b] = [partsOf(mine.cells), partsOf(theirs.cells)];
-  const alike = TRAITS.every((part) => {
-    const [one, other] = [a.get(part) ?? {}, b.get(part) ?? {}];
-    return covers(part, one, other, date) || covers(part, other, one, date);
-  });
-  if (sure && alike) return true;
-  const traits = (parts: typeof a): string =>
-    TRAITS.filter((part) => parts.has(part))
+  if (sure && areAlike(whoIs(valuesFrom(mine.cells), date), whoIs(valuesFrom(theirs.cells), date)))
+    return true;
+  function traits({ cells }: Entry): string {
+    const parts = partsOf(cells);
+    return TRAITS.filter((part) => parts.has(part))
       .map((part) => `${labelOf(part)}: ${describePart(part, parts.get(part) ?? {}, date)}`)
       .join(', ');
-  return ask(merging, 'namesake', contrast(theirs, 'Same name', traits(a), traits(b))) === 'theirs';
+  }
+  return ask(merging, 'namesake', contrast(theirs, 'Same name', traits(mine), traits(theirs))) === 'theirs';
 }
 
 export function createPairing(merging: Merging, mine: Entry[], theirs: Entry[]): Pairing {
@@ -70,7 +70,7 @@ export function createPairing(merging: Merging, mine: Entry[], theirs: Entry[]):
             .map((entry) => [memberOf(valuesFrom(entry.cells)), entry]),
         );
       const [here, there] = [named(mine), named(theirs)];
-      for (const [row, { member, sure }] of matchMembers([...there.keys()], [...here.keys()])) {
+      for (const [row, { member, sure }] of matchMembers([...there.keys()], [...here.keys()], merging.date)) {
         const [own, other] = [here.get(member), there.get(row)];
         if (own && other && areOnePerson(merging, own, other, sure)) pair(own, other);
       }

@@ -4,6 +4,7 @@ import { EMPTY_FORM, fieldsOf, readForm, type TestForm } from '../entry/test-for
 import { readTyped } from '../entry/typed';
 import { dotted, formatValue } from '../format';
 import type { GroupFields, MemberFields, PersonFields } from '../groups/kinds';
+import { describeStatedAge } from '../groups/stated-age';
 import { LIMITS } from '../scoring/limits';
 import { altitudeRange } from '../standards/bands';
 import { editionOn } from '../standards/editions';
@@ -26,6 +27,8 @@ interface Rule {
   cells?: string[];
   /** What it says, in the words of the screens. Each place in the list is one fact, which may be unknown. */
   facts(values: Values, date: CalendarDate): Facts;
+  /** Where more is shown than is compared. */
+  text?(values: Values, date: CalendarDate): string | undefined;
 }
 
 function measure(field: 'height' | 'waist' | 'bodyFat', values: Values, unit: string): string | undefined {
@@ -80,7 +83,12 @@ const RULES = new Map(
       facts: ({ age, birthDate }, date) =>
         birthDate ? [String(ageOn(birthDate, date)), `born ${formatDate(birthDate, 'long')}`] : [age?.trim()],
     },
-    statedAge: { label: 'Age', facts: ({ statedAge }) => [statedAge && String(statedAge.years)] },
+    statedAge: {
+      label: 'Age',
+      facts: ({ statedAge }) => [statedAge && String(statedAge.years)],
+      text: ({ statedAge }, date) =>
+        statedAge && statedAge.on !== date ? describeStatedAge(statedAge) : undefined,
+    },
     date: {
       label: 'Test date',
       cells: ['standardsVersion'],
@@ -133,7 +141,7 @@ const factsOf = (part: string, cells: Cells, date: CalendarDate): Facts =>
 
 /** "Run · 15:30". Empty where the part says nothing. */
 export const describePart = (part: string, cells: Cells, date: CalendarDate): string =>
-  dotted(...factsOf(part, cells, date));
+  RULES.get(part)?.text?.(valuesFrom(cells), date) ?? dotted(...factsOf(part, cells, date));
 
 /** Whether `a` says all that `b` says, however each was typed. */
 export function covers(part: string, a: Cells, b: Cells, date: CalendarDate): boolean {
