@@ -3,11 +3,25 @@ import type { RosterRow } from '../files/roster/read-roster';
 import { sameContent } from '../records/merge';
 import { COMPONENTS, EVENT_COMPONENTS } from '../terms';
 import { NOBODY, scoreMember, withChanges, type Group, type GroupMember, type MemberChanges } from './group';
+import type { StatedAge } from './stated-age';
 
 export type GroupTerms = Pick<Group, 'date' | 'altitudeGroup' | 'standardsVersion'>;
 
+export interface DatedRow extends RosterRow {
+  /** In place of `input.age`, where that was for another day. */
+  statedAge?: StatedAge;
+}
+
+/** In a group's export the age is for the row's date, which a member without results does not take. */
+export function withAgeDated(group: GroupTerms, row: RosterRow): DatedRow {
+  const { input, date } = row;
+  const tested = EVENT_COMPONENTS.some((component) => input[`${component}Value`] !== null);
+  if (tested || date === group.date || input.age === null) return row;
+  return { ...row, input: { ...input, age: null }, statedAge: { years: input.age, on: date } };
+}
+
 /** What a row gives that a member does not have. A blank never erases. */
-export function changesFrom(group: GroupTerms, member: GroupMember, row: RosterRow): MemberChanges {
+export function changesFrom(group: GroupTerms, member: GroupMember, row: DatedRow): MemberChanges {
   const { form: held } = scoreMember(group, member);
   const read = formFromInput(row.input, row.date);
   const given: Partial<TestForm> = { exempt: { ...held.exempt }, didNotFinish: { ...held.didNotFinish } };
@@ -36,7 +50,7 @@ export function changesFrom(group: GroupTerms, member: GroupMember, row: RosterR
     if (untested && row.gives(`${component}Event`)) take(`${component}Event`);
   }
 
-  const { rank, flight, birthDate } = row;
+  const { rank, flight, birthDate, statedAge } = row;
   const form = Object.entries(given).filter(
     ([field, value]) => !sameContent(value, held[field as keyof TestForm]),
   );
@@ -44,6 +58,7 @@ export function changesFrom(group: GroupTerms, member: GroupMember, row: RosterR
     ...(rank && { rank }),
     ...(flight && { flight }),
     ...(birthDate && { birthDate }),
+    ...(statedAge && !member.statedAge && { statedAge }),
     form: Object.fromEntries(form),
   };
 }
@@ -51,7 +66,7 @@ export function changesFrom(group: GroupTerms, member: GroupMember, row: RosterR
 /** `known` is what the roster has of the person. It fills what the row leaves blank. */
 export const memberFromRoster = (
   group: GroupTerms,
-  row: RosterRow,
+  row: DatedRow,
   known: GroupMember = NOBODY,
 ): GroupMember =>
   withChanges({ ...known, name: row.name || `Line ${row.line}` }, changesFrom(group, known, row));

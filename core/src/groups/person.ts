@@ -88,11 +88,13 @@ export function changesToFollow(group: GroupTerms, member: GroupMember, person: 
   const { form: usual } = scoreMember(group, withChanges(memberFor(person), { form: { date: held.date } }));
   const isOpen = (component: Component): boolean => !isTested(scored, component);
   const { sex, height, chart } = usual;
-  // An age that is carried from another day must not pass for one that was given for this test.
-  const age = member.form.age === undefined ? '' : usual.age;
   const exempt = { ...held.exempt };
   for (const component of COMPONENTS.filter(isOpen)) exempt[component] = usual.exempt[component];
-  let form: GroupMember['form'] = withoutBlanks({ sex, age, height, chart, exempt });
+  let form: GroupMember['form'] = withoutBlanks({ sex, height, chart, exempt });
+  // An age that was given for this test stands unless the roster rules it out. One that is carried is not copied.
+  const ruledOut =
+    statedAge && !birthDate && !possibleAges(statedAge, scored.date).includes(scored.input.age ?? NaN);
+  if (member.form.age !== undefined && ruledOut) form.age = usual.age;
   for (const component of EVENT_COMPONENTS.filter(isOpen))
     if (held[`${component}Event`] !== usual[`${component}Event`])
       form = { ...form, ...chooseEvent({ ...held, ...form }, component, usual[`${component}Event`]) };

@@ -17,7 +17,7 @@ import { liveWith, type Live } from '../records/envelope';
 import { factsOf } from '../records/facts';
 import { altitudeRange } from '../standards/bands';
 import { CHART_NAMES, COMPONENT_NAMES, EVENT_COMPONENTS, EVENT_INFO, SEX_NAMES } from '../terms';
-import { changesFrom, memberFromRoster, type GroupTerms } from './from-roster';
+import { changesFrom, memberFromRoster, withAgeDated, type DatedRow, type GroupTerms } from './from-roster';
 import { fieldsOf, memberIn, scoreMember, withChanges, type GroupMember, type MemberChanges } from './group';
 import type { Person } from './kinds';
 import { addedAt } from './learn-people';
@@ -97,8 +97,8 @@ export function planRoster(
   { people = [], exported = false }: RosterContext = {},
 ): RosterPlan {
   const plan: RosterPlan = { added: [], namesakes: [], updates: [], known: 0, leftOut: [], problems: [] };
-  const read = new Map<GroupMember, RosterRow>();
-  for (const row of rows) {
+  const read = new Map<GroupMember, DatedRow>();
+  for (const row of exported ? rows.map((one) => withAgeDated(group, one)) : rows) {
     const unsafe = row.problems.some(({ key }) => key === null || DECIDES.test(key));
     (unsafe ? plan.leftOut : plan.problems).push(...row.problems.map(describeProblem));
     if (!unsafe) read.set(memberFromRoster(group, row), row);

@@ -114,19 +114,54 @@ test('following the roster keeps the date of a carried age', () => {
   expect(personOf(followed, group.date)).toMatchObject({ height: '65', statedAge: PERSON.statedAge });
 });
 
+const storedAs = (members) =>
+  members.map((member, position) =>
+    patched(
+      { kind: 'member', id: `m${position}` },
+      undefined,
+      { ...fieldsOf(member), groupId: 'g', position },
+      0,
+    ),
+  );
+
 test('a group’s own CSV adds nobody after its flights were renamed, and undoes nothing unasked', () => {
   const lines = Array.from({ length: 60 }, (_, index) => `Member ${index + 1},A,M,27`);
   const { added } = planRoster(group, read(`Name,Flight,Sex,Age\n${lines.join('\n')}`).rows, []);
   const csv = groupCsv(added.map((member) => scoreMember(group, member)));
-  const stored = added.map((member, position) =>
-    patched(
-      { kind: 'member', id: `m${position}` },
-      undefined,
-      { ...fieldsOf(member), flight: 'Alpha', groupId: 'g', position },
-      0,
-    ),
-  );
+  const stored = storedAs(added.map((member) => ({ ...member, flight: 'Alpha' })));
   const plan = planRoster(group, read(csv).rows, stored, { exported: true });
   expect(addedBy(plan, new Map())).toHaveLength(0);
   expect(plan.updates.map(({ suggested }) => suggested)).toEqual(Array(60).fill(false));
+});
+
+test.each([
+  ['another age in doubt has it asked again', 39, null],
+  ['another age replaces it', 41, 41],
+  ['an age that may be the same leaves it', 29, 30],
+])('following a roster that has %s', (_case, years, age) => {
+  const member = { name: 'Member 1', birthDate: null, form: { age: '30' } };
+  const changes = changesToFollow(group, member, { ...PERSON, ...aged(years, '2026-07-07') });
+  expect(scoreMember(group, withChanges(member, changes)).input.age).toBe(age);
+});
+
+test.each([
+  ['ages from an earlier test', aged(22, '2026-04-01'), aged(41, '2026-04-01')],
+  ['birth dates', { birthDate: '2004-01-01' }, { birthDate: '1985-01-01' }],
+])('a sheet’s ages tell apart namesakes who have %s', (_case, ...ages) => {
+  const stored = storedAs(ages.map((age, id) => memberFor({ id: `p${id}`, name: 'Member', ...age })));
+  const plan = planRoster(group, read('Name,Age,Push-ups\nMember,41,30\nMember,22,60').rows, stored);
+  expect(addedBy(plan, new Map())).toEqual([]);
+  expect(plan.updates).toMatchObject([
+    { key: 'm1', suggested: true },
+    { key: 'm0', suggested: true },
+  ]);
+});
+
+test('an age in an earlier group’s CSV keeps its date, for a member who has no result', () => {
+  const april = { ...group, date: '2026-04-01' };
+  const { added } = planRoster(april, read('Name,Sex,Age\nMember 1,M,27\nMember 2,M,29', april).rows, []);
+  const csv = groupCsv(added.map((member) => scoreMember(april, member)));
+  const plan = planRoster(group, read(csv).rows, [], { exported: true });
+  expect(plan.added.map((member) => scoreMember(group, member).input.age)).toEqual([27, null]);
+  expect(planRoster(group, read(csv).rows, storedAs(plan.added), { exported: true }).known).toBe(2);
 });
