@@ -6,6 +6,7 @@ import { GROUP, PERSON } from '../../../core/src/groups/kinds';
 import { testsByPerson } from '../../../core/src/groups/person-tests';
 import { patched } from '../../../core/src/records/changes';
 import { read } from '../../../core/test/files/read';
+import { describeContents, deviceDeletion } from '../../src/features/account/warnings';
 import { groupsFor, ROSTERS } from '../../src/state/groups/groups';
 import { peopleFor } from '../../src/state/groups/people';
 import { addRoster } from '../../src/state/groups/rosters';
@@ -112,6 +113,25 @@ test('deleting a group takes its heats, and keeps its people as it left them', a
   expect(await applyImport(other.app, await readImport(content, {}))).toMatchObject({ people: 2, groups: 0 });
   expect(other.people.all()).toEqual(people.all());
   expect((await exportFile(app, { format: 'json' })).content).not.toContain('Member 1');
+});
+
+test('a roster without a group is named before it is deleted, and in the question at sign-in', async () => {
+  const { app, groups, start } = await device();
+  await groups.remove(await start('2027-01-06', ROSTER));
+  const contents = await app.database.read(contentsOf);
+  expect(describeContents(contents)).toBe('2 people');
+  expect(deviceDeletion(contents, null, [])).toContain('the only copies of 2 people');
+  expect(deviceDeletion({ ...contents, profile: true }, { session: 's' }, [])).toContain(
+    'Gone for good: 2 people',
+  );
+});
+
+test('a file with people is refused by a version without a roster, which would upload them', async () => {
+  const { app, start } = await device();
+  await start('2027-01-06', ROSTER);
+  const formatOf = async (groups) =>
+    JSON.parse((await exportFile(app, { format: 'json', groups })).content).format;
+  expect([await formatOf(true), await formatOf(false)]).toEqual([3, 2]);
 });
 
 test('someone who is removed stays in their tests, joins no new one, and comes back by Undo', async () => {

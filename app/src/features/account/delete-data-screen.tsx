@@ -49,8 +49,8 @@ export function DeleteDataScreen(): ReactElement {
       <Panel title="This device">
         <Text>
           {account
-            ? 'Removes this account’s tests, training, groups, draft and profile from this device, and signs you out.'
-            : 'Removes all tests, training, groups, drafts and profile settings from this device.'}
+            ? 'Removes this account’s tests, training, groups, people, draft and profile from this device, and signs you out.'
+            : 'Removes all tests, training, groups, people, drafts and profile settings from this device.'}
           {unowned ? ' What was here before you signed in stays.' : ''} A subscription is not cancelled.
         </Text>
         <Button kind="danger" label="Delete from this device" onPress={() => setAsking('device')} />

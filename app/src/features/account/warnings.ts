@@ -1,5 +1,6 @@
 // What each kind of delete takes for good, from what is really backed up.
 import { describePracticeCount, listOf, plural } from '@pfra/core/format';
+import { describePeople } from '@pfra/core/groups/names';
 import type { WaitingAccount } from '../../state/account/account';
 import type { Contents } from '../../state/storage/space';
 import type { Account } from '../../state/storage/tables';
@@ -7,24 +8,30 @@ import type { Account } from '../../state/storage/tables';
 const sentences = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' ');
 
 /** "3 tests, 1 group and a profile". */
-export function describeContents({ tests, groups, profile, practice, plan }: Contents): string {
+export function describeContents({ tests, groups, people, profile, practice, plan }: Contents): string {
   return listOf([
     tests > 0 && plural(tests, 'test'),
     practice ? describePracticeCount(practice) : false,
     groups > 0 && plural(groups, 'group'),
+    people ? describePeople(people) : false,
     plan === true && 'a training plan',
     profile && 'a profile',
   ]);
 }
 
 /** What no backup holds, and whether the backup has anything. */
-function fateOf({ tests, groups, unbacked, otherChanges }: Contents): { lost: string; stays: boolean } {
+function fateOf({ tests, groups, people, unbacked, otherChanges }: Contents): {
+  lost: string;
+  stays: boolean;
+} {
   const lost = listOf([
     unbacked > 0 && `the only ${unbacked === 1 ? 'copy' : 'copies'} of ${plural(unbacked, 'test')}`,
     otherChanges > 0 && `${plural(otherChanges, 'change')} not yet synced`,
-    groups > 0 && `${plural(groups, 'group')}, as groups are never backed up`,
+    groups > 0 && plural(groups, 'group'),
+    people ? describePeople(people) : false,
   ]);
-  return { lost, stays: tests > unbacked };
+  const why = groups > 0 || people ? ', as groups and their people are never backed up' : '';
+  return { lost: lost + why, stays: tests > unbacked };
 }
 
 function lostHere(contents: Contents, account: Account | null): string {
@@ -60,7 +67,7 @@ export function deviceDeletion(
 export function everywhereDeletion(contents: Contents): string {
   return sentences(
     `Gone for good, from the backup and this device: ${describeContents(contents) || 'whatever they hold'}.`,
-    'Your other devices are emptied when they next connect, apart from their groups, a half-typed test, and any test that they never backed up.',
+    'Your other devices are emptied when they next connect, apart from their groups and people, a half-typed test, and any test that they never backed up.',
   );
 }
 

@@ -13,7 +13,6 @@ import { useGroupCount } from '../../state/groups/use-groups';
 import { usePeopleCount } from '../../state/groups/use-people-count';
 import { useNote } from '../../state/storage/hooks';
 import { useMayBeErased } from '../../state/tests/safe-copy';
-import type { Exported } from '../../state/tests/transfer';
 import { useTests } from '../../state/tests/use-tests';
 import { usePractice } from '../../state/training/practice';
 import { Button } from '../../ui/controls/button';
@@ -45,7 +44,7 @@ function useLastCopy(): { words: string; current: boolean } {
   const tests = useTests() ?? [];
   const groups = useGroupCount();
   const people = usePeopleCount();
-  const { atMs, ...copied }: Partial<Exported & { atMs: number }> = useNote('copy');
+  const { atMs, ...copied } = useNote('copy');
   const changedAtMs = useNote('changed').atMs ?? 0;
   if (atMs === undefined) return { words: 'No copy made yet', current: false };
   // An imported test can be older than the copy and still be missing from it.

@@ -6,9 +6,9 @@ import { Text } from '../../ui/controls/text';
 
 const PRIVACY = {
   'On your device':
-    'Your tests, training, profile and groups are stored on this device and left out of its cloud backup. There are no ads, no analytics and no tracking.',
+    'Your tests, training, profile, groups and their people are stored on this device and left out of its cloud backup. There are no ads, no analytics and no tracking.',
   'With an account':
-    'The server keeps your email address and a hash of your password. With PFRA Pro it also keeps your tests, profile and training, to sync them. Training includes any status that you set, such as a medical hold or a birth. Groups are never uploaded. Nothing is sold or shared.',
+    'The server keeps your email address and a hash of your password. With PFRA Pro it also keeps your tests, profile and training, to sync them. Training includes any status that you set, such as a medical hold or a birth. Groups and their people are never uploaded. Nothing is sold or shared.',
   'With a subscription':
     'The server sends your receipt to Apple or Google to check it, and keeps its reference and status. It never sees your payment details.',
   'Taking it back':
@@ -20,7 +20,7 @@ const TERMS = {
   'PFRA Pro':
     'It is sold by the month or the year through the App Store and Google Play, and renews until you cancel it there. The store handles refunds. When it ends, your tests stay and can be exported.',
   'Other people’s results':
-    'Enter them only if you are entitled to hold them, and delete a group when you no longer need it.',
+    'Enter them only if you are entitled to hold them, and delete a group when you no longer need it. Its people stay on your roster until you remove them.',
   'No warranty': 'The app is provided as it is. Check any result that matters against the official charts.',
 };
 

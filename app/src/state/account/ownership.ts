@@ -130,6 +130,8 @@ export async function enter(space: Space, { account, isNew, deleted }: Arrival):
   // The same question is not pressed again at each sign-in.
   const declined =
     asked.declined === true &&
-    (['tests', 'groups', 'practice'] as const).every((name) => (asked[name] ?? 0) === unowned[name]);
+    (['tests', 'groups', 'people', 'practice'] as const).every(
+      (name) => (asked[name] ?? 0) === unowned[name],
+    );
   own.setNote('question', { ...unowned, declined });
 }

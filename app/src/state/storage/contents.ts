@@ -2,13 +2,6 @@ import { isLive, keyOf, valuesOf } from '@pfra/core/records/envelope';
 import type { Contents, PendingMark, Space } from './space';
 import { parseStoredObject } from './transaction';
 
-declare module './space' {
-  interface Contents {
-    /** Absent from the counts that a device stored before it had a roster. */
-    people?: number;
-  }
-}
-
 export async function contentsOf({ tx, all, pendingTable }: Space): Promise<Contents> {
   const live = async (kind: string) => (await all(kind)).filter(isLive);
   const given = async (kind: string) =>

@@ -20,6 +20,8 @@ export interface PendingMark {
 export interface Contents {
   tests: number;
   groups: number;
+  /** Absent from the counts that a device stored before it had a roster. */
+  people?: number;
   profile: boolean;
   /** Both are absent from the counts that a device stored before it had training. */
   practice?: number;
@@ -35,7 +37,7 @@ export interface Notes {
   /** The records restored since the backup was last seen, in `count` imports. A delete that it had by then spares them. */
   restored: { keys: string[]; count: number };
   /** The last export, and what it held. */
-  copy: { atMs: number; tests: number; groups: number };
+  copy: { atMs: number; tests: number; groups: number; people: number };
   /** The last change made here that an export would hold. */
   changed: { atMs: number };
   /** The test last saved or corrected here, which opens on any plan. */

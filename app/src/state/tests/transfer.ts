@@ -35,7 +35,7 @@ export interface ExportOptions {
 }
 
 /** How much a file holds. */
-export interface Exported {
+interface Exported {
   tests: number;
   groups: number;
   people: number;
