@@ -1,5 +1,6 @@
 // A parcel as the text of a file or a code.
 import * as z from 'zod/mini';
+import { PARCEL_APP } from '../files/export/own-format';
 import { SheetError } from '../files/tables/problem';
 import { formatCount } from '../format';
 import { MAX_MEMBERS } from '../groups/group';
@@ -9,7 +10,6 @@ import { editionByVersion } from '../standards/editions';
 import { valuesFrom } from './cells';
 import { idOf, isPresent, REMOVALS, travelling, type Entry, type Parcel } from './entry';
 
-export const PARCEL_APP = 'pfra-hand-over';
 /** Raise it when a field is added: a phone that lacks the field would hand it back as erased. */
 export const PARCEL_FORMAT = 1;
 

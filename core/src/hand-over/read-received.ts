@@ -1,11 +1,11 @@
 import type { CalendarDate } from '../dates';
-import { EXPORT_APP } from '../files/export/own-format';
+import { EXPORT_APP, PARCEL_APP } from '../files/export/own-format';
 import { readImport, recordsIn } from '../files/import/read-import';
 import { SheetError } from '../files/tables/problem';
 import type { Live } from '../records/envelope';
 import { TEST } from '../records/schema';
 import type { Parcel } from './entry';
-import { DAMAGED, PARCEL_APP, readParcel } from './format';
+import { DAMAGED, readParcel } from './format';
 
 /** Several times the largest group. */
 export const MAX_RECEIVED_MEGABYTES = 10;

@@ -248,7 +248,8 @@ describe("the earlier app's export", () => {
 });
 
 test.each([
-  ['{"app":"pfra-calculator","format":3}', /newer version/],
+  ['{"app":"pfra-calculator","format":4}', /newer version/],
+  ['{"app":"pfra-hand-over","format":1}', /use Receive in Group tests/],
   ['{"app":"pfra-calc', /damaged or cut short/],
   ['{"a":1}', /not an export/],
   ['[{"a":1}]', /not an export/],

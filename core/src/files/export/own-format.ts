@@ -1,3 +1,4 @@
+import { PERSON } from '../../groups/kinds';
 import type { Live } from '../../records/envelope';
 import { isValid } from '../../records/kind';
 import { PROFILE } from '../../records/profile';
@@ -10,7 +11,11 @@ import { filed, STAMP_COLUMNS, type FiledTest } from './filed-test';
 
 /** The version of both export files. */
 export const EXPORT_FORMAT = 2;
+/** The version of JSON that holds people. A release without a roster must refuse it, as it would upload them. */
+export const ROSTER_FORMAT = 3;
 export const EXPORT_APP = 'pfra-calculator';
+/** What a group test says of itself when it is handed to another phone. */
+export const PARCEL_APP = 'pfra-hand-over';
 
 /** In the order in which the CSV has them. */
 export const TEST_FIELDS = [
@@ -77,8 +82,9 @@ async function partition(
 export async function exportJson(records: Live[], onProgress?: OnProgress): Promise<string> {
   const { tests, others } = await partition(records, onProgress);
   const profile = others.find(({ kind }) => kind === PROFILE.name);
+  const format = others.some(({ kind }) => kind === PERSON.name) ? ROSTER_FORMAT : EXPORT_FORMAT;
   const list = (items: object[]): string => `[${items.map((item) => `\n${JSON.stringify(item)}`).join()}\n]`;
-  return `{"app":"${EXPORT_APP}","format":${EXPORT_FORMAT},"profile":${JSON.stringify(profile?.fields ?? {})},"tests":${list(tests)},"records":${list(others.filter((record) => record !== profile))}}\n`;
+  return `{"app":"${EXPORT_APP}","format":${format},"profile":${JSON.stringify(profile?.fields ?? {})},"tests":${list(tests)},"records":${list(others.filter((record) => record !== profile))}}\n`;
 }
 
 function cellOf(value: FiledTest[(typeof TEST_FIELDS)[number]]): Cell {

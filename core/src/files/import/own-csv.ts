@@ -58,8 +58,8 @@ const READERS: Record<(typeof VALUE_FIELDS)[number], (text: string) => unknown> 
   updatedAt: readStamp,
 };
 
-export function checkFormat(format: unknown): void {
-  if (Number(format) > EXPORT_FORMAT)
+export function checkFormat(format: unknown, newest = EXPORT_FORMAT): void {
+  if (Number(format) > newest)
     throw new SheetError('This export is from a newer version of the app. Update the app to import it.');
 }
 

@@ -9,7 +9,7 @@ import { MAX_TESTS } from '../../records/types';
 import { mapSlices, type OnProgress } from '../../slices';
 import type { Key } from '../columns/meanings';
 import { filedTestSchema, unfiled, type FiledTest } from '../export/filed-test';
-import { EXPORT_APP } from '../export/own-format';
+import { EXPORT_APP, PARCEL_APP, ROSTER_FORMAT } from '../export/own-format';
 import { describePlace, describeProblem, SheetError } from '../tables/problem';
 import { RowReader } from '../tables/row-reader';
 import { piecesOf, type Limits, type Source } from '../tables/source';
@@ -121,8 +121,12 @@ async function readJson(text: string, options: ImportOptions): Promise<Import> {
   }
   if (Array.isArray(json)) return readEarlierStore(json, options);
   const { app, format, tests, profile = {}, records = [] } = Object(json) as Record<string, unknown>;
+  if (app === PARCEL_APP)
+    throw new SheetError(
+      'This is a group test from another phone. To take it in, use Receive in Group tests.',
+    );
   if (app !== EXPORT_APP) throw new SheetError(NOT_OURS);
-  checkFormat(format);
+  checkFormat(format, ROSTER_FORMAT);
   if (!Array.isArray(tests) || !Array.isArray(records)) throw new SheetError(NOT_OURS);
   const found = nothing(true);
   const add = adderTo(found);
