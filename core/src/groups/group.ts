@@ -1,8 +1,8 @@
 import type { CalendarDate } from '../dates';
 import { EMPTY_FORM, readForm, type FormReading, type TestForm } from '../entry/test-form';
 import { readTyped } from '../entry/typed';
-import { valuesOf, type Live } from '../records/envelope';
-import { readValues, type Patch } from '../records/kind';
+import type { Live } from '../records/envelope';
+import { readRecord, type Patch } from '../records/kind';
 import { LIMITS } from '../scoring/limits';
 import { scoreTest } from '../scoring/score';
 import type { Score } from '../scoring/types';
@@ -67,7 +67,9 @@ export function memberOf({
   };
 }
 
-export const memberIn = (record: Live): GroupMember => memberOf(readValues(MEMBER, valuesOf(record)) ?? {});
+export const memberIn = (record: Live): GroupMember => memberOf(readRecord(MEMBER, record) ?? {});
+
+export const positionOf = ({ fields }: Live): number => Number(fields.position?.value ?? 0);
 
 export const fieldsOf = ({ form, ...person }: MemberChanges): Patch<MemberFields> => ({ ...form, ...person });
 
@@ -131,13 +133,4 @@ export function needsAgeAfterMove(
   const { age, ...form } = member.form;
   const statedAge = !form.date && datedAge({ age }, from)?.statedAge;
   return scoreMember(to, statedAge ? { ...member, form, statedAge } : member).needsAge;
-}
-
-/** The same person on another day: who they are and their events, without any result. */
-export function forNewTest({ form, ...person }: GroupMember): GroupMember {
-  const lasting = ['sex', 'age', 'chart', 'height', 'strengthEvent', 'coreEvent', 'cardioEvent'];
-  return {
-    ...person,
-    form: Object.fromEntries(Object.entries(form).filter(([field]) => lasting.includes(field))),
-  };
 }

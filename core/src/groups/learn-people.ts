@@ -6,7 +6,7 @@ import { readTyped } from '../entry/typed';
 import { idFrom } from '../files/import/legacy-record';
 import { groupBy } from '../group-by';
 import { isLive, liveWith, valuesOf, type Envelope, type Live } from '../records/envelope';
-import { readValues } from '../records/kind';
+import { readRecord } from '../records/kind';
 import { sameContent } from '../records/merge';
 import type { Stamp } from '../records/stamp';
 import { LIMITS } from '../scoring/limits';
@@ -44,17 +44,15 @@ export const personIdOf = ({ fields }: Live): string | undefined =>
   typeof fields.personId?.value === 'string' ? fields.personId.value : undefined;
 
 export function peopleIn(records: Iterable<Envelope>): Person[] {
-  return [...records].filter(isLive).flatMap((record) => {
-    const fields = readValues(PERSON, valuesOf(record));
+  return [...records].flatMap((record) => {
+    const fields = readRecord(PERSON, record);
     return fields ? { ...fields, id: record.id } : [];
   });
 }
 
 /** The members of the groups that can be read, from the oldest test to the newest. */
 export function entriesOf({ groups, members }: Unit): Entry[] {
-  const dates = new Map(
-    groups.filter(isLive).map((group) => [group.id, readValues(GROUP, valuesOf(group))?.date]),
-  );
+  const dates = new Map(groups.map((group) => [group.id, readRecord(GROUP, group)?.date]));
   const entries = members.filter(isLive).flatMap((record) => {
     const groupId = String(record.fields.groupId?.value);
     const [usual, own] = [dates.get(groupId), record.fields.date?.value];
@@ -80,7 +78,7 @@ export function whoIs(member: Partial<MemberFields>, date: CalendarDate): Person
 }
 
 function whoIsIn({ record, date }: Entry): PersonFields {
-  return whoIs(readValues(MEMBER, valuesOf(record)) ?? {}, date);
+  return whoIs(readRecord(MEMBER, record) ?? {}, date);
 }
 
 /**

@@ -1,9 +1,8 @@
 import type { CalendarDate } from '../dates';
 import { groupBy } from '../group-by';
 import { lastComparable } from '../records/compare';
-import { isLive, valuesOf } from '../records/envelope';
 import { factsOf } from '../records/facts';
-import { readValues } from '../records/kind';
+import { readRecord } from '../records/kind';
 import type { TestFacts } from '../records/types';
 import { editionByVersion } from '../standards/editions';
 import { COMPONENTS } from '../terms';
@@ -35,9 +34,7 @@ const hasResult = ({ scored }: PersonTest): boolean =>
 
 /** A test is scored only when it is asked for. */
 export function testsByPerson(unit: Unit): TestsByPerson {
-  const groups = new Map(
-    unit.groups.filter(isLive).map((group) => [group.id, readValues(GROUP, valuesOf(group))]),
-  );
+  const groups = new Map(unit.groups.map((group) => [group.id, readRecord(GROUP, group)]));
   const entries = groupBy(entriesOf(unit).reverse(), ({ record }) => personIdOf(record));
   function testOf({ record, groupId, date }: Entry): PersonTest {
     const [group, member] = [groups.get(groupId) as GroupFields, memberIn(record)];

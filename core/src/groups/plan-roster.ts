@@ -18,7 +18,15 @@ import { factsOf } from '../records/facts';
 import { altitudeRange } from '../standards/bands';
 import { CHART_NAMES, COMPONENT_NAMES, EVENT_COMPONENTS, EVENT_INFO, SEX_NAMES } from '../terms';
 import { changesFrom, memberFromRoster, withAgeDated, type DatedRow, type GroupTerms } from './from-roster';
-import { fieldsOf, memberIn, scoreMember, withChanges, type GroupMember, type MemberChanges } from './group';
+import {
+  fieldsOf,
+  memberIn,
+  positionOf,
+  scoreMember,
+  withChanges,
+  type GroupMember,
+  type MemberChanges,
+} from './group';
 import type { Person } from './kinds';
 import { addedAt } from './learn-people';
 import { matchMembers } from './match-members';
@@ -103,7 +111,6 @@ export function planRoster(
     (unsafe ? plan.leftOut : plan.problems).push(...row.problems.map(describeProblem));
     if (!unsafe) read.set(memberFromRoster(group, row), row);
   }
-  const positionOf = ({ fields }: Live): number => Number(fields.position?.value);
   const records = new Map(
     [...stored].sort((a, b) => positionOf(a) - positionOf(b)).map((record) => [memberIn(record), record]),
   );

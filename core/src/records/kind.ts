@@ -1,5 +1,5 @@
 import type { ZodMiniType } from 'zod/mini';
-import { valuesOf, type Address, type Live } from './envelope';
+import { isLive, valuesOf, type Address, type Envelope, type Live } from './envelope';
 
 /** A change to some of a record's fields. Null takes a value away. */
 export type Patch<V> = { [F in keyof V]?: V[F] | null };
@@ -34,6 +34,10 @@ export function readValues<V>(kind: Kind<V>, values: Record<string, unknown>): V
   );
   return (kind.required ?? []).every((name) => name in usable) ? (usable as V) : undefined;
 }
+
+/** The same of a record. Undefined too for one that is absent or deleted. */
+export const readRecord = <V>(kind: Kind<V>, record: Envelope | undefined): V | undefined =>
+  isLive(record) ? readValues(kind, valuesOf(record)) : undefined;
 
 /** The first field that the kind's schema refuses. Fields that it does not know pass. */
 export function faultIn(kind: AnyKind, patch: Record<string, unknown>): string | undefined {

@@ -5,6 +5,7 @@ import {
   fieldsOf,
   MAX_MEMBERS,
   memberOf,
+  positionOf,
   type GroupMember,
   type MemberChanges,
 } from '@pfra/core/groups/group';
@@ -30,8 +31,6 @@ export const ROSTERS = 'rosters';
 
 /** People from the roster: these, those of an earlier test, or a flight by its key, where null is every flight. */
 export type Who = { personIds: string[] } | { groupId: string } | { flight: string | null };
-
-const positionOf = ({ fields }: Live): number => Number(fields.position?.value ?? 0);
 
 /** Searching the text first spares the checking of every other group's records. */
 const ofGroup = (entries: Entry[], groupId: string): Live[] =>

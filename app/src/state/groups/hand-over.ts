@@ -15,8 +15,8 @@ import { LEDGER } from '@pfra/core/hand-over/ledger';
 import { mergeParcel, type Held } from '@pfra/core/hand-over/merge-parcel';
 import { unanswered, type Choices, type Review } from '@pfra/core/hand-over/review';
 import { emptied, patched } from '@pfra/core/records/changes';
-import { isLive, valuesOf, type Envelope } from '@pfra/core/records/envelope';
-import { readValues, type Kind } from '@pfra/core/records/kind';
+import { isLive, valuesOf } from '@pfra/core/records/envelope';
+import { readRecord, type Kind } from '@pfra/core/records/kind';
 import { newId } from '../../platform/ids';
 import type { App } from '../app';
 import type { KindOfChange, Space } from '../storage/space';
@@ -27,15 +27,12 @@ import { storedMembers } from './groups';
 
 const newMarker = (): Marker => createMarker(newId().slice(-10));
 
-const read = <V>(kind: Kind<V>, record: Envelope | undefined): V | undefined =>
-  isLive(record) ? readValues(kind, valuesOf(record)) : undefined;
-
 const stored = async <V>(space: Space, kind: Kind<V>, id: string): Promise<V | undefined> =>
-  read(kind, await space.get({ kind: kind.name, id }));
+  readRecord(kind, await space.get({ kind: kind.name, id }));
 
 async function heldPeople(space: Space, { entryOf }: Marker): Promise<Entry[]> {
   const people = (await space.all(PERSON.name)).map(async (record) => {
-    const values = read(PERSON, record);
+    const values = readRecord(PERSON, record);
     return values ? [entryOf(record.id, values, (await stored(space, LEDGER, record.id))?.own)] : [];
   });
   return (await Promise.all(people)).flat();
@@ -50,7 +47,7 @@ async function heldTest(space: Space, groupId: string, marker: Marker): Promise<
   const lines = new Map(ledger?.members?.map((line) => [idOf(line), line]));
   const records = new Map((await storedMembers(space, groupId)).map((record) => [record.id, record]));
   const members = [...new Set([...records.keys(), ...lines.keys()])]
-    .map((id) => marker.entryOf(id, read(MEMBER, records.get(id)), lines.get(id)))
+    .map((id) => marker.entryOf(id, readRecord(MEMBER, records.get(id)), lines.get(id)))
     .sort((a, b) => Number(a.cells.position ?? 0) - Number(b.cells.position ?? 0));
   return { group: marker.entryOf(groupId, group, ledger?.own), members, people };
 }

@@ -1,7 +1,6 @@
 import { fieldsOf, memberOf, type GroupMember, type MemberChanges } from '@pfra/core/groups/group';
 import { MEMBER, NEWCOMERS, type NewcomerFields } from '@pfra/core/groups/kinds';
-import { isLive, valuesOf } from '@pfra/core/records/envelope';
-import { readValues, singleOf } from '@pfra/core/records/kind';
+import { readRecord, readValues, singleOf } from '@pfra/core/records/kind';
 import type { App } from '../app';
 import type { Space } from '../storage/space';
 
@@ -19,8 +18,7 @@ export function changeNewcomer({ database }: App, groupId: string, changes: Memb
 
 /** Empties the form and returns what it held, so that a second tap or another tab finds nobody to add. */
 export async function takeNewcomer(space: Space, groupId: string): Promise<GroupMember> {
-  const record = await space.get(singleOf(NEWCOMERS));
-  const held = (isLive(record) && readValues(NEWCOMERS, valuesOf(record))) || {};
+  const held = readRecord(NEWCOMERS, await space.get(singleOf(NEWCOMERS))) ?? {};
   const { [groupId]: taken, ...others } = held.typed ?? {};
   if (taken) await space.patch(NEWCOMERS, NEWCOMERS.name, { typed: others });
   const member = newcomerIn(held, groupId);
