@@ -96,6 +96,11 @@ describe('our own files', async () => {
     ]).toEqual([JSON.parse(json), found.tests]);
   });
 
+  test('of format 3, which holds people, open whole', async () => {
+    const json = readFixture('export-v3.json');
+    expect(JSON.parse(await own.exportJson(recordsIn(await read(json))))).toEqual(JSON.parse(json));
+  });
+
   test('lose only a damaged test', async () => {
     const { tests: good, leftOut } = await read(
       (await exportJson([tests[0], tests[1]])).replace('"composite":100', '"composite":"x"'),
