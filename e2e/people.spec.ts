@@ -225,7 +225,7 @@ for (const [colorScheme, width] of [
       await page.goto('/groups');
       await look('Continue today’s test');
       await app.press(/^People/);
-      await look('Tested');
+      await look('6 Oct 2026');
       await open(app, 'Member 4');
       await look('Since 6 Oct');
       await app.press('Edit');

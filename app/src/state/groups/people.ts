@@ -20,19 +20,22 @@ import { ROSTER, takeNewcomer } from './newcomers';
 export const peopleFor = perApp((app) => {
   const { database } = app;
   let tests: Promise<TestsByPerson> | undefined;
+  const forgetTests = (): void => void (tests = undefined);
   // Every write changes a note, also while the members are not loaded.
   for (const table of [GROUP.name, MEMBER.name, NOTES])
-    database.store.addTableListener(table, () => (tests = undefined), true);
+    database.store.addTableListener(table, forgetTests, true);
   return {
     /** Everyone's tests. Reading them brings the roster up to date, unless nothing can be written. */
     tests: (): Promise<TestsByPerson> =>
       (tests ??= database
         .transact(currentUnit)
         .catch(() => {
-          tests = undefined;
+          forgetTests();
           return database.read(currentUnit);
         })
         .then(testsByPerson)),
+    /** For after a change to a member who is not loaded, which nothing shows until it is written. */
+    forgetTests,
     ...createRowCache(database.store, PERSON.name, (id, fields: PersonFields): Person => ({ ...fields, id })),
     edit: (id: string, patch: Patch<PersonFields>): void => database.change(PERSON, id, patch),
     /** Adds the person who has been typed in, and returns their name. */

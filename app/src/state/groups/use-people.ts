@@ -47,7 +47,11 @@ export function useTestsByPerson(): [TestsByPerson | null, () => void] {
   const { database } = useApp();
   const people = usePeopleActions();
   const [inView, status, owner] = [useIsFocused(), useDatabaseStatus(), useStoreValue<string>('owner')];
-  const [reads, readAgain] = useReducer((count: number) => count + 1, 0);
+  const [reads, countRead] = useReducer((count: number) => count + 1, 0);
+  function readAgain(): void {
+    people.forgetTests();
+    countRead();
+  }
   const [last, setLast] = useState<{ owner?: string; tests: TestsByPerson } | null>(null);
   useEffect(() => {
     if (!inView || status !== 'ready') return undefined;
