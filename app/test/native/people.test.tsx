@@ -15,7 +15,7 @@ test('a person joins the roster, starts a test with it, and has that test on the
   await press(/^Roster/);
   await press('The whole roster (1)', 'radio');
   await press('Start group test');
-  await sees('Add members');
+  await sees('of 1 member scored');
   await press('Back');
   await shows('today-group', /1 member · 0 scored/);
   await press(/^People/);
