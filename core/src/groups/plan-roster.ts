@@ -17,8 +17,16 @@ import { liveWith, type Live } from '../records/envelope';
 import { factsOf } from '../records/facts';
 import { altitudeRange } from '../standards/bands';
 import { CHART_NAMES, COMPONENT_NAMES, EVENT_COMPONENTS, EVENT_INFO, SEX_NAMES } from '../terms';
-import { changesFrom, memberFromRoster, type GroupTerms } from './from-roster';
-import { fieldsOf, memberIn, scoreMember, withChanges, type GroupMember, type MemberChanges } from './group';
+import { changesFrom, memberFromRoster, withAgeDated, type DatedRow, type GroupTerms } from './from-roster';
+import {
+  fieldsOf,
+  memberIn,
+  positionOf,
+  scoreMember,
+  withChanges,
+  type GroupMember,
+  type MemberChanges,
+} from './group';
 import type { Person } from './kinds';
 import { addedAt } from './learn-people';
 import { matchMembers } from './match-members';
@@ -97,17 +105,16 @@ export function planRoster(
   { people = [], exported = false }: RosterContext = {},
 ): RosterPlan {
   const plan: RosterPlan = { added: [], namesakes: [], updates: [], known: 0, leftOut: [], problems: [] };
-  const read = new Map<GroupMember, RosterRow>();
-  for (const row of rows) {
+  const read = new Map<GroupMember, DatedRow>();
+  for (const row of exported ? rows.map((one) => withAgeDated(group, one)) : rows) {
     const unsafe = row.problems.some(({ key }) => key === null || DECIDES.test(key));
     (unsafe ? plan.leftOut : plan.problems).push(...row.problems.map(describeProblem));
     if (!unsafe) read.set(memberFromRoster(group, row), row);
   }
-  const positionOf = ({ fields }: Live): number => Number(fields.position?.value);
   const records = new Map(
     [...stored].sort((a, b) => positionOf(a) - positionOf(b)).map((record) => [memberIn(record), record]),
   );
-  const matches = matchMembers([...read.keys()], [...records.keys()]);
+  const matches = matchMembers([...read.keys()], [...records.keys()], group.date);
   // In the group's own export, a rank or a flight that differs has been changed since: it is no other person.
   const isOwnExport = exported && matches.size * 2 > read.size;
   const recognitions = recognise([...read.keys()], people, group.date);
