@@ -94,3 +94,21 @@ test('a group’s own CSV adds nobody, namesakes included', async ({ app }) => {
   await expect(app.text('with nothing new: 60 members')).toBeVisible();
   await expect(app.text('Done: 60 members')).toBeVisible();
 });
+
+test('an earlier test’s sheet can give its people without its results', async ({ app, page }) => {
+  await app.press('Group test');
+  await app.press('Start group test');
+  await app
+    .id('paste')
+    .fill(
+      'Name,Sex,DOB,Height,Waist,Push-ups,Plank,Run,Date\nMember 1,M,1999-05-01,70,34,50,3:00,15:30,2026-04-06',
+    );
+  await expect(page.getByText(/results of another day for 1 member, such as 6 Apr 2026/)).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Take only the people' }).click();
+  await expect(page.getByText(/Tested/)).toBeHidden();
+  await app.press('Add 1 member');
+  await expect(app.id('scored-count')).toHaveText('0');
+  await expect(page.getByRole('button', { name: /^Height/ })).toContainText('1 of 1');
+  await app.press(/^Core/);
+  await expect(app.id('member-row')).toHaveText(/Plank.*–$/);
+});

@@ -263,6 +263,14 @@ describe('two people of one name are not taken for one', () => {
     expect(await a.people()).toHaveLength(4);
   });
 
+  test('two latecomers of one surname are asked about', async () => {
+    const [a, b] = await threeLeaders();
+    await a.put(MEMBER, 'x', { groupId: 'test', name: 'Smith', sex: 'male', age: '22' });
+    await b.put(MEMBER, 'y', { groupId: 'test', name: 'Smith', cardioValue: '21:00' });
+    expect((await a.take(b, 'mine')).questions[0]).toMatchObject({ kind: 'namesake', who: 'Smith' });
+    expect(await a.members()).toHaveLength(4);
+  });
+
   test('but an old age that fits a birth date is one person’s', async () => {
     const [a, b] = await threeLeaders();
     await a.put(PERSON, 'own', { name: 'Member 3', ...aged(25, '2025-01-06') });

@@ -1,7 +1,8 @@
+import type { CalendarDate } from '../dates';
 import { EMPTY_FORM, formFromInput, type TestForm } from '../entry/test-form';
 import type { RosterRow } from '../files/roster/read-roster';
 import { sameContent } from '../records/merge';
-import { COMPONENTS, EVENT_COMPONENTS } from '../terms';
+import { COMPONENTS, EVENT_COMPONENTS, noExemptions } from '../terms';
 import { NOBODY, scoreMember, withChanges, type Group, type GroupMember, type MemberChanges } from './group';
 import type { StatedAge } from './stated-age';
 
@@ -12,12 +13,28 @@ export interface DatedRow extends RosterRow {
   statedAge?: StatedAge;
 }
 
+const hasResults = ({ input }: RosterRow): boolean =>
+  EVENT_COMPONENTS.some((component) => input[`${component}Value`] !== null);
+
+/** The dates of the rows whose results are not of the group's day. */
+export const otherDaysIn = (group: GroupTerms, rows: RosterRow[]): CalendarDate[] =>
+  rows.filter((row) => hasResults(row) && row.date !== group.date).map(({ date }) => date);
+
 /** In a group's export the age is for the row's date, which a member without results does not take. */
 export function withAgeDated(group: GroupTerms, row: RosterRow): DatedRow {
   const { input, date } = row;
-  const tested = EVENT_COMPONENTS.some((component) => input[`${component}Value`] !== null);
-  if (tested || date === group.date || input.age === null) return row;
+  if (hasResults(row) || date === group.date || input.age === null) return row;
   return { ...row, input: { ...input, age: null }, statedAge: { years: input.age, on: date } };
+}
+
+/** Who the row is, and their events. The rest belongs to the day on which they were tested. */
+export function personOnly(group: GroupTerms, row: RosterRow): DatedRow {
+  const blank = { waistIn: null, strengthValue: null, coreValue: null, cardioValue: null, bodyFatPct: null };
+  return withAgeDated(group, {
+    ...row,
+    input: { ...row.input, ...blank, exempt: noExemptions() },
+    gives: (key) => (key === 'chart' || key.endsWith('Event')) && row.gives(key),
+  });
 }
 
 /** What a row gives that a member does not have. A blank never erases. */

@@ -1,6 +1,8 @@
 import type { CalendarDate } from '../dates';
+import { dotted } from '../format';
+import { unitOf } from '../groups/summary';
 import { corrects, hasSeen, mergeVersions, sameContent, type Version } from '../records/merge';
-import type { Cells } from './cells';
+import { valuesFrom, type Cells } from './cells';
 import { idOf, isPresent, nameOf, type Entry } from './entry';
 import { covers, describePart, isResult, labelOf, partsOf } from './parts';
 import type { Choices, Contrast, Question, Review, Side } from './review';
@@ -17,7 +19,7 @@ export interface Merging {
 
 export const contrast = (subject: Entry, label: string, mine: string, theirs: string): Contrast => ({
   key: JSON.stringify([idOf(subject), label, mine, theirs]),
-  who: nameOf(subject),
+  who: dotted(nameOf(subject), unitOf(valuesFrom(subject.cells))),
   label,
   mine,
   theirs,

@@ -3,8 +3,9 @@ import { memberOf, type GroupMember } from '../groups/group';
 import { whoIs } from '../groups/learn-people';
 import { matchMembers } from '../groups/match-members';
 import { areAlike } from '../groups/match-people';
+import { isFullName } from '../groups/names';
 import { valuesFrom } from './cells';
-import { idOf, type Entry } from './entry';
+import { idOf, nameOf, type Entry } from './entry';
 import { ask, contrast, type Merging } from './merge-entry';
 import { describePart, labelOf, partsOf } from './parts';
 
@@ -22,10 +23,14 @@ export interface Pairing {
 
 const TRAITS = ['rank', 'flight', 'sex', 'age', 'statedAge', 'height'];
 
-/** Namesakes are one person unless something that they both have says otherwise. Then the leader is asked. */
+/** Namesakes are one person unless the name is a bare surname, or something says otherwise. Then the leader is asked. */
 function areOnePerson(merging: Merging, mine: Entry, theirs: Entry, sure: boolean): boolean {
   const { date } = merging;
-  if (sure && areAlike(whoIs(valuesFrom(mine.cells), date), whoIs(valuesFrom(theirs.cells), date)))
+  if (
+    sure &&
+    isFullName(nameOf(mine)) &&
+    areAlike(whoIs(valuesFrom(mine.cells), date), whoIs(valuesFrom(theirs.cells), date))
+  )
     return true;
   function traits({ cells }: Entry): string {
     const parts = partsOf(cells);

@@ -4,12 +4,13 @@ import type { Limits } from '@pfra/core/files/tables/source';
 import { isSettled } from '@pfra/core/files/tables/table';
 import { acceptedOf } from '@pfra/core/files/updates';
 import { listOf, plural } from '@pfra/core/format';
+import { otherDaysIn, personOnly } from '@pfra/core/groups/from-roster';
 import { MAX_MEMBERS } from '@pfra/core/groups/group';
 import { describePeople } from '@pfra/core/groups/names';
 import { describePerson, isBegun, recognise } from '@pfra/core/groups/person';
 import { addedBy } from '@pfra/core/groups/plan-roster';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useApp } from '../../state/app';
 import { addNewcomer, addRoster, previewRoster } from '../../state/groups/rosters';
 import { useGroup } from '../../state/groups/use-groups';
@@ -42,6 +43,7 @@ export const AddMembersScreen = withGroup(useGroup, function AddMembers({ group 
   const [typed, type] = useNewcomer(group.id);
   const people = usePeople() ?? [];
   const outside = usePeopleOutside(group) ?? [];
+  const [peopleOnly, setPeopleOnly] = useState(false);
   const done = (): void => navigation.popTo('Group', { groupId: group.id });
 
   const read = useCallback<SheetReader<FoundRoster>>(
@@ -54,11 +56,19 @@ export const AddMembersScreen = withGroup(useGroup, function AddMembers({ group 
         maxRows: MAX_MEMBERS,
         choices,
       });
-      const rows = isSettled(reading) ? [...reading.rows()] : [];
+      const given = isSettled(reading) ? [...reading.rows()] : [];
+      const otherDays = otherDaysIn(group, given);
+      const rows = peopleOnly && otherDays.length > 0 ? given.map((row) => personOnly(group, row)) : given;
       const exported = isGroupExport(reading.columns.map(({ heading }) => heading));
-      return { reading, rows, exported, plan: await previewRoster(app, group, { rows, exported }) };
+      return {
+        reading,
+        rows,
+        exported,
+        otherDays,
+        plan: await previewRoster(app, group, { rows, exported }),
+      };
     },
-    [app, group],
+    [app, group, peopleOnly],
   );
   const sheet = useSheet(LIMITS, read);
   const { found, answers } = sheet;
@@ -133,7 +143,7 @@ export const AddMembersScreen = withGroup(useGroup, function AddMembers({ group 
         <SheetInput sheet={sheet} example={'Name, Sex, Age, Height\nMember A, M, 27, 70'} />
       </Panel>
       {found ? (
-        <RosterPreview group={group} sheet={sheet} found={found} />
+        <RosterPreview {...{ group, sheet, found, peopleOnly }} onPeopleOnly={setPeopleOnly} />
       ) : (
         typed && (
           <Panel title="Or one at a time">

@@ -1,3 +1,4 @@
+import { formatDate, type CalendarDate } from '@pfra/core/dates';
 import { ROSTER_KEYS } from '@pfra/core/files/roster/layout';
 import type { Roster } from '@pfra/core/files/roster/read-roster';
 import { isSettled } from '@pfra/core/files/tables/table';
@@ -7,6 +8,7 @@ import type { Group } from '@pfra/core/groups/group';
 import { describeMember, type RosterPlan } from '@pfra/core/groups/plan-roster';
 import type { ReactElement } from 'react';
 import type { RosterRows } from '../../state/groups/rosters';
+import { Checkbox } from '../../ui/controls/choices';
 import { Notice } from '../../ui/controls/notice';
 import { SheetColumns, SheetDoubts } from '../../ui/sheets/sheet-columns';
 import { SheetProblems, SheetRows, SheetUpdates } from '../../ui/sheets/sheet-findings';
@@ -15,18 +17,25 @@ import type { SheetState } from '../../ui/sheets/use-sheet';
 export interface FoundRoster extends RosterRows {
   reading: Roster;
   plan: RosterPlan;
+  otherDays: CalendarDate[];
+}
+
+interface RosterPreviewProps {
+  group: Group;
+  sheet: SheetState;
+  found: FoundRoster;
+  peopleOnly: boolean;
+  onPeopleOnly(on: boolean): void;
 }
 
 export function RosterPreview({
   group,
   sheet,
   found,
-}: {
-  group: Group;
-  sheet: SheetState;
-  found: FoundRoster;
-}): ReactElement {
-  const { reading, rows, plan, exported } = found;
+  peopleOnly,
+  onPeopleOnly,
+}: RosterPreviewProps): ReactElement {
+  const { reading, rows, plan, exported, otherDays } = found;
   const onRoster = plan.added.filter(({ personId }) => personId).length;
   const ownAltitudes = plan.added.filter(({ form }) => form.altitudeGroup !== undefined).length;
   const columns = { sheet, reading, keys: ROSTER_KEYS };
@@ -40,6 +49,14 @@ export function RosterPreview({
       )}
       {isSettled(reading) && rows.length === 0 && <Notice text="There are no members under the header." />}
       <SheetDoubts {...columns} />
+      {otherDays[0] && (
+        <Notice
+          kind="warning"
+          text={`The sheet has results of another day for ${plural(otherDays.length, 'member')}, such as ${formatDate(otherDays[0])}.`}
+        >
+          <Checkbox label="Take only the people" checked={peopleOnly} onChange={onPeopleOnly} />
+        </Notice>
+      )}
       <SheetProblems title="These rows will be left out" problems={plan.leftOut} />
       <SheetProblems title="These cells will be left blank. Enter them by hand" problems={plan.problems} />
       {plan.known > 0 && (
