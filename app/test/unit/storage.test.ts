@@ -247,7 +247,7 @@ test('a full disk is named, and loses nothing', async () => {
   const name = crypto.randomUUID();
   const { app, tests } = await launch(onPhone(name));
   await addTests(app, [recordWith()]);
-  rawDatabase(`${name}.db`).pragma('max_page_count = 20');
+  rawDatabase(`${name}.db`).exec('PRAGMA max_page_count = 20');
   await expect(
     addTests(
       app,
