@@ -137,6 +137,8 @@ for (const [width, percent] of [
             const { left, right, width: across, height } = node.getBoundingClientRect();
             if (across === 0) return [];
             const label = node.ariaLabel ?? node.textContent.slice(0, 30);
+            // A heat's tile must keep its size, so it ends a long name with an ellipsis.
+            if (node.matches('[data-testid=tile] > :first-child > :first-child')) return [];
             if (
               left < -1 ||
               right > innerWidth + 1 ||

@@ -150,7 +150,7 @@ test('where the browser may erase the data, a save leads to a safe copy, which r
 
   const installed = await newDevice();
   await installed.import(copy);
-  await expect(installed.id('toast')).toHaveText('1 test, 1 group and your profile imported');
+  await expect(installed.id('toast')).toHaveText('1 test, 1 group, 1 person and your profile imported');
   await installed.page.goto('/groups');
   await expect(installed.text('1 member')).toBeVisible();
 });

@@ -88,7 +88,9 @@ test('the dialog names who is removed', async ({ app, page }) => {
 test('a group’s own CSV adds nobody, namesakes included', async ({ app }) => {
   const names = Array.from({ length: 60 }, (_, index) => `Member ${(index % 57) + 1}`);
   await startGroup(app, rosterOf(names, RESULTS));
+  await app.press('Print and export');
   const csv = String(await app.download(/Results as CSV/));
+  await app.press('Back');
   await app.press(/^Add members/);
   await app.id('paste').fill(csv);
   await expect(app.text('with nothing new: 60 members')).toBeVisible();

@@ -30,10 +30,14 @@ export function withAgeDated(group: GroupTerms, row: RosterRow): DatedRow {
 /** Who the row is, and their events. The rest belongs to the day on which they were tested. */
 export function personOnly(group: GroupTerms, row: RosterRow): DatedRow {
   const blank = { waistIn: null, strengthValue: null, coreValue: null, cardioValue: null, bodyFatPct: null };
+  // A result in an event's own column names that event too.
+  const done = EVENT_COMPONENTS.flatMap((component) =>
+    row.input[`${component}Value`] === null ? [] : `${component}Event`,
+  );
   return withAgeDated(group, {
     ...row,
     input: { ...row.input, ...blank, exempt: noExemptions() },
-    gives: (key) => (key === 'chart' || key.endsWith('Event')) && row.gives(key),
+    gives: (key) => done.includes(key) || (/^chart$|Event$/.test(key) && row.gives(key)),
   });
 }
 

@@ -34,7 +34,7 @@ export function needOf({ member, event }: Lane): Need {
   const texts: Record<Need['kind'], string> = {
     pass: `Needs ${figure}`,
     tier2: `Needs ${figure} + Tier 2`,
-    minimum: `Min ${figure}, pass unknown`,
+    minimum: `Bare minimum ${figure}`,
     cannot: 'Cannot pass',
     unknown: need.text,
   };
