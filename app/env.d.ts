@@ -1,4 +1,4 @@
-/** Expo writes the EXPO_PUBLIC_ settings into the phone bundles. */
+/** The builds write the EXPO_PUBLIC_ settings into their bundles. */
 declare const process: { env: Record<`EXPO_PUBLIC_${string}`, string | undefined> };
 
 /** An address on the web; on phones, whatever the bundler gives for an asset. */

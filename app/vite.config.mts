@@ -7,8 +7,7 @@ const extensions = ['.web', ''].flatMap((platform) =>
 const moduleTypes = { '.js': 'jsx' } as const;
 
 /** These load late, and some import the whole of react-native. A copy of its index of their own keeps that out of the first load. */
-const LATE =
-  /node_modules\/(@shopify|react-native-(reanimated|worklets|gesture-handler|svg|wagmi-charts|redash))/;
+const LATE = /node_modules\/(@shopify|react-native-svg)/;
 const lateIndex: Plugin = {
   name: 'late-index',
   apply: 'build',
@@ -47,7 +46,9 @@ export default defineConfig(({ mode }) => ({
   define: {
     __DEV__: mode !== 'production',
     global: 'globalThis',
-    'process.env': {},
+    'process.env': Object.fromEntries(
+      Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
+    ),
     'process.env.NODE_ENV': JSON.stringify(mode),
   },
   ssr: { noExternal: true, resolve: { mainFields: ['module', 'main'] } },

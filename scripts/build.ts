@@ -8,8 +8,14 @@ import { ROOT } from './run';
 
 const COMMON = ['core', 'scripts', 'package.json', 'package-lock.json'];
 const PARTS = [
-  { name: 'cli', sources: ['cli', 'server', ...COMMON], output: 'cli/dist', build: buildCli },
-  { name: 'web', sources: ['app', ...COMMON], output: 'app/dist', build: buildWeb },
+  {
+    name: 'cli',
+    title: 'the command and the server',
+    sources: ['cli', 'server', ...COMMON],
+    output: 'cli/dist',
+    build: buildCli,
+  },
+  { name: 'web', title: 'the web app', sources: ['app', ...COMMON], output: 'app/dist', build: buildWeb },
 ];
 const NOT_SOURCE = /^(node_modules|dist|test|ios|android|\.expo|.*\.tsbuildinfo)$/;
 
@@ -33,11 +39,12 @@ function fingerprint(sources: string[]): string {
 process.chdir(ROOT);
 mkdirSync('.cache', { recursive: true });
 const wanted = process.argv.slice(2);
-for (const { name, sources, output, build } of PARTS) {
+for (const { name, title, sources, output, build } of PARTS) {
   if (wanted.length > 0 && !wanted.includes(name)) continue;
   const record = `.cache/${name}.built`;
   const current = fingerprint(sources);
   if (existsSync(output) && existsSync(record) && readFileSync(record, 'utf8') === current) continue;
+  console.error(`Building ${title}.`);
   for (const stale of [record, output]) rmSync(stale, { recursive: true, force: true });
   await build();
   writeFileSync(record, current);

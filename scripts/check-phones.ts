@@ -12,10 +12,23 @@ mkdirSync(`${ROOT}${WORK}/project`, { recursive: true });
 
 // Hermes has no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
-run(`npx expo export --platform ios --platform android --output-dir ../${WORK}/bundles ${bytecode}`, 'app', {
+const exportBoth = `npx expo export --platform ios --platform android --output-dir ../${WORK}/bundles ${bytecode}`;
+const RELEASE = {
   EXPO_PUBLIC_SERVER_URL: 'https://pfra.example',
-  EXPO_PUBLIC_BILLING: 'sandbox',
-});
+  EXPO_PUBLIC_PUBLISHER_NAME: 'Example Publisher',
+  EXPO_PUBLIC_PUBLISHER_CONTACT: 'help@pfra.example',
+};
+
+// A release that lacks a setting stops, and names it: in a cloud build, and on the publisher's own machine.
+for (const name of Object.keys(RELEASE))
+  for (const [command, EAS_BUILD_PROFILE] of [['npx expo config', 'production'], [exportBoth]] as const)
+    assert.throws(
+      () => run(command, 'app', { ...RELEASE, EAS_BUILD_PROFILE, [name]: '' }, 'pipe'),
+      new RegExp(`${name}: `),
+    );
+
+// Without Metro's cache, which may hold a developer's own settings.
+run(`${exportBoth} --clear`, 'app', { ...RELEASE, EXPO_PUBLIC_BILLING: 'sandbox' });
 for (const platform of ['ios', 'android']) {
   const folder = `bundles/_expo/static/js/${platform}`;
   const bundle = readdirSync(`${ROOT}${WORK}/${folder}`)
@@ -23,6 +36,8 @@ for (const platform of ['ios', 'android']) {
     .join('');
   assert(bundle.includes('createStorefront'), `The ${platform} bundle lacks the store's billing`);
   assert(!bundle.includes('sandbox-plan'), `The ${platform} release bundle holds the sandbox's billing`);
+  for (const value of Object.values(RELEASE))
+    assert(bundle.includes(value), `The ${platform} bundle lacks ${value}`);
   console.log(`${platform} bundle: ${(bundle.length / 1e6).toFixed(2)} MB`);
 }
 
@@ -65,6 +80,13 @@ assert.match(ios('Info.plist'), /NSCameraUsageDescription<\/key>\s*<string>The c
 assert.match(ios('Info.plist'), /ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/);
 assert.match(ios('Info.plist'), /ChivoMono_600SemiBold\.ttf/);
 assert.match(ios('PrivacyInfo.xcprivacy'), /NSPrivacyTracking<\/key>\s*<false\/>/);
+// Built with Xcode 27, an app that does not adopt scenes stops at launch.
+assert.match(
+  ios('Info.plist'),
+  /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+);
+assert.match(ios('AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+assert.doesNotMatch(ios('AppDelegate.swift'), /UIWindow\(frame/);
 assert.match(ios('AppDelegate.swift'), /isExcludedFromBackup = true/);
 assert.doesNotMatch(ios('PFRACalculator.entitlements'), /<key>/);
 assert.match(ios('Images.xcassets/AppIcon.appiconset/Contents.json'), /\.png/);

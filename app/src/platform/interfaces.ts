@@ -102,6 +102,20 @@ export interface CameraProps {
   onFault(fault: CameraFault): void;
 }
 
+export interface ChartLineProps {
+  /** In points, from the plot's top left. */
+  corners: readonly { x: number; y: number }[];
+  color: string;
+  width: number;
+}
+
+export interface ChartFrameProps extends Pick<ChartLineProps, 'corners'> {
+  /** Of the plot. */
+  width: number;
+  height: number;
+  children: ReactNode;
+}
+
 export interface ContainedProps {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -114,7 +128,7 @@ export type LiveValue = Pick<TextInputProps, 'value'> & { ref: Ref<TextInput> };
 
 type Stop = () => void;
 
-/** Callers are checked against the native sibling alone, so an export that is not declared is an error too. */
+/** An export that is not declared is an error too. */
 type Exactly<Declared, Module> = Declared & Record<Exclude<keyof Module, keyof Declared>, never>;
 
 /** Compiles only if both siblings fit. Declare functions as properties: the parameters of a method are checked loosely. */
@@ -136,6 +150,12 @@ export type Pairs = [
     typeof import('./camera.web'),
     /** It asks for the camera as it is mounted, and fills its parent. */
     { Camera: ComponentType<CameraProps> }
+  >,
+  Pair<
+    typeof import('./chart-line'),
+    typeof import('./chart-line.web'),
+    /** The line goes in an Svg, and that in the frame. */
+    { ChartFrame: ComponentType<ChartFrameProps>; ChartLine: ComponentType<ChartLineProps> }
   >,
   Pair<
     typeof import('./containment'),

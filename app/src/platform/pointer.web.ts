@@ -1,1 +1,3 @@
-export const SIDEWAYS_DRAG = { touchAction: 'pan-y' };
+import type { ViewStyle } from 'react-native';
+
+export const SIDEWAYS_DRAG: ViewStyle & { touchAction: string } = { touchAction: 'pan-y' };

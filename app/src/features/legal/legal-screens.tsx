@@ -26,6 +26,9 @@ const TERMS = {
   'No warranty': 'The app is provided as it is. Check any result that matters against the official charts.',
 };
 
+const PUBLISHER = process.env.EXPO_PUBLIC_PUBLISHER_NAME;
+const CONTACT = process.env.EXPO_PUBLIC_PUBLISHER_CONTACT;
+
 function Sections({ title, sections }: { title: string; sections: Record<string, string> }): ReactElement {
   return (
     <Screen title={title}>
@@ -34,6 +37,13 @@ function Sections({ title, sections }: { title: string; sections: Record<string,
           <Text>{text}</Text>
         </Panel>
       ))}
+      {PUBLISHER && CONTACT ? (
+        <Panel title="Who we are">
+          <Text
+            selectable
+          >{`This app is published by ${PUBLISHER}. Questions and requests go to ${CONTACT}`}</Text>
+        </Panel>
+      ) : null}
     </Screen>
   );
 }

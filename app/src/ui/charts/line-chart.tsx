@@ -1,24 +1,15 @@
-import { curveLinear } from 'd3-shape';
-import { memo, useContext, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Circle } from 'react-native-svg';
-import { LineChartDimensionsContext, LineChartPath, LineChart as Wagmi } from 'react-native-wagmi-charts';
+import { ChartFrame, ChartLine } from '../../platform/chart-line';
 import { SIDEWAYS_DRAG } from '../../platform/pointer';
 import { useTheme } from '../controls/theme';
 import { Drawing, LINE_WIDTH } from './drawing';
 import { MARGIN, nearestTo, plotOf, thin, type Axis, type DatedValue, type Rule } from './plot';
 import { useWidth } from './use-width';
 
-/** wagmi keeps this much of its height for labels of its own, which are not used. */
-const WAGMI_FOOT = 40;
 const MOST_CORNERS = 120;
 const NO_RULES: Rule[] = [];
-
-/** wagmi hands its path to Reanimated, which in the web build never updates it. So each path is mounted afresh. */
-const WagmiLine = memo(function WagmiLine(): ReactElement {
-  const { path } = useContext(LineChartDimensionsContext);
-  return <LineChartPath key={path} color={useTheme().accent} width={LINE_WIDTH} strokeLinejoin="round" />;
-});
 
 export interface LineChartProps {
   /** Oldest first. These three are laid out again whenever one of them is a new object. */
@@ -33,7 +24,7 @@ export interface LineChartProps {
   onTouch(index: number): void;
 }
 
-/** wagmi draws the line. Its cursor takes values to be evenly spaced, so touches are matched here. */
+/** wagmi's cursor takes values to be evenly spaced, so touches are matched here. */
 export function LineChart({
   values,
   axis,
@@ -48,13 +39,7 @@ export function LineChart({
   const laid = useMemo(() => {
     if (width <= MARGIN.left + MARGIN.right) return null;
     const plot = plotOf(values, axis, rules, { width, height });
-    const line = thin(plot.spots, MOST_CORNERS);
-    const inPixels = {
-      data: line.map(({ x, y }) => ({ timestamp: x, value: plot.height - y })),
-      xDomain: [0, plot.width] as [number, number],
-      yRange: { min: 0, max: plot.height },
-    };
-    return { plot, line, inPixels };
+    return { plot, line: thin(plot.spots, MOST_CORNERS) };
   }, [values, axis, rules, width, height]);
 
   const ringed = laid?.plot.spots[shown];
@@ -64,29 +49,21 @@ export function LineChart({
   return (
     <View accessible role="img" aria-label={label} testID="chart" style={{ height }} {...measuring}>
       {laid && (
-        <Wagmi.Provider {...laid.inPixels}>
-          <Wagmi
-            absolute
-            width={laid.plot.width}
-            height={laid.plot.height + WAGMI_FOOT}
-            yGutter={0}
-            shape={curveLinear}
-          >
-            <Drawing plot={laid.plot} line={laid.line}>
-              <WagmiLine />
-              {ringed && (
-                <Circle
-                  cx={ringed.x}
-                  cy={ringed.y}
-                  r={9}
-                  fill={palette.panel}
-                  stroke={palette.text}
-                  strokeWidth={2}
-                />
-              )}
-            </Drawing>
-          </Wagmi>
-        </Wagmi.Provider>
+        <ChartFrame corners={laid.line} width={laid.plot.width} height={laid.plot.height}>
+          <Drawing plot={laid.plot} line={laid.line}>
+            <ChartLine corners={laid.line} color={palette.accent} width={LINE_WIDTH} />
+            {ringed && (
+              <Circle
+                cx={ringed.x}
+                cy={ringed.y}
+                r={9}
+                fill={palette.panel}
+                stroke={palette.text}
+                strokeWidth={2}
+              />
+            )}
+          </Drawing>
+        </ChartFrame>
       )}
       <View
         style={[StyleSheet.absoluteFill, SIDEWAYS_DRAG]}
