@@ -15,6 +15,8 @@ test('a member starts the sessions, ticks them off over a week, and takes the pl
     await page.clock.setFixedTime(new Date(2027, 0, day, 12));
     await page.goto('/sessions');
   };
+  await page.clock.setFixedTime(new Date(2027, 0, 6, 11));
+  await page.reload();
   await app.save();
   await openOn(6);
   await app.choose('Level 2');
