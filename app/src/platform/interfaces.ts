@@ -13,6 +13,7 @@ import type {
   TextInput,
   TextInputProps,
   View,
+  ViewProps,
   ViewStyle,
 } from 'react-native';
 import type { Feed, LiveTextProps, LiveViewProps } from './live-types';
@@ -42,6 +43,11 @@ export interface LongListProps<T> {
   header: ReactElement;
   footer?: ReactElement;
   style: StyleProp<ViewStyle>;
+}
+
+export interface LiftedProps extends ViewProps {
+  /** How much empty room at its foot the keyboard may cover, such as the home bar's. */
+  spare: number;
 }
 
 export interface OutgoingFile {
@@ -187,7 +193,19 @@ export type Pairs = [
     typeof import('./keyboard.web'),
     {
       KeyboardProvider: ComponentType<{ children: ReactNode }>;
+      /** Its content ends above the keyboard. It must start at the top of the window, and sets its own bottom padding. */
+      KeyboardFrame: ComponentType<LiftedProps>;
+      /** It rises with the keyboard. */
+      KeyboardRider: ComponentType<LiftedProps>;
+      /** For use inside a KeyboardFrame. */
       FormScrollView: ComponentType<ScrollViewProps & { ref?: Ref<ScrollView> }>;
+      /** A form with the first style keeps room for one field, at the cost of the views with the second. */
+      KEEPS_ROOM: ViewStyle | undefined;
+      GIVES_WAY: ViewStyle | undefined;
+      /** Puts the keyboard away as the caller is mounted. */
+      useKeyboardAway: () => void;
+      /** Gives a field the focus, with the keyboard up. */
+      focusField: (input: TextInput) => void;
     }
   >,
   Pair<
@@ -273,7 +291,7 @@ export type Pairs = [
   Pair<
     typeof import('./selection'),
     typeof import('./selection.web'),
-    { SELECT_ON_TAP: TextInputProps; selectAll: (input: TextInput, length?: number) => void }
+    { selectOnTap: (text?: string) => TextInputProps; selectAll: (input: TextInput, length?: number) => void }
   >,
   Pair<
     typeof import('./share-image'),

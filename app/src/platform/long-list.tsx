@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import type { LongListProps } from './interfaces';
+import { FormScrollView } from './keyboard';
 
 export function LongList<T>({
   items,
@@ -14,7 +15,7 @@ export function LongList<T>({
   return (
     <FlatList
       windowSize={5}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={(props) => <FormScrollView {...props} />}
       initialNumToRender={first}
       data={items}
       keyExtractor={keyOf}

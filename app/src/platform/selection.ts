@@ -1,8 +1,19 @@
-import type { TextInput, TextInputProps } from 'react-native';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
 
-export const SELECT_ON_TAP: TextInputProps = { selectTextOnFocus: true };
+const IOS = Platform.OS === 'ios';
+const BEYOND_THE_END = 999;
 
-/** A field that gains the focus selects itself. One that keeps it needs the length: iOS ignores a range that is too long. */
+/** iOS ignores a range that is too long. There a field that `focus` reaches selects itself, and any other needs the length. */
 export function selectAll(input: TextInput, length?: number): void {
-  if (length) input.setSelection(0, length);
+  const end = IOS ? length : BEYOND_THE_END;
+  if (end) input.setSelection(0, end);
 }
+
+/**
+ * selectTextOnFocus does not serve for a tap. iOS heeds it only in `focus`. Android selects again at the focused
+ * field's first layout, which a key can cause, and the next key then replaces that one.
+ */
+export const selectOnTap = (text?: string): TextInputProps => ({
+  selectTextOnFocus: IOS,
+  onPress: ({ currentTarget }) => selectAll(currentTarget as unknown as TextInput, text?.length),
+});

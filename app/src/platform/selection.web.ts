@@ -4,4 +4,6 @@ export const selectAll = (input: TextInput): void =>
   (input as unknown as HTMLInputElement).setSelectionRange(0, 999);
 
 /** react-native-web's selectTextOnFocus waits for a timer, by when a quick key has been typed, and is then replaced. */
-export const SELECT_ON_TAP: object = { onClick: ({ target }: { target: TextInput }) => selectAll(target) };
+export const selectOnTap = (): object => ({
+  onClick: ({ target }: { target: TextInput }) => selectAll(target),
+});

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FormScrollView } from '../../platform/keyboard';
+import { FormScrollView, KeyboardFrame, useKeyboardAway } from '../../platform/keyboard';
 import { IconButton } from './button';
 import { LAYOUT, Row } from './layout';
 import { Heading } from './text';
@@ -23,6 +23,7 @@ export function Dialog({ title, onClose, locked, children }: DialogProps): React
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsWide();
+  useKeyboardAway();
   return (
     <Modal
       transparent
@@ -31,7 +32,10 @@ export function Dialog({ title, onClose, locked, children }: DialogProps): React
       aria-label={title}
       onRequestClose={close}
     >
-      <View style={[styles.scrim, wide && styles.centred, { paddingTop: top + SPACE.xl }]}>
+      <KeyboardFrame
+        spare={bottom}
+        style={[styles.scrim, wide && styles.centred, { paddingTop: top + SPACE.xl }]}
+      >
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Pressable tabIndex={-1} style={LAYOUT.fill} onPress={close} />
         </View>
@@ -44,7 +48,7 @@ export function Dialog({ title, onClose, locked, children }: DialogProps): React
           </Row>
           <FormScrollView contentContainerStyle={styles.body}>{children}</FormScrollView>
         </View>
-      </View>
+      </KeyboardFrame>
     </Modal>
   );
 }

@@ -1,7 +1,9 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import type { FieldRef } from '../../platform/interfaces';
+import { focusField } from '../../platform/keyboard';
 import { selectAll } from '../../platform/selection';
+import { KEEPS_KEYBOARD } from './field';
 import type { NumberFieldProps } from './number-field';
 
 export interface ChainSetup<F extends string> {
@@ -10,7 +12,7 @@ export interface ChainSetup<F extends string> {
   onChange(field: F, text: string): void;
   /** Whether Next passes over a field. */
   skips?(field: F): boolean;
-  /** What a field shows. A phone needs it to select the value of a field that has the focus already. */
+  /** What a field shows. An iPhone needs it to select the value of a field that has the focus already. */
   textOf?(field: F): string;
   /** Next was pressed in the last field. */
   onEnd(): void;
@@ -43,8 +45,9 @@ export function useFieldChain<F extends string>(setup: ChainSetup<F>): FieldChai
 
     function focus(field: F): void {
       const input = inputs.get(field);
-      input?.focus();
-      if (input) selectAll(input, latest.current.textOf?.(field).length);
+      if (!input) return;
+      focusField(input);
+      selectAll(input, latest.current.textOf?.(field).length);
     }
 
     function next(field: F): void {
@@ -57,9 +60,7 @@ export function useFieldChain<F extends string>(setup: ChainSetup<F>): FieldChai
     const createLink = (field: F): ChainedProps => ({
       ref: (input) => void inputs.set(field, input),
       enterKeyHint: 'next',
-      // The second is the web's name for the first.
-      submitBehavior: 'submit',
-      blurOnSubmit: false,
+      ...KEEPS_KEYBOARD,
       onChangeText: (text) => latest.current.onChange(field, text),
       onSubmitEditing: () => next(field),
     });

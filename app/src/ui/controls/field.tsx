@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { CONTAINED } from '../../platform/containment';
 import { NUMERAL_FONT, scalable } from '../../platform/fonts';
+import { selectOnTap } from '../../platform/selection';
 import { Stack } from './layout';
 import { Text } from './text';
 import { themedStyles, useTheme } from './theme';
@@ -78,7 +79,7 @@ export function FieldBox({
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
-  /** Large tabular numerals. */
+  /** A figure: large tabular numerals, which a tap selects. */
   numeric?: boolean;
   /** Stands inside the box, after the text: a unit, or how the text is read. */
   suffix?: ReactNode;
@@ -87,6 +88,9 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   /** The error is held back while the field has the focus. */
   unfinished?: boolean;
 }
+
+/** The second is the web's name for the first. */
+export const KEEPS_KEYBOARD = { submitBehavior: 'submit', blurOnSubmit: false } as const;
 
 export function TextField({
   label,
@@ -127,6 +131,8 @@ export function TextField({
           setFocused(false);
           onBlur?.(event);
         }}
+        {...(numeric && selectOnTap(input.value))}
+        {...(input.enterKeyHint === 'next' && KEEPS_KEYBOARD)}
         {...input}
       />
       {suffix}
@@ -169,7 +175,8 @@ const useStyles = themedStyles((palette) => ({
     outlineStyle: 'solid',
   },
   numeric: { fontFamily: NUMERAL_FONT, fontSize: scalable(22), paddingRight: 0 },
-  multiline: { minHeight: 88, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  // A longer text scrolls inside, so that the whole field fits over the keyboard.
+  multiline: { minHeight: 88, maxHeight: 160, paddingVertical: SPACE.md, textAlignVertical: 'top' },
   insetBox: { position: 'relative', justifyContent: 'flex-end', minHeight: scalable(48) },
   underCaption: {
     ...StyleSheet.absoluteFill,

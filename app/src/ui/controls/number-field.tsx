@@ -2,7 +2,6 @@ import { canContinue, readTyped } from '@pfra/core/entry/typed';
 import type { Limit } from '@pfra/core/scoring/limits';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SELECT_ON_TAP } from '../../platform/selection';
 import { TextField, type TextFieldProps } from './field';
 import { Text } from './text';
 import { TIME_PATTERN, timeReading } from './time-reading';
@@ -22,7 +21,6 @@ export const numberPad = (kind: Limit['kind']): Partial<TextFieldProps> => ({
   enterKeyHint: 'done',
   autoComplete: 'off',
   autoCorrect: false,
-  ...SELECT_ON_TAP,
 });
 
 /**

@@ -1,7 +1,8 @@
 import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Announcer } from '../../platform/announcer';
+import { KeyboardRider } from '../../platform/keyboard';
 import { Button } from './button';
 import { LAYOUT, Row } from './layout';
 import { Text } from './text';
@@ -21,12 +22,12 @@ const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
 export const useToast = (): ((toast: Toast) => void) => useContext(ToastContext);
 
 const SHOWN_MS = { plain: 3500, withAction: 10_000 };
-/** Clear of the tab bar, and of a main button above it. */
-const LIFT = 148;
+/** It stands clear of the tab bar, which the keyboard covers, and of a main button above either. */
+const CLEAR_OF = { tabBar: 64, button: 84 };
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
-  const { bottom } = useSafeAreaInsets();
+  const spare = useSafeAreaInsets().bottom + CLEAR_OF.tabBar;
   useEffect(() => {
     if (!toast) return;
     toast.until?.(() => setToast((shown) => (shown === toast ? null : shown)));
@@ -39,7 +40,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {children}
       <Announcer message={toast?.message ?? ''} />
       {toast && (
-        <View role="region" aria-label="Message" style={[styles.dock, { bottom: bottom + LIFT }]}>
+        <KeyboardRider
+          role="region"
+          aria-label="Message"
+          spare={spare}
+          style={[styles.dock, { bottom: spare + CLEAR_OF.button }]}
+        >
           <OnSlab>
             <Row gap="lg" testID="toast" style={styles.toast}>
               <Text variant="small" style={[LAYOUT.grow, styles.untouchable]}>
@@ -57,7 +63,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
               )}
             </Row>
           </OnSlab>
-        </View>
+        </KeyboardRider>
       )}
     </ToastContext>
   );

@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FormScrollView } from '../../platform/keyboard';
+import { FormScrollView, GIVES_WAY, KeyboardFrame, KEEPS_ROOM } from '../../platform/keyboard';
 import { IconButton } from '../controls/button';
 import { LAYOUT, Row } from '../controls/layout';
 import { useNav } from './routes';
@@ -67,11 +67,15 @@ export function Screen({
   }, [restart]);
   const children = useDeferredValue(true, !boardFirst) && given;
   const page = [styles.page, wide && styles.widePage];
+  // A form scrolls under the home bar. A footer or a list stops short of it.
+  const spare = !isTab && (footer || list) ? insets.bottom : 0;
+  // The board is cut short where the keyboard would leave a form no room. A list's board may hold the field itself.
+  const yielding = !list && GIVES_WAY;
   return (
-    <View role="main" style={[styles.screen, !isTab && !footer && list && { paddingBottom: insets.bottom }]}>
+    <KeyboardFrame role="main" spare={spare} style={styles.screen}>
       <OnSlab>
-        <View style={[styles.slab, { paddingTop: insets.top }]}>
-          <View style={page}>
+        <View style={[styles.slab, yielding, { paddingTop: insets.top }]}>
+          <View style={[page, yielding]}>
             <Row wrap gap="xs" style={[styles.bar, !isTab && styles.barWithBack]}>
               <Row gap="xs" style={LAYOUT.grow}>
                 {!isTab && (
@@ -83,17 +87,18 @@ export function Screen({
               </Row>
               {actions}
             </Row>
-            {board && <View style={styles.board}>{board}</View>}
+            {board && <View style={[styles.board, yielding]}>{board}</View>}
           </View>
         </View>
       </OnSlab>
       {banner}
       {list ? (
-        <View style={[page, LAYOUT.fill]}>{children}</View>
+        <View style={[page, LAYOUT.fill, !footer && { paddingBottom: spare }]}>{children}</View>
       ) : (
         <FormScrollView
           ref={scroller}
           tabIndex={0}
+          style={KEEPS_ROOM}
           contentContainerStyle={[
             page,
             styles.content,
@@ -105,11 +110,11 @@ export function Screen({
         </FormScrollView>
       )}
       {footer && (
-        <View style={[styles.footer, !isTab && { paddingBottom: insets.bottom }]}>
+        <View style={[styles.footer, { paddingBottom: spare }]}>
           <View style={[page, styles.footerContent]}>{footer}</View>
         </View>
       )}
-    </View>
+    </KeyboardFrame>
   );
 }
 
