@@ -31,7 +31,7 @@ function project(platform) {
       ...preset.moduleNameMapper,
       '^expo-sqlite$': '<rootDir>/test/support/expo-sqlite.ts',
     },
-    setupFilesAfterEnv: ['<rootDir>/test/native/phone.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/phone.ts', '<rootDir>/test/native/keyboard-setup.ts'],
   };
 }
 

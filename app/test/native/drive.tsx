@@ -55,3 +55,25 @@ export async function enter(changes = {}) {
   }))
     await type(id, text);
 }
+
+/** The system ends the app at once, and it is opened again. */
+export async function relaunch(name) {
+  jest.clearAllTimers();
+  screen.unmount();
+  jest.clearAllTimers();
+  await launch({ name });
+}
+
+/** Leaves the app on the page of a new group, whose members are rows of CSV. */
+export async function startGroup(roster) {
+  await press('Group test');
+  await press('Start group test');
+  await type('paste', roster);
+  await press(/^Add \d/);
+}
+
+/** Enough of a server to sign in to. */
+export const fakeBackend = (auth = {}) => ({
+  auth: { signIn: async ({ email }) => ({ token: 'secret', user: { id: '1', email } }), ...auth },
+  sync: { pull: async () => ({ unchanged: true }) },
+});
