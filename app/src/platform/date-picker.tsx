@@ -2,9 +2,13 @@ import { dateParts, formatDate, localDate } from '@pfra/core/dates';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
+import { DateWheels } from './date-wheels';
 import type { DatePickerProps } from './interfaces';
 
-/** iOS draws its own compact control. Android shows a dialog while the picker is mounted. */
+/**
+ * Android shows a dialog while the picker is mounted. iOS draws its own compact control, which cannot be empty, so
+ * the first date is chosen in a dialog there too.
+ */
 export function DatePicker({
   label,
   value,
@@ -15,32 +19,44 @@ export function DatePicker({
 }: DatePickerProps): ReactElement {
   const [open, setOpen] = useState(false);
   const { year, month, day } = dateParts(value ?? opensOn);
+  const shown = new Date(year, month - 1, day, 12);
+  const pickerId = testID && `${testID}-picker`;
+  const close = (): void => setOpen(false);
+  function choose(picked: Date): void {
+    close();
+    onChange(localDate(picked.getTime()));
+  }
   const picker = (
     <DateTimePicker
-      testID={testID && `${testID}-picker`}
+      testID={pickerId}
       accessibilityLabel={label}
       mode="date"
-      value={new Date(year, month - 1, day, 12)}
-      onDismiss={() => setOpen(false)}
-      onValueChange={(_event, picked) => {
-        setOpen(false);
-        onChange(localDate(picked.getTime()));
-      }}
+      value={shown}
+      onDismiss={close}
+      onValueChange={(_event, picked) => choose(picked)}
     />
   );
-  if (Platform.OS === 'ios' && (open || value !== null)) return <View style={styles.inline}>{picker}</View>;
+  if (Platform.OS === 'ios' && value !== null) return <View style={styles.inline}>{picker}</View>;
+  const dialog =
+    Platform.OS === 'ios' ? (
+      <DateWheels label={label} testID={pickerId} opensOn={shown} onChoose={choose} onCancel={close} />
+    ) : (
+      picker
+    );
   const text = value === null ? 'Choose a date' : formatDate(value);
   return (
-    <Pressable
-      role="button"
-      aria-label={`${label}: ${text}`}
-      testID={testID}
-      style={styles.button}
-      onPress={() => setOpen(true)}
-    >
-      <Text style={[styles.text, { color }]}>{text}</Text>
-      {open && picker}
-    </Pressable>
+    <>
+      <Pressable
+        role="button"
+        aria-label={`${label}: ${text}`}
+        testID={testID}
+        style={styles.button}
+        onPress={() => setOpen(true)}
+      >
+        <Text style={[styles.text, { color }]}>{text}</Text>
+      </Pressable>
+      {open && dialog}
+    </>
   );
 }
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { actOn, enter, launch, pass, press, pressId, sees, shows, tab } from './drive';
 
 test('a status and a month from myFitness move the due month, and survive a restart', async () => {
@@ -17,6 +18,7 @@ test('a status and a month from myFitness move the due month, and survive a rest
   await press('Pregnant, or after a birth', 'radio');
   await pressId('status-date');
   await actOn(screen.findByTestId('status-date-picker'), 'valueChange', {}, new Date(2027, 8, 20, 12));
+  if (Platform.OS === 'ios') await press('Choose');
   await press('Done');
   await shows('due-month', 'October 2028');
   await pressId('said-month');
