@@ -58,10 +58,12 @@ assert(read('project/android/app/src/main/res/mipmap-xxxhdpi/ic_launcher_foregro
 const ios = (name: string): string => read(`project/ios/PFRACalculator/${name}`);
 // The development client asks for the local network, and its own build phase removes that from a release.
 assert.doesNotMatch(
-  ios('Info.plist').replace(/NS(LocalNetwork|Camera)UsageDescription/g, ''),
+  ios('Info.plist').replace(/NS(LocalNetwork|Camera|Calendars)UsageDescription/g, ''),
   /UsageDescription|UIBackgroundModes/,
 );
 assert.match(ios('Info.plist'), /NSCameraUsageDescription<\/key>\s*<string>The camera reads a code/);
+// Only iOS 16 reads this one. The event editor of later versions needs no access.
+assert.match(ios('Info.plist'), /NSCalendarsUsageDescription<\/key>\s*<string>The calendar opens/);
 assert.match(ios('Info.plist'), /ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/);
 assert.match(ios('Info.plist'), /ChivoMono_600SemiBold\.ttf/);
 assert.match(ios('PrivacyInfo.xcprivacy'), /NSPrivacyTracking<\/key>\s*<false\/>/);

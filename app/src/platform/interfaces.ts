@@ -1,5 +1,6 @@
 // What each pair of native and web siblings exports. A new pair gets a line in `Pairs`.
 import type { CalendarDate } from '@pfra/core/dates';
+import type { CalendarEvent } from '@pfra/core/training/calendar';
 import type { Sound } from '@pfra/core/training/programs';
 import type { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -56,6 +57,9 @@ export interface PickedFile {
   size: number;
   bytes(): Promise<Uint8Array>;
 }
+
+/** A phone opens the system's event editor. A browser downloads the event as a file. */
+export type AddToCalendar = (event: CalendarEvent, fileName: string, nowMs: number) => Promise<void>;
 
 export interface Speaker {
   /** Browsers allow sound only after a tap, so call it in one. */
@@ -130,6 +134,11 @@ export type Pairs = [
     typeof import('./browser'),
     typeof import('./browser.web'),
     { openPage: (url: string) => Promise<void> }
+  >,
+  Pair<
+    typeof import('./calendar'),
+    typeof import('./calendar.web'),
+    { addToCalendar: AddToCalendar; FILES_OPEN_IN_CALENDAR: boolean }
   >,
   Pair<
     typeof import('./camera'),

@@ -32,6 +32,15 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(),
 }));
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/tmp/card.png' }));
+jest.mock('react-native-gesture-handler', () => ({
+  ...jest.requireActual('react-native-gesture-handler'),
+  RectButton: 'RectButton',
+}));
+jest.mock('expo-calendar/legacy', () => ({
+  Availability: { FREE: 'free' },
+  createEventInCalendarAsync: jest.fn(async () => ({ action: 'saved' })),
+  requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
   useCameraPermissions: jest.fn(() => [{ granted: true }]),
@@ -41,7 +50,12 @@ jest.mock('expo-audio', () => {
   return {
     play,
     setAudioModeAsync: jest.fn(),
-    createAudioPlayer: () => ({ play, seekTo: async () => undefined, remove: jest.fn() }),
+    createAudioPlayer: jest.fn(() => ({
+      play,
+      seekTo: async () => undefined,
+      remove: jest.fn(),
+      release: jest.fn(),
+    })),
   };
 });
 jest.mock('expo-notifications', () => {

@@ -1,6 +1,7 @@
 import { GOAL } from '@pfra/core/training/goal';
 import { SCHEDULE } from '@pfra/core/training/schedule';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { files } from 'expo-file-system';
 import { phone, requestPermissionsAsync, setNotificationChannelAsync } from 'expo-notifications';
 import { printAsync } from 'expo-print';
 import { Linking } from 'react-native';
@@ -34,6 +35,10 @@ test('reminders ask only when chosen, and follow ticks, the date, a hold and a d
   await start();
   await press('Print the plan');
   expect(printAsync.mock.calls[0][0].html).toContain('Fitness training plan');
+  // A share sheet cannot add events to a calendar.
+  expect(screen.queryByRole('button', { name: 'Add to calendar' })).toBeNull();
+  await press('Send a calendar file');
+  expect(files.get('cache/pfra-sessions.ics')).toContain('SUMMARY:Bodyweight day');
   expect(requestPermissionsAsync).not.toHaveBeenCalled();
   await remindAt('17:00');
   await pending(36);

@@ -6,7 +6,7 @@ import type { SavedTest } from '../records/types';
 import { ageBandFor } from '../standards/bands';
 import type { Standards } from '../standards/types';
 import { monthEnd } from './months';
-import { calendarFile } from '../training/calendar';
+import type { CalendarEvent } from '../training/calendar';
 
 /** 3.4, 3.10 and 3.8.2. */
 const CYCLES: Record<Service, { months: number; diagnostics: number }> = {
@@ -77,17 +77,11 @@ export function chartChange(
   return on <= by ? { on, band: next.id } : null;
 }
 
-/** An all-day iCalendar event on the due date or the booked day, with a reminder 30 days before. */
-export const dueEvent = ({ by, booked }: { by: CalendarDate; booked?: boolean }, nowMs: number): string =>
-  calendarFile(
-    [
-      {
-        uid: 'pfra-next-test',
-        date: by,
-        title: booked ? 'PFRA test day' : 'PFRA due by today',
-        description: 'myFitness has your official due date.',
-        remindDaysBefore: 30,
-      },
-    ],
-    nowMs,
-  );
+/** An event on the due date or the booked day, with a reminder 30 days before. */
+export const dueEvent = ({ by, booked }: { by: CalendarDate; booked?: boolean }): CalendarEvent => ({
+  uid: 'pfra-next-test',
+  date: by,
+  title: booked ? 'PFRA test day' : 'PFRA due by today',
+  description: 'myFitness has your official due date.',
+  remindDaysBefore: 30,
+});

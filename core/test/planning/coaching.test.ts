@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { chartChange, diagnosticsUsed, dueEvent, nextDue } from '../../src/planning/next-test';
+import { calendarFile } from '../../src/training/calendar';
 import { programFor, resultAt } from '../../src/training/programs';
 import { bodyFatByEquation, bodyFatByTape } from '../../src/scoring/body-fat';
 import { EDITION, readTable, recordWith } from '../support';
@@ -78,7 +79,7 @@ describe('the next test', () => {
   });
 
   test('is an all-day calendar event', () => {
-    expect(dueEvent(nextDue([official()], 'regular', '2027-01-06'), 0)).toContain(
+    expect(calendarFile([dueEvent(nextDue([official()], 'regular', '2027-01-06'))], 0)).toContain(
       'DTSTAMP:19700101T000000Z\r\nSEQUENCE:0\r\nDTSTART;VALUE=DATE:20270228\r\nDTEND;VALUE=DATE:20270301\r\n',
     );
   });

@@ -106,7 +106,7 @@ describe('the due date', () => {
       phrase: 'Test booked for 10 Feb 2027',
     });
     expect(next(booked('2027-03-10'), { today: '2027-03-10' }).phrase).toBe('Overdue, booked today');
-    expect(dueEvent({ by: '2027-02-10', booked: true }, 0)).toContain('SUMMARY:PFRA test day');
+    expect(dueEvent({ by: '2027-02-10', booked: true }).title).toBe('PFRA test day');
   });
 });
 

@@ -3,7 +3,7 @@ import { nextTestIn, type Outlook } from '@pfra/core/planning/outlook';
 import { reasonFor, stepsAfterFailing, warningsFor } from '@pfra/core/planning/outlook-notes';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useDeferredValue, type ReactElement } from 'react';
-import { sendFile } from '../../platform/files';
+import { addToCalendar } from '../../platform/calendar';
 import { useApp } from '../../state/app';
 import { useOutlook } from '../../state/training/use-next-test';
 import { Button } from '../../ui/controls/button';
@@ -21,9 +21,7 @@ import { Timeline } from './timeline';
 
 function AddToCalendar(event: Parameters<typeof dueEvent>[0]): ReactElement {
   const { now } = useApp();
-  const add = useAction(() =>
-    sendFile({ name: 'pfra-due.ics', mimeType: 'text/calendar', content: dueEvent(event, now()) }),
-  );
+  const add = useAction(() => addToCalendar(dueEvent(event), 'pfra-due.ics', now()));
   return (
     <>
       <Button icon={CalendarPlus} label="Add to calendar" busy={add.busy} onPress={() => add.run()} />

@@ -1,4 +1,3 @@
-import { calendarFile } from '@pfra/core/training/calendar';
 import { goalCheckpoints } from '@pfra/core/training/course';
 import { formatBareMark } from '@pfra/core/training/goal-words';
 import { exerciseName } from '@pfra/core/training/practice';
@@ -10,7 +9,8 @@ import { planPage, type Handout } from '@pfra/core/training/sessions/printout';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
-import { sendFile } from '../../platform/files';
+import { FILES_OPEN_IN_CALENDAR } from '../../platform/calendar';
+import { sendCalendarFile } from '../../platform/calendar-file';
 import { printHtml } from '../../platform/print';
 import { notifier } from '../../platform/reminders';
 import { useApp } from '../../state/app';
@@ -44,11 +44,7 @@ export function PlanPanels(props: Omit<Handout, 'trainee' | 'test'>): ReactEleme
     await printHtml(planPage({ ...props, trainee, test, checkpoints }));
   });
   const send = useAction(() =>
-    sendFile({
-      name: 'pfra-sessions.ics',
-      mimeType: 'text/calendar',
-      content: calendarFile(planEvents(plan, app.today()), app.now()),
-    }),
+    sendCalendarFile(planEvents(plan, app.today()), 'pfra-sessions.ics', app.now()),
   );
   const error = print.error ?? send.error;
   return (
@@ -66,13 +62,18 @@ export function PlanPanels(props: Omit<Handout, 'trainee' | 'test'>): ReactEleme
             onPress={print.run}
           />
           <Button
-            label="Add to calendar"
+            label={FILES_OPEN_IN_CALENDAR ? 'Add to calendar' : 'Send a calendar file'}
             icon={CalendarPlus}
             style={LAYOUT.grow}
             disabled={!plan.weeks.at(-1)?.sessions.some(({ date }) => date >= app.today())}
             onPress={send.run}
           />
         </Row>
+        {!FILES_OPEN_IN_CALENDAR && (
+          <Text variant="caption" tone="muted">
+            To add every session to your calendar, mail the file to yourself and open it there.
+          </Text>
+        )}
         {error && <Notice kind="error" text={error} />}
         {notifier && <ReminderField />}
       </Panel>
