@@ -64,6 +64,8 @@ export type AddToCalendar = (event: CalendarEvent, fileName: string, nowMs: numb
 export interface Speaker {
   /** Browsers allow sound only after a tap, so call it in one. */
   wake(): void;
+  /** Sounds are heard in silent mode until the returned function is called, which frees what plays them. */
+  hold(): Stop;
   /** The sound, and a buzz with it. */
   play(sound: Sound): void;
   /** Whether the browser holds sound back until the next tap. */

@@ -1,16 +1,39 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import type { Sound } from '@pfra/core/training/programs';
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import beep from '../../assets/beep.wav';
 import signal from '../../assets/signal.wav';
 import type { Speaker } from './interfaces';
 
+/** Otherwise iOS ends the audio session after each sound, and the next waits for a new one. */
+const playerOf = (source: string): AudioPlayer => createAudioPlayer(source, { keepAudioSessionActive: true });
+
 export function openSpeaker(): Speaker {
-  const players = { beep: createAudioPlayer(beep), signal: createAudioPlayer(signal) };
-  return {
+  let players: Record<Sound, AudioPlayer> | undefined;
+  const loaded = (): Record<Sound, AudioPlayer> =>
+    (players ??= { beep: playerOf(beep), signal: playerOf(signal) });
+  function wake(): void {
     // Heard with the ringer off, over the member's own music.
-    wake: () => void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }),
+    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+    loaded();
+  }
+  function free(): void {
+    for (const player of Object.values(loaded())) {
+      // On Android `remove` only takes it off the module's list.
+      player.remove();
+      player.release();
+    }
+    players = undefined;
+  }
+  return {
+    wake,
+    hold() {
+      wake();
+      return free;
+    },
     play(sound) {
-      void players[sound].seekTo(0).then(() => players[sound].play());
+      const player = loaded()[sound];
+      void player.seekTo(0).then(() => player.play());
       void (sound === 'beep'
         ? impactAsync(ImpactFeedbackStyle.Heavy)
         : notificationAsync(NotificationFeedbackType.Success));

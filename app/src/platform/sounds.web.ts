@@ -2,6 +2,12 @@ import beep from '../../assets/beep.wav';
 import signal from '../../assets/signal.wav';
 import type { Speaker } from './interfaces';
 
+/** Only Safari has it. Silent mode mutes every type but playback, which also stops the member's music. */
+function setSession(type: 'playback' | 'auto'): void {
+  const { audioSession } = navigator as { audioSession?: { type: string } };
+  if (audioSession) audioSession.type = type;
+}
+
 export function openSpeaker(): Speaker {
   const context = new AudioContext();
   const load = async (url: string): Promise<AudioBuffer> =>
@@ -12,6 +18,11 @@ export function openSpeaker(): Speaker {
   document.addEventListener('click', wake, true);
   return {
     wake,
+    hold() {
+      setSession('playback');
+      wake();
+      return () => setSession('auto');
+    },
     play(sound) {
       const dueMs = performance.now();
       void Promise.all([buffers[sound], context.resume()]).then(([buffer]) => {

@@ -7,6 +7,8 @@ import { openSpeaker } from '../../platform/sounds';
 const TOO_LATE_MS = 500;
 /** A phone's timers pause while it sleeps, so the time is looked at this often too. */
 const LOOK_MS = 1000;
+/** The speaker is held this long after the last clock, for its signal to end and for a quick restart. */
+const LINGER_MS = 30_000;
 
 export interface Beeper {
   /** Call it whenever the clocks have changed. */
@@ -20,12 +22,15 @@ export function createBeeper(now: () => number, clocks: () => Clock[]): Beeper {
   let speaker: Speaker | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let letSleep: (() => void) | undefined;
+  let letGo: (() => void) | undefined;
   /** How far each clock has been sounded, by its start. */
   let heard = new Map<number, number>();
 
-  function wake(): void {
-    speaker ??= openSpeaker();
-    speaker.wake();
+  const opened = (): Speaker => (speaker ??= openSpeaker());
+
+  function rest(): void {
+    letGo?.();
+    letGo = undefined;
   }
 
   function follow(): void {
@@ -36,7 +41,7 @@ export function createBeeper(now: () => number, clocks: () => Clock[]): Beeper {
     let waitMs = Infinity;
     for (const clock of clocks()) {
       const running = phaseOf(clock, nowMs) === 'running';
-      if (running && !speaker) wake();
+      if (running) letGo ??= opened().hold();
       // Each wait is measured from the start, so lateness does not add up.
       const elapsedMs = nowMs - clock.startMs;
       const fromMs = Math.max(before.get(clock.startMs) ?? -Infinity, elapsedMs - TOO_LATE_MS);
@@ -51,11 +56,12 @@ export function createBeeper(now: () => number, clocks: () => Clock[]): Beeper {
     if (waitMs === Infinity) {
       letSleep?.();
       letSleep = undefined;
+      if (letGo) timer = setTimeout(rest, LINGER_MS);
     } else {
       letSleep ??= keepAwake();
       timer = setTimeout(follow, waitMs);
     }
   }
 
-  return { follow, wake, isSilenced: () => speaker?.isSilenced() ?? false };
+  return { follow, wake: () => opened().wake(), isSilenced: () => speaker?.isSilenced() ?? false };
 }
