@@ -34,6 +34,12 @@ export interface PressableProps extends Omit<NativePressableProps, 'style' | 'ch
   children?: ReactNode;
 }
 
+export interface TapPadProps extends Pick<PressableProps, 'style' | 'children' | 'testID' | 'aria-label'> {
+  /** It takes the rest of its row. */
+  fills?: boolean;
+  onPress(): void;
+}
+
 export interface LongListProps<T> {
   items: readonly T[];
   keyOf(item: T): string;
@@ -296,6 +302,16 @@ export type Pairs = [
     typeof import('./storage'),
     typeof import('./storage.web'),
     { createStorage: (name?: string) => Storage }
+  >,
+  Pair<
+    typeof import('./tap-pad'),
+    typeof import('./tap-pad.web'),
+    {
+      /** A button that counts every tap, even while another finger is on another one. */
+      TapPad: ComponentType<TapPadProps>;
+      /** Goes around the pads and whatever scrolls them. It fills its parent. */
+      TapPads: ComponentType<{ children: ReactNode }>;
+    }
   >,
   Pair<
     typeof import('./updates'),

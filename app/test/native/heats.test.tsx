@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { GROUP, MEMBER } from '@pfra/core/groups/kinds';
 import { secrets } from '../../src/platform/secrets';
 import { createStorage } from '../../src/platform/storage';
@@ -18,6 +19,10 @@ test('a heat is set up, timed and undone', async () => {
   await press('Finish only', 'radio');
   await press('Done');
   await shows('tile', /Needs 14:51/);
+  // React Native's own buttons share one responder, which drops a second finger.
+  expect(screen.UNSAFE_getByType(GestureHandlerRootView).findByType('RectButton').props.exclusive).toBe(
+    false,
+  );
   await press('Start');
   jest.setSystemTime(Date.now() + 839_300);
   await pressId('tile');

@@ -9,13 +9,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { scalable } from '../../platform/fonts';
+import { TapPad, TapPads } from '../../platform/tap-pad';
 import { useElapsed } from '../../state/training/use-elapsed';
 import { Icon } from '../../ui/controls/icon';
 import { LAYOUT, Row } from '../../ui/controls/layout';
 import { Text } from '../../ui/controls/text';
 import { themedStyles, useIsWide } from '../../ui/controls/theme';
-import { RADIUS, SPACE } from '../../ui/controls/tokens';
-import { Touchable } from '../../ui/controls/touchable';
+import { RADIUS, SPACE, TOUCH } from '../../ui/controls/tokens';
 
 export type OnTap = (lane: Lane, as?: Tap['as']) => void;
 
@@ -35,8 +35,8 @@ interface TileProps extends TileWords {
 }
 
 /**
- * Each line is cut to one, so that no tile ever changes size. The taps `repeat`: the usual guard would drop a quick
- * one just over the edge of the next tile, and the log knows a double tap by its member instead.
+ * Each line is cut to one, so that no tile ever changes size. A Touchable's guard would drop a quick
+ * tap just over the edge of the next tile, so the log knows a double tap by its member instead.
  */
 function Tile({ lane, need, figure, unit, standing, onTap }: TileProps): ReactElement {
   const styles = useStyles();
@@ -52,8 +52,8 @@ function Tile({ lane, need, figure, unit, standing, onTap }: TileProps): ReactEl
         : !going && styles[standing.tone ?? 'done'];
   return (
     <View style={[styles.tile, look]}>
-      <Touchable
-        repeats
+      <TapPad
+        fills
         testID="tile"
         style={[styles.face, lane.event === 'hamr' && styles.besideStop]}
         onPress={() => onTap(lane)}
@@ -91,19 +91,14 @@ function Tile({ lane, need, figure, unit, standing, onTap }: TileProps): ReactEl
             </>
           )}
         </Row>
-      </Touchable>
+      </TapPad>
       {lane.event === 'hamr' && (
-        <Touchable
-          repeats
-          aria-label={`Stop ${lane.name}`}
-          style={styles.stop}
-          onPress={() => onTap(lane, 'finish')}
-        >
+        <TapPad aria-label={`Stop ${lane.name}`} style={styles.stop} onPress={() => onTap(lane, 'finish')}>
           <Icon glyph={Hand} tone={going ? 'text' : 'muted'} size={18} />
           <Text variant="caption" tone="muted">
             Stop
           </Text>
-        </Touchable>
+        </TapPad>
       )}
     </View>
   );
@@ -140,13 +135,15 @@ export function Tiles({ heat, lanes, sinceMs, onTap }: TilesProps): ReactElement
     return <Tile {...words} lane={lane} need={need.text} onTap={onTap} />;
   }
   return (
-    <ScrollView contentContainerStyle={styles.grid}>
-      {Array.from({ length: MAX_LANES }, (_, index) => (
-        <View key={index} style={[styles.place, wide && styles.third]}>
-          {tileAt(index)}
-        </View>
-      ))}
-    </ScrollView>
+    <TapPads>
+      <ScrollView contentContainerStyle={styles.grid}>
+        {Array.from({ length: MAX_LANES }, (_, index) => (
+          <View key={index} style={[styles.place, wide && styles.third]}>
+            {tileAt(index)}
+          </View>
+        ))}
+      </ScrollView>
+    </TapPads>
   );
 }
 
@@ -168,9 +165,15 @@ const useStyles = themedStyles((palette) => ({
   bad: { borderColor: palette.bad, backgroundColor: palette.badSoft },
   warning: { borderColor: palette.accentText, backgroundColor: palette.accentSoft },
   lastLap: { borderColor: palette.text, backgroundColor: palette.well },
-  face: { flex: 1, justifyContent: 'space-evenly', paddingHorizontal: SPACE.sm },
+  face: { justifyContent: 'space-evenly', paddingHorizontal: SPACE.sm },
   besideStop: { paddingRight: 0 },
   shortLine: { minHeight: scalable(19) },
   tallLine: { minHeight: scalable(28) },
-  stop: { alignItems: 'center', justifyContent: 'center', borderLeftWidth: 1, borderLeftColor: palette.line },
+  stop: {
+    minWidth: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderLeftWidth: 1,
+    borderLeftColor: palette.line,
+  },
 }));
