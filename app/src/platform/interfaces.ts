@@ -1,5 +1,6 @@
 // What each pair of native and web siblings exports. A new pair gets a line in `Pairs`.
 import type { CalendarDate } from '@pfra/core/dates';
+import type { CalendarEvent } from '@pfra/core/training/calendar';
 import type { Sound } from '@pfra/core/training/programs';
 import type { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -34,6 +35,12 @@ export interface PressableProps extends Omit<NativePressableProps, 'style' | 'ch
   children?: ReactNode;
 }
 
+export interface TapPadProps extends Pick<PressableProps, 'style' | 'children' | 'testID' | 'aria-label'> {
+  /** It takes the rest of its row. */
+  fills?: boolean;
+  onPress(): void;
+}
+
 export interface LongListProps<T> {
   items: readonly T[];
   keyOf(item: T): string;
@@ -63,9 +70,14 @@ export interface PickedFile {
   bytes(): Promise<Uint8Array>;
 }
 
+/** A phone opens the system's event editor. A browser downloads the event as a file. */
+export type AddToCalendar = (event: CalendarEvent, fileName: string, nowMs: number) => Promise<void>;
+
 export interface Speaker {
   /** Browsers allow sound only after a tap, so call it in one. */
   wake(): void;
+  /** Sounds are heard in silent mode until the returned function is called, which frees what plays them. */
+  hold(): Stop;
   /** The sound, and a buzz with it. */
   play(sound: Sound): void;
   /** Whether the browser holds sound back until the next tap. */
@@ -150,6 +162,11 @@ export type Pairs = [
     typeof import('./browser'),
     typeof import('./browser.web'),
     { openPage: (url: string) => Promise<void> }
+  >,
+  Pair<
+    typeof import('./calendar'),
+    typeof import('./calendar.web'),
+    { addToCalendar: AddToCalendar; FILES_OPEN_IN_CALENDAR: boolean }
   >,
   Pair<
     typeof import('./camera'),
@@ -323,6 +340,16 @@ export type Pairs = [
     typeof import('./storage'),
     typeof import('./storage.web'),
     { createStorage: (name?: string) => Storage }
+  >,
+  Pair<
+    typeof import('./tap-pad'),
+    typeof import('./tap-pad.web'),
+    {
+      /** A button that counts every tap, even while another finger is on another one. */
+      TapPad: ComponentType<TapPadProps>;
+      /** Goes around the pads and whatever scrolls them. It fills its parent. */
+      TapPads: ComponentType<{ children: ReactNode }>;
+    }
   >,
   Pair<
     typeof import('./updates'),
