@@ -8,3 +8,6 @@ export function Announcer({ message }: { message: string }): null {
   }, [message]);
   return null;
 }
+
+/** A phone's screen reader does not speak for the alert role alone. */
+export const SpokenAlert = Announcer;

@@ -7,3 +7,5 @@ export function Announcer({ message }: { message: string }): ReactElement {
     </div>
   );
 }
+
+export const SpokenAlert: (props: { message: string }) => null = () => null;

@@ -1,12 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { OutgoingFile, PickedFile } from './interfaces';
 
+/** Folders of the cache. The second is the picker's own. */
+const COPIES = { sent: 'Sent', picked: 'DocumentPicker' };
+
 /** Hands a file to the system share sheet. */
 export async function sendFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, COPIES.sent, name);
+  file.create({ overwrite: true, intermediates: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
@@ -17,4 +20,12 @@ export async function pickFile(): Promise<PickedFile | null> {
   if (!asset) return null;
   const file = new File(asset.uri);
   return { name: asset.name, size: file.size, bytes: () => file.bytes() };
+}
+
+/** Removes the copies that sending and picking left behind. */
+export function forgetCopies(): void {
+  for (const name of Object.values(COPIES)) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
 }

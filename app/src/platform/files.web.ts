@@ -24,3 +24,6 @@ export function pickFile(): Promise<PickedFile | null> {
     input.click();
   });
 }
+
+/** A browser keeps no copy for the app. */
+export const forgetCopies = (): void => undefined;

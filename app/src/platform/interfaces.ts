@@ -156,7 +156,8 @@ export type Pairs = [
   Pair<
     typeof import('./announcer'),
     typeof import('./announcer.web'),
-    { Announcer: ComponentType<{ message: string }> }
+    /** A SpokenAlert goes inside whatever has the alert role. */
+    Record<'Announcer' | 'SpokenAlert', ComponentType<{ message: string }>>
   >,
   Pair<
     typeof import('./browser'),
@@ -203,7 +204,11 @@ export type Pairs = [
   Pair<
     typeof import('./files'),
     typeof import('./files.web'),
-    { sendFile: (file: OutgoingFile) => Promise<void>; pickFile: () => Promise<PickedFile | null> }
+    {
+      sendFile: (file: OutgoingFile) => Promise<void>;
+      pickFile: () => Promise<PickedFile | null>;
+      forgetCopies: () => void;
+    }
   >,
   Pair<
     typeof import('./first-paint'),

@@ -1,6 +1,6 @@
 import { useMemo, useSyncExternalStore, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import { Announcer } from './announcer';
+import { SpokenAlert } from './announcer';
 import type { FieldRef, LiveValue } from './interfaces';
 import { colourOf, type Feed, type LiveTextProps, type LiveViewProps, type Shown } from './live-types';
 
@@ -26,8 +26,7 @@ export function LiveText({
       {...{ testID, allowFontScaling }}
     >
       {shown.text}
-      {/* A phone's screen reader does not speak for the role alone. */}
-      {shown.alert && <Announcer message={shown.text ?? ''} />}
+      {shown.alert && <SpokenAlert message={shown.text ?? ''} />}
     </Text>
   );
 }

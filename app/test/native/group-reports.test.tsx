@@ -61,6 +61,6 @@ test('a slip is covered until asked for, and is sent as a file', async () => {
   await press('Show only the code');
   await press('Send as a file');
   await waitFor(() =>
-    expect(files.get('cache/pfra-result-Member-2-2026-07-14.json')).toContain('"composite":65.5'),
+    expect(files.get('cache/Sent/pfra-result-Member-2-2026-07-14.json')).toContain('"composite":65.5'),
   );
 });

@@ -29,5 +29,5 @@ test('a test is scanned, added, and handed on as a code and a file', async () =>
   expect(await screen.findByRole('img', { name: 'Code for Flight test' })).toBeOnTheScreen();
   await press('Send as a file');
   await pass(0);
-  expect(JSON.parse(files.get('cache/pfra-hand-over-2027-01-06.json'))).toEqual(parcel);
+  expect(JSON.parse(files.get('cache/Sent/pfra-hand-over-2027-01-06.json'))).toEqual(parcel);
 });

@@ -103,7 +103,18 @@ jest.mock('expo-file-system', () => {
       return new Uint8Array(Buffer.from(files.get(this.uri)));
     }
   }
-  return { files, File, Paths: { cache: 'cache', document: 'documents' } };
+  class Directory extends File {
+    get inside() {
+      return [...files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+    }
+    get exists() {
+      return this.inside.length > 0;
+    }
+    delete() {
+      for (const uri of this.inside) files.delete(uri);
+    }
+  }
+  return { files, Directory, File, Paths: { cache: 'cache', document: 'documents' } };
 });
 
 beforeEach(() => {

@@ -38,7 +38,7 @@ test('reminders ask only when chosen, and follow ticks, the date, a hold and a d
   // A share sheet cannot add events to a calendar.
   expect(screen.queryByRole('button', { name: 'Add to calendar' })).toBeNull();
   await press('Send a calendar file');
-  expect(files.get('cache/pfra-sessions.ics')).toContain('SUMMARY:Bodyweight day');
+  expect(files.get('cache/Sent/pfra-sessions.ics')).toContain('SUMMARY:Bodyweight day');
   expect(requestPermissionsAsync).not.toHaveBeenCalled();
   await remindAt('17:00');
   await pending(36);

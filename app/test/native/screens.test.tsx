@@ -150,7 +150,7 @@ test('first launch imports an earlier app’s file; an import, the paywall, Prog
   await press(/^Export/);
   await press(/Export as JSON/);
   await waitFor(() =>
-    expect(JSON.parse(files.get('cache/pfra-tests-2027-01-06.json')).tests).toHaveLength(8),
+    expect(JSON.parse(files.get('cache/Sent/pfra-tests-2027-01-06.json')).tests).toHaveLength(8),
   );
   expect(files.get('documents/legacy-tests.csv')).toBe(fixture('earlier-app-export.csv'));
 });
@@ -190,9 +190,11 @@ test('signing in keeps the token in secure storage, and deleting all data remove
   await sees(/Upgrade to back up/);
   expect(items.get('session')).toContain('secret');
   await press('Back');
+  for (const copy of ['cache/Sent/tests.json', 'cache/DocumentPicker/roster.csv']) files.set(copy, 'results');
   await press('Delete all data');
   await press('Delete from this device');
   await pressId('confirm');
   await sees('All data deleted');
+  expect([...files.keys()]).toEqual([]);
   expect([items.has('session'), auth.signOut.mock.calls]).toEqual([false, [['secret']]]);
 });

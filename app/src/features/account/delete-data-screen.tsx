@@ -1,5 +1,6 @@
 import Upload from 'lucide-react-native/icons/upload';
 import { useEffect, useState, type ReactElement } from 'react';
+import { forgetCopies } from '../../platform/files';
 import { useAccount, useWaitingAccounts } from '../../state/account/account';
 import { checkBackup, deleteEverywhere, deleteFromDevice, useContents } from '../../state/account/deleting';
 import { useApp } from '../../state/app';
@@ -30,6 +31,7 @@ export function DeleteDataScreen(): ReactElement {
 
   async function deleteAll(everywhere: boolean): Promise<void> {
     await (everywhere ? deleteEverywhere(app) : deleteFromDevice(app));
+    forgetCopies();
     toast({ message: unowned ? 'This account’s data was deleted' : 'All data deleted' });
     if (navigation.isFocused()) openTab(navigation, 'Settings');
   }

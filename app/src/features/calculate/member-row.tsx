@@ -6,6 +6,7 @@ import { FROM_STORE } from '../../platform/first-paint';
 import { scalable } from '../../platform/fonts';
 import { useDraftActions } from '../../state/draft/draft';
 import { Segmented } from '../../ui/controls/choices';
+import { AlertText } from '../../ui/controls/alert-text';
 import { Text } from '../../ui/controls/text';
 import { SPACE } from '../../ui/controls/tokens';
 import { lazy } from '../../ui/navigation/lazy';
@@ -65,9 +66,9 @@ export function MemberRow(): ReactElement {
         )}
       </View>
       {problem && (
-        <Text role="alert" variant="hint" tone="bad">
+        <AlertText variant="hint" tone="bad">
           {problem}
-        </Text>
+        </AlertText>
       )}
     </View>
   );

@@ -3,10 +3,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useGroup, useMember } from '../../state/groups/use-groups';
+import { AlertText } from '../../ui/controls/alert-text';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/controls/empty-state';
 import { Stack } from '../../ui/controls/layout';
-import { Text } from '../../ui/controls/text';
 import { withGroup, type GroupProps } from '../../ui/group/with-group';
 import { Screen } from '../../ui/navigation/screen';
 import { StationPad } from './station-pad';
@@ -19,9 +19,7 @@ function Removed({ group, queue }: GroupProps & { queue: StationQueue }): ReactE
   const { name } = useMember(nextId);
   return (
     <Stack>
-      <Text role="alert" variant="strong">
-        {queue.was.name} was removed from this group.
-      </Text>
+      <AlertText variant="strong">{`${queue.was.name} was removed from this group.`}</AlertText>
       <Button kind="primary" label={`Go on with ${name}`} onPress={() => queue.select(nextId)} />
     </Stack>
   );

@@ -10,6 +10,7 @@ import {
 import { CONTAINED } from '../../platform/containment';
 import { NUMERAL_FONT, scalable } from '../../platform/fonts';
 import { selectOnTap } from '../../platform/selection';
+import { AlertText } from './alert-text';
 import { Stack } from './layout';
 import { Text } from './text';
 import { themedStyles, useTheme } from './theme';
@@ -26,9 +27,9 @@ export interface FieldProps {
 
 export function FieldError({ children }: { children: string }): ReactElement {
   return (
-    <Text role="alert" variant="small" tone="bad">
+    <AlertText variant="small" tone="bad">
       {children}
-    </Text>
+    </AlertText>
   );
 }
 

@@ -3,6 +3,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
+import { SpokenAlert } from '../../platform/announcer';
 import { Icon, type Glyph } from './icon';
 import { LAYOUT, Row, Stack } from './layout';
 import { Text } from './text';
@@ -36,6 +37,7 @@ export function Notice({ kind = 'info', icon, title, text, testID, children }: N
       testID={testID}
       style={[styles.notice, styles[kind]]}
     >
+      {kind === 'error' && <SpokenAlert message={[title, text].filter(Boolean).join('. ')} />}
       <Icon glyph={icon ?? glyph} tone={tone} size={18} />
       <Stack gap="xs" style={LAYOUT.fill}>
         {title ? <Text variant="label">{title}</Text> : null}
