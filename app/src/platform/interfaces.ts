@@ -132,6 +132,12 @@ export type Pairs = [
     { openPage: (url: string) => Promise<void> }
   >,
   Pair<
+    typeof import('./browser-back'),
+    typeof import('./browser-back.web'),
+    /** While the component is mounted, a browser's Back calls this and does not leave the screen. */
+    { useBrowserBack: (onBack: () => void) => void }
+  >,
+  Pair<
     typeof import('./camera'),
     typeof import('./camera.web'),
     /** It asks for the camera as it is mounted, and fills its parent. */

@@ -2,13 +2,13 @@
 // headers, which a browser does not use, and they would be a fifth of the first load.
 import {
   createNavigatorFactory,
-  StackRouter,
   TabRouter,
   useNavigationBuilder,
   type NavigationState,
 } from '@react-navigation/native';
 import { startTransition, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HoldingStackRouter, useHeldEntry } from './held-entry';
 import { whenQuiet } from './quiet.web';
 
 interface StagesProps {
@@ -52,7 +52,11 @@ function Stages({ state, descriptors, ahead }: StagesProps): ReactElement {
 }
 
 function StackNavigator(props: Parameters<typeof useNavigationBuilder>[1]): ReactElement {
-  const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
+  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(
+    HoldingStackRouter,
+    props,
+  );
+  useHeldEntry(state, navigation.dispatch);
   return (
     <NavigationContent>
       <Stages state={state} descriptors={descriptors} />

@@ -16,6 +16,7 @@ import { openTab, useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
 import { BodyRow } from './body-row';
 import { ControlsProvider, useControls } from './controls';
+import { CorrectionBack } from './correction-back';
 import { EventRow } from './event-row';
 import { LiveBoard } from './live-board';
 import { MemberRow } from './member-row';
@@ -58,6 +59,7 @@ function Layout(): ReactElement {
       actions={<Entrances mode={mode} />}
       board={<LiveBoard />}
     >
+      {mode === 'correction' && <CorrectionBack />}
       <OptionBar />
       {dateProblem && <Notice kind="error" text={dateProblem} />}
       <Columns>

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBrowserBack } from '../../platform/browser-back';
 import { FormScrollView } from '../../platform/keyboard';
 import { IconButton } from './button';
 import { LAYOUT, Row } from './layout';
@@ -20,6 +21,7 @@ interface DialogProps {
 /** A sheet at the foot of a phone, and a box in the middle of a wide window. It is open while it is mounted. */
 export function Dialog({ title, onClose, locked, children }: DialogProps): ReactElement {
   const close = (): void => (locked ? undefined : onClose());
+  useBrowserBack(close);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsWide();
