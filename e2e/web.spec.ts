@@ -29,6 +29,22 @@ test('a screen that fails shows a way back and a way to export', async ({ app, p
   await expect(app.id('age')).toBeVisible();
 });
 
+test('a screen that cannot load offline names the connection, and Try again does not lose the app', async ({
+  app,
+  page,
+  context,
+}) => {
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await app.press('Group test');
+  await expect(app.text('No connection')).toBeVisible();
+  await app.press('Try again');
+  await expect(app.text(/still no connection/)).toBeVisible();
+  await context.setOffline(false);
+  await app.press('Try again');
+  await expect(app.text('Start group test')).toBeVisible();
+});
+
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 

@@ -1,5 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Component, type ReactElement, type ReactNode } from 'react';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { Component, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { isOnline } from '../platform/network';
 import { reloadApp } from '../platform/updates';
 import { useApp } from '../state/app';
 import { Button } from '../ui/controls/button';
@@ -16,21 +18,32 @@ function Crashed({ error, onReset }: { error: unknown; onReset(): void }): React
   const send = useAction(async () =>
     (await import('../state/tests/transfer')).exportAll(app, { format: 'json' }),
   );
+  const unloaded = error instanceof LoadFailure;
+  const [offline, setOffline] = useState(false);
+  useEffect(() => {
+    if (unloaded) void isOnline().then((online) => setOffline(!online));
+  }, [unloaded]);
+  const retry = useAction(async () => {
+    // The app is not all on this device, so a reload would put the browser's error page in its place.
+    if (unloaded && !(await isOnline())) throw new Error('There is still no connection.');
+    if (!reloadApp()) onReset();
+  });
+  const failure = retry.error ?? send.error;
   function leave(): void {
     openTab(navigation, 'Calculate');
     onReset();
   }
   return (
-    <Screen title="Something went wrong">
+    <Screen title={offline ? 'No connection' : 'Something went wrong'}>
       <EmptyState
-        icon={TriangleAlert}
-        title="This screen stopped working"
-        text={`${error instanceof LoadFailure ? 'It could not be loaded. Check the connection, then try again. ' : ''}Your saved tests are safe.`}
+        icon={offline ? WifiOff : TriangleAlert}
+        title={unloaded ? 'This screen could not be loaded' : 'This screen stopped working'}
+        text={`${unloaded ? 'Check the connection, then try again. ' : ''}Your saved tests are safe.`}
       />
       <Button kind="primary" label="Back to Calculate" onPress={leave} />
-      <Button label="Try again" onPress={() => reloadApp() || onReset()} />
+      <Button label="Try again" onPress={retry.run} />
       <Button label="Export my tests" busy={send.busy} onPress={send.run} />
-      {send.error && <Notice kind="error" text={send.error} />}
+      {failure && <Notice kind="error" text={failure} />}
     </Screen>
   );
 }
