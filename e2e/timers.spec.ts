@@ -117,3 +117,32 @@ test('HAMR beeps fall on their times, also behind another screen', async ({ app,
     -3, -2, -1, 0, 9, 18, 27, 36, 45, 54, 63, 71,
   ]);
 });
+
+test('Test day offers the age at the last test, but not for someone else', async ({ app, page }) => {
+  await app.save();
+  await app.press('Train');
+  await app.press(/^Test day/);
+  await app.press('Use 27 as the age');
+  await expect(app.id('day-age')).toHaveValue('27');
+  await app.id('day-age').fill('');
+  await page.goto('/');
+  await app.id('dont-save').click();
+  await app.press('Train');
+  await app.press(/^Test day/);
+  await expect(app.id('day-age')).toHaveValue('');
+  await expect(app.text('Use 27')).toHaveCount(0);
+});
+
+test('with a guest on Calculate, a timer says whose minimum it shows', async ({ app }) => {
+  await app.save();
+  await app.id('dont-save').click();
+  await app.enter({ age: '19' });
+  await app.press('Train');
+  await app.press(/^Timers/);
+  await app.press(/^1-minute push-ups/);
+  await expect(app.text('Min 28')).toBeVisible();
+  await expect(app.text('This is on your own chart')).toBeVisible();
+  await app.press('Time the guest instead');
+  await expect(app.text('Min 30')).toBeVisible();
+  await expect(app.text('stays out of your practice log')).toBeVisible();
+});

@@ -1,18 +1,18 @@
 // What Calculate takes from the saved tests. It loads after the first screen, as they do.
-import { ageOn, formatDate } from '@pfra/core/dates';
+import { formatDate } from '@pfra/core/dates';
 import { verdictOf } from '@pfra/core/records/compare';
 import { editionOf, predatesStandards, recordedTenths } from '@pfra/core/records/facts';
-import { canBeLatest, isTaken } from '@pfra/core/records/history';
+import { canBeLatest } from '@pfra/core/records/history';
 import type { SavedTest } from '@pfra/core/records/types';
 import { mostRoom } from '@pfra/core/scoring/room';
 import { COMPONENT_NAMES } from '@pfra/core/terms';
 import type { ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { useDraftActions } from '../../state/draft/draft';
+import { useLastAge } from '../../state/tests/use-last-age';
 import { useTests } from '../../state/tests/use-tests';
 import { useNextTest } from '../../state/training/use-next-test';
-import { Button } from '../../ui/controls/button';
-import { SPACE } from '../../ui/controls/tokens';
+import { AgeOffer } from '../../ui/score/age-offer';
 import { Scoreboard } from '../../ui/score/scoreboard';
 
 function nextStep(last: SavedTest): string {
@@ -53,22 +53,8 @@ export function LastTest({ waiting, none }: LastTestProps): ReactElement {
   );
 }
 
-/** The age at the last test, with the whole years since. It is offered and not filled in: a birthday may have passed. */
 export function LastAge(): ReactElement | null {
-  const { today } = useApp();
   const { edit } = useDraftActions();
-  const last = useTests()?.find((test) => test.ageAtTest !== null && isTaken(test, today()));
-  if (!last) return null;
-  const age = Number(last.ageAtTest) + ageOn(last.date, today());
-  return (
-    <Button
-      kind="link"
-      label={`Use ${age}`}
-      aria-label={`Use ${age} as the age`}
-      style={OFFER}
-      onPress={() => edit({ age: String(age) })}
-    />
-  );
+  const age = useLastAge();
+  return age === null ? null : <AgeOffer age={age} onUse={edit} />;
 }
-
-const OFFER = { position: 'relative', paddingHorizontal: SPACE.md } as const;

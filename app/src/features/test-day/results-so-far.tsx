@@ -5,11 +5,13 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useDraftActions } from '../../state/draft/draft';
 import type { ReadDraft } from '../../state/draft/read-draft';
+import { useLastAge } from '../../state/tests/use-last-age';
 import { Segmented } from '../../ui/controls/choices';
 import { useFieldChain } from '../../ui/controls/field-chain';
 import { LAYOUT, Panel, Row, Stack } from '../../ui/controls/layout';
 import { NumberField } from '../../ui/controls/number-field';
 import { Text } from '../../ui/controls/text';
+import { AgeOffer } from '../../ui/score/age-offer';
 import { eventOptions } from '../../ui/score/options';
 import { SexQuestion } from '../../ui/score/sex-question';
 
@@ -27,7 +29,9 @@ const BEFORE_CARDIO = ['strength', 'core'] as const;
 /** The fields of Calculate's form that come before cardio. */
 export function ResultsSoFar({ draft, onTyping }: ResultsSoFarProps): ReactElement {
   const { edit } = useDraftActions();
-  const { form, input, errors, birthDate } = draft;
+  const { form, input, errors, birthDate, mode } = draft;
+  const lastAge = useLastAge();
+  const offersAge = mode === 'own' && form.age === '' && lastAge !== null;
   // Once asked, they stay, so that a slip can be put right.
   const [asksWho, setAsksWho] = useState(false);
   if (!asksWho && (input.sex === null || input.age === null)) setAsksWho(true);
@@ -54,6 +58,7 @@ export function ResultsSoFar({ draft, onTyping }: ResultsSoFarProps): ReactEleme
     <NumberField
       {...chain.link(name)}
       {...{ label, unit }}
+      {...(name === 'age' && offersAge && { suffix: <AgeOffer age={lastAge} onUse={edit} /> })}
       testID={`day-${name}`}
       limit={limitOf(form, name, input.edition)}
       value={form[name]}

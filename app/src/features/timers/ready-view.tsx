@@ -31,9 +31,11 @@ interface ReadyViewProps {
   timed: Timed;
   setup: Setup;
   track: Track;
+  /** Someone else's test is on Calculate. */
+  guestInView: boolean;
 }
 
-export function ReadyView({ timed, setup, track }: ReadyViewProps): ReactElement {
+export function ReadyView({ timed, setup, track, guestInView }: ReadyViewProps): ReactElement {
   const app = useApp();
   const navigation = useNav();
   const { event, runner, goal, course, targets } = timed;
@@ -69,6 +71,15 @@ export function ReadyView({ timed, setup, track }: ReadyViewProps): ReactElement
           text="This is for the guest on Calculate, so it stays out of your practice log."
         >
           <Button kind="link" label="Time myself instead" onPress={() => setSetup(app, event, {})} />
+        </Notice>
+      )}
+      {guestInView && !setup.forGuest && (
+        <Notice kind="warning" text="This is on your own chart, not that of the guest on Calculate.">
+          <Button
+            kind="link"
+            label="Time the guest instead"
+            onPress={() => setSetup(app, event, { forGuest: true })}
+          />
         </Notice>
       )}
       {(course || event === 'hamr') && (

@@ -38,7 +38,10 @@ function EventTimer({ component, event }: { component: EventComponent; event: Ev
     );
   if (!clock || !attempt)
     return (
-      <ReadyView timed={timedOf({ component, event, runner }, setup, track.metres)} {...{ setup, track }} />
+      <ReadyView
+        timed={timedOf({ component, event, runner }, setup, track.metres)}
+        {...{ setup, track, guestInView }}
+      />
     );
   const { altitudeGroup, trackMetres } = attempt;
   const timed = timedOf({ component, event, runner: { ...runner, altitudeGroup } }, attempt, trackMetres);
