@@ -241,3 +241,15 @@ test.describe('the birth date', () => {
     await expect(app.id('birth-date-offer')).toHaveCount(0);
   });
 });
+
+test('a birth date that contradicts the test says which age to correct it to', async ({ app, page }) => {
+  await page.clock.setSystemTime(new Date('2027-01-11T09:00'));
+  await page.reload();
+  await app.enter();
+  await app.press('Score');
+  await app.press('Save');
+  await app.id('offered-birth-date').fill('1996-05-01');
+  await app.press('Add to profile');
+  await app.press('The birth date is right');
+  await expect(app.id('birth-date-offer')).toContainText('Use Correct to make it 30');
+});

@@ -89,3 +89,16 @@ test('more diagnostics than the limit are explained', async ({ app, page }) => {
     /tagged 2 whole tests.*limit is 1.*before 5 October 2027/,
   );
 });
+
+test('an official failure leads to the steps that follow it, and a practice one does not', async ({
+  app,
+}) => {
+  await app.enter({ 'strength-value': '10' });
+  await app.press('Score');
+  await app.press('Save');
+  await expect(app.text('Delete test')).toBeVisible();
+  await expect(app.text('What to do now')).toHaveCount(0);
+  await app.choose('Official');
+  await app.press(/^What to do now/);
+  await expect(app.id('after-failing')).toContainText('within 10 duty days');
+});

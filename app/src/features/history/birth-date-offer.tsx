@@ -1,4 +1,4 @@
-import { dateParts, type CalendarDate } from '@pfra/core/dates';
+import { ageOn, dateParts, type CalendarDate } from '@pfra/core/dates';
 import { ageConflict, birthDateError } from '@pfra/core/records/birth-date';
 import type { SavedTest } from '@pfra/core/records/types';
 import { useState, type ReactElement } from 'react';
@@ -36,8 +36,8 @@ export function BirthDateOffer({ record }: { record: SavedTest }): ReactElement 
         kind={conflict ? 'warning' : 'success'}
         title="Birth date added"
         text={
-          conflict
-            ? `This test still has age ${record.ageAtTest}, which may change its score. Use Correct to fix it.`
+          conflict && date
+            ? `This test still has age ${record.ageAtTest}, which may change its score. Use Correct to make it ${ageOn(date, record.date)}.`
             : 'Each new test now works out your age. You can change the date in Settings.'
         }
       />

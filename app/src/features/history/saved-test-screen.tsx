@@ -19,6 +19,7 @@ import { MostRoom } from '../../ui/score/most-room';
 import { Report, ReportBoard } from '../../ui/score/report';
 import { Screen } from '../../ui/navigation/screen';
 import { HiddenTests } from '../../ui/score/hidden-tests';
+import { AfterFailingRow } from './after-failing-row';
 import { BirthDateOffer } from './birth-date-offer';
 import { MoveToPractice } from './move-to-practice';
 import { SafeCopyPrompt } from './safe-copy';
@@ -98,7 +99,12 @@ function SavedResult({
       <SafeCopyPrompt record={record} />
       <Report
         facts={record}
-        lead={isPartial(record) && <MoveToPractice record={record} />}
+        lead={
+          <>
+            {record.category === 'Unsatisfactory' && <AfterFailingRow record={record} />}
+            {isPartial(record) && <MoveToPractice record={record} />}
+          </>
+        }
         before={standingOf(record, all, today, record).before}
         advice={
           <>
