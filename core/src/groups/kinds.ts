@@ -94,13 +94,18 @@ export const MEMBER: Kind<MemberFields> = {
 export interface NewcomerFields {
   /** A member's fields, under the id of the group that they will join, or under the roster's own key. */
   typed?: Record<string, Record<string, unknown>>;
+  /** The ids of the people who are ticked, under the id of the group that they will join. */
+  picked?: Record<string, string[]>;
 }
 
-/** Members and people who are being typed in, and are not yet added. */
+/** Members and people who are being typed in or picked, and are not yet added. */
 export const NEWCOMERS: Kind<NewcomerFields> = {
   name: 'newcomers',
   synced: false,
   single: true,
   passing: true,
-  fields: { typed: z.record(z.string(), z.record(z.string(), z.unknown())) },
+  fields: {
+    typed: z.record(z.string(), z.record(z.string(), z.unknown())),
+    picked: z.record(z.string(), z.array(z.string())),
+  },
 };

@@ -3,11 +3,10 @@ import { describePerson } from '@pfra/core/groups/person';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { LongList } from '../../platform/long-list';
 import { useGroup, useGroupActions } from '../../state/groups/use-groups';
-import { usePeopleOutside } from '../../state/groups/use-people';
+import { usePeopleOutside, usePicked } from '../../state/groups/use-people';
 import { Button } from '../../ui/controls/button';
 import { Checkbox } from '../../ui/controls/choices';
 import { EmptyState, Loading } from '../../ui/controls/empty-state';
@@ -36,8 +35,8 @@ export const PickPeopleScreen = withGroup(useGroup, function PickPeople({ group 
   const [rows, styles] = [useRowStyles(), useStyles()];
   const people = usePeopleOutside(group);
   const finder = useRosterFinder(people);
-  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
-  const picked = (people ?? []).map(({ id }) => id).filter((id) => ticked.has(id));
+  const [ticked, setTicked] = usePicked(group.id);
+  const picked = (people ?? []).map(({ id }) => id).filter((id) => ticked?.has(id));
   const { found } = finder;
 
   function tick(those: Listed[], on: boolean): void {
@@ -50,10 +49,14 @@ export const PickPeopleScreen = withGroup(useGroup, function PickPeople({ group 
     navigation.popTo('Group', { groupId: group.id });
   });
 
-  if (!people?.length)
+  if (!people?.length || !ticked)
     return (
       <Screen title={TITLE}>
-        {people ? <EmptyState icon={Users} title="Nobody else is on your roster" /> : <Loading />}
+        {people?.length === 0 ? (
+          <EmptyState icon={Users} title="Nobody else is on your roster" />
+        ) : (
+          <Loading />
+        )}
       </Screen>
     );
   const footer = (

@@ -24,7 +24,7 @@ import { parseRecord, type Space } from '../storage/space';
 import { Refusal } from '../storage/storage-error';
 import { currentUnit } from '../storage/unit';
 import { protect } from '../tests/safe-copy';
-import { takeNewcomer } from './newcomers';
+import { forgetPicked, takeNewcomer } from './newcomers';
 
 /** An index with a slice for each group: its members' ids, in roster order. */
 export const ROSTERS = 'rosters';
@@ -131,7 +131,10 @@ export const groupsFor = perApp((app) => {
     add: (groupId: string, added: GroupMember[]): Promise<void> =>
       database.update((space) => append(space, groupId, added)),
     addPeople: (groupId: string, personIds: string[]): Promise<number> =>
-      database.update((space) => appendPeople(space, groupId, { personIds })),
+      database.update(async (space) => {
+        await forgetPicked(space, groupId);
+        return appendPeople(space, groupId, { personIds });
+      }),
     removeMember: (id: string): Promise<unknown> =>
       database.update(async (space) => {
         await currentUnit(space);
@@ -144,6 +147,7 @@ export const groupsFor = perApp((app) => {
         const records = ofGroup(await space.tx.getAllUnder(space.tableOf('')), groupId);
         await Promise.all(records.map(({ kind, id }) => space.remove({ name: kind, synced: false }, id)));
         await takeNewcomer(space, groupId);
+        await forgetPicked(space, groupId);
         await space.remove(GROUP, groupId);
       }),
   };

@@ -16,6 +16,17 @@ export function changeNewcomer({ database }: App, groupId: string, changes: Memb
   database.change(NEWCOMERS, NEWCOMERS.name, { typed: { ...typed, [groupId]: fields } });
 }
 
+export function changePicked({ database }: App, groupId: string, personIds: string[]): void {
+  const { picked } = database.values(NEWCOMERS, NEWCOMERS.name);
+  database.change(NEWCOMERS, NEWCOMERS.name, { picked: { ...picked, [groupId]: personIds } });
+}
+
+export async function forgetPicked(space: Space, groupId: string): Promise<void> {
+  const held = readRecord(NEWCOMERS, await space.get(singleOf(NEWCOMERS))) ?? {};
+  const { [groupId]: forgotten, ...others } = held.picked ?? {};
+  if (forgotten) await space.patch(NEWCOMERS, NEWCOMERS.name, { picked: others });
+}
+
 /** Empties the form and returns what it held, so that a second tap or another tab finds nobody to add. */
 export async function takeNewcomer(space: Space, groupId: string): Promise<GroupMember> {
   const held = readRecord(NEWCOMERS, await space.get(singleOf(NEWCOMERS))) ?? {};

@@ -8,7 +8,7 @@ import { useApp } from '../app';
 import { useDatabaseStatus, useLoaded, useStoreValue, useValues } from '../storage/hooks';
 import { useSingle } from '../storage/use-single';
 import { useRowsInView } from '../storage/use-table-in-view';
-import { changeNewcomer, newcomerIn } from './newcomers';
+import { changeNewcomer, changePicked, newcomerIn } from './newcomers';
 import { peopleFor } from './people';
 import { useMembers } from './use-groups';
 
@@ -61,6 +61,14 @@ export function useTestsByPerson(): [TestsByPerson | null, () => void] {
     return (): void => void (current = false);
   }, [database, people, inView, status, owner, reads]);
   return [last && last.owner === owner ? last.tests : null, readAgain];
+}
+
+/** The ids of those on the roster who are ticked for a group. Null until loaded. */
+export function usePicked(groupId: string): [ReadonlySet<string> | null, (ids: Iterable<string>) => void] {
+  const app = useApp();
+  const [held] = useSingle(NEWCOMERS);
+  const picked = useMemo(() => held && new Set(held.picked?.[groupId]), [held, groupId]);
+  return [picked, (ids) => changePicked(app, groupId, [...ids])];
 }
 
 /** Who is being typed in for a group, or for the roster. Null until loaded. */
