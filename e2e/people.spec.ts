@@ -52,7 +52,7 @@ test('the roster is searched, sorted and filtered by each person’s latest test
     await listed(app, ...numbers);
   }
   await app.press(/^Flight:/);
-  await app.choose('A (2)');
+  await app.choose('Flight A (2)');
   await app.press(/^Sort:/);
   await app.choose('Lowest score');
   await listed(app, 2, 1);
@@ -140,6 +140,22 @@ test('a flight is joined by members who are picked or typed, and nobody is on th
   await expect(app.field('Height')).toHaveValue('70');
   await page.goto('/people');
   await listed(app, 1, 2, 3, 4, 5);
+});
+
+test('ticks on the roster outlive Back and a reload', async ({ app, page }) => {
+  await octoberTest(app);
+  await januaryTest(app, 'Flight A (2)');
+  await app.press(/^Add members/);
+  await app.press(/^Pick from/);
+  await app.press(/^Member 4/, 'checkbox');
+  await app.press('Back');
+  await app.press(/^Pick from/);
+  await expect(page.getByRole('checkbox', { name: /^Member 4/ })).toBeChecked();
+  await app.press(/^Member 5/, 'checkbox');
+  await app.written();
+  await page.reload();
+  await app.press('Add 2 members');
+  await expect(app.id('toast')).toHaveText('2 members added');
 });
 
 test('a person is typed in through a failed write and a reload, then removed and brought back', async ({

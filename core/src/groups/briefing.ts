@@ -5,7 +5,7 @@ import { CATEGORIES, COMPONENT_NAMES } from '../terms';
 import { flightsOf } from './find-members';
 import { editionOfGroup, type Group, type ScoredMember } from './group';
 import { sharedTermsOf } from './printout-parts';
-import { averageOf, flagsOf, hasFailed, isNearFailing, summarizeGroup, unitOf } from './summary';
+import { averageOf, flagsOf, hasFailed, isNearFailing, summarizeGroup } from './summary';
 import {
   atRisk,
   changesSince,
@@ -139,9 +139,7 @@ function componentsOf(group: Group, members: ScoredMember[]): Section {
 /** Beyond `most` bars, the flights with the highest rates share the last. */
 function flightsIn(members: ScoredMember[], most: number): Section {
   const section = { title: 'Pass rate by flight', finding: null, note: null };
-  // By the name that is shown, so that "A" and "Flight A" share a bar.
-  const named = members.map((member) => ({ ...member, flight: unitOf({ flight: member.flight }) }));
-  const flights = flightsOf(named).map((flight) => ({
+  const flights = flightsOf(members).map((flight) => ({
     ...flight,
     bar: rateBar(flight.name, flight.members),
   }));

@@ -1,5 +1,6 @@
 import { groupBy } from '../group-by';
 import type { ScoredMember } from './group';
+import { flightName } from './names';
 import { hasFailed, isIncomplete, isNearFailing } from './summary';
 
 /** A member of a group, or a person on the roster with their latest test, if they have one. */
@@ -52,8 +53,10 @@ function sortedBy<T>(items: T[], keyOf: (item: T) => string | number | null): T[
     .map(({ item }) => item);
 }
 
+const flightKey = ({ flight }: Pick<Findable, 'flight'>): string => plain(flightName(flight));
+
 export interface Flight<T> {
-  /** The same for "Alpha" and "alpha". It is empty for those in no flight. */
+  /** The same for "A", "a" and "Flight A". It is empty for those in no flight. */
   key: string;
   name: string;
   members: T[];
@@ -61,9 +64,9 @@ export interface Flight<T> {
 
 /** By name, with "No flight" last. */
 export function flightsOf<T extends Pick<Findable, 'flight'>>(items: readonly T[]): Flight<T>[] {
-  const flights = [...groupBy(items, ({ flight }) => plain(flight))].map(([key, members]) => ({
+  const flights = [...groupBy(items, flightKey)].map(([key, members]) => ({
     key,
-    name: members[0]?.flight?.trim() || 'No flight',
+    name: flightName(members[0]?.flight) || 'No flight',
     members,
   }));
   return sortedBy(flights, ({ key }) => sortKey(key) || null);
@@ -74,7 +77,7 @@ const tenthsOf = ({ scored }: Findable): number | null => scored?.score.composit
 const ORDERS: Record<MemberOrder, (item: Findable) => string | number | null> = {
   listed: () => null,
   name: ({ name }) => sortKey(name),
-  flight: ({ flight }) => sortKey(flight) || null,
+  flight: ({ flight }) => sortKey(flightName(flight)) || null,
   lowest: tenthsOf,
   highest(item) {
     const tenths = tenthsOf(item);
@@ -96,7 +99,7 @@ export interface FoundMembers<T> {
 export function findMembers<T extends Findable>(items: readonly T[], query: MemberQuery): FoundMembers<T> {
   const words = plain(query.text).split(/[ ,]/).filter(Boolean);
   const all = items.filter(
-    (item) => (query.flight === null || plain(item.flight) === query.flight) && matches(item, words),
+    (item) => (query.flight === null || flightKey(item) === query.flight) && matches(item, words),
   );
   const those = (filter: keyof typeof FILTERS): T[] =>
     all.filter(({ scored }) => scored && FILTERS[filter](scored));

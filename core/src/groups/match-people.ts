@@ -1,7 +1,7 @@
 import { dayNumber, type CalendarDate } from '../dates';
 import { groupBy } from '../group-by';
 import type { PersonFields } from './kinds';
-import { isFullName, nameKey, rankOf } from './names';
+import { flightName, isFullName, nameKey, rankOf } from './names';
 
 /** What tells namesakes apart. Each is undefined where it is not given. */
 interface Traits {
@@ -32,7 +32,7 @@ function traitsOf(person: PersonFields): Traits {
     born: bornOf(person),
     height: parseFloat(height ?? '') || undefined,
     rank: plain(rankOf(person)),
-    flight: plain(flight),
+    flight: plain(flightName(flight)),
     fullName: isFullName(name),
   };
 }

@@ -27,6 +27,8 @@ export const isFullName = (name: string): boolean => /[^\s,][\s,]+[^\s,]/.test(w
 export const rankOf = ({ name, rank }: { name: string; rank?: string }): string | undefined =>
   rank || RANK_FIRST.exec(name)?.[1];
 
-/** "Flight A" for "A", but "Alpha Flight" as it is. */
-export const flightName = (flight: string): string =>
-  /\b(flight|flt)\b/i.test(flight) ? flight : `Flight ${flight}`;
+/** "Flight A" for "A", but "Alpha Flight" as it is, and nothing for no flight. Flights are told apart by this name. */
+export function flightName(flight = ''): string {
+  const typed = flight.trim();
+  return typed === '' || /\b(flight|flt)\b/i.test(typed) ? typed : `Flight ${typed}`;
+}

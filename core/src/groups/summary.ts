@@ -11,7 +11,7 @@ import { flightName } from './names';
 
 /** "SSgt · Flight A". */
 export const unitOf = ({ rank, flight }: { rank?: string; flight?: string }): string =>
-  dotted(rank, flight && flightName(flight));
+  dotted(rank, flightName(flight));
 
 /** The date and the altitude that a member was scored on, each only where it is not the one given. */
 export function ownTermsOf(

@@ -5,7 +5,7 @@ import { LOW, memberWith, MISSED, NEAR, TIER_2, UNFINISHED } from './members';
 const ITEMS = [
   ['Member 10', 'SSgt', 'Bravo', {}],
   ['Mémber 2', 'SrA', 'alpha ', NEAR],
-  ['Member 3', 'SMSgt', 'Alpha', LOW],
+  ['Member 3', 'SMSgt', 'Flight Alpha', LOW],
   ['Member 4', 'MSgt', 'Bravo', TIER_2],
   ['Member 5', '', '', { ...MISSED, ...UNFINISHED }],
   ['Member 6'],
@@ -19,7 +19,7 @@ test.each([
   [{ text: 'msgt' }, [4]],
   [{ text: 'bra ssgt' }, [10]],
   [{ text: '.*' }, []],
-  [{ flight: 'alpha' }, [2, 3]],
+  [{ flight: 'flight alpha' }, [2, 3]],
   [{ flight: '' }, [5, 6]],
   [{ filter: 'failed' }, [3, 4, 5]],
   [{ filter: 'near' }, [2]],
@@ -34,7 +34,7 @@ test.each([
 });
 
 test('the counts follow the flight, but not the filter', () => {
-  expect(find({ flight: 'alpha', filter: 'near' }).counts).toEqual({
+  expect(find({ flight: 'flight alpha', filter: 'near' }).counts).toEqual({
     all: 2,
     failed: 1,
     near: 1,
@@ -45,8 +45,8 @@ test('the counts follow the flight, but not the filter', () => {
 
 test('a flight is one flight however it was typed', () => {
   expect(flightsOf(ITEMS).map(({ name, members }) => `${name} ${members.length}`)).toEqual([
-    'alpha 2',
-    'Bravo 2',
+    'Flight alpha 2',
+    'Flight Bravo 2',
     'No flight 2',
   ]);
 });

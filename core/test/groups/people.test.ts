@@ -56,6 +56,7 @@ test.each([
     [{ flight: 'A', ...aged(21) }],
     [undefined],
   ],
+  ['a flight that is written in full', [{ flight: 'Flight A' }], [{ flight: 'a' }], [0]],
   ['two on the roster that fit', [{ sex: 'male' }], [aged(20), aged(41)], [undefined]],
   ['two newcomers that fit', [{}, {}], [{}], [undefined, undefined]],
   ['namesakes that differ', [aged(41), aged(20)], [aged(20), aged(41)], [1, 0]],

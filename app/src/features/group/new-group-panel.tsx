@@ -3,7 +3,6 @@ import { testDateError } from '@pfra/core/entry/test-form';
 import { formatCount } from '@pfra/core/format';
 import { flightsOf } from '@pfra/core/groups/find-members';
 import type { Person } from '@pfra/core/groups/kinds';
-import { flightName } from '@pfra/core/groups/names';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useApp } from '../../state/app';
 import { useDraftActions } from '../../state/draft/draft';
@@ -31,7 +30,7 @@ function offersOf(people: Person[], groups: ListedGroup[]): Offer[] {
     { value: 'all', label: counted('The whole roster', people), who: { flight: null } },
     ...(flights.length > 1 ? flights : []).map(({ key, name, members }) => ({
       value: `flight ${key}`,
-      label: counted(key === '' ? name : flightName(name), members),
+      label: counted(name, members),
       who: { flight: key },
     })),
     ...groups.map(({ id, name, date }) => ({
