@@ -58,7 +58,7 @@ test('the results show all five who failed, and are searched, sorted and filtere
   await listed(3);
 
   await app.press('Flight: All flights');
-  await app.choose('Bravo (6)');
+  await app.choose('Flight Bravo (6)');
   await expect(app.text('Nobody matches')).toBeVisible();
   await app.choose('Incomplete (1)');
   await listed(10);
@@ -133,6 +133,24 @@ test('the results print without body measurements until asked, and every member 
   await app.press(/^Print all slips/);
   await expect(printout(app).locator('section')).toHaveCount(10);
   expect(String(await app.download(/^Results as CSV/))).toContain('Missing: Cardio');
+});
+
+test('"Bravo" and "Flight Bravo" are one flight in the filter', async ({ app }) => {
+  await open(app, 'results', ROSTER.replace('SrA,Bravo', 'SrA,Flight Bravo'));
+  await app.press('Flight: All flights');
+  await app.choose(/Bravo \(6\)/);
+  await expect(app.id('member-row')).toHaveCount(6);
+});
+
+test('a private result can be printed and shared without scrolling', async ({ app, page }) => {
+  await open(app, 'export');
+  await app.press(/^Show results one by one/);
+  await app.press('Show result');
+  for (const face of ['Result', 'Targets']) {
+    await app.choose(face);
+    for (const name of ['Print slip', 'Share card'])
+      await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
+  }
 });
 
 test('stepping between members shows no result unasked', async ({ app, page }) => {
