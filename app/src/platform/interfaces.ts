@@ -165,6 +165,12 @@ export type Pairs = [
     { openPage: (url: string) => Promise<void> }
   >,
   Pair<
+    typeof import('./browser-back'),
+    typeof import('./browser-back.web'),
+    /** While the component is mounted, a browser's Back calls this and does not leave the screen. */
+    { useBrowserBack: (onBack: () => void) => void }
+  >,
+  Pair<
     typeof import('./calendar'),
     typeof import('./calendar.web'),
     { addToCalendar: AddToCalendar; FILES_OPEN_IN_CALENDAR: boolean }
