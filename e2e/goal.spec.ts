@@ -86,7 +86,7 @@ test('the test on Calculate is planned without Tier 2, and kept though never sav
   await app.press('Score');
   await expect(app.id('advice-tier2')).toContainText('at or under 26%, this test passes');
   await open(app, '/goal?from=form');
-  await expect(app.id('goal-tier2')).toContainText('Tier 2 could pass this test');
+  await expect(app.id('goal-tier2')).toContainText('Tier 2 could pass a test like this');
   await expect(app.id('target-strength')).toContainText('Same points: Hand-release');
   await app.choose('Excellent: 90');
   await app.press('Leave my waist as it is', 'checkbox');

@@ -45,6 +45,17 @@ test('a screen that cannot load offline names the connection, and Try again does
   await expect(app.text('Start group test')).toBeVisible();
 });
 
+test('a load that is cut short still scores, and offers to finish', async ({ app, page }) => {
+  await page.route('**/assets/background-*', (route) => route.abort());
+  await page.reload();
+  await expect(app.id('toast')).toContainText('has not finished loading');
+  await app.enter();
+  await page.unrouteAll();
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  await Promise.all([page.waitForResponse('**/assets/background-*'), app.press('Reload')]);
+  await expect(app.id('composite')).toHaveText('85.5');
+});
+
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 

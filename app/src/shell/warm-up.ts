@@ -1,5 +1,7 @@
+import { isOnline, onConnectionChange } from '../platform/network';
 import { afterPaint } from '../platform/paint';
 import { whenQuiet } from '../platform/quiet';
+import { reloadApp } from '../platform/updates';
 import { isPro } from '../state/account/entitlement';
 import type { App } from '../state/app';
 import type { Toast } from '../ui/controls/toast';
@@ -19,10 +21,22 @@ async function preload(screens: Lazy[]): Promise<void> {
   }
 }
 
+/** A browser does not fetch again what once failed to load, so only a reload starts the backup and the offline copy. */
+function offerReload(toast: (toast: Toast) => void): void {
+  const offer = (online: boolean): void => {
+    if (online)
+      toast({ message: 'The app has not finished loading', action: { label: 'Reload', onPress: reloadApp } });
+  };
+  void isOnline().then(offer);
+  onConnectionChange(offer);
+}
+
 /** Once Calculate is usable, starts the background work and loads what is likely to be opened next, between keys. */
 export async function afterFirstScreen(app: App, toast: (toast: Toast) => void): Promise<void> {
   await new Promise<void>(afterPaint);
-  void (await import('./background')).startBackground(app, toast);
+  const background = await import('./background').catch(() => null);
+  if (!background) return offerReload(toast);
+  void background.startBackground(app, toast);
   await preload([...named('Result', 'SavedTest'), ...tabScreens(isPro(app))]);
   app.database.store.setValue('warm', true);
   await preload(

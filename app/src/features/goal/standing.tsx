@@ -64,7 +64,7 @@ export function Caveats({ today, tenths }: Aim): ReactElement {
       {tier2 && (
         <Notice
           testID="goal-tier2"
-          title={chance ? 'Tier 2 could pass this test' : 'Tier 2 is met'}
+          title={chance ? 'Tier 2 could pass a test like this' : 'Tier 2 is met'}
           text={`${tier2} Tier 2 ends once you pass without it, and the total can then fall. So the targets do not count on it.`}
         />
       )}
