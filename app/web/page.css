@@ -99,6 +99,14 @@ body {
   }
 }
 
+/* Firefox never lays out what was added to a screen while its content-visibility was hidden. */
+@supports (-moz-appearance: none) {
+  .stage[aria-hidden='true'] {
+    content-visibility: visible;
+    visibility: hidden;
+  }
+}
+
 /* The page arrives with Calculate drawn for a new member on a phone. early.ts and drawn-form.ts set these classes. */
 .undrawn #root > * {
   display: none;
@@ -178,6 +186,22 @@ input {
   border-radius: 6px;
   background: none;
   font: inherit;
+}
+
+/* Left to itself, an empty date shows today's in Safari on a Mac, and nothing on an iPhone. */
+.date.empty:not(:focus) {
+  -webkit-text-fill-color: transparent;
+}
+
+.no-date {
+  position: absolute;
+  left: 12px;
+  color: var(--muted);
+  pointer-events: none;
+}
+
+.date:focus + .no-date {
+  display: none;
 }
 
 /* For screen readers alone. */

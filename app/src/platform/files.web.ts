@@ -10,8 +10,10 @@ export async function sendFile({ name, mimeType, content }: OutgoingFile): Promi
 }
 
 export function pickFile(): Promise<PickedFile | null> {
-  return new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file' });
+  // On an iPhone, an input that is not in the page can be collected while its picker is open, and never answer.
+  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+  document.body.append(input);
+  return new Promise<PickedFile | null>((resolve) => {
     input.addEventListener('cancel', () => resolve(null));
     input.addEventListener('change', () => {
       const file = input.files?.[0];
@@ -22,5 +24,5 @@ export function pickFile(): Promise<PickedFile | null> {
       );
     });
     input.click();
-  });
+  }).finally(() => input.remove());
 }

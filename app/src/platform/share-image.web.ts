@@ -6,10 +6,13 @@ import { sendFile } from './files';
 export async function shareImage(view: View, name: string): Promise<void> {
   const picture = await domToBlob(view as unknown as HTMLElement, { scale: 3 });
   const files = [new File([picture], name, { type: picture.type })];
-  if (!navigator.canShare?.({ files }))
-    return sendFile({ name, mimeType: picture.type, content: new Uint8Array(await picture.arrayBuffer()) });
-  // Closing the sheet is not a failure.
-  await navigator
-    .share({ files })
-    .catch((error: Error) => error.name === 'AbortError' || Promise.reject(error));
+  const download = async (): Promise<void> =>
+    sendFile({ name, mimeType: picture.type, content: new Uint8Array(await picture.arrayBuffer()) });
+  if (!navigator.canShare?.({ files })) return download();
+  await navigator.share({ files }).catch((error: Error) => {
+    // Safari opens the sheet only soon after the tap, and a slow phone may take longer to draw.
+    if (error.name === 'NotAllowedError') return download();
+    // Closing the sheet is not a failure.
+    if (error.name !== 'AbortError') throw error;
+  });
 }
