@@ -1,4 +1,5 @@
 import { openDB, type DBSchema, type IDBPDatabase, type IDBPObjectStore, type IDBPTransaction } from 'idb';
+import { whileThawed } from './frozen-page';
 import type { Entry, Storage, StorageReader } from './storage-types';
 
 interface Schema extends DBSchema {
@@ -40,31 +41,39 @@ export function createStorage(name: string = 'pfra'): Storage {
   ): Promise<IDBPTransaction<Schema, ['entries'], M>> =>
     (await connect()).transaction('entries', mode, { durability: 'strict' });
 
-  const write: Storage['write'] = async (work) => {
-    const transaction = await begin('readwrite');
-    const { store } = transaction;
-    const requests: Promise<unknown>[] = [transaction.done];
-    try {
-      const writes = await work(readerOf(store));
-      for (const { table, key, value } of writes) {
-        requests.push(value === null ? store.delete([table, key]) : store.put({ table, key, value }));
-      }
-      await Promise.all(requests);
-      if (writes.length > 0) tabs.postMessage([...new Set(writes.map(({ table }) => table))]);
-      return writes;
-    } catch (error) {
-      void Promise.allSettled(requests);
-      // A request that throws at once leaves the transaction open, and it would commit the writes before it.
-      if (!transaction.error) transaction.abort();
-      throw error;
-    }
-  };
+  const write: Storage['write'] = (work) =>
+    whileThawed(
+      () => begin('readwrite'),
+      async (transaction) => {
+        const { store } = transaction;
+        const requests: Promise<unknown>[] = [transaction.done];
+        try {
+          const writes = await work(readerOf(store));
+          for (const { table, key, value } of writes) {
+            requests.push(value === null ? store.delete([table, key]) : store.put({ table, key, value }));
+          }
+          await Promise.all(requests);
+          if (writes.length > 0) tabs.postMessage([...new Set(writes.map(({ table }) => table))]);
+          return writes;
+        } catch (error) {
+          void Promise.allSettled(requests);
+          // A request that throws at once leaves the transaction open, and it would commit the writes before it.
+          if (!transaction.error) transaction.abort();
+          throw error;
+        }
+      },
+    );
 
   return {
     read: (work) =>
-      begin('readonly')
-        .then(({ store }) => work(readerOf(store)))
-        .catch(reconnecting),
+      whileThawed(
+        () => begin('readonly'),
+        ({ store, done }) => {
+          // A request reports the same failure.
+          done.catch(() => undefined);
+          return work(readerOf(store));
+        },
+      ).catch(reconnecting),
     write: (work) => write(work).catch(reconnecting),
     onWrittenElsewhere: (listener) =>
       tabs.addEventListener('message', ({ data }: MessageEvent<string[]>) => listener(data)),
