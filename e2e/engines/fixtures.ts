@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
@@ -47,7 +47,7 @@ export const test = base.extend({
     try {
       await use(drive(engine));
       if (info.status !== info.expectedStatus)
-        await info.attach('screen', { body: await engine.screenshot(), contentType: 'image/png' });
+        writeFileSync(info.outputPath('screen.png'), await engine.screenshot());
     } finally {
       await engine.close();
     }
