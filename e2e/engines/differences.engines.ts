@@ -69,14 +69,25 @@ test('a page that is left in mid-write does not hold up the next', async ({ app,
     IDBDatabase.prototype.transaction = function (...given) {
       IDBDatabase.prototype.transaction = begin;
       const transaction = begin.apply(this, given);
-      const stayBusy = () => (transaction.objectStore('entries').count().onsuccess = stayBusy);
+      const stayBusy = () => window.left || (transaction.objectStore('entries').count().onsuccess = stayBusy);
       stayBusy();
       window.writing = true;
       return transaction;
     };
+    addEventListener('pagehide', () => (window.left = true));
   });
   await app.type('0');
   await app.expect(() => window.writing).toBe(true);
   await app.goto(`${host.url}/history`);
   await app.screen().toContain('No tests yet');
+
+  await app.evaluate(() => history.back());
+  await app.shown('composite').toBe('85.5');
+  await app.tap('score');
+  await app.screen().toContain('Result');
+  await app.press('Back');
+  await app.shown('cardio-value').toBe('1530');
+  await app.tap('score');
+  await app.press('Save');
+  await app.screen().toContain('Saved test');
 });

@@ -14,6 +14,9 @@ globalThis.addEventListener?.('pagehide', ({ persisted }) => {
     () => (thawed = undefined),
   );
   for (const interrupt of open) interrupt();
+  // On its return Safari also resets each field that has autocomplete off.
+  for (const input of document.querySelectorAll<HTMLInputElement>('input[autocomplete=off]'))
+    input.defaultValue = input.value;
 });
 
 /** Runs `work` in a transaction. If the page is frozen first, that is undone, and all is done again on its return. */

@@ -49,6 +49,8 @@ export function createUnwritten(keeper: Storage['stash']): Unwritten {
         ...change,
         patch: { ...changes.get(keyOf(change))?.patch, ...change.patch },
       });
+      // Safari can start the next page before it hides this one, and that page would write an older key over this.
+      if (stashed) stash();
     },
     all: () => [...changes.values()],
     patchOf: (owner, kind, id) => ({
