@@ -5,6 +5,6 @@ export const selectAll: (input: TextInput, length?: number) => void = (input) =>
   (input as unknown as HTMLInputElement).setSelectionRange(0, 999);
 
 /** react-native-web's selectTextOnFocus waits for a timer, by when a quick key has been typed, and is then replaced. */
-export const selectOnTap = (): object => ({
+export const selectOnTap: (text?: string) => object = () => ({
   onClick: ({ target }: { target: TextInput }) => selectAll(target),
 });
