@@ -32,7 +32,11 @@ export default class FakeTextInput extends Component {
   componentDidMount() {
     if (!this.props.autoFocus) return;
     moveFocus(this);
-    this.layOut();
+    // What its owner selects in the same commit comes before the field has its text and its window, and is lost.
+    void Promise.resolve().then(() => {
+      this.setSelection(this.text.length, this.text.length);
+      this.layOut();
+    });
   }
 
   componentDidUpdate() {

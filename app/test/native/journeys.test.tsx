@@ -75,6 +75,7 @@ describe('a station', () => {
     expect(typingIn()).toBe('Strength: Cal');
     expect(await textIn('Strength: Cal')).toBe('5');
     await keys('52');
+    expect(await textIn('Strength: Cal')).toBe('52');
     for (const [member, result] of Object.entries({ Ada: '30', Ben: '47', Cal: '52' }))
       expect(screen.getByRole('button', { name: new RegExp(`^${member}`) })).toHaveTextContent(result, {
         exact: false,

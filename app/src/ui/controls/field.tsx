@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { CONTAINED } from '../../platform/containment';
 import { NUMERAL_FONT, scalable } from '../../platform/fonts';
-import { selectOnTap } from '../../platform/selection';
+import { selectAll, selectOnTap } from '../../platform/selection';
 import { AlertText } from './alert-text';
 import { Stack } from './layout';
 import { Text } from './text';
@@ -110,6 +110,8 @@ export function TextField({
   const styles = useStyles();
   const palette = useTheme();
   const [focused, setFocused] = useState(false);
+  // A phone cannot select the figure in a field that it has yet to draw, so that waits for the focus.
+  const opensSelected = useRef(numeric && input.autoFocus);
   const error = focused && unfinished ? null : problem;
   const box = (
     <FieldBox focused={focused} invalid={Boolean(error)} style={inset ? [styles.insetBox, style] : undefined}>
@@ -125,6 +127,8 @@ export function TextField({
           Boolean(inset) && styles.underCaption,
         ]}
         onFocus={(event) => {
+          if (opensSelected.current) selectAll(event.currentTarget as TextInput, input.value?.length);
+          opensSelected.current = false;
           setFocused(true);
           onFocus?.(event);
         }}
