@@ -31,7 +31,9 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),
   notificationAsync: jest.fn(),
 }));
-jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/tmp/card.png' }));
+jest.mock('react-native-view-shot', () => ({
+  captureRef: async (_view, { result }) => (result === 'base64' ? 'iVBORw==' : '/tmp/card.png'),
+}));
 jest.mock('react-native-gesture-handler', () => ({
   ...jest.requireActual('react-native-gesture-handler'),
   RectButton: 'RectButton',

@@ -25,12 +25,12 @@ test('a test is scored, saved, shared, found after a restart, deleted and brough
   await sees('Saved test');
   await press('Share card');
   await pressId('share');
+  // Where deleting the data finds it.
+  const card = 'cache/Sent/pfra-2027-01-06.png';
   await waitFor(() =>
-    expect(shareAsync).toHaveBeenCalledWith(
-      'file:///tmp/card.png',
-      expect.objectContaining({ mimeType: 'image/png' }),
-    ),
+    expect(shareAsync).toHaveBeenCalledWith(card, expect.objectContaining({ mimeType: 'image/png' })),
   );
+  expect([...files.get(card)]).toEqual([0x89, 0x50, 0x4e, 0x47]);
 
   screen.unmount();
   await launch({ name });
