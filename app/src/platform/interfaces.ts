@@ -252,6 +252,8 @@ export type Pairs = [
       GIVES_WAY: ViewStyle | undefined;
       /** Puts the keyboard away as the caller is mounted. */
       useKeyboardAway: () => void;
+      /** Calls back each time that the keyboard has risen, and the frames have shrunk. */
+      onKeyboardShown: (listener: () => void) => Stop;
       /** Gives a field the focus, with the keyboard up. */
       focusField: (input: TextInput) => void;
     }

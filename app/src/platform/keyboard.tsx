@@ -3,6 +3,7 @@ import { Keyboard, type TextInput, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardController,
+  KeyboardEvents,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import type { LiftedProps } from './interfaces';
@@ -27,6 +28,11 @@ export function KeyboardRider({ spare, ...props }: LiftedProps): ReactElement {
 
 export function useKeyboardAway(): void {
   useLayoutEffect(() => Keyboard.dismiss(), []);
+}
+
+export function onKeyboardShown(listener: () => void): () => void {
+  const subscription = KeyboardEvents.addListener('keyboardDidShow', listener);
+  return () => subscription.remove();
 }
 
 /** Android's Back hides the keyboard and leaves the focus, and then `focus` does nothing. */

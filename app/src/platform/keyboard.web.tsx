@@ -19,4 +19,6 @@ export const KeyboardRider = KeyboardFrame;
 
 export const useKeyboardAway = (): void => undefined;
 
+export const onKeyboardShown: (listener: () => void) => () => void = () => () => undefined;
+
 export const focusField = (input: TextInput): void => input.focus();

@@ -1,6 +1,6 @@
 // Gives every test the fake TextInput, and joins the keyboard's APIs to it.
-import { Keyboard } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { DeviceEventEmitter, Keyboard } from 'react-native';
+import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 import { keyboard, moveFocus } from './fake-text-input';
 
 jest.mock('react-native/Libraries/Components/TextInput/TextInput', () =>
@@ -8,6 +8,9 @@ jest.mock('react-native/Libraries/Components/TextInput/TextInput', () =>
 );
 
 Keyboard.dismiss = () => moveFocus(null);
+KeyboardEvents.addListener.mockImplementation((name, listener) =>
+  DeviceEventEmitter.addListener(name, listener),
+);
 KeyboardController.isVisible.mockImplementation(() => keyboard.shown);
 KeyboardController.setFocusTo.mockImplementation((to) => to === 'current' && moveFocus(keyboard.field));
 

@@ -1,9 +1,9 @@
 // Jest lays nothing out. So these check what is lifted and by how much, and where a field of a given place is scrolled.
 import { act, screen } from '@testing-library/react-native';
-import { ScrollView, StyleSheet } from 'react-native';
+import { DeviceEventEmitter, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { enter, launch, startGroup } from './drive';
-import { around, findField, tap, tapField } from './thumb';
+import { enter, launch, pass, startGroup } from './drive';
+import { around, findField, keys, tap, tapField } from './thumb';
 
 const HOME_BAR = 34;
 const KEYBOARD = 300;
@@ -48,6 +48,18 @@ test('a station’s list ends at the keyboard, and a message stands over a lifte
   const row = await screen.findByRole('button', { name: /^Ben/ });
   expect(gapOverKeyboard(around(row).find(isScroller))).toBe(0);
   expect(gapOverKeyboard(screen.getByTestId('toast'))).toBeGreaterThan(64);
+});
+
+test('a station’s current row is brought back into view once the keyboard has shortened the list', async () => {
+  await launch();
+  await startGroup('Name,Sex,Age,Height\nAda,F,27,64\nBen,M,27,70\nCal,M,27,70');
+  await tap(/^Strength/);
+  await keys('30⏎45⏎');
+  await pass(1000);
+  const [toCurrentRow] = scrollTo.mock.lastCall;
+  scrollTo.mockClear();
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: {} }));
+  expect(scrollTo).toHaveBeenLastCalledWith(toCurrentRow);
 });
 
 test('the focused field is kept in view, with its label and its error', async () => {

@@ -2,6 +2,7 @@ import { at } from '@pfra/core/at';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { onKeyboardShown } from '../../platform/keyboard';
 import { useGroup, useMember } from '../../state/groups/use-groups';
 import { AlertText } from '../../ui/controls/alert-text';
 import { Button } from '../../ui/controls/button';
@@ -36,7 +37,11 @@ function StationEntry({ group }: GroupProps): ReactElement {
   const [firstTop] = useState(top);
   const follows = index >= 0 && !tapped;
   useEffect(() => {
-    if (follows) void list.current?.scrollToIndex({ index: top, animated: false });
+    if (!follows) return;
+    const follow = (): void => void list.current?.scrollToIndex({ index: top, animated: false });
+    follow();
+    // The last rows cannot scroll to the top until the keyboard has shortened the list.
+    return onKeyboardShown(follow);
   }, [follows, top]);
 
   const Board = index < 0 ? Removed : StationPad;
