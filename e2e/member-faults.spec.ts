@@ -114,3 +114,14 @@ test('an earlier test’s sheet can give its people without its results', async 
   await app.press(/^Core/);
   await expect(app.id('member-row')).toHaveText(/Plank.*–$/);
 });
+
+test('a group’s new name is still there when Back has closed its sheet', async ({ app, page }) => {
+  await startGroup(app, rosterOf(['Member 1']));
+  await app.press('Edit');
+  const name = page.getByRole('dialog').getByRole('textbox').first();
+  await name.fill('Spring test');
+  await page.goBack();
+  await expect(name).toBeHidden();
+  await app.press('Edit');
+  await expect(name).toHaveValue('Spring test');
+});

@@ -101,4 +101,5 @@ test('an official failure leads to the steps that follow it, and a practice one 
   await app.choose('Official');
   await app.press(/^What to do now/);
   await expect(app.id('after-failing')).toContainText('within 10 duty days');
+  await expect(app.id('after-failing')).toBeInViewport({ ratio: 1 });
 });

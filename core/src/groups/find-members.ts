@@ -1,7 +1,7 @@
 import { groupBy } from '../group-by';
 import type { ScoredMember } from './group';
 import { flightName } from './names';
-import { hasFailed, isIncomplete, isNearFailing } from './summary';
+import { hasFailed, isIncomplete, isNearFailing, unitOf } from './summary';
 
 /** A member of a group, or a person on the roster with their latest test, if they have one. */
 export interface Findable {
@@ -85,8 +85,8 @@ const ORDERS: Record<MemberOrder, (item: Findable) => string | number | null> = 
   },
 };
 
-function matches({ name, rank = '', flight = '' }: Findable, words: string[]): boolean {
-  const [own, unit] = [plain(name), ` ${plain(`${rank} ${flight}`)}`];
+function matches({ name, rank, flight }: Findable, words: string[]): boolean {
+  const [own, unit] = [plain(name), ` ${plain(unitOf({ rank, flight }))}`];
   return words.every((word) => own.includes(word) || unit.includes(` ${word}`));
 }
 

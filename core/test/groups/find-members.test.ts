@@ -50,3 +50,11 @@ test('a flight is one flight however it was typed', () => {
     'No flight 2',
   ]);
 });
+
+test('a flight is found by the name that the screens give it', () => {
+  const people = [
+    { name: 'Member 1', flight: 'C' },
+    { name: 'Member 2', flight: 'D' },
+  ];
+  expect(findMembers(people, { ...EVERYONE, text: 'Flight C' }).found).toEqual([people[0]]);
+});

@@ -31,17 +31,25 @@ import { GroupFields, toStore, type GroupDetails } from './group-fields';
 import { isEntered, STATIONS } from './stations';
 import { UnfinishedHeats } from './unfinished-heats';
 
-function EditDialog({ group, onClose }: GroupProps & { onClose(): void }): ReactElement {
+interface EditProps extends GroupProps {
+  /** What was typed and not saved. It outlives the dialog, which a slip can close. */
+  typed: GroupDetails | null;
+  onType(details: GroupDetails | null): void;
+  onClose(): void;
+}
+
+function EditDialog({ group, typed, onType, onClose }: EditProps): ReactElement {
   const groups = useGroupActions();
   const { id, name, date, altitudeGroup } = group;
-  const [details, setDetails] = useState<GroupDetails>({ name, date, altitudeGroup });
+  const details = typed ?? { name, date, altitudeGroup };
   function save(): void {
     groups.update(id, toStore(details, group));
+    onType(null);
     onClose();
   }
   return (
     <Dialog title="Edit group" onClose={onClose}>
-      <GroupFields details={details} saved={group} onChange={setDetails} />
+      <GroupFields details={details} saved={group} onChange={onType} />
       <Button kind="primary" label="Save" disabled={testDateError(details.date) !== null} onPress={save} />
     </Dialog>
   );
@@ -141,6 +149,7 @@ export const GroupScreen = withGroup(useGroup, function GroupOverview({ group })
   const groups = useGroupActions();
   const members = useScoredMembers(group);
   const [dialog, setDialog] = useState<'edit' | 'delete' | null>(null);
+  const [typed, setTyped] = useState<GroupDetails | null>(null);
   const params = { groupId: group.id };
   const close = (): void => setDialog(null);
   const add = (): void => navigation.navigate('AddMembers', params);
@@ -182,7 +191,7 @@ export const GroupScreen = withGroup(useGroup, function GroupOverview({ group })
         </Columns>
       )}
       <Button kind="danger" icon={Trash} label="Delete group" onPress={() => setDialog('delete')} />
-      {dialog === 'edit' && <EditDialog group={group} onClose={close} />}
+      {dialog === 'edit' && <EditDialog group={group} typed={typed} onType={setTyped} onClose={close} />}
       {dialog === 'delete' && (
         <Confirm
           title={`Delete ${group.name} of ${formatDate(group.date)}?`}

@@ -14,6 +14,7 @@ import { withGroup } from '../../ui/group/with-group';
 import { useNav } from '../../ui/navigation/routes';
 import { Screen } from '../../ui/navigation/screen';
 import { Verdict } from '../../ui/score/verdict';
+import { UnfinishedHeats } from './unfinished-heats';
 
 const aboutOf = (group: Group, member: ScoredMember): string =>
   [unitOf(member), ownTermsLine(group, member)].filter(Boolean).join('\n');
@@ -53,7 +54,12 @@ export const GroupResultsScreen = withGroup(useGroup, function GroupResults({ gr
         keyboardShouldPersistTaps="handled"
         data={finder.found}
         keyExtractor={({ id }) => id}
-        ListHeaderComponent={<MemberFinder finder={finder} />}
+        ListHeaderComponent={
+          <>
+            <UnfinishedHeats group={group} />
+            <MemberFinder finder={finder} />
+          </>
+        }
         ListEmptyComponent={<NobodyFound finder={finder} />}
         renderItem={({ item: member }) => (
           <MemberRow

@@ -49,9 +49,10 @@ export const StationRow = memo(function StationRow({
       <Text variant="number" tone={fault ? 'bad' : text || mark ? 'text' : 'muted'}>
         {mark ?? (value !== null && limit.kind === 'time' ? formatTime(value) : text || '–')}
       </Text>
-      {points && (
+      {/* A row that changed its height with each key would have the list draw every row again. */}
+      {(points || current) && (
         <Text variant="caption" tone="muted">
-          {points}
+          {points ?? '\u00a0'}
         </Text>
       )}
       {fault && (

@@ -66,6 +66,7 @@ export function NextTestScreen(): ReactElement {
       ))}
       <Columns>
         <>
+          <AfterFailing outlook={outlook} />
           <Panel>
             {next && <Timeline outlook={outlook} />}
             <Text variant={next ? 'small' : 'body'} tone={next ? 'muted' : 'text'} testID="due-reason">
@@ -77,7 +78,6 @@ export function NextTestScreen(): ReactElement {
         </>
         {belowFold && (
           <>
-            <AfterFailing outlook={outlook} />
             {next?.date && <BirthdayPanel testDate={next.date} />}
             {!next?.noFurtherTest && <DiagnosticsPanel outlook={outlook} />}
             <Notice text="myFitness is the authority on your due date. Basic training, officer training and the Academy have their own standards, so an applicant’s score is only a guide." />

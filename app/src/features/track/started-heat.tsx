@@ -99,7 +99,8 @@ export function StartedHeat(props: HeatProps & { clock: Clock }): ReactElement {
   function message(): Message {
     const problem = next.error ?? (refusal?.heat === heat && refusal.text);
     if (problem) return { text: problem, urgent: true };
-    if (phase !== 'running' && doubts[0]) return doubtMessage(doubts[0]);
+    const doubt = doubts.find(({ lane }) => lane.index === lastTap?.lane) ?? doubts[0];
+    if (phase !== 'running' && doubt) return doubtMessage(doubt);
     if (phase === 'forgotten')
       return { text: 'This clock was never stopped. Its taps and results are kept.' };
     return latestMessage(heat, lanes, doubts) ?? { text: phase === 'running' ? instructionsFor(heat) : '' };
