@@ -353,7 +353,7 @@ describe('the session', () => {
     });
     await deleteEverywhere(phone.app);
     expect([await applyImport(second.app, file), second.app.database.store.getRowCount('pending')]).toEqual([
-      { tests: 0, groups: 0, updates: 0, profile: false, practice: 0, training: false },
+      { tests: 0, groups: 0, people: 0, updates: 0, profile: false, practice: 0, training: false },
       0,
     ]);
     await second.sync.run();

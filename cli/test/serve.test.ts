@@ -57,7 +57,7 @@ test('serves the app compressed, at its own addresses, on loopback', async () =>
   expect(url).toMatch(/^http:\/\/127\.0\.0\.1:/);
   const get = (path) => fetch(url + path, { headers: { accept: 'text/html', 'accept-encoding': 'br' } });
   const page = await get('/history/test/1');
-  const script = await get(/href="([^"]+\.js)"/.exec(await page.text())[1]);
+  const script = await get(/"(\/assets\/[^"]+\.js)"/.exec(await page.text())[1]);
   expect(
     [page, script].map(({ headers }) => [headers.get('content-encoding'), headers.get('cache-control')]),
   ).toEqual([

@@ -11,7 +11,9 @@ import { launch } from '../support/launch';
 import { memorySecrets, memoryStorage } from '../support/memory';
 
 const play = vi.hoisted(() => vi.fn());
-vi.mock('../../src/platform/sounds', () => ({ openSpeaker: () => ({ wake: vi.fn(), play }) }));
+vi.mock('../../src/platform/sounds', () => ({
+  openSpeaker: () => ({ wake: vi.fn(), hold: () => vi.fn(), play }),
+}));
 vi.mock('../../src/platform/keep-awake', () => ({ keepAwake: () => vi.fn() }));
 
 const DETAILS = { name: 'Group', date: '2027-01-06', altitudeGroup: 0, standardsVersion: '2026-03' };

@@ -68,7 +68,7 @@ test('an edit of a person changes the next test and no earlier one', async () =>
     height: '72',
     exempt: { ...before[0].form.exempt, cardio: true },
   });
-  const next = await start('2027-04-06', { flight: 'a' });
+  const next = await start('2027-04-06', { flight: 'flight a' });
   expect(members(next)).toMatchObject([{ input: { age: 47, heightIn: 72, exempt: { cardio: true } } }]);
   expect(members(first)).toEqual(before);
 });
