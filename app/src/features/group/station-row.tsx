@@ -49,10 +49,9 @@ export const StationRow = memo(function StationRow({
       <Text variant="number" tone={fault ? 'bad' : text || mark ? 'text' : 'muted'}>
         {mark ?? (value !== null && limit.kind === 'time' ? formatTime(value) : text || '–')}
       </Text>
-      {/* A row that changed its height with each key would have the list draw every row again. */}
-      {(points || current) && (
+      {points && (
         <Text variant="caption" tone="muted">
-          {points ?? '\u00a0'}
+          {points}
         </Text>
       )}
       {fault && (

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { scalable } from '../../platform/fonts';
 import { LAYOUT, Row } from '../controls/layout';
 import { useRowStyles } from '../controls/list-row';
 import { Text } from '../controls/text';
@@ -60,5 +61,6 @@ export function MemberRow({
 const useStyles = themedStyles((palette) => ({
   plain: { backgroundColor: palette.panel },
   current: { backgroundColor: palette.accentSoft },
-  figures: { alignItems: 'flex-end', flexShrink: 1 },
+  // Room for a figure and its points. A row that grew with a key would have a station draw every row again.
+  figures: { alignItems: 'flex-end', justifyContent: 'center', flexShrink: 1, minHeight: scalable(44) },
 }));
