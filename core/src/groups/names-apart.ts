@@ -1,6 +1,6 @@
 // Names as a heat shows them, where only the first few letters fit and a wrong tap times the wrong person.
 import { groupBy } from '../group-by';
-import { RANK_FIRST } from './names';
+import { withoutRank } from './names';
 
 interface Named {
   id: string;
@@ -15,7 +15,7 @@ const seenOf = (label: string): string => label.slice(0, SEEN).toLowerCase();
 
 /** The first that tells them all apart is used. */
 const LABELS: ((member: Named, place: number) => string)[] = [
-  ({ name }) => name.replace(RANK_FIRST, '').replace(/^([^,]+),\s*(.+)$/, '$2 $1'),
+  ({ name }) => withoutRank(name).replace(/^([^,]+),\s*(.+)$/, '$2 $1'),
   ({ name, rank }) => (rank ? `${rank} ${name}` : name),
   ({ name, flight }) => (flight ? `${flight}: ${name}` : name),
   ({ name }, place) => `${place + 1}: ${name}`,

@@ -7,7 +7,7 @@ const RANKS = 'ab|amn|a1c|sra|[stm]sgt|[sc]msgt|(?:2d|1st|2nd) lt|[12]lt|capt|ma
 export const RANK = new RegExp(`^(${RANKS})\\.?$`, 'i');
 export const RANK_FIRST = new RegExp(`^(${RANKS})\\.? `, 'i');
 
-const withoutRank = (name: string): string => name.replace(RANK_FIRST, '');
+export const withoutRank = (name: string): string => name.replace(RANK_FIRST, '');
 
 /** "Adams, John", "SSgt Adams, John" and "john adams" are one name. */
 export function nameKey(name: string): string {

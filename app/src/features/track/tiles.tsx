@@ -126,12 +126,11 @@ export function Tiles({ heat, lanes, sinceMs, onTap }: TilesProps): ReactElement
     if (!tile) return <View style={[styles.tile, styles.vacant]} />;
     const { lane, need, doubt } = tile;
     const words = tileWords(heat.event, lane, need, elapsedMs);
-    if (doubt)
-      Object.assign(words, {
-        figure: doubt.stands,
-        standing: { text: `Or ${doubt.other}?`, tone: 'warning' },
-      });
-    else if (sinceMs === null && isGoing(lane)) words.standing = { text: heat.start ? 'No result' : 'Ready' };
+    if (doubt) {
+      words.figure = doubt.stands;
+      words.standing = { text: `Or ${doubt.other}?`, tone: 'warning' };
+    } else if (sinceMs === null && isGoing(lane))
+      words.standing = { text: heat.start ? 'No result' : 'Ready' };
     return <Tile {...words} lane={lane} need={need.text} onTap={onTap} />;
   }
   return (

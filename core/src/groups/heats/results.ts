@@ -46,10 +46,10 @@ function rivalOf(lane: Lane): { other: string; tap: number } | null {
   return null;
 }
 
-/** A result that has a rival could give the wrong verdict, so the member has none from this heat until the leader chooses. */
-function isWithheld(heat: HeatFields, lane: Lane, recorded: string): boolean {
+/** Whether the member's result rests on this heat alone: it filled their blank, or has yet to. */
+function fillsBlank(heat: HeatFields, lane: Lane, recorded: string): boolean {
   const was = heat.settled?.[lane.index];
-  return (was ? was.before === '' && was.text === recorded : recorded === '') && rivalOf(lane) !== null;
+  return was ? was.before === '' && was.text === recorded : recorded === '';
 }
 
 /** What the lane's taps now call for. Null when that is nothing, or when the leader must choose. */
@@ -57,7 +57,8 @@ export function settlementOf(heat: HeatFields, lane: Lane): Settlement | null {
   const { index, member, event } = lane;
   if (!member || !eventIn(heat.event, member.form)) return null;
   const [was, recorded] = [heat.settled?.[index], recordedOf(heat.event, member)];
-  const text = isWithheld(heat, lane, recorded) ? '' : timedText(lane);
+  // A result that has a rival could give the wrong verdict, so the member has none until the leader chooses.
+  const text = fillsBlank(heat, lane, recorded) && rivalOf(lane) ? '' : timedText(lane);
   if (text === (was?.text ?? '')) return null;
   const { form } = member;
   const retyped = event === 'hamr' && usesHamrLevels(form);
@@ -92,7 +93,7 @@ export function doubtOf(heat: HeatFields, lane: Lane): Doubt | null {
   if (!lane.member || lane.absence || !text) return null;
   const stands = recordedOf(heat.event, lane.member);
   if (stands && text !== heat.settled?.[lane.index]?.text) return { lane, stands, other: text };
-  const rival = (stands === text || isWithheld(heat, lane, stands)) && rivalOf(lane);
+  const rival = (stands === text || fillsBlank(heat, lane, stands)) && rivalOf(lane);
   return rival ? { lane, stands: text, ...rival } : null;
 }
 
